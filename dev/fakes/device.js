@@ -1,0 +1,3 @@
+export function createFakeDevice({ language = 'en' } = {}) {
+  return { getLanguage: () => language };
+}
