@@ -1,0 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { IconButton as PaperIconButton } from 'react-native-paper';
+
+import { iconSizes, useStyles, useTheme } from '../../theme';
+
+/**
+ * @param {object} props
+ * @param {string} props.label Accessibility label.
+ * @param {'plain' | 'tonal' | 'floating'} [props.variant]
+ */
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  color = 'onSurface',
+  disabled,
+  onPress,
+  style,
+}) {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+
+  return (
+    <PaperIconButton
+      icon={icon}
+      iconColor={colors[color]}
+      size={iconSizes.lg}
+      accessibilityLabel={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, styles[variant], style]}
+    />
+  );
+}
+
+const createStyles = ({ colors, radii, shadows, sizes }) =>
+  StyleSheet.create({
+    button: {
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      margin: 0,
+      borderRadius: radii.full,
+    },
+    tonal: { backgroundColor: colors.primaryContainer },
+    floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  });

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import { avatarSizes, useStyles } from '../../theme';
+import { Card } from './Card';
+import { Placeholder, PlaceholderBlock } from './Placeholder';
+
+const DEFAULT_ITEM_COUNT = 6;
+
+/** @param {{ variant?: 'row' | 'card', count?: number }} props */
+export function ListPlaceholder({ variant = 'row', count = DEFAULT_ITEM_COUNT }) {
+  const styles = useStyles(createStyles);
+  const Item = variant === 'card' ? CardShape : RowShape;
+
+  return (
+    <Placeholder style={styles.list}>
+      {Array.from({ length: count }, (_, index) => (
+        <Item key={index} />
+      ))}
+    </Placeholder>
+  );
+}
+
+/** The shape of a detail screen: a summary card, a section title and rows. */
+export function DetailPlaceholder() {
+  const styles = useStyles(createStyles);
+
+  return (
+    <Placeholder style={styles.list}>
+      <PlaceholderBlock height={168} radius="heroCard" />
+      <CardShape />
+      <PlaceholderBlock width="40%" height={20} />
+      <RowShape />
+      <RowShape />
+      <RowShape />
+    </Placeholder>
+  );
+}
+
+function RowShape() {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.row}>
+      <PlaceholderBlock width={avatarSizes.lg} height={avatarSizes.lg} radius="card" />
+      <View style={styles.lines}>
+        <PlaceholderBlock width="55%" height={14} />
+        <PlaceholderBlock width="75%" height={11} />
+      </View>
+    </View>
+  );
+}
+
+function CardShape() {
+  const styles = useStyles(createStyles);
+
+  return (
+    <Card style={styles.card}>
+      <RowShape />
+      <PlaceholderBlock height={54} />
+    </Card>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    list: {
+      flexShrink: 1,
+      gap: spacing.md,
+      paddingVertical: spacing.sm,
+      paddingHorizontal: spacing.screenMargin,
+      overflow: 'hidden',
+    },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    lines: { flex: 1, gap: spacing.sm },
+    card: { gap: spacing.md },
+  });

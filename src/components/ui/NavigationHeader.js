@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from '../../theme';
+import { IconButton } from './IconButton';
+import { ThemedText } from './ThemedText';
+
+const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
+
+// A screen opened by a link can be the only route in its stack.
+function navigateBack(navigation) {
+  if (navigation.canGoBack()) {
+    navigation.goBack();
+  } else {
+    const [firstRouteName] = navigation.getState().routeNames;
+    navigation.reset({ routes: [{ name: firstRouteName }] });
+  }
+}
+
+/**
+ * @param {object} props
+ * @param {'back' | 'close'} [props.variant]
+ * @param {() => void} [props.onBack] Replaces the default navigation.
+ * @param {React.ReactNode} [props.actions] Icon buttons.
+ * @param {React.ReactNode} [props.trailing] A button or chip, aligned with the screen margin.
+ */
+export function NavigationHeader({ title, variant = 'back', onBack, actions, trailing }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={[styles.header, { marginTop: insets.top }]}>
+      <IconButton
+        icon={LEADING_ICONS[variant]}
+        label={variant === 'close' ? t('common.close') : t('common.back')}
+        onPress={onBack ?? (() => navigateBack(navigation))}
+      />
+      <View style={styles.title}>
+        {title && (
+          <ThemedText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {title}
+          </ThemedText>
+        )}
+      </View>
+      {actions}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const createStyles = ({ sizes, spacing }) =>
+  StyleSheet.create({
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: sizes.header,
+      paddingHorizontal: spacing.xs,
+    },
+    title: { flex: 1, paddingHorizontal: spacing.xs },
+    trailing: { maxWidth: '40%', marginRight: spacing.md },
+  });
