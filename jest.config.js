@@ -1,0 +1,47 @@
+const preset = require('@react-native/jest-preset');
+
+// These packages publish JSX, Flow or ES modules, which Node cannot load as they are.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@?react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@notifee',
+  '@open-draft',
+  '@reduxjs',
+  '@rnmapbox',
+  '@shopify',
+  'expo',
+  'immer',
+  'kdbush',
+  'react-redux',
+  'rettime',
+  'standard-navigation',
+  'supercluster',
+  'until-async',
+];
+
+function createProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { ...preset.haste, defaultPlatform: platform },
+    roots: ['<rootDir>/src', '<rootDir>/dev'],
+    testMatch,
+    resolver: 'react-native-reanimated/jest/resolver',
+    // Metro bundles this package from its source, so the tests run the same code.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    createProject('android', ['**/*.test.js']),
+    // Only the native adapters and the whole-app flows run on both platforms.
+    createProject('ios', ['**/src/services/native/**/*.test.js', '**/src/*.test.js']),
+  ],
+};

@@ -1,0 +1,5 @@
+import { Routes } from '../../navigation/routes';
+
+export const authScreens = {
+  [Routes.SIGN_IN]: () => null,
+};

@@ -1,0 +1,5 @@
+import { Routes } from '../../navigation/routes';
+
+export const discoverScreens = {
+  [Routes.DISCOVER]: () => null,
+};
