@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+from tappa.api.transactions import TransactionalRoute
+
+router = APIRouter(tags=["realtime"], route_class=TransactionalRoute)

@@ -1,0 +1,46 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from tappa.clubs.models import CAPTAIN_ROLES, Club, ClubRole, Membership, MembershipStatus
+
+IS_ACTIVE_MEMBER = col(Membership.status) == MembershipStatus.ACTIVE
+IS_CAPTAIN = col(Membership.role).in_(CAPTAIN_ROLES)
+
+
+def select_user_club_ids(user_id: UUID) -> SelectOfScalar[UUID]:
+    return select(Membership.club_id).where(Membership.user_id == user_id, IS_ACTIVE_MEMBER)
+
+
+async def get_roles_by_club_id(session: AsyncSession, user_id: UUID) -> dict[UUID, ClubRole]:
+    statement = select(Membership.club_id, col(Membership.role)).where(
+        Membership.user_id == user_id, IS_ACTIVE_MEMBER
+    )
+    return dict((await session.exec(statement)).all())
+
+
+async def list_user_clubs(
+    session: AsyncSession, user_id: UUID
+) -> Sequence[tuple[Club, Membership]]:
+    statement = (
+        select(Club, Membership)
+        .join(Membership)
+        .where(Membership.user_id == user_id, IS_ACTIVE_MEMBER)
+        .order_by(col(Membership.joined_at), col(Club.id))
+    )
+    return (await session.exec(statement)).all()
+
+
+async def list_member_ids(session: AsyncSession, *club_ids: UUID) -> Sequence[UUID]:
+    statement = select(Membership.user_id).where(
+        col(Membership.club_id).in_(club_ids), IS_ACTIVE_MEMBER
+    )
+    return (await session.exec(statement)).all()
+
+
+async def list_captain_ids(session: AsyncSession, *club_ids: UUID) -> Sequence[UUID]:
+    statement = select(Membership.user_id).where(col(Membership.club_id).in_(club_ids), IS_CAPTAIN)
+    return (await session.exec(statement)).all()

@@ -1,0 +1,74 @@
+from collections.abc import Awaitable, Callable
+from typing import TypeVar
+
+from psycopg.errors import DeadlockDetected, SerializationFailure
+from sqlalchemy import URL, make_url
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+from tenacity import AsyncRetrying, retry_if_exception, stop_after_attempt, wait_random_exponential
+
+MAX_TRANSACTION_ATTEMPTS = 10
+MIN_RETRY_WAIT_SECONDS = 0.02
+MAX_RETRY_WAIT_SECONDS = 1
+CONNECTION_TIMEOUT_SECONDS = 10
+
+# random_page_cost favours index scans: under SERIALIZABLE, a sequential scan conflicts with every
+# writer of its table. JIT compilation takes longer than any query of this server.
+CONNECTION_OPTIONS = "-c random_page_cost=1.1 -c jit=off"
+
+ResultT = TypeVar("ResultT")
+Operation = Callable[[AsyncSession], Awaitable[ResultT]]
+
+
+def build_sqlalchemy_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def is_transaction_conflict(error: BaseException) -> bool:
+    return isinstance(error, DBAPIError) and isinstance(
+        error.orig, SerializationFailure | DeadlockDetected
+    )
+
+
+class Database:
+    """The connection pool, and the only code that begins and commits transactions."""
+
+    def __init__(self, database_url: str, *, pool_size: int = 1) -> None:
+        self.engine = create_async_engine(
+            build_sqlalchemy_url(database_url),
+            pool_size=pool_size,
+            max_overflow=0,
+            pool_timeout=CONNECTION_TIMEOUT_SECONDS,
+            pool_pre_ping=True,
+            hide_parameters=True,
+            connect_args={
+                "options": CONNECTION_OPTIONS,
+                "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
+            },
+        )
+        self._serializable_engine = self.engine.execution_options(isolation_level="SERIALIZABLE")
+
+    async def run_read(self, operation: Operation[ResultT]) -> ResultT:
+        return await _run_transaction(self.engine, operation)
+
+    async def run_write(self, operation: Operation[ResultT]) -> ResultT:
+        """Run `operation` in a SERIALIZABLE transaction, and again after each conflict.
+
+        `operation` must therefore have no effect outside the database.
+        """
+        retrying = AsyncRetrying(
+            retry=retry_if_exception(is_transaction_conflict),
+            stop=stop_after_attempt(MAX_TRANSACTION_ATTEMPTS),
+            wait=wait_random_exponential(MIN_RETRY_WAIT_SECONDS, MAX_RETRY_WAIT_SECONDS),
+            reraise=True,
+        )
+        return await retrying(_run_transaction, self._serializable_engine, operation)
+
+    async def aclose(self) -> None:
+        await self.engine.dispose()
+
+
+async def _run_transaction(engine: AsyncEngine, operation: Operation[ResultT]) -> ResultT:
+    async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
+        return await operation(session)

@@ -1,0 +1,47 @@
+"""Haversine distances, in Python and as PostGIS expressions."""
+
+import math
+from typing import Annotated, Any, NamedTuple
+
+from geoalchemy2 import Geography
+from pydantic import Field
+from sqlalchemy import ColumnElement, Float, SQLColumnExpression, cast, false, func
+
+# The radius of the sphere that PostGIS uses.
+EARTH_RADIUS_KM = 6371.00877
+METERS_PER_KM = 1000
+
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+
+
+class Point(NamedTuple):
+    lat: float
+    lng: float
+
+
+def calculate_distance_km(origin: Point, destination: Point) -> float:
+    origin_lat, destination_lat = math.radians(origin.lat), math.radians(destination.lat)
+    lng_difference = math.radians(destination.lng - origin.lng)
+    haversine = (
+        math.sin((destination_lat - origin_lat) / 2) ** 2
+        + math.cos(origin_lat) * math.cos(destination_lat) * math.sin(lng_difference / 2) ** 2
+    )
+    return 2 * EARTH_RADIUS_KM * math.asin(min(1, math.sqrt(haversine)))
+
+
+def build_geography(point: Point) -> ColumnElement[Any]:
+    return cast(func.ST_Point(point.lng, point.lat, 4326), Geography("POINT", srid=4326))
+
+
+def build_distance_meters(location: SQLColumnExpression[Any], point: Point) -> ColumnElement[float]:
+    """The distance from `location` to `point`. A GiST index on `location` can order by it."""
+    return location.op("<->", return_type=Float[float]())(build_geography(point))
+
+
+def build_radius_filter(
+    location: SQLColumnExpression[Any], center: Point, radius_km: float
+) -> ColumnElement[bool]:
+    use_spheroid = false()
+    radius_meters = radius_km * METERS_PER_KM
+    return func.ST_DWithin(location, build_geography(center), radius_meters, use_spheroid)

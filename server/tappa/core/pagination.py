@@ -1,0 +1,63 @@
+"""Keyset pagination. A query fetches `limit + 1` rows, and the extra row signals a next page."""
+
+import base64
+from collections.abc import Callable, Sequence
+from datetime import UTC, datetime
+from typing import Generic, Self, TypeVar
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field
+
+from tappa.core.errors import InvalidInputError
+from tappa.core.schemas import Schema
+
+DEFAULT_PAGE_SIZE = 20
+MAX_PAGE_SIZE = 50
+MAX_CURSOR_LENGTH = 400
+
+ItemT = TypeVar("ItemT")
+RowT = TypeVar("RowT")
+
+
+class PageQuery(Schema):
+    cursor: str | None = Field(default=None, max_length=MAX_CURSOR_LENGTH)
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+
+
+class Page(Schema, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+class Cursor(Schema):
+    """The sort key of a page's last row. A subclass declares the fields of the key."""
+
+    def encode(self) -> str:
+        return base64.urlsafe_b64encode(self.model_dump_json().encode()).decode()
+
+    @classmethod
+    def decode(cls, cursor: str) -> Self:
+        try:
+            return cls.model_validate_json(base64.urlsafe_b64decode(cursor))
+        except ValueError as error:
+            raise InvalidInputError("cursor is not a nextCursor of this list") from error
+
+
+class TimestampCursor(Cursor):
+    # The bounds exclude values that overflow when converted to UTC.
+    timestamp: AwareDatetime = Field(
+        gt=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)
+    )
+    id: UUID
+
+
+def build_page(
+    rows: Sequence[RowT],
+    *,
+    limit: int,
+    build_item: Callable[[RowT], ItemT],
+    build_cursor: Callable[[RowT], Cursor],
+) -> Page[ItemT]:
+    page_rows = rows[:limit]
+    next_cursor = build_cursor(page_rows[-1]).encode() if len(rows) > limit else None
+    return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)

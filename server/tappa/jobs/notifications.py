@@ -1,0 +1,3 @@
+from tappa.jobs.job import Job
+
+JOBS: list[Job] = []

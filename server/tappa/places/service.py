@@ -1,0 +1,29 @@
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.core.geography import Point, build_distance_meters, calculate_distance_km
+from tappa.places.errors import LocationOutsideIndiaError
+from tappa.places.models import Place
+
+MAX_LOCALITY_DISTANCE_KM = 100
+
+
+async def get_nearest_locality(session: AsyncSession, point: Point) -> Place:
+    statement = (
+        select(Place)
+        .where(col(Place.is_locality))
+        .order_by(build_distance_meters(col(Place.location), point))
+        .limit(1)
+    )
+    locality = (await session.exec(statement)).one()
+    if calculate_distance_km(point, locality.point) > MAX_LOCALITY_DISTANCE_KM:
+        raise LocationOutsideIndiaError(
+            f"No locality lies within {MAX_LOCALITY_DISTANCE_KM} km of the point"
+        )
+    return locality
+
+
+async def resolve_locality(session: AsyncSession, point: Point, locality_id: int | None) -> Place:
+    """Return the place that the user chose, or else the locality nearest to `point`."""
+    chosen_place = await session.get(Place, locality_id) if locality_id else None
+    return chosen_place or await get_nearest_locality(session, point)
