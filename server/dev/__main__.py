@@ -1,0 +1,49 @@
+"""The development server: the real API with a fake SMS gateway and an adjustable clock."""
+
+import os
+from pathlib import Path
+
+import typer
+import uvicorn
+
+from dev.clock import AdjustableClock
+from dev.database import (
+    create_database_if_missing,
+    get_development_database_url,
+    migrate_database,
+)
+from dev.routes import create_dev_router
+from dev.settings import build_development_settings
+from dev.sms import ConsoleSmsGateway
+from tappa.core.logging import configure_logging
+from tappa.main import UVICORN_OPTIONS, create_app
+
+HOST = "127.0.0.1"
+DEFAULT_API_PORT = 8000
+MEDIA_DIRECTORY = Path(__file__).parent.parent / ".media"
+
+
+def prepare_database(database_url: str) -> None:
+    create_database_if_missing(database_url)
+    typer.echo("Migrating the database")
+    migrate_database(database_url)
+
+
+def main() -> None:
+    port = int(os.environ.get("API_PORT", DEFAULT_API_PORT))
+    settings = build_development_settings(
+        database_url=get_development_database_url(),
+        media_storage_url=os.environ.get("MEDIA_STORAGE_URL", str(MEDIA_DIRECTORY)),
+        public_url=f"http://{HOST}:{port}",
+    )
+    configure_logging()
+    prepare_database(settings.database_url)
+
+    sms_gateway, clock = ConsoleSmsGateway(), AdjustableClock()
+    app = create_app(settings, sms_gateway, clock)
+    app.include_router(create_dev_router(sms_gateway, clock))
+    uvicorn.run(app, host=HOST, port=port, **UVICORN_OPTIONS)
+
+
+if __name__ == "__main__":
+    main()
