@@ -4,6 +4,8 @@ const accessibilityPlugin = require('eslint-plugin-react-native-a11y');
 
 const TEST_FILES = ['**/*.test.js'];
 const JEST_GLOBALS = ['jest', 'expect', 'beforeAll', 'beforeEach', 'afterEach', 'afterAll'];
+const NODE_GLOBALS = ['AbortSignal', 'Buffer', 'MessageEvent', 'performance', 'structuredClone'];
+const HERMES_GLOBALS = ['atob', 'btoa', 'TextEncoder'];
 const DOM_GLOBALS = ['window', 'document', 'navigator', 'alert'];
 
 // Highest layer first. A layer imports only from the layers after it.
@@ -44,10 +46,15 @@ const importZones = [
   },
 ];
 
+function declareGlobals(names) {
+  return { globals: Object.fromEntries(names.map(name => [name, 'readonly'])) };
+}
+
 module.exports = [
   { ignores: ['android', 'ios', 'server', 'dist', 'coverage', 'src/services/api/generated'] },
   ...reactNativeConfig,
   {
+    languageOptions: declareGlobals(HERMES_GLOBALS),
     linterOptions: { noInlineConfig: true },
     plugins: { 'import-x': importX },
     settings: {
@@ -83,12 +90,10 @@ module.exports = [
   },
   {
     files: ['dev/**', 'e2e/**', 'scripts/**', ...TEST_FILES],
-    languageOptions: {
-      globals: { AbortSignal: 'readonly', Buffer: 'readonly', performance: 'readonly' },
-    },
+    languageOptions: declareGlobals(NODE_GLOBALS),
   },
   {
     files: ['dev/testing/**'],
-    languageOptions: { globals: Object.fromEntries(JEST_GLOBALS.map(name => [name, 'readonly'])) },
+    languageOptions: declareGlobals(JEST_GLOBALS),
   },
 ];
