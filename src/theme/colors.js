@@ -16,6 +16,8 @@ const fixedColors = {
   silver: '#8B95A3',
   bronze: '#C8733A',
   stumps: '#F6EDD2',
+  viewerPosition: '#2563EB',
+  onViewerPosition: '#FFFFFF',
 };
 
 export const lightColors = {

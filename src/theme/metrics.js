@@ -30,7 +30,7 @@ export const sizes = {
 
 export const iconSizes = { xs: 14, sm: 16, md: 20, lg: 24, xl: 40 };
 
-export const avatarSizes = { xs: 22, sm: 36, md: 40, lg: 46, xl: 58, xxl: 68, hero: 80 };
+export const avatarSizes = { xs: 22, sm: 36, md: 40, lg: 44, xl: 58, xxl: 68, hero: 80 };
 
 export const shadows = {
   card: '0 1px 3px rgba(0, 0, 0, 0.05)',

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { avatarSizes, useStyles } from '../theme';
+import { formatDate, formatTime } from '../utils/dates';
+import { ClubLogo } from './ClubLogo';
+import { Icon, ScalingPressable, ThemedText } from './ui';
+
+/**
+ * Two clubs facing each other, around the start time or, without `startAt`, "vs".
+ *
+ * @param {object} props
+ * @param {object} [props.awayClub] Missing while a challenge is open to any club.
+ * @param {React.ReactNode} [props.badge] Shown above the start time.
+ * @param {(club: object) => void} [props.onClubPress]
+ */
+export function ClubMatchup({ homeClub, awayClub, startAt, badge, logoSize = 'xl', onClubPress }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.matchup}>
+      <ClubSide club={homeClub} logoSize={logoSize} onPress={onClubPress} />
+      <View style={[styles.center, { minHeight: avatarSizes[logoSize] }]}>
+        {badge && <View style={styles.badge}>{badge}</View>}
+        <CenterText startAt={startAt} />
+      </View>
+      {awayClub ? (
+        <ClubSide club={awayClub} logoSize={logoSize} onPress={onClubPress} />
+      ) : (
+        <OpenSide logoSize={logoSize} />
+      )}
+    </View>
+  );
+}
+
+function CenterText({ startAt }) {
+  const { t } = useTranslation();
+
+  if (!startAt) {
+    return (
+      <ThemedText variant="headline" color="primary">
+        {t('cricket.versus')}
+      </ThemedText>
+    );
+  }
+
+  return (
+    <>
+      <ThemedText variant="title" align="center">
+        {formatTime(startAt)}
+      </ThemedText>
+      <ThemedText variant="subtitle" color="onSurfaceMuted">
+        {formatDate(startAt)}
+      </ThemedText>
+    </>
+  );
+}
+
+function ClubSide({ club, logoSize, onPress }) {
+  const styles = useStyles(createStyles);
+  const Container = onPress ? ScalingPressable : View;
+
+  return (
+    <Container onPress={onPress && (() => onPress(club))} style={styles.side}>
+      <ClubLogo club={club} size={logoSize} />
+      <ThemedText variant="rowTitle" weight="bold" align="center" numberOfLines={2}>
+        {club.name}
+      </ThemedText>
+    </Container>
+  );
+}
+
+function OpenSide({ logoSize }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.side}>
+      <View style={[styles.openSlot, { width: avatarSizes[logoSize] }]}>
+        <Icon name="help" size="lg" color="onSurfaceMuted" />
+      </View>
+      <ThemedText variant="rowTitle" color="onSurfaceMuted" align="center">
+        {t('cricket.anyClub')}
+      </ThemedText>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, sizes, spacing }) =>
+  StyleSheet.create({
+    matchup: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+    side: { flex: 1, alignItems: 'center', gap: spacing.xs },
+    center: { minWidth: '26%', maxWidth: '40%', alignItems: 'center', justifyContent: 'center' },
+    badge: { marginTop: spacing.sm, marginBottom: spacing.iconGap },
+    openSlot: {
+      aspectRatio: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: sizes.activeBorder,
+      borderStyle: 'dashed',
+      borderColor: colors.outline,
+      borderRadius: radii.full,
+    },
+  });

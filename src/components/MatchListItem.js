@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatShortDate, formatTime } from '../utils/dates';
+import { joinDetails } from '../utils/formatters';
+import { formatScoreline, getMatchOutcome, getMatchSides } from '../utils/matches';
+import { ClubLogo } from './ClubLogo';
+import { DateTile } from './DateTile';
+import { ListItem } from './ui';
+
+function formatMatchSummary(t, match, clubId) {
+  if (match.result) {
+    return formatScoreline(match, clubId);
+  }
+  if (match.status === 'scheduled') {
+    return joinDetails(formatTime(match.startAt), match.venueName);
+  }
+  return t(`cricket.matchStatuses.${match.status}`);
+}
+
+/**
+ * A match from the side of `clubId`. Remaining props go to `ListItem`.
+ *
+ * @param {object} props
+ * @param {'date' | 'logo'} [props.variant] Leads with the date or with the opponent's logo.
+ * @param {boolean} [props.isClubNamed] Adds "for <club>", in lists that span several clubs.
+ */
+export function MatchListItem({
+  match,
+  clubId,
+  variant = 'date',
+  isClubNamed = false,
+  ...itemProps
+}) {
+  const { t } = useTranslation();
+  const { club, opponent } = getMatchSides(match, clubId);
+  const outcome = match.result ? getMatchOutcome(match.result, club.id) : 'undecided';
+  const dateCaption = match.status === 'scheduled' ? 'weekday' : 'month';
+
+  return (
+    <ListItem
+      leading={
+        variant === 'logo' ? (
+          <ClubLogo club={opponent} />
+        ) : (
+          <DateTile date={match.startAt} caption={dateCaption} />
+        )
+      }
+      title={t(`cricket.matchTitles.${outcome}`, { opponent: opponent.name })}
+      subtitle={joinDetails(
+        formatMatchSummary(t, match, club.id),
+        variant === 'logo' && formatShortDate(match.startAt),
+        isClubNamed && t('cricket.forClub', { club: club.name }),
+      )}
+      {...itemProps}
+    />
+  );
+}

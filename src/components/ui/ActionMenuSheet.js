@@ -1,0 +1,40 @@
+import { IconTile } from './IconTile';
+import { ListItem } from './ListItem';
+import { Sheet } from './Sheet';
+
+function getActionTone({ disabled, isDestructive }) {
+  if (disabled) {
+    return 'neutral';
+  }
+  return isDestructive ? 'error' : 'primary';
+}
+
+/**
+ * A menu of `actions`, each `{ label, icon, onPress, description?, isDestructive?, disabled? }`.
+ * A press calls `onClose` first, then the action.
+ */
+export function ActionMenuSheet({ isVisible, title, actions, onClose }) {
+  function runAction(action) {
+    onClose();
+    action.onPress();
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+      {actions.map(action => (
+        <ListItem
+          key={action.label}
+          aria-label={action.label}
+          accessibilityHint={action.description}
+          title={action.label}
+          subtitle={action.description}
+          leading={<IconTile icon={action.icon} tone={getActionTone(action)} />}
+          isDestructive={action.isDestructive && !action.disabled}
+          hasChevron={!action.disabled}
+          disabled={action.disabled}
+          onPress={() => runAction(action)}
+        />
+      ))}
+    </Sheet>
+  );
+}

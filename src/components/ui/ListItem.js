@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useStyles } from '../../theme';
+import { Icon } from './Icon';
+import { ScalingPressable } from './ScalingPressable';
+import { ThemedText } from './ThemedText';
+
+/**
+ * A row without horizontal padding. Remaining props go to its pressable area.
+ *
+ * @param {object} props
+ * @param {string} [props.value] Muted text before the chevron.
+ * @param {React.ReactNode} [props.trailing] Static content inside the pressable area.
+ * @param {React.ReactNode} [props.action] A control of its own, outside the pressable area.
+ */
+export function ListItem({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  action,
+  isDestructive = false,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing && !action,
+  style,
+  ...pressableProps
+}) {
+  const styles = useStyles(createStyles);
+  const Content = onPress ? ScalingPressable : View;
+
+  return (
+    <View style={[styles.row, style]}>
+      <Content onPress={onPress} style={styles.content} {...pressableProps}>
+        {leading}
+        <ItemLabel title={title} subtitle={subtitle} icon={icon} isDestructive={isDestructive} />
+        {Boolean(value) && (
+          <ThemedText variant="subtitle" color="onSurfaceMuted" align="right" style={styles.value}>
+            {value}
+          </ThemedText>
+        )}
+        {trailing}
+        {hasChevron && <Icon name="chevron-right" color="onSurfaceMuted" />}
+      </Content>
+      {action}
+    </View>
+  );
+}
+
+function ItemLabel({ title, subtitle, icon, isDestructive }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <>
+      {icon && <Icon name={icon} size="lg" color={isDestructive ? 'error' : 'primary'} />}
+      <View style={styles.text}>
+        <ThemedText
+          variant="rowTitle"
+          color={isDestructive ? 'error' : 'onSurface'}
+          numberOfLines={2}
+        >
+          {title}
+        </ThemedText>
+        {Boolean(subtitle) && (
+          <ThemedText variant="subtitle" color="onSurfaceMuted">
+            {subtitle}
+          </ThemedText>
+        )}
+      </View>
+    </>
+  );
+}
+
+const createStyles = ({ sizes, spacing }) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: sizes.row,
+      paddingVertical: spacing.sm,
+    },
+    text: { flex: 1 },
+    value: { maxWidth: '40%' },
+  });

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { SheetPanel } from './SheetPanel';
+
+/**
+ * A bottom sheet sized to its content. `onClose` is called on a backdrop press, a downward swipe
+ * and Android's back button. `children` render in the root portal, outside the navigator.
+ */
+export function Sheet({ isVisible, ...panelProps }) {
+  // The panel stays mounted until its closing animation ends.
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) {
+    setIsMounted(true);
+  }
+
+  if (!isMounted) {
+    return null;
+  }
+
+  return (
+    <Portal>
+      <SheetPanel isVisible={isVisible} onHidden={() => setIsMounted(false)} {...panelProps} />
+    </Portal>
+  );
+}

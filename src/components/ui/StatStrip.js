@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useStyles } from '../../theme';
+import { ThemedText } from './ThemedText';
+
+/** A row of figures. Each of `stats` is `{ value, label }`. */
+export function StatStrip({ stats }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.strip}>
+      {stats.map(({ value, label }) => (
+        <View key={label} accessible style={styles.stat}>
+          <ThemedText variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </ThemedText>
+          <ThemedText variant="overline" color="onSurfaceMuted" align="center">
+            {label}
+          </ThemedText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    strip: {
+      flexDirection: 'row',
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.md,
+      borderRadius: radii.card,
+      backgroundColor: colors.surfaceVariant,
+    },
+    stat: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xxs },
+  });

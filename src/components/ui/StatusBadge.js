@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { tones, useStyles, useTheme } from '../../theme';
+import { Icon } from './Icon';
+import { ThemedText } from './ThemedText';
+
+/** @param {{ tone?: 'primary' | 'neutral' | 'warning' | 'error' | 'highlight' | 'solid' }} props */
+export function StatusBadge({ label, icon, tone = 'primary', style, ...viewProps }) {
+  const { colors } = useTheme();
+  const styles = useStyles(createStyles);
+  const { background, foreground } = tones[tone];
+
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[background] }, style]} {...viewProps}>
+      {icon && <Icon name={icon} size="xs" color={foreground} />}
+      <ThemedText variant="caption" weight="bold" color={foreground} style={styles.label}>
+        {label}
+      </ThemedText>
+    </View>
+  );
+}
+
+const createStyles = ({ radii, sizes, spacing }) =>
+  StyleSheet.create({
+    badge: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      maxWidth: '100%',
+      minHeight: sizes.badge,
+      paddingHorizontal: spacing.sm + sizes.border,
+      borderRadius: radii.full,
+    },
+    label: { flexShrink: 1 },
+  });

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useStyles } from '../../theme';
+import { ThemedText } from './ThemedText';
+
+/** The top of a tab: `title` or a `leading` element, with `children` at the trailing edge. */
+export function TabHeader({ title, leading, children }) {
+  const insets = useSafeAreaInsets();
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={[styles.header, { marginTop: insets.top }]}>
+      {leading ? (
+        <View style={styles.leading}>{leading}</View>
+      ) : (
+        <ThemedText
+          role="heading"
+          variant="tabTitle"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.title}
+        >
+          {title}
+        </ThemedText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const createStyles = ({ sizes, spacing }) =>
+  StyleSheet.create({
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      minHeight: sizes.header,
+      paddingHorizontal: spacing.screenMargin,
+    },
+    leading: { flexGrow: 1 },
+    title: { flex: 1 },
+  });
