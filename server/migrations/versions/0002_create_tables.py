@@ -336,6 +336,129 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
     )
+    op.create_geospatial_table(
+        "challenges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("from_club_id", sa.Uuid(), nullable=False),
+        sa.Column("to_club_id", sa.Uuid(), nullable=True),
+        sa.Column("start_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("overs", sa.Integer(), nullable=False),
+        sa.Column(
+            "ball_type",
+            sa.Enum("tennis", "leather", "other", name="balltype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("venue_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("venue_lat", sa.Float(), nullable=False),
+        sa.Column("venue_lng", sa.Float(), nullable=False),
+        sa.Column(
+            "venue_location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+            ),
+            sa.Computed("ST_Point(venue_lng, venue_lat, 4326)::geography", persisted=True),
+            nullable=True,
+        ),
+        sa.Column("entry_fee_inr", sa.Integer(), nullable=False),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("chain_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_challenge_id", sa.Uuid(), nullable=True),
+        sa.Column("next_challenge_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "countered_by_club_ids", sa.ARRAY(sa.Uuid()), server_default="{}", nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "countered",
+                "accepted",
+                "declined",
+                "expired",
+                "cancelled",
+                name="challengestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "hidden_reason",
+            sa.Enum(
+                "abuse",
+                "spam",
+                "fake",
+                "other",
+                name="violationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'open') = (closed_at IS NULL)", name=op.f("ck_challenges_closed_unless_open")
+        ),
+        sa.CheckConstraint(
+            "from_club_id <> to_club_id", name=op.f("ck_challenges_different_clubs")
+        ),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["users.id"], name=op.f("fk_challenges_created_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_club_id"], ["clubs.id"], name=op.f("fk_challenges_from_club_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["next_challenge_id"], ["challenges.id"], name=op.f("fk_challenges_next_challenge_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["parent_challenge_id"],
+            ["challenges.id"],
+            name=op.f("fk_challenges_parent_challenge_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_club_id"], ["clubs.id"], name=op.f("fk_challenges_to_club_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_challenges")),
+    )
+    op.create_index(op.f("ix_challenges_chain_id"), "challenges", ["chain_id"], unique=False)
+    op.create_index(op.f("ix_challenges_created_by"), "challenges", ["created_by"], unique=False)
+    op.create_index(
+        op.f("ix_challenges_from_club_id_created_at"),
+        "challenges",
+        ["from_club_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_challenges_start_at"),
+        "challenges",
+        ["start_at"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_challenges_to_club_id_created_at"),
+        "challenges",
+        ["to_club_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("to_club_id IS NOT NULL"),
+    )
+    op.create_geospatial_index(
+        op.f("ix_challenges_venue_location"),
+        "challenges",
+        ["venue_location"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("closed_at IS NULL AND to_club_id IS NULL"),
+        postgresql_ops={},
+    )
     op.create_table(
         "memberships",
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -454,11 +577,28 @@ def upgrade() -> None:
         ["user_id", "created_at", "id"],
         unique=False,
     )
+    op.create_table(
+        "challenge_declines",
+        sa.Column("challenge_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"], ["challenges.id"], name=op.f("fk_challenge_declines_challenge_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_challenge_declines_club_id")
+        ),
+        sa.PrimaryKeyConstraint("challenge_id", "club_id", name=op.f("pk_challenge_declines")),
+    )
+    op.create_index(
+        op.f("ix_challenge_declines_club_id"), "challenge_declines", ["club_id"], unique=False
+    )
     # ### end Alembic commands ###
 
 
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
+    op.drop_index(op.f("ix_challenge_declines_club_id"), table_name="challenge_declines")
+    op.drop_table("challenge_declines")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
@@ -467,6 +607,27 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_memberships_user_id_status"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_geospatial_index(
+        op.f("ix_challenges_venue_location"),
+        table_name="challenges",
+        postgresql_using="gist",
+        postgresql_where=sa.text("closed_at IS NULL AND to_club_id IS NULL"),
+        column_name="venue_location",
+    )
+    op.drop_index(
+        op.f("ix_challenges_to_club_id_created_at"),
+        table_name="challenges",
+        postgresql_where=sa.text("to_club_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_challenges_start_at"),
+        table_name="challenges",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_challenges_from_club_id_created_at"), table_name="challenges")
+    op.drop_index(op.f("ix_challenges_created_by"), table_name="challenges")
+    op.drop_index(op.f("ix_challenges_chain_id"), table_name="challenges")
+    op.drop_geospatial_table("challenges")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_clubs_name_key"), table_name="clubs")
