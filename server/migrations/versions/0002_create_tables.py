@@ -460,6 +460,116 @@ def upgrade() -> None:
         postgresql_ops={},
     )
     op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("challenge_id", sa.Uuid(), nullable=False),
+        sa.Column("home_club_id", sa.Uuid(), nullable=False),
+        sa.Column("away_club_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("start_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("overs", sa.Integer(), nullable=False),
+        sa.Column(
+            "ball_type",
+            sa.Enum("tennis", "leather", "other", name="balltype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("venue_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("venue_lat", sa.Float(), nullable=False),
+        sa.Column("venue_lng", sa.Float(), nullable=False),
+        sa.Column("entry_fee_inr", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "awaiting_result",
+                "completed",
+                "disputed",
+                "cancelled",
+                "abandoned",
+                name="matchstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("next_transition_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("disputed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("finalized_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "result_agreed",
+                "result_adopted",
+                "early_cancellation",
+                "late_cancellation",
+                "no_show",
+                "club_archived",
+                "called_off",
+                "no_result",
+                "dispute_expired",
+                "dispute_abandoned",
+                name="matchendreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cancelled_by_club_id", sa.Uuid(), nullable=True),
+        sa.Column("winner_club_id", sa.Uuid(), nullable=True),
+        sa.Column("home_runs", sa.Integer(), nullable=True),
+        sa.Column("home_wickets", sa.Integer(), nullable=True),
+        sa.Column("away_runs", sa.Integer(), nullable=True),
+        sa.Column("away_wickets", sa.Integer(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'completed') = (home_runs IS NOT NULL)", name=op.f("ck_matches_has_result")
+        ),
+        sa.CheckConstraint(
+            "(finalized_at IS NULL) = (next_transition_at IS NOT NULL)",
+            name=op.f("ck_matches_final_or_timed"),
+        ),
+        sa.CheckConstraint("home_club_id <> away_club_id", name=op.f("ck_matches_different_clubs")),
+        sa.CheckConstraint(
+            "winner_club_id IN (home_club_id, away_club_id)", name=op.f("ck_matches_winner_played")
+        ),
+        sa.ForeignKeyConstraint(
+            ["away_club_id"], ["clubs.id"], name=op.f("fk_matches_away_club_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cancelled_by_club_id"], ["clubs.id"], name=op.f("fk_matches_cancelled_by_club_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["home_club_id"], ["clubs.id"], name=op.f("fk_matches_home_club_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("challenge_id", name=op.f("uq_matches_challenge_id")),
+    )
+    op.create_index(
+        op.f("ix_matches_away_club_id_start_at"),
+        "matches",
+        ["away_club_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_matches_disputed_at"),
+        "matches",
+        ["disputed_at"],
+        unique=False,
+        postgresql_where=sa.text("disputed_at IS NOT NULL AND finalized_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_matches_home_club_id_start_at"),
+        "matches",
+        ["home_club_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_matches_next_transition_at"),
+        "matches",
+        ["next_transition_at"],
+        unique=False,
+        postgresql_where=sa.text("next_transition_at IS NOT NULL"),
+    )
+    op.create_table(
         "memberships",
         sa.Column("club_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -578,6 +688,46 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "standings_expiries",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_standings_expiries_club_id")
+        ),
+        sa.PrimaryKeyConstraint("club_id", name=op.f("pk_standings_expiries")),
+    )
+    op.create_index(
+        op.f("ix_standings_expiries_expires_at"), "standings_expiries", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "appearances",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("available", sa.Boolean(), nullable=True),
+        sa.Column("is_marked_by_captain", sa.Boolean(), nullable=False),
+        sa.Column("attended", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_appearances_club_id")),
+        sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_appearances_match_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_appearances_user_id")),
+        sa.PrimaryKeyConstraint("match_id", "user_id", name=op.f("pk_appearances")),
+    )
+    op.create_index(op.f("ix_appearances_club_id"), "appearances", ["club_id"], unique=False)
+    op.create_index(op.f("ix_appearances_user_id"), "appearances", ["user_id"], unique=False)
+    op.create_table(
+        "availability_reminders",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_availability_reminders_club_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_availability_reminders_match_id")
+        ),
+        sa.PrimaryKeyConstraint("match_id", "club_id", name=op.f("pk_availability_reminders")),
+    )
+    op.create_table(
         "challenge_declines",
         sa.Column("challenge_id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -592,13 +742,144 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_challenge_declines_club_id"), "challenge_declines", ["club_id"], unique=False
     )
+    op.create_table(
+        "match_captains",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("is_phone_shared", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_match_captains_club_id")),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_match_captains_match_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_match_captains_user_id")),
+        sa.PrimaryKeyConstraint("match_id", "user_id", name=op.f("pk_match_captains")),
+    )
+    op.create_index(op.f("ix_match_captains_user_id"), "match_captains", ["user_id"], unique=False)
+    op.create_table(
+        "match_proposals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("call_off", "reschedule", name="proposalkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "declined",
+                "withdrawn",
+                name="proposalstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("venue_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("venue_lat", sa.Float(), nullable=False),
+        sa.Column("venue_lng", sa.Float(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_match_proposals_club_id")),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_match_proposals_match_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_match_proposals")),
+    )
+    op.create_index(
+        op.f("ix_match_proposals_match_id"), "match_proposals", ["match_id"], unique=False
+    )
+    op.create_index(
+        "uq_match_proposals_pending",
+        "match_proposals",
+        ["match_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "match_submissions",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("winner_club_id", sa.Uuid(), nullable=True),
+        sa.Column("home_runs", sa.Integer(), nullable=False),
+        sa.Column("home_wickets", sa.Integer(), nullable=False),
+        sa.Column("away_runs", sa.Integer(), nullable=False),
+        sa.Column("away_wickets", sa.Integer(), nullable=False),
+        sa.Column("opponent_sportsmanship", sa.Integer(), nullable=False),
+        sa.Column("submitted_by", sa.Uuid(), nullable=False),
+        sa.Column("submitted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.CheckConstraint(
+            "opponent_sportsmanship BETWEEN 1 AND 5", name=op.f("ck_match_submissions_rating_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_match_submissions_club_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_match_submissions_match_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["submitted_by"], ["users.id"], name=op.f("fk_match_submissions_submitted_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["winner_club_id"], ["clubs.id"], name=op.f("fk_match_submissions_winner_club_id")
+        ),
+        sa.PrimaryKeyConstraint("match_id", "club_id", name=op.f("pk_match_submissions")),
+    )
+    op.create_table(
+        "no_show_claims",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("claimed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("is_denied", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_no_show_claims_club_id")),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_no_show_claims_match_id")
+        ),
+        sa.PrimaryKeyConstraint("match_id", name=op.f("pk_no_show_claims")),
+    )
+    op.create_table(
+        "trust_score_changes",
+        sa.Column("match_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.Column("trust_score", sa.Integer(), nullable=False),
+        sa.Column("difference", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_trust_score_changes_club_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["match_id"], ["matches.id"], name=op.f("fk_trust_score_changes_match_id")
+        ),
+        sa.PrimaryKeyConstraint("match_id", "club_id", name=op.f("pk_trust_score_changes")),
+    )
     # ### end Alembic commands ###
 
 
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
+    op.drop_table("trust_score_changes")
+    op.drop_table("no_show_claims")
+    op.drop_table("match_submissions")
+    op.drop_index(
+        "uq_match_proposals_pending",
+        table_name="match_proposals",
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index(op.f("ix_match_proposals_match_id"), table_name="match_proposals")
+    op.drop_table("match_proposals")
+    op.drop_index(op.f("ix_match_captains_user_id"), table_name="match_captains")
+    op.drop_table("match_captains")
     op.drop_index(op.f("ix_challenge_declines_club_id"), table_name="challenge_declines")
     op.drop_table("challenge_declines")
+    op.drop_table("availability_reminders")
+    op.drop_index(op.f("ix_appearances_user_id"), table_name="appearances")
+    op.drop_index(op.f("ix_appearances_club_id"), table_name="appearances")
+    op.drop_table("appearances")
+    op.drop_index(op.f("ix_standings_expiries_expires_at"), table_name="standings_expiries")
+    op.drop_table("standings_expiries")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(
         "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
@@ -607,6 +888,19 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_memberships_user_id_status"), table_name="memberships")
     op.drop_table("memberships")
+    op.drop_index(
+        op.f("ix_matches_next_transition_at"),
+        table_name="matches",
+        postgresql_where=sa.text("next_transition_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_matches_home_club_id_start_at"), table_name="matches")
+    op.drop_index(
+        op.f("ix_matches_disputed_at"),
+        table_name="matches",
+        postgresql_where=sa.text("disputed_at IS NOT NULL AND finalized_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_matches_away_club_id_start_at"), table_name="matches")
+    op.drop_table("matches")
     op.drop_geospatial_index(
         op.f("ix_challenges_venue_location"),
         table_name="challenges",

@@ -1,0 +1,59 @@
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import Field
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.clubs.models import Club
+from tappa.clubs.schemas import ClubSummary
+from tappa.core.schemas import Schema
+from tappa.matches.models import Match
+from tappa.matches.results import MatchResult
+from tappa.matches.statuses import MatchEndReason, MatchStatus
+from tappa.matches.terms import BallType
+
+
+class MatchSummary(Schema):
+    id: UUID
+    home_club: ClubSummary
+    away_club: ClubSummary
+    start_at: datetime
+    result_due_at: datetime
+    overs: int
+    ball_type: BallType
+    venue_name: str
+    entry_fee_inr: int
+    status: MatchStatus
+    end_reason: MatchEndReason | None
+    cancelled_by_club_id: UUID | None = Field(
+        description="The club that cancelled or did not turn up."
+    )
+    result: MatchResult | None
+
+
+def build_match_summary(match: Match, home_club: Club, away_club: Club) -> MatchSummary:
+    return MatchSummary(
+        **match.model_dump(),
+        home_club=ClubSummary.model_validate(home_club),
+        away_club=ClubSummary.model_validate(away_club),
+        result_due_at=match.result_due_at,
+        result=MatchResult.model_validate(match) if match.status == MatchStatus.COMPLETED else None,
+    )
+
+
+async def load_match_summaries(
+    session: AsyncSession, matches: Sequence[Match]
+) -> dict[UUID, MatchSummary]:
+    """Return the summaries by match id, in the order of `matches`."""
+    if not matches:
+        return {}
+
+    club_ids = {club_id for match in matches for club_id in match.club_ids}
+    statement = select(Club).where(col(Club.id).in_(club_ids))
+    clubs = {club.id: club for club in await session.exec(statement)}
+    return {
+        match.id: build_match_summary(match, clubs[match.home_club_id], clubs[match.away_club_id])
+        for match in matches
+    }
