@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { getKmPerPixel, getZoomToFit, offsetPosition } from '../../src/services/map/geometry';
 import { MarkerContent } from '../../src/services/map/MarkerContent';
 import { ViewerDot } from '../../src/services/map/ViewerDot';
+import { useTheme } from '../../src/theme';
+
+export { UnavailableMapView } from '../../src/services/map/UnavailableMapView';
 
 const INITIAL_SIZE = { width: 390, height: 560 };
 const MARKER_BOX_SIZE = 200;
@@ -63,11 +65,6 @@ export function FakeMapView({
   );
 }
 
-/** Stands in for a map without an access token or tiles. */
-export function UnavailableMapView({ fallback = null }) {
-  return fallback;
-}
-
 function useCamera({ ref, center, radiusKm, size, onZoomChange }) {
   const areaKey = [center.lat, center.lng, radiusKm].join();
   const [movedCamera, setMovedCamera] = useState(null);
@@ -106,7 +103,7 @@ function createProjection(camera, { width, height }) {
 }
 
 function Backdrop() {
-  const { land, park, water, road } = useTheme().dark ? DARK_COLORS : LIGHT_COLORS;
+  const { land, park, water, road } = useTheme().isDark ? DARK_COLORS : LIGHT_COLORS;
 
   return (
     <Svg

@@ -1,6 +1,10 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { motion, useStyles } from '../../theme';
+
 export function MarkerContent({ marker: { element, accessibilityLabel, onPress } }) {
+  const styles = useStyles(createStyles);
+
   if (!onPress) {
     return (
       <View accessible={Boolean(accessibilityLabel)} accessibilityLabel={accessibilityLabel}>
@@ -21,7 +25,13 @@ export function MarkerContent({ marker: { element, accessibilityLabel, onPress }
   );
 }
 
-const styles = StyleSheet.create({
-  touchTarget: { minWidth: 48, minHeight: 48, alignItems: 'center', justifyContent: 'center' },
-  pressed: { opacity: 0.7 },
-});
+const createStyles = ({ sizes }) =>
+  StyleSheet.create({
+    touchTarget: {
+      minWidth: sizes.touchTarget,
+      minHeight: sizes.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    pressed: { transform: [{ scale: motion.pressedScale }] },
+  });

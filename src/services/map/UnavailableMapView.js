@@ -1,0 +1,3 @@
+export function UnavailableMapView({ fallback = null }) {
+  return fallback;
+}

@@ -1,0 +1,12 @@
+import { Linking } from 'react-native';
+
+export const links = {
+  openUrl: url => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
+  getInitialUrl: () => Linking.getInitialURL(),
+
+  subscribeToUrls(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};

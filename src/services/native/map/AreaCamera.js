@@ -1,0 +1,39 @@
+import { Camera } from '@rnmapbox/maps';
+import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { getZoomToFit } from '../../map/geometry';
+import { toCoordinate } from './coordinates';
+
+const ANIMATION_DURATION_MS = 320;
+
+export function AreaCamera({ ref, center: { lat, lng }, radiusKm, viewportSize }) {
+  const cameraRef = useRef(null);
+  const animationDuration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
+  const fittedStop = useMemo(() => {
+    const center = { lat, lng };
+    return createCameraStop({ center, zoom: getZoomToFit({ center, radiusKm }, viewportSize) });
+  }, [lat, lng, radiusKm, viewportSize]);
+
+  function animateCamera(stop) {
+    cameraRef.current.setCamera({ ...stop, animationDuration });
+  }
+
+  useImperativeHandle(ref, () => ({
+    moveCamera: camera => animateCamera(createCameraStop(camera)),
+    resetCamera: () => animateCamera(fittedStop),
+  }));
+
+  return (
+    <Camera
+      {...fittedStop}
+      ref={cameraRef}
+      defaultSettings={fittedStop}
+      animationDuration={animationDuration}
+    />
+  );
+}
+
+function createCameraStop({ center, zoom }) {
+  return { centerCoordinate: toCoordinate(center), zoomLevel: zoom };
+}
