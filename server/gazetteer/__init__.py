@@ -1,0 +1,1 @@
+"""Builds the bundled gazetteer from open data. See docs/data-credits.md."""
