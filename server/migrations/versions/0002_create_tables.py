@@ -50,6 +50,19 @@ def upgrade() -> None:
         ["expires_at"],
         unique=False,
     )
+    op.create_table(
+        "place_search_areas",
+        sa.Column("key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("state", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("min_lat", sa.Float(), nullable=False),
+        sa.Column("max_lat", sa.Float(), nullable=False),
+        sa.Column("min_lng", sa.Float(), nullable=False),
+        sa.Column("max_lng", sa.Float(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("population", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("key", "state", name=op.f("pk_place_search_areas")),
+    )
     op.create_geospatial_table(
         "places",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -75,6 +88,7 @@ def upgrade() -> None:
             sa.Computed("ST_Point(lng, lat, 4326)::geography", persisted=True),
             nullable=True,
         ),
+        sa.Column("population", sa.Integer(), nullable=False),
         sa.Column("is_locality", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_places")),
         sa.UniqueConstraint("source_key", name=op.f("uq_places_source_key")),
@@ -88,6 +102,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_locality"),
         postgresql_ops={},
     )
+    op.create_index(op.f("ix_places_pin_code"), "places", ["pin_code"], unique=False)
     op.create_table(
         "suspended_phones",
         sa.Column("phone_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -111,6 +126,34 @@ def upgrade() -> None:
         op.f("ix_suspended_phones_suspended_until"),
         "suspended_phones",
         ["suspended_until"],
+        unique=False,
+    )
+    op.create_table(
+        "place_search_names",
+        sa.Column("key", sa.String(collation="C"), nullable=False),
+        sa.Column("place_id", sa.Integer(), nullable=False),
+        sa.Column("phonetic_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_alias", sa.Boolean(), nullable=False),
+        sa.Column("weight", sa.Float(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["place_id"], ["places.id"], name=op.f("fk_place_search_names_place_id")
+        ),
+        sa.PrimaryKeyConstraint("key", "place_id", name=op.f("pk_place_search_names")),
+    )
+    op.create_index(
+        op.f("ix_place_search_names_key"),
+        "place_search_names",
+        ["key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_place_search_names_phonetic_key"),
+        "place_search_names",
+        ["phonetic_key"],
         unique=False,
     )
     op.create_table(
@@ -940,8 +983,17 @@ def downgrade() -> None:
     op.drop_table("auth_sessions")
     op.drop_index(op.f("ix_users_locality_id_id"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_place_search_names_phonetic_key"), table_name="place_search_names")
+    op.drop_index(
+        op.f("ix_place_search_names_key"),
+        table_name="place_search_names",
+        postgresql_using="gin",
+        postgresql_ops={"key": "gin_trgm_ops"},
+    )
+    op.drop_table("place_search_names")
     op.drop_index(op.f("ix_suspended_phones_suspended_until"), table_name="suspended_phones")
     op.drop_table("suspended_phones")
+    op.drop_index(op.f("ix_places_pin_code"), table_name="places")
     op.drop_geospatial_index(
         op.f("ix_places_location"),
         table_name="places",
@@ -950,6 +1002,7 @@ def downgrade() -> None:
         column_name="location",
     )
     op.drop_geospatial_table("places")
+    op.drop_table("place_search_areas")
     op.drop_index(op.f("ix_phone_verifications_expires_at"), table_name="phone_verifications")
     op.drop_table("phone_verifications")
     op.drop_index(op.f("ix_code_requests_phone_hash_created_at"), table_name="code_requests")

@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import Index, text
+from sqlalchemy import Column, Index, String, text
 from sqlmodel import Field
 
 from tappa.core.columns import Table, build_location_column
@@ -17,13 +17,17 @@ class Place(Table, table=True):
     source_key: str = Field(unique=True)
     name: str
     city: str
+    # Tells apart cities of one name in different states.
     city_key: str
     district: str
     state: str
-    pin_code: str
+    pin_code: str = Field(index=True)
     lat: float
     lng: float
     location: Any = Field(default=None, sa_column=build_location_column())
+    # An estimate for most villages, used only to rank search results.
+    population: int = 0
+    # False for institutions and approximate positions, which reverse geocoding skips.
     is_locality: bool
 
     @property
@@ -33,3 +37,38 @@ class Place(Table, table=True):
     @property
     def point(self) -> Point:
         return Point(self.lat, self.lng)
+
+
+class PlaceSearchName(Table, table=True):
+    """One name or alias of a place. It repeats the coordinates so that ranking needs no join."""
+
+    __tablename__ = "place_search_names"
+    __table_args__ = (
+        Index(None, "key", postgresql_using="gin", postgresql_ops={"key": "gin_trgm_ops"}),
+    )
+
+    # The C collation lets the primary key serve prefix ranges.
+    key: str = Field(sa_column=Column(String(collation="C"), primary_key=True))
+    place_id: int = Field(foreign_key="places.id", primary_key=True)
+    phonetic_key: str = Field(index=True)
+    is_alias: bool
+    weight: float
+    lat: float
+    lng: float
+
+
+class PlaceSearchArea(Table, table=True):
+    """The bounding box of a large town, district or state that can end a query: "Baner Pune"."""
+
+    __tablename__ = "place_search_areas"
+
+    key: str = Field(primary_key=True)
+    state: str = Field(primary_key=True)
+    min_lat: float
+    max_lat: float
+    min_lng: float
+    max_lng: float
+    # These three describe the largest place of the area.
+    lat: float
+    lng: float
+    population: int

@@ -3,8 +3,10 @@
 import re
 import unicodedata
 
+from tappa.core.text import build_name_key
 from tappa.places.transliteration import romanize_text
 
+DIGIT_PATTERN = re.compile(r"\d")
 LATIN_ACCENT_PATTERN = re.compile("[\u0300-\u036f]")
 
 # Applied in order. Each removes one difference between romanizations of the same name.
@@ -30,12 +32,9 @@ def remove_latin_accents(text: str) -> str:
 
 
 def build_search_key(text: str) -> str:
-    """Return the lower-case letters, marks and digits of text, with digits as 0 to 9."""
-    return "".join(
-        str(unicodedata.decimal(character, character))
-        for character in remove_latin_accents(text.casefold())
-        if unicodedata.category(character).startswith(("L", "M", "Nd"))
-    )
+    """Return the name key of `text` without Latin accents, and with digits as 0 to 9."""
+    name_key = remove_latin_accents(build_name_key(text))
+    return DIGIT_PATTERN.sub(lambda match: str(int(match[0])), name_key)
 
 
 def romanize_search_key(search_key: str) -> str:

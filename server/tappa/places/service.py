@@ -6,21 +6,32 @@ from tappa.places.errors import LocationOutsideIndiaError
 from tappa.places.models import Place
 
 MAX_LOCALITY_DISTANCE_KM = 100
+NEARBY_LOCALITY_COUNT = 5
 
 
-async def get_nearest_locality(session: AsyncSession, point: Point) -> Place:
+async def list_nearest_localities(
+    session: AsyncSession, point: Point, limit: int = NEARBY_LOCALITY_COUNT
+) -> list[Place]:
     statement = (
         select(Place)
         .where(col(Place.is_locality))
         .order_by(build_distance_meters(col(Place.location), point))
-        .limit(1)
+        .limit(limit)
     )
-    locality = (await session.exec(statement)).one()
-    if calculate_distance_km(point, locality.point) > MAX_LOCALITY_DISTANCE_KM:
+    return [
+        locality
+        for locality in await session.exec(statement)
+        if calculate_distance_km(point, locality.point) <= MAX_LOCALITY_DISTANCE_KM
+    ]
+
+
+async def get_nearest_locality(session: AsyncSession, point: Point) -> Place:
+    localities = await list_nearest_localities(session, point, limit=1)
+    if not localities:
         raise LocationOutsideIndiaError(
             f"No locality lies within {MAX_LOCALITY_DISTANCE_KM} km of the point"
         )
-    return locality
+    return localities[0]
 
 
 async def resolve_locality(session: AsyncSession, point: Point, locality_id: int | None) -> Place:
