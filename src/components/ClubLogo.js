@@ -32,7 +32,7 @@ export function ClubLogo({ club, size = 'md', imageUrl = club.thumbnailUrl, isOu
           {(isOutlined || isHero) && (
             <Path d={OUTER_HEXAGON} stroke={colors.onClub} strokeWidth={12} />
           )}
-          <Path d={OUTER_HEXAGON} fill={clubColor} stroke={clubColor} strokeWidth={6} />
+          <Path d={OUTER_HEXAGON} fill={clubColor} stroke={clubColor} strokeWidth={5} />
           <Path d={SHADED_HALF} fill={colors.shadow} fillOpacity={0.14} />
           <Path
             d={INNER_HEXAGON}

@@ -6,6 +6,8 @@ import { formatDate, formatTime } from '../utils/dates';
 import { ClubLogo } from './ClubLogo';
 import { Icon, ScalingPressable, ThemedText } from './ui';
 
+const LONG_NAME_LENGTH = 22;
+
 /**
  * Two clubs facing each other, around the start time or, without `startAt`, "vs".
  *
@@ -59,11 +61,12 @@ function CenterText({ startAt }) {
 function ClubSide({ club, logoSize, onPress }) {
   const styles = useStyles(createStyles);
   const Container = onPress ? ScalingPressable : View;
+  const nameVariant = club.name.length > LONG_NAME_LENGTH ? 'caption' : 'rowTitle';
 
   return (
     <Container onPress={onPress && (() => onPress(club))} style={styles.side}>
       <ClubLogo club={club} size={logoSize} />
-      <ThemedText variant="rowTitle" weight="bold" align="center" numberOfLines={2}>
+      <ThemedText variant={nameVariant} weight="bold" align="center">
         {club.name}
       </ThemedText>
     </Container>

@@ -1,17 +1,23 @@
 import { StyleSheet, Text } from 'react-native';
 
-import { latinFonts } from '../theme';
+import { useTypography } from '../theme';
 import { extractInitials } from '../utils/initials';
 
 /** The initials of `name` at a fixed `fontSize`, to fit a logo or an avatar. */
 export function Monogram({ name, fontSize, color }) {
+  const initials = extractInitials(name);
+  const { fonts } = useTypography(initials);
+
   return (
-    <Text allowFontScaling={false} style={[styles.initials, { fontSize, color }]}>
-      {extractInitials(name)}
+    <Text
+      allowFontScaling={false}
+      style={[styles.initials, { fontFamily: fonts.extraBold, fontSize, color }]}
+    >
+      {initials}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  initials: { fontFamily: latinFonts.extraBold, includeFontPadding: false },
+  initials: { includeFontPadding: false },
 });

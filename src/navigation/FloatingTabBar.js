@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { BallShape, ScalingPressable, TAB_BAR_HEIGHT, useTabBarOffset } from '../components/ui';
@@ -9,10 +9,12 @@ import { TabBarItem } from './TabBarItem';
 const BALL_SIZE = 52;
 const BALL_RISE = 10;
 // Narrower than the ball: labels sit below its widest point and need the room at 360 wide.
-const BALL_SLOT_WIDTH = 40;
+const BALL_SLOT_WIDTH = 42;
+const COMPACT_WINDOW_WIDTH = 375;
 
 /** The `tabBar` of the bottom-tab navigator, with the create button between its two halves. */
 export function FloatingTabBar({ state, descriptors, navigation, onCreatePress }) {
+  const isCompact = useWindowDimensions().width < COMPACT_WINDOW_WIDTH;
   const bottom = useTabBarOffset();
   const styles = useStyles(createStyles);
 
@@ -35,7 +37,7 @@ export function FloatingTabBar({ state, descriptors, navigation, onCreatePress }
   const middleIndex = tabs.length / 2;
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, isCompact && styles.compact, { bottom }]}>
       <View role="tablist" style={styles.bar}>
         <View style={styles.half}>{tabs.slice(0, middleIndex)}</View>
         <View style={styles.half}>{tabs.slice(middleIndex)}</View>
@@ -74,6 +76,7 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
       paddingTop: BALL_RISE,
       pointerEvents: 'box-none',
     },
+    compact: { right: spacing.iconGap, left: spacing.iconGap },
     bar: {
       flexDirection: 'row',
       gap: BALL_SLOT_WIDTH,

@@ -1,6 +1,5 @@
 const fixedColors = {
   transparent: 'transparent',
-  scrim: 'rgba(0, 0, 0, 0.48)',
   heroGradientStart: '#0D6231',
   heroGradientEnd: '#052E17',
   onHero: '#FFFFFF',
@@ -11,6 +10,7 @@ const fixedColors = {
   inverseOnSurface: '#FFFFFF',
   inverseError: '#FCA5A5',
   onClub: '#FFFFFF',
+  switchThumb: '#FFFFFF',
   shadow: '#000000',
   gold: '#D9A514',
   silver: '#8B95A3',
@@ -23,6 +23,7 @@ const fixedColors = {
 export const lightColors = {
   ...fixedColors,
   background: '#FFFFFF',
+  scrim: 'rgba(0, 0, 0, 0.48)',
   surface: '#FFFFFF',
   surfaceVariant: '#F0F3F1',
   surfaceTinted: '#F2F7F3',
@@ -44,6 +45,7 @@ export const lightColors = {
 export const darkColors = {
   ...fixedColors,
   background: '#000000',
+  scrim: 'rgba(0, 0, 0, 0.72)',
   surface: '#111312',
   surfaceVariant: '#1B1E1C',
   surfaceTinted: '#07170F',
@@ -68,7 +70,8 @@ export const heroColors = {
   surfaceVariant: 'rgba(255, 255, 255, 0.1)',
   outline: 'rgba(255, 255, 255, 0.24)',
   onSurface: fixedColors.onHero,
-  onSurfaceVariant: fixedColors.onHero,
+  // Secondary text on a translucent container, where onSurfaceMuted falls below 4.5:1.
+  onSurfaceVariant: '#D6E8DC',
   onSurfaceMuted: fixedColors.onHeroMuted,
   primary: fixedColors.highlight,
   onPrimary: fixedColors.onHighlight,

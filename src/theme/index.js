@@ -4,3 +4,4 @@ export { avatarSizes, iconSizes, motion } from './metrics';
 export { HeroThemeProvider, ThemeProvider, useTheme } from './ThemeProvider';
 export { latinFonts, MAX_FONT_SCALE } from './typography';
 export { useStyles } from './useStyles';
+export { useTypography } from './useTypography';

@@ -35,7 +35,7 @@ export const avatarSizes = { xs: 22, sm: 36, md: 40, lg: 44, xl: 58, xxl: 68, he
 export const shadows = {
   card: '0 1px 3px rgba(0, 0, 0, 0.05)',
   floating: '0 8px 24px rgba(0, 0, 0, 0.14)',
-  raised: '0 4px 10px rgba(5, 46, 23, 0.35)',
+  raised: '0 4px 10px rgba(0, 0, 0, 0.28)',
 };
 
 export const motion = {

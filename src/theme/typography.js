@@ -38,7 +38,7 @@ const TEXT_VARIANTS = {
     letterSpacing: 0.6,
     textTransform: 'uppercase',
   },
-  tabLabel: { fontSize: 11, lineHeight: 14, weight: 'semiBold' },
+  tabLabel: { fontSize: 11, lineHeight: 14, weight: 'semiBold', letterSpacing: -0.15 },
 };
 
 // Vowel signs need taller lines, and letter spacing breaks the stroke that joins a word.

@@ -74,7 +74,7 @@ function ItemLabel({ title, subtitle, icon, isDestructive }) {
 
 const createStyles = ({ sizes, spacing }) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     content: {
       flex: 1,
       flexDirection: 'row',

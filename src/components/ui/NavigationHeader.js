@@ -58,8 +58,8 @@ const createStyles = ({ sizes, spacing }) =>
       flexDirection: 'row',
       alignItems: 'center',
       minHeight: sizes.header,
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: spacing.iconGap,
     },
-    title: { flex: 1, paddingHorizontal: spacing.xs },
-    trailing: { maxWidth: '40%', marginRight: spacing.md },
+    title: { flex: 1, paddingHorizontal: spacing.xxs },
+    trailing: { maxWidth: '40%', marginRight: spacing.screenMargin - spacing.iconGap },
   });

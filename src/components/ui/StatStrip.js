@@ -14,7 +14,7 @@ export function StatStrip({ stats }) {
           <ThemedText variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </ThemedText>
-          <ThemedText variant="overline" color="onSurfaceMuted" align="center">
+          <ThemedText variant="overline" color="onSurfaceVariant" align="center">
             {label}
           </ThemedText>
         </View>

@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
-import { useStyles } from '../../theme';
+import { useStyles, useTheme } from '../../theme';
 import { ListCard } from './ListCard';
 import { ListItem } from './ListItem';
 import { useSelectionHandler } from './useSelectionHandler';
 
 /** A card whose whole surface toggles `value`. */
 export function SwitchField({ label, description, value, onChange, disabled = false }) {
+  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const handleChange = useSelectionHandler(onChange);
 
@@ -23,7 +24,13 @@ export function SwitchField({ label, description, value, onChange, disabled = fa
         onPress={() => handleChange(!value)}
         trailing={
           <View aria-hidden style={styles.indicator}>
-            <Switch value={value} disabled={disabled} />
+            <Switch
+              value={value}
+              disabled={disabled}
+              color={colors.switchThumb}
+              thumbColor={colors.switchThumb}
+              trackColor={{ true: colors.primary, false: colors.onSurfaceMuted }}
+            />
           </View>
         }
       />

@@ -34,7 +34,7 @@ const createStyles = ({ sizes, spacing }) =>
     header: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.xs,
+      gap: spacing.sm,
       minHeight: sizes.header,
       paddingHorizontal: spacing.screenMargin,
     },

@@ -77,7 +77,10 @@ function PrefixedInput({ prefix, isProminent, style, ...nativeProps }) {
   return (
     <View style={styles.inputRow}>
       {prefix && (
-        <ThemedText weight="bold" style={[styles.prefix, isProminent && styles.prominent]}>
+        <ThemedText
+          weight="bold"
+          style={[styles.prefix, isProminent && [styles.prominent, styles.dividedPrefix]]}
+        >
           {prefix}
         </ThemedText>
       )}
@@ -101,5 +104,10 @@ const createStyles = ({ colors, fonts, radii, sizes, spacing, typography }) =>
     },
     prominent: { fontFamily: fonts.bold, fontSize: typography.sectionTitle.fontSize },
     prefix: { marginLeft: spacing.cardPadding },
+    dividedPrefix: {
+      paddingRight: spacing.sm,
+      borderRightWidth: sizes.border,
+      borderRightColor: colors.outline,
+    },
     prefixedInput: { paddingLeft: spacing.sm },
   });

@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 
-import { MAX_FONT_SCALE, useTheme } from '../../theme';
+import { MAX_FONT_SCALE, useTheme, useTypography } from '../../theme';
 
 /**
  * @param {object} props
@@ -18,7 +18,8 @@ export function ThemedText({
   style,
   ...textProps
 }) {
-  const { colors, fonts, typography } = useTheme();
+  const { colors } = useTheme();
+  const { fonts, typography } = useTypography(textProps.children);
   const textStyle = [
     typography[variant],
     { color: colors[color], textAlign: align },
@@ -32,7 +33,8 @@ export function ThemedText({
 
 /** An emphasized run inside a `ThemedText`, whose size and color it inherits. */
 export function TextSpan({ weight = 'bold', color, ...textProps }) {
-  const { colors, fonts } = useTheme();
+  const { colors } = useTheme();
+  const { fonts } = useTypography(textProps.children);
   const textStyle = [{ fontFamily: fonts[weight] }, color && { color: colors[color] }];
 
   return <Text style={textStyle} {...textProps} />;

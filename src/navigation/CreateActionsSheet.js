@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ClubListItem } from '../components/ClubListItem';
+import { ActionMenuSheet, Sheet } from '../components/ui';
+import { useSignedInUser } from '../hooks/useSignedInUser';
+import { useWriteRestriction } from '../hooks/useWriteRestriction';
+import { Routes } from './routes';
+
+function disableAction(action, reason) {
+  return { ...action, description: reason, disabled: true };
+}
+
+/** Lists the actions that the user can take first, and says why any other is disabled. */
+function useCreateActions({ isCaptain, onInvitePlayers }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const restriction = useWriteRestriction();
+
+  const captainActions = [
+    {
+      label: t('createActions.postChallenge'),
+      description: t('createActions.postChallengeHint'),
+      icon: 'cricket',
+      onPress: () => navigation.navigate(Routes.POST_CHALLENGE, {}),
+    },
+    {
+      label: t('createActions.invitePlayers'),
+      description: t('createActions.invitePlayersHint'),
+      icon: 'account-plus-outline',
+      onPress: onInvitePlayers,
+    },
+  ];
+  const playerActions = [
+    {
+      label: t('createActions.createClub'),
+      description: t('createActions.createClubHint'),
+      icon: 'shield-plus-outline',
+      onPress: () => navigation.navigate(Routes.CREATE_CLUB),
+    },
+    {
+      label: t('createActions.joinWithCode'),
+      description: t('createActions.joinWithCodeHint'),
+      icon: 'ticket-confirmation-outline',
+      onPress: () => navigation.navigate(Routes.JOIN_CLUB, {}),
+    },
+  ];
+  const actions = isCaptain
+    ? [...captainActions, ...playerActions]
+    : [
+        ...playerActions,
+        ...captainActions.map(action => disableAction(action, t('createActions.captainsOnly'))),
+      ];
+
+  return restriction ? actions.map(action => disableAction(action, restriction)) : actions;
+}
+
+export function CreateActionsSheet({ isVisible, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const captainedClubs = useSignedInUser()
+    .clubs.filter(({ role }) => role !== 'player')
+    .map(({ club }) => club);
+  const [isChoosingClub, setIsChoosingClub] = useState(false);
+
+  function openInvitePlayers(club) {
+    setIsChoosingClub(false);
+    navigation.navigate(Routes.INVITE_PLAYERS, { clubId: club.id });
+  }
+
+  function handleInvitePlayers() {
+    if (captainedClubs.length === 1) {
+      openInvitePlayers(captainedClubs[0]);
+    } else {
+      setIsChoosingClub(true);
+    }
+  }
+
+  const actions = useCreateActions({
+    isCaptain: captainedClubs.length > 0,
+    onInvitePlayers: handleInvitePlayers,
+  });
+
+  return (
+    <>
+      <ActionMenuSheet
+        isVisible={isVisible}
+        title={t('createActions.title')}
+        actions={actions}
+        onClose={onClose}
+      />
+      <Sheet
+        isVisible={isChoosingClub}
+        title={t('createActions.chooseClub')}
+        onClose={() => setIsChoosingClub(false)}
+      >
+        {captainedClubs.map(club => (
+          <ClubListItem
+            key={club.id}
+            club={club}
+            hasChevron
+            onPress={() => openInvitePlayers(club)}
+          />
+        ))}
+      </Sheet>
+    </>
+  );
+}
