@@ -15,6 +15,8 @@ from tappa.core.logging import configure_logging
 from tappa.core.settings import Settings
 from tappa.jobs.scheduler import run_scheduler
 from tappa.media.storage import PhotoStorage
+from tappa.realtime.listener import run_listener
+from tappa.realtime.subscriptions import SubscriptionRegistry
 
 UVICORN_OPTIONS: dict[str, Any] = {
     # The access log would print query strings, and with them the device location.
@@ -29,11 +31,13 @@ UVICORN_OPTIONS: dict[str, Any] = {
 
 def create_app(settings: Settings, sms_gateway: SmsGateway, clock: Clock) -> FastAPI:
     database = Database(settings.database_url, pool_size=settings.database_pool_size)
+    subscriptions = SubscriptionRegistry()
 
     @asynccontextmanager
     async def run_background_services(_app: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(database.aclose)
+            await stack.enter_async_context(run_listener(settings.database_url, subscriptions))
             if settings.scheduler_enabled:
                 stack.enter_context(run_scheduler(database, clock))
             yield
@@ -46,6 +50,7 @@ def create_app(settings: Settings, sms_gateway: SmsGateway, clock: Clock) -> Fas
         sms_gateway=sms_gateway,
         photo_storage=PhotoStorage(settings.media_storage_url),
         rate_limiter=RateLimiter(),
+        subscriptions=subscriptions,
     )
     return app
 

@@ -6,6 +6,7 @@ from starlette.types import Lifespan
 from tappa.api.errors import ERROR_RESPONSES, add_error_handlers
 from tappa.api.request_log import RequestLogMiddleware
 from tappa.api.routers import ROUTERS
+from tappa.api.routes.realtime import event_router
 
 MAX_BODY_BYTES = 64 * 1024
 GZIP_LEVEL = 5
@@ -17,6 +18,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         version="1.0.0",
         lifespan=lifespan,
         responses=ERROR_RESPONSES,
+        webhooks=event_router,
         max_body_size=MAX_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         # The documentation pages load scripts from a third party.

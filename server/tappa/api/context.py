@@ -8,6 +8,7 @@ from tappa.core.clock import Clock
 from tappa.core.database import Database
 from tappa.core.settings import Settings
 from tappa.media.storage import PhotoStorage
+from tappa.realtime.subscriptions import SubscriptionRegistry
 
 
 @dataclass(frozen=True)
@@ -20,6 +21,7 @@ class AppContext:
     sms_gateway: SmsGateway
     photo_storage: PhotoStorage
     rate_limiter: RateLimiter
+    subscriptions: SubscriptionRegistry
 
 
 async def get_app_context(connection: HTTPConnection) -> AppContext:

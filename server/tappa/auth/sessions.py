@@ -3,12 +3,13 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam
-from sqlmodel import col, delete, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.auth.hashing import hash_token
 from tappa.auth.models import AuthSession
 from tappa.core.errors import UnauthenticatedError
+from tappa.realtime.publishing import close_sockets
 from tappa.users.models import User
 
 SESSION_LIFETIME = timedelta(days=365)
@@ -44,4 +45,9 @@ async def authenticate_token(session: AsyncSession, *, token: str, now: datetime
 
 
 async def revoke_session_token(session: AsyncSession, *, token: str) -> None:
-    await session.exec(delete(AuthSession).where(col(AuthSession.token_hash) == hash_token(token)))
+    auth_session = await session.get(AuthSession, hash_token(token))
+    if auth_session is not None:
+        await session.delete(auth_session)
+        await close_sockets(
+            session, user_id=auth_session.user_id, token_hash=auth_session.token_hash
+        )

@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID, uuid4
 
 from sqlalchemy import Index, text
-from sqlmodel import Field
+from sqlmodel import Field, col
 
 from tappa.core.columns import Table, build_enum_column
 
@@ -87,3 +87,6 @@ class Notification(Table, table=True):
     actor_id: UUID | None = Field(default=None, foreign_key="users.id")
     read: bool = False
     created_at: datetime = Field(index=True)
+
+
+IS_UNREAD = ~col(Notification.read)

@@ -10,10 +10,9 @@ from tappa.realtime.schemas import RealtimeEvent
 CHANNEL_NAME = "realtime"
 
 
-class SendEventCommand(BaseModel):
+class SendEventsCommand(BaseModel):
     action: Literal["send"] = "send"
-    user_ids: list[UUID]
-    event: RealtimeEvent
+    events_by_user_id: dict[UUID, RealtimeEvent]
 
 
 class CloseSocketsCommand(BaseModel):
@@ -22,7 +21,7 @@ class CloseSocketsCommand(BaseModel):
     token_hash: str | None
 
 
-Command = SendEventCommand | CloseSocketsCommand
+Command = SendEventsCommand | CloseSocketsCommand
 COMMAND_ADAPTER: TypeAdapter[Command] = TypeAdapter(
     Annotated[Command, Field(discriminator="action")]
 )

@@ -1,16 +1,16 @@
 """PostgreSQL delivers a NOTIFY on commit, so a rolled-back or retried transaction sends nothing."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from uuid import UUID
 
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.realtime.commands import CHANNEL_NAME, CloseSocketsCommand, Command, SendEventCommand
+from tappa.realtime.commands import CHANNEL_NAME, CloseSocketsCommand, Command, SendEventsCommand
 from tappa.realtime.schemas import EventType, RealtimeEvent
 
-# A NOTIFY payload must stay under 8,000 bytes, and a user id takes 39.
-MAX_USER_IDS_PER_COMMAND = 150
+# A NOTIFY payload must stay under 8,000 bytes, and one user's event takes up to 120.
+MAX_EVENTS_PER_COMMAND = 60
 
 
 async def publish_event(
@@ -21,10 +21,16 @@ async def publish_event(
     ref_id: UUID | None = None,
 ) -> None:
     event = RealtimeEvent(type=event_type, ref_id=ref_id)
-    unique_user_ids = sorted(set(user_ids))
-    for start_index in range(0, len(unique_user_ids), MAX_USER_IDS_PER_COMMAND):
-        batch = unique_user_ids[start_index : start_index + MAX_USER_IDS_PER_COMMAND]
-        await _publish_command(session, SendEventCommand(user_ids=batch, event=event))
+    await publish_user_events(session, dict.fromkeys(user_ids, event))
+
+
+async def publish_user_events(
+    session: AsyncSession, events_by_user_id: Mapping[UUID, RealtimeEvent]
+) -> None:
+    entries = list(events_by_user_id.items())
+    for start_index in range(0, len(entries), MAX_EVENTS_PER_COMMAND):
+        batch = dict(entries[start_index : start_index + MAX_EVENTS_PER_COMMAND])
+        await _publish_command(session, SendEventsCommand(events_by_user_id=batch))
 
 
 async def close_sockets(

@@ -1,6 +1,7 @@
 """The messages of the WebSocket protocol."""
 
-from enum import StrEnum
+from enum import IntEnum, StrEnum
+from typing import Literal
 from uuid import UUID
 
 from tappa.core.schemas import Schema
@@ -27,3 +28,26 @@ class RealtimeEvent(Schema):
 
     type: EventType
     ref_id: UUID | None = None
+
+
+class AuthenticateMessage(Schema):
+    """The client's first message. A token in the URL would be written to proxy logs."""
+
+    type: Literal["authenticate"]
+    token: str
+
+
+class PingMessage(Schema):
+    """The client's heartbeat. The JavaScript WebSocket API does not expose ping frames."""
+
+    type: Literal["ping"]
+
+
+class CloseCode(IntEnum):
+    """4000 plus the equivalent HTTP status."""
+
+    INVALID_MESSAGE = 4400
+    UNAUTHENTICATED = 4401
+    AUTHENTICATION_TIMEOUT = 4408
+    RATE_LIMITED = 4429
+    UNAVAILABLE = 4503
