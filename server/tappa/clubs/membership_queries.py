@@ -1,11 +1,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from tappa.clubs.models import CAPTAIN_ROLES, Club, ClubRole, Membership, MembershipStatus
+from tappa.users.models import User
 
 IS_ACTIVE_MEMBER = col(Membership.status) == MembershipStatus.ACTIVE
 IS_CAPTAIN = col(Membership.role).in_(CAPTAIN_ROLES)
@@ -43,4 +44,33 @@ async def list_member_ids(session: AsyncSession, *club_ids: UUID) -> Sequence[UU
 
 async def list_captain_ids(session: AsyncSession, *club_ids: UUID) -> Sequence[UUID]:
     statement = select(Membership.user_id).where(col(Membership.club_id).in_(club_ids), IS_CAPTAIN)
+    return (await session.exec(statement)).all()
+
+
+async def find_membership(
+    session: AsyncSession, *, club_id: UUID, user_id: UUID
+) -> Membership | None:
+    """Return the user's pending or active membership."""
+    membership = await session.get(Membership, (club_id, user_id))
+    return membership if membership and membership.status != MembershipStatus.REMOVED else None
+
+
+async def count_active_members(session: AsyncSession, club_id: UUID) -> int:
+    statement = select(func.count()).where(Membership.club_id == club_id, IS_ACTIVE_MEMBER)
+    return (await session.exec(statement)).one()
+
+
+async def list_squad(session: AsyncSession, club_id: UUID) -> Sequence[tuple[User, Membership]]:
+    """Return the owner, then the captains and then the players, longest-serving first."""
+    statement = (
+        select(User, Membership)
+        .join(Membership, col(Membership.user_id) == User.id)
+        .where(Membership.club_id == club_id, IS_ACTIVE_MEMBER)
+        .order_by(
+            col(Membership.role) != ClubRole.OWNER,
+            col(Membership.captain_since).nulls_last(),
+            col(Membership.joined_at),
+            col(User.id),
+        )
+    )
     return (await session.exec(statement)).all()

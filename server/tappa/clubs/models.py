@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ARRAY, CheckConstraint, Column, Index
 from sqlmodel import Field
 
+from tappa.clubs.invite_codes import generate_invite_code
 from tappa.core.columns import Table, build_enum_column, build_enum_type, build_location_column
 from tappa.core.geography import Point
 from tappa.media.urls import build_photo_url, build_thumbnail_url
@@ -13,6 +14,7 @@ from tappa.users.models import PlayerRole, ViolationReason
 
 INITIAL_TRUST_SCORE = 50
 ESTABLISHED_CLUB_MATCH_COUNT = 3
+MAX_MEMBER_COUNT = 30
 
 
 class MatchOutcome(StrEnum):
@@ -37,6 +39,7 @@ class Club(Table, table=True):
     recruiting_roles: list[PlayerRole] = Field(
         default_factory=list, sa_column=Column(ARRAY(build_enum_type(PlayerRole)), nullable=False)
     )
+    invite_code: str = Field(default_factory=generate_invite_code, unique=True)
 
     lat: float
     lng: float
@@ -72,6 +75,10 @@ class Club(Table, table=True):
     @property
     def is_new(self) -> bool:
         return self.match_count < ESTABLISHED_CLUB_MATCH_COUNT
+
+    @property
+    def is_archived(self) -> bool:
+        return self.archived_at is not None
 
     @property
     def logo_url(self) -> str | None:

@@ -1,0 +1,65 @@
+"""Loads a club with the viewer's relation to it, and refuses the actions that it does not allow."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.clubs.actions import (
+    ClubAction,
+    ClubViewer,
+    MemberAction,
+    list_club_actions,
+    list_member_actions,
+)
+from tappa.clubs.errors import ClubArchivedError
+from tappa.clubs.membership_queries import (
+    count_active_members,
+    find_membership,
+    get_roles_by_club_id,
+)
+from tappa.clubs.models import CAPTAIN_ROLES, Club, ClubRole, Membership
+from tappa.clubs.visibility import get_visible_club
+from tappa.core.errors import ForbiddenError
+from tappa.users.models import User
+
+
+@dataclass(frozen=True)
+class ClubAccess:
+    club: Club
+    viewer: ClubViewer
+
+    def require_action(self, action: ClubAction) -> None:
+        if action in list_club_actions(self.club, self.viewer):
+            return
+        if self.club.is_archived:
+            raise ClubArchivedError(f"club_id={self.club.id} is archived")
+        raise ForbiddenError(f"action={action} is not allowed on club_id={self.club.id}")
+
+    def require_member_action(self, action: MemberAction, member: Membership) -> None:
+        if action not in list_member_actions(member.role, self.viewer.role):
+            raise ForbiddenError(f"action={action} is not allowed on player_id={member.user_id}")
+
+
+async def get_club_access(session: AsyncSession, club_id: UUID, user: User) -> ClubAccess:
+    club = await get_visible_club(session, club_id=club_id, viewer_id=user.id)
+    membership = await find_membership(session, club_id=club_id, user_id=user.id)
+    roles_by_club_id = await get_roles_by_club_id(session, user.id)
+    role = roles_by_club_id.pop(club_id, None)
+    # Only an owner can be alone. Counting for all users would make concurrent requests conflict.
+    is_only_member = role == ClubRole.OWNER and await count_active_members(session, club_id) == 1
+    viewer = ClubViewer(
+        status=membership.status if membership else None,
+        role=role,
+        is_only_member=is_only_member,
+        captains_another_club=not set(roles_by_club_id.values()).isdisjoint(CAPTAIN_ROLES),
+    )
+    return ClubAccess(club, viewer)
+
+
+async def require_club_action(
+    session: AsyncSession, club_id: UUID, user: User, action: ClubAction
+) -> ClubAccess:
+    access = await get_club_access(session, club_id, user)
+    access.require_action(action)
+    return access

@@ -1,0 +1,26 @@
+from tappa.core.errors import ConflictError, RateLimitedError
+
+
+class ClubNameTakenError(ConflictError):
+    code = "club_name_taken"
+    field = "name"
+
+
+class ClubLimitReachedError(RateLimitedError):
+    code = "club_limit_reached"
+
+
+class ClubArchivedError(ConflictError):
+    code = "club_archived"
+
+
+class ClubFullError(ConflictError):
+    code = "club_full"
+
+
+class MembershipChangedError(ConflictError):
+    code = "membership_changed"
+
+
+class PlayerUnavailableError(ConflictError):
+    code = "player_unavailable"
