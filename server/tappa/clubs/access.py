@@ -27,6 +27,7 @@ from tappa.users.models import User
 @dataclass(frozen=True)
 class ClubAccess:
     club: Club
+    membership: Membership | None
     viewer: ClubViewer
 
     def require_action(self, action: ClubAction) -> None:
@@ -54,7 +55,7 @@ async def get_club_access(session: AsyncSession, club_id: UUID, user: User) -> C
         is_only_member=is_only_member,
         captains_another_club=not set(roles_by_club_id.values()).isdisjoint(CAPTAIN_ROLES),
     )
-    return ClubAccess(club, viewer)
+    return ClubAccess(club, membership, viewer)
 
 
 async def require_club_action(

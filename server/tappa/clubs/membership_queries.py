@@ -16,6 +16,11 @@ def select_user_club_ids(user_id: UUID) -> SelectOfScalar[UUID]:
     return select(Membership.club_id).where(Membership.user_id == user_id, IS_ACTIVE_MEMBER)
 
 
+def select_captained_club_ids(user_id: UUID) -> SelectOfScalar[UUID]:
+    statement = select(Membership.club_id).where(Membership.user_id == user_id, IS_CAPTAIN)
+    return statement.correlate(None)
+
+
 async def get_roles_by_club_id(session: AsyncSession, user_id: UUID) -> dict[UUID, ClubRole]:
     statement = select(Membership.club_id, col(Membership.role)).where(
         Membership.user_id == user_id, IS_ACTIVE_MEMBER

@@ -1,0 +1,106 @@
+"""Invites and join requests that wait for an answer."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import and_, col, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.blocks.visibility import select_blocked_user_ids
+from tappa.clubs.membership_queries import select_captained_club_ids
+from tappa.clubs.membership_transitions import end_membership
+from tappa.clubs.models import Club, Membership, MembershipStatus
+from tappa.clubs.notifications import publish_club_change
+from tappa.clubs.schemas import MAX_PENDING_LIST_LENGTH, ClubInvite, ClubSummary, JoinRequest
+from tappa.clubs.visibility import build_club_visibility_filter
+from tappa.users.models import User
+from tappa.users.schemas import PlayerSummary
+from tappa.users.summaries import build_player_summary
+
+PENDING_STATUSES = (MembershipStatus.INVITED, MembershipStatus.REQUESTED)
+
+
+async def list_received_invites(session: AsyncSession, user_id: UUID) -> list[ClubInvite]:
+    """Return the user's invites, newest first."""
+    statement = (
+        select(Membership, Club, User)
+        .join(Club, col(Club.id) == Membership.club_id)
+        .join(User, col(User.id) == Membership.invited_by)
+        .where(Membership.user_id == user_id, Membership.status == MembershipStatus.INVITED)
+        .where(build_club_visibility_filter(user_id))
+        .order_by(col(Membership.created_at).desc(), col(Club.id))
+        .limit(MAX_PENDING_LIST_LENGTH)
+    )
+    return [
+        ClubInvite(
+            club=ClubSummary.model_validate(club),
+            invited_by=build_player_summary(captain),
+            created_at=membership.created_at,
+        )
+        for membership, club, captain in await session.exec(statement)
+    ]
+
+
+async def list_received_join_requests(session: AsyncSession, captain_id: UUID) -> list[JoinRequest]:
+    """Return the requests to the clubs that the user captains, oldest first."""
+    condition = and_(
+        col(Membership.club_id).in_(select_captained_club_ids(captain_id)),
+        Membership.status == MembershipStatus.REQUESTED,
+    )
+    return [
+        JoinRequest(
+            club=ClubSummary.model_validate(club),
+            player=build_player_summary(player),
+            created_at=membership.created_at,
+        )
+        for membership, club, player in await _list_pending_rows(session, condition, captain_id)
+    ]
+
+
+async def list_pending_players(
+    session: AsyncSession, *, club_id: UUID, status: MembershipStatus, viewer_id: UUID
+) -> list[PlayerSummary]:
+    condition = and_(Membership.club_id == club_id, Membership.status == status)
+    rows = await _list_pending_rows(session, condition, viewer_id)
+    return [build_player_summary(player) for _, _, player in rows]
+
+
+async def withdraw_pending_memberships(
+    session: AsyncSession, first_user_id: UUID, second_user_id: UUID
+) -> None:
+    """End the invites and join requests between two users, in both directions."""
+    statement = select(Membership).where(
+        col(Membership.status).in_(PENDING_STATUSES),
+        or_(
+            _build_pair_filter(player_id=first_user_id, captain_id=second_user_id),
+            _build_pair_filter(player_id=second_user_id, captain_id=first_user_id),
+        ),
+    )
+    for membership in (await session.exec(statement)).all():
+        end_membership(membership)
+        await publish_club_change(session, membership.club_id, membership.user_id)
+
+
+def _build_pair_filter(*, player_id: UUID, captain_id: UUID) -> ColumnElement[bool]:
+    return and_(
+        Membership.user_id == player_id,
+        or_(
+            Membership.invited_by == captain_id,
+            col(Membership.club_id).in_(select_captained_club_ids(captain_id)),
+        ),
+    )
+
+
+async def _list_pending_rows(
+    session: AsyncSession, condition: ColumnElement[bool], viewer_id: UUID
+) -> Sequence[tuple[Membership, Club, User]]:
+    statement = (
+        select(Membership, Club, User)
+        .join(Club, col(Club.id) == Membership.club_id)
+        .join(User, col(User.id) == Membership.user_id)
+        .where(condition, col(User.id).not_in(select_blocked_user_ids(viewer_id)))
+        .order_by(col(Membership.created_at), col(User.id))
+        .limit(MAX_PENDING_LIST_LENGTH)
+    )
+    return (await session.exec(statement)).all()

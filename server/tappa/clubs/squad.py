@@ -1,0 +1,102 @@
+"""Changes to a club's active members. Repeating an action changes nothing."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.clubs.access import get_club_access, require_club_action
+from tappa.clubs.actions import ClubAction, MemberAction
+from tappa.clubs.errors import PlayerUnavailableError
+from tappa.clubs.membership_queries import find_membership
+from tappa.clubs.membership_transitions import end_membership, require_status, set_role
+from tappa.clubs.models import Club, ClubRole, Membership, MembershipStatus
+from tappa.clubs.notifications import notify_captains, notify_player, publish_club_change
+from tappa.notifications.models import NotificationType
+from tappa.users.models import User, UserStatus
+
+
+async def leave_club(
+    session: AsyncSession, *, club_id: UUID, current_user: User, now: datetime
+) -> None:
+    access = await get_club_access(session, club_id, current_user)
+    if access.membership:
+        access.require_action(ClubAction.LEAVE)
+        end_membership(access.membership)
+        await notify_captains(session, NotificationType.CLUB_MEMBER_LEFT, access.membership, now)
+
+
+async def remove_member(
+    session: AsyncSession, *, club_id: UUID, player_id: UUID, current_user: User, now: datetime
+) -> None:
+    access = await require_club_action(session, club_id, current_user, ClubAction.MANAGE_MEMBERS)
+    member = await find_membership(session, club_id=club_id, user_id=player_id)
+    if member:
+        access.require_member_action(MemberAction.REMOVE, member)
+        end_membership(require_status(member, MembershipStatus.ACTIVE))
+        await notify_player(session, NotificationType.CLUB_MEMBER_REMOVED, member, now)
+
+
+async def promote_member(
+    session: AsyncSession, *, club_id: UUID, player_id: UUID, current_user: User, now: datetime
+) -> None:
+    access = await require_club_action(session, club_id, current_user, ClubAction.MANAGE_MEMBERS)
+    member = await _get_member(session, club_id, player_id)
+    if member.role != ClubRole.CAPTAIN:
+        access.require_member_action(MemberAction.PROMOTE, member)
+        set_role(member, ClubRole.CAPTAIN, now)
+        await notify_player(session, NotificationType.CLUB_MEMBER_PROMOTED, member, now)
+
+
+async def demote_captain(
+    session: AsyncSession, *, club_id: UUID, player_id: UUID, current_user: User, now: datetime
+) -> None:
+    access = await require_club_action(session, club_id, current_user, ClubAction.MANAGE_MEMBERS)
+    member = await _get_member(session, club_id, player_id)
+    if member.role != ClubRole.PLAYER:
+        access.require_member_action(MemberAction.DEMOTE, member)
+        set_role(member, ClubRole.PLAYER, now)
+        await notify_player(session, NotificationType.CLUB_MEMBER_DEMOTED, member, now)
+
+
+async def transfer_ownership(
+    session: AsyncSession, *, club_id: UUID, player_id: UUID, current_user: User, now: datetime
+) -> None:
+    access = await require_club_action(session, club_id, current_user, ClubAction.MANAGE_MEMBERS)
+    member = await _get_member(session, club_id, player_id)
+    if member.role == ClubRole.OWNER:
+        return
+
+    access.require_member_action(MemberAction.TRANSFER_OWNERSHIP, member)
+    if not can_own_club(await session.get_one(User, player_id)):
+        raise PlayerUnavailableError(f"player_id={player_id} cannot own club_id={club_id}")
+    await replace_owner(session, club=access.club, successor_id=player_id, now=now)
+
+
+def can_own_club(user: User) -> bool:
+    """A permanently suspended user cannot."""
+    return user.status != UserStatus.SUSPENDED or user.suspended_until is not None
+
+
+async def replace_owner(
+    session: AsyncSession, *, club: Club, successor_id: UUID, now: datetime
+) -> None:
+    """Make `successor_id` the owner. The previous owner stays a captain."""
+    successor = await _get_member(session, club.id, successor_id)
+    set_role(await _get_member(session, club.id, club.owner_id), ClubRole.CAPTAIN, now)
+    set_role(successor, ClubRole.OWNER, now)
+    club.owner_id = successor_id
+    await notify_player(session, NotificationType.CLUB_OWNERSHIP_TRANSFERRED, successor, now)
+
+
+async def delete_user_memberships(session: AsyncSession, user_id: UUID) -> None:
+    """Erase the memberships of a user who no longer owns a club."""
+    statement = delete(Membership).where(col(Membership.user_id) == user_id)
+    for club_id in (await session.scalars(statement.returning(col(Membership.club_id)))).all():
+        await publish_club_change(session, club_id)
+
+
+async def _get_member(session: AsyncSession, club_id: UUID, user_id: UUID) -> Membership:
+    membership = await find_membership(session, club_id=club_id, user_id=user_id)
+    return require_status(membership, MembershipStatus.ACTIVE)

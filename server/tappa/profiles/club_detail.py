@@ -1,0 +1,70 @@
+"""Assembles the one response that every screen of a club shows."""
+
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.blocks.visibility import get_blocked_user_ids
+from tappa.clubs.access import ClubAccess, get_club_access
+from tappa.clubs.actions import ClubAction, list_club_actions, list_member_actions
+from tappa.clubs.membership_queries import list_squad
+from tappa.clubs.models import MAX_MEMBER_COUNT, Club, MembershipStatus
+from tappa.clubs.pending_memberships import list_pending_players
+from tappa.core.geography import calculate_distance_km
+from tappa.profiles.club_schemas import ClubManagement, ClubMember, ClubProfile, ClubResponse
+from tappa.users.models import User
+from tappa.users.service import get_home_locality
+from tappa.users.summaries import build_player_summary
+
+
+async def get_club_detail(session: AsyncSession, club_id: UUID, viewer: User) -> ClubResponse:
+    access = await get_club_access(session, club_id, viewer)
+    club = access.club
+    allowed_actions = list_club_actions(club, access.viewer)
+    can_manage = ClubAction.MANAGE_MEMBERS in allowed_actions
+    return ClubResponse(
+        **dict(ClubProfile.model_validate(club)),
+        distance_km=await _calculate_home_distance_km(session, club, viewer),
+        members=await _list_members(session, access, viewer.id),
+        max_member_count=MAX_MEMBER_COUNT,
+        viewer_status=access.viewer.status,
+        viewer_role=access.viewer.role,
+        management=await _get_management(session, club, viewer.id) if can_manage else None,
+        allowed_actions=allowed_actions,
+    )
+
+
+async def _calculate_home_distance_km(
+    session: AsyncSession, club: Club, viewer: User
+) -> float | None:
+    if not viewer.has_profile:
+        return None
+    home_locality = await get_home_locality(session, viewer)
+    return round(calculate_distance_km(home_locality.point, club.point), 1)
+
+
+async def _list_members(
+    session: AsyncSession, access: ClubAccess, viewer_id: UUID
+) -> list[ClubMember]:
+    blocked_user_ids = await get_blocked_user_ids(session, viewer_id)
+    return [
+        ClubMember(
+            player=build_player_summary(user, blocked_user_ids),
+            role=membership.role,
+            allowed_actions=list_member_actions(membership.role, access.viewer.role),
+        )
+        for user, membership in await list_squad(session, access.club.id)
+    ]
+
+
+async def _get_management(session: AsyncSession, club: Club, viewer_id: UUID) -> ClubManagement:
+    return ClubManagement(
+        invite_code=club.invite_code,
+        hidden_reason=club.hidden_reason,
+        requesting_players=await list_pending_players(
+            session, club_id=club.id, status=MembershipStatus.REQUESTED, viewer_id=viewer_id
+        ),
+        invited_players=await list_pending_players(
+            session, club_id=club.id, status=MembershipStatus.INVITED, viewer_id=viewer_id
+        ),
+    )
