@@ -298,6 +298,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("invite_code", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("lat", sa.Float(), nullable=False),
         sa.Column("lng", sa.Float(), nullable=False),
         sa.Column(
@@ -350,6 +351,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["locality_id"], ["places.id"], name=op.f("fk_clubs_locality_id")),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_clubs_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_clubs")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_clubs_invite_code")),
     )
     op.create_index(op.f("ix_clubs_created_by"), "clubs", ["created_by"], unique=False)
     op.create_geospatial_index(
