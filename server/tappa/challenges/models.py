@@ -1,4 +1,4 @@
-from datetime import datetime, timedelta
+from datetime import datetime
 from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
@@ -8,10 +8,8 @@ from sqlmodel import Field, col
 
 from tappa.core.columns import Table, build_enum_column, build_location_column
 from tappa.core.geography import Point
-from tappa.matches.terms import BallType
+from tappa.matches.terms import MIN_LEAD_TIME, BallType
 from tappa.users.models import ViolationReason
-
-EXPIRY_LEAD_TIME = timedelta(hours=2)
 
 
 class ChallengeStatus(StrEnum):
@@ -83,7 +81,18 @@ class Challenge(Table, table=True):
 
     @property
     def expires_at(self) -> datetime:
-        return self.start_at - EXPIRY_LEAD_TIME
+        return self.start_at - MIN_LEAD_TIME
+
+    @property
+    def is_repost(self) -> bool:
+        return bool(self.countered_by_club_ids)
+
+    def is_addressed_to(self, club_id: UUID) -> bool:
+        return club_id != self.from_club_id and self.to_club_id in (None, club_id)
+
+    def close(self, status: ChallengeStatus, now: datetime) -> None:
+        self.status = status
+        self.closed_at = now
 
     def get_status(self, now: datetime) -> ChallengeStatus:
         """Return the status at `now`, even if the expiry job has not stored it yet."""
@@ -96,7 +105,7 @@ IS_OPEN_CHALLENGE = col(Challenge.closed_at).is_(None)
 
 
 class ChallengeDecline(Table, table=True):
-    """One club's refusal of a challenge that stays open to the other clubs."""
+    """One club's decline. It closes the challenge only if that is directed at the club."""
 
     __tablename__ = "challenge_declines"
 

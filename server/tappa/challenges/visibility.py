@@ -9,16 +9,12 @@ from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
-from tappa.challenges.models import (
-    EXPIRY_LEAD_TIME,
-    IS_OPEN_CHALLENGE,
-    Challenge,
-    ChallengeDecline,
-)
+from tappa.challenges.models import IS_OPEN_CHALLENGE, Challenge, ChallengeDecline
 from tappa.clubs.membership_queries import IS_CAPTAIN, select_user_club_ids
 from tappa.clubs.models import Club, Membership
 from tappa.clubs.visibility import IS_LISTED_CLUB, build_club_visibility_filter
 from tappa.core.errors import NotFoundError
+from tappa.matches.terms import MIN_LEAD_TIME
 
 # A challenge with the club that sent it and the club that it is directed at.
 ChallengeRow = tuple[Challenge, Club, Club | None]
@@ -57,7 +53,7 @@ async def get_visible_challenge_row(
 
 
 def build_unexpired_filter(now: datetime) -> ColumnElement[bool]:
-    return and_(IS_OPEN_CHALLENGE, col(Challenge.start_at) > now + EXPIRY_LEAD_TIME)
+    return and_(IS_OPEN_CHALLENGE, col(Challenge.start_at) > now + MIN_LEAD_TIME)
 
 
 def build_listed_challenge_filter(viewer_id: UUID, now: datetime) -> ColumnElement[bool]:

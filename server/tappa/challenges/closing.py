@@ -1,0 +1,105 @@
+"""The ways in which a challenge ends without a match."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, or_, select, update
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.challenges.actions import ChallengeAction, require_challenge_action
+from tappa.challenges.chains import load_chain
+from tappa.challenges.context import load_challenge_context
+from tappa.challenges.models import (
+    IS_OPEN_CHALLENGE,
+    Challenge,
+    ChallengeDecline,
+    ChallengeStatus,
+)
+from tappa.challenges.notifications import notify_clubs
+from tappa.challenges.reposting import is_repost_due, repost_original
+from tappa.matches.terms import MIN_LEAD_TIME
+from tappa.notifications.models import NotificationType
+
+NOTIFICATION_TYPES = {
+    ChallengeStatus.DECLINED: NotificationType.CHALLENGE_DECLINED,
+    ChallengeStatus.CANCELLED: NotificationType.CHALLENGE_CANCELLED,
+    ChallengeStatus.EXPIRED: NotificationType.CHALLENGE_EXPIRED,
+}
+
+
+async def decline_challenge(
+    session: AsyncSession, *, challenge_id: UUID, club_id: UUID, user_id: UUID, now: datetime
+) -> None:
+    """A challenge that is open to all stays open to the other clubs."""
+    context = await load_challenge_context(session, challenge_id=challenge_id, user_id=user_id)
+    challenge, actor = context.challenge, context.get_actor(club_id)
+    if actor.has_declined:
+        return
+    require_challenge_action(ChallengeAction.DECLINE, challenge, actor, now)
+
+    session.add(ChallengeDecline(challenge_id=challenge_id, club_id=club_id))
+    if challenge.to_club_id is not None:
+        await _end_chain(session, challenge, ChallengeStatus.DECLINED, actor_id=user_id, now=now)
+
+
+async def cancel_challenge(
+    session: AsyncSession, *, challenge_id: UUID, user_id: UUID, now: datetime
+) -> None:
+    context = await load_challenge_context(session, challenge_id=challenge_id, user_id=user_id)
+    challenge = context.challenge
+    actor = context.get_actor(challenge.from_club_id)
+    if challenge.status == ChallengeStatus.CANCELLED:
+        return
+    require_challenge_action(ChallengeAction.CANCEL, challenge, actor, now)
+
+    await _end_chain(session, challenge, ChallengeStatus.CANCELLED, actor_id=user_id, now=now)
+
+
+async def list_overdue_challenge_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:
+    statement = select(Challenge.id).where(
+        IS_OPEN_CHALLENGE, Challenge.start_at <= now + MIN_LEAD_TIME
+    )
+    return (await session.exec(statement)).all()
+
+
+async def expire_challenge(session: AsyncSession, challenge_id: UUID, now: datetime) -> None:
+    challenge = await session.get_one(Challenge, challenge_id)
+    if challenge.status == ChallengeStatus.OPEN:
+        await _end_chain(session, challenge, ChallengeStatus.EXPIRED, now=now)
+
+
+async def close_club_challenges(session: AsyncSession, *, club_id: UUID, now: datetime) -> None:
+    """Cancel the open challenges of a club being archived, and decline those directed at it."""
+    statement = select(Challenge).where(
+        or_(Challenge.from_club_id == club_id, Challenge.to_club_id == club_id),
+        Challenge.status == ChallengeStatus.OPEN,
+    )
+    for challenge in (await session.exec(statement)).all():
+        is_sender = challenge.from_club_id == club_id
+        status = ChallengeStatus.CANCELLED if is_sender else ChallengeStatus.DECLINED
+        await _end_chain(session, challenge, status, archived_club_id=club_id, now=now)
+
+
+async def erase_challenge_notes(session: AsyncSession, *, user_id: UUID) -> None:
+    """A note can hold its author's name or phone number, so it does not outlive the account."""
+    statement = update(Challenge).where(col(Challenge.created_by) == user_id).values(note="")
+    await session.exec(statement)
+
+
+async def _end_chain(
+    session: AsyncSession,
+    challenge: Challenge,
+    status: ChallengeStatus,
+    *,
+    actor_id: UUID | None = None,
+    archived_club_id: UUID | None = None,
+    now: datetime,
+) -> None:
+    challenge.close(status, now)
+    await notify_clubs(session, NOTIFICATION_TYPES[status], challenge, actor_id=actor_id, now=now)
+
+    chain = await load_chain(session, challenge)
+    is_home_club_archived = chain.original.from_club_id == archived_club_id
+    if is_repost_due(challenge, chain, status, now) and not is_home_club_archived:
+        await repost_original(session, chain, last_counter=challenge, now=now)

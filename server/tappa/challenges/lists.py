@@ -1,0 +1,78 @@
+"""The challenges of the clubs that a user captains."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, not_, or_, tuple_
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.challenges.models import Challenge
+from tappa.challenges.schemas import ChallengeState, ChallengeSummary, UserChallengesQuery
+from tappa.challenges.summaries import build_challenge_summary
+from tappa.challenges.visibility import (
+    ChallengeRow,
+    build_unexpired_filter,
+    select_visible_challenges,
+)
+from tappa.clubs.membership_queries import IS_CAPTAIN, select_user_club_ids
+from tappa.core.pagination import DEFAULT_PAGE_SIZE, Page, TimestampCursor, build_page
+
+
+async def list_user_challenges(
+    session: AsyncSession, *, user_id: UUID, query: UserChallengesQuery, now: datetime
+) -> Page[ChallengeSummary]:
+    """List the challenges sent and received, newest first."""
+    club_ids = await _list_captained_club_ids(session, user_id)
+    is_open = build_unexpired_filter(now)
+    statement = (
+        select_visible_challenges(user_id)
+        .where(
+            or_(col(Challenge.from_club_id).in_(club_ids), col(Challenge.to_club_id).in_(club_ids)),
+            is_open if query.state == ChallengeState.OPEN else not_(is_open),
+        )
+        .order_by(col(Challenge.created_at).desc(), col(Challenge.id).desc())
+        .limit(query.limit + 1)
+    )
+    if query.cursor:
+        cursor = TimestampCursor.decode(query.cursor)
+        statement = statement.where(
+            tuple_(Challenge.created_at, Challenge.id) < (cursor.timestamp, cursor.id)
+        )
+    return build_page(
+        (await session.exec(statement)).all(),
+        limit=query.limit,
+        build_item=lambda row: build_challenge_summary(row, now),
+        build_cursor=_build_cursor,
+    )
+
+
+async def list_challenges_awaiting_answer(
+    session: AsyncSession, *, user_id: UUID, now: datetime
+) -> list[ChallengeSummary]:
+    """List the open challenges received, those that expire soonest first."""
+    club_ids = await _list_captained_club_ids(session, user_id)
+    if not club_ids:
+        return []
+
+    statement = (
+        select_visible_challenges(user_id)
+        .where(
+            col(Challenge.to_club_id).in_(club_ids),
+            Challenge.created_by != user_id,
+            build_unexpired_filter(now),
+        )
+        .order_by(col(Challenge.start_at), col(Challenge.id))
+        .limit(DEFAULT_PAGE_SIZE)
+    )
+    return [build_challenge_summary(row, now) for row in await session.exec(statement)]
+
+
+async def _list_captained_club_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
+    # As a subquery inside an OR, these ids would force a sequential scan of the challenges.
+    return (await session.exec(select_user_club_ids(user_id).where(IS_CAPTAIN))).all()
+
+
+def _build_cursor(row: ChallengeRow) -> TimestampCursor:
+    challenge, _, _ = row
+    return TimestampCursor(timestamp=challenge.created_at, id=challenge.id)
