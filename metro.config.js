@@ -3,7 +3,15 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 const { TAPPA_API_URL = '', TAPPA_MAPBOX_TOKEN = '' } = process.env;
-const IGNORED_DIRECTORIES = ['android', 'build', 'coverage', 'dist', 'ios', 'server', 'test-results'];
+const IGNORED_DIRECTORIES = [
+  'android',
+  'build',
+  'coverage',
+  'dist',
+  'ios',
+  'server',
+  'test-results',
+];
 
 const defaultConfig = getDefaultConfig(__dirname);
 

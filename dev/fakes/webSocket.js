@@ -1,11 +1,13 @@
-const ReadyState = { CONNECTING: 0, OPEN: 1, CLOSED: 3 };
-
 /** Returns a WebSocket class whose instances open without a network. */
 export function createFakeWebSocket() {
   return class FakeWebSocket extends EventTarget {
+    static CONNECTING = 0;
+    static OPEN = 1;
+    static CLOSING = 2;
+    static CLOSED = 3;
     static instances = [];
 
-    readyState = ReadyState.CONNECTING;
+    readyState = FakeWebSocket.CONNECTING;
     sentMessages = [];
 
     constructor(url) {
@@ -13,7 +15,7 @@ export function createFakeWebSocket() {
       this.url = url;
       FakeWebSocket.instances.push(this);
       Promise.resolve().then(() => {
-        this.readyState = ReadyState.OPEN;
+        this.readyState = FakeWebSocket.OPEN;
         this.dispatchEvent(new Event('open'));
       });
     }
@@ -23,7 +25,7 @@ export function createFakeWebSocket() {
     }
 
     close(code) {
-      this.readyState = ReadyState.CLOSED;
+      this.readyState = FakeWebSocket.CLOSED;
       this.dispatchEvent(Object.assign(new Event('close'), { code }));
     }
 
