@@ -4,7 +4,14 @@ const accessibilityPlugin = require('eslint-plugin-react-native-a11y');
 
 const TEST_FILES = ['**/*.test.js'];
 const JEST_GLOBALS = ['jest', 'expect', 'beforeAll', 'beforeEach', 'afterEach', 'afterAll'];
-const NODE_GLOBALS = ['AbortSignal', 'Buffer', 'MessageEvent', 'performance', 'structuredClone'];
+const NODE_GLOBALS = [
+  'AbortSignal',
+  'Buffer',
+  'MessageEvent',
+  'performance',
+  'Response',
+  'structuredClone',
+];
 const HERMES_GLOBALS = ['atob', 'btoa', 'TextEncoder'];
 const DOM_GLOBALS = ['window', 'document', 'navigator', 'alert'];
 

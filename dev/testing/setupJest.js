@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
@@ -10,3 +11,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// The first render in a file loads React Native's lazy modules, which exceeds the default 1 s.
+configure({ asyncUtilTimeout: 10_000 });

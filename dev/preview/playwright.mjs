@@ -1,0 +1,97 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { chromium } from '@playwright/test';
+
+import { resumeSession } from './devApi.mjs';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+const TOKEN_DIRECTORY = path.join(tmpdir(), 'tappa-preview-tokens');
+const DEFAULT_ORIGIN = `http://127.0.0.1:${process.env.PREVIEW_PORT ?? 5173}`;
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+
+export function findChromium() {
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap(directory => CHROMIUM_COMMANDS.map(command => path.join(directory, command)))
+    .find(existsSync);
+  if (!executablePath) {
+    throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH. Install Chromium.`);
+  }
+  return executablePath;
+}
+
+export function launchBrowser() {
+  return chromium.launch({ executablePath: findChromium() });
+}
+
+/** Returns `{ token, user }` for `phone`, reusing the token of an earlier run when it is valid. */
+export async function getSession(phone, origin = DEFAULT_ORIGIN) {
+  const tokenPath = path.join(TOKEN_DIRECTORY, encodeURIComponent(origin + phone));
+  const token = existsSync(tokenPath) ? await readFile(tokenPath, 'utf8') : null;
+  const session = await resumeSession(origin, { phone, token });
+  await mkdir(TOKEN_DIRECTORY, { recursive: true });
+  await writeFile(tokenPath, session.token);
+  return session;
+}
+
+async function createStorageState({ origin, phone, language, location, isOnline }) {
+  const session = phone && (await getSession(phone, origin));
+  const values = {
+    'preview.deviceSettings': JSON.stringify({ location, isOnline }),
+    preferences: JSON.stringify({ language }),
+    ...(session && {
+      'keychain.token': session.token,
+      session: JSON.stringify({ user: session.user }),
+    }),
+  };
+  const localStorage = Object.entries(values).map(([name, value]) => ({ name, value }));
+  return { cookies: [], origins: [{ origin, localStorage }] };
+}
+
+export async function waitUntilReady(page) {
+  await page.waitForFunction(() => window.preview?.navigationRef.isReady());
+}
+
+/** Opens a route by its name in `Routes`. A tab's name works while the tabs are showing. */
+export async function navigateTo(page, route, params) {
+  await waitUntilReady(page);
+  await page.evaluate(args => window.preview.navigationRef.navigate(...args), [route, params]);
+}
+
+/** Changes `isOnline` or `location`. The change also applies after `page.reload()`. */
+export function updateDeviceSettings(page, changes) {
+  return page.evaluate(value => window.preview.updateDeviceSettings(value), changes);
+}
+
+/**
+ * Opens the app in a new browser context, as on a phone of its own, and returns the page.
+ *
+ * @param {object} [options]
+ * @param {string} [options.phone] Signs in with this number. Without it the app opens signed out.
+ * @param {string} [options.route] With `params`, the arguments of `navigateTo`.
+ * @param {string} [options.link] The deep link that launches the app.
+ * @param {'light' | 'dark'} [options.colorScheme]
+ * @param {'en' | 'hi'} [options.language]
+ * @param {string | { lat: number, lng: number }} [options.location] See `LOCATION_PRESETS`.
+ * @param {boolean} [options.isOnline]
+ */
+export async function openPreview(browser, options = {}) {
+  const {
+    origin = DEFAULT_ORIGIN,
+    viewport = DEFAULT_VIEWPORT,
+    colorScheme,
+    link,
+    route,
+  } = options;
+  const storageState = await createStorageState({ ...options, origin });
+  const page = await browser.newPage({ viewport, colorScheme, storageState });
+
+  await page.goto(`${origin}/preview/?${new URLSearchParams(link && { link })}`);
+  await waitUntilReady(page);
+  if (route) {
+    await navigateTo(page, route, options.params);
+  }
+  return page;
+}

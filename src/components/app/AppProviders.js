@@ -1,0 +1,67 @@
+import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider, useSelector, useStore } from 'react-redux';
+
+import { usePreferences } from '../../hooks/usePreferences';
+import { useServices } from '../../hooks/useServices';
+import { i18n } from '../../locales';
+import { ServicesContext } from '../../services/ServicesContext';
+import { selectIsRehydrated } from '../../store/persistence';
+import { subscribeToDeviceEvents } from '../../store/subscribeToDeviceEvents';
+import { ThemeProvider } from '../../theme';
+import { SelectionHapticsContext } from '../ui';
+import { ToastOutlet } from './ToastOutlet';
+
+/** Provides everything but navigation. `children` mount once the stored state has been read. */
+export function AppProviders({ services, store, children }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <StoreProvider store={store}>
+              <RehydrationGate>
+                <PresentationProviders>{children}</PresentationProviders>
+              </RehydrationGate>
+            </StoreProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function RehydrationGate({ children }) {
+  const store = useStore();
+  const { connectivity } = useServices();
+  const isRehydrated = useSelector(selectIsRehydrated);
+
+  // Rehydration replaces the whole state, so an earlier connectivity report would be lost.
+  useLayoutEffect(
+    () => (isRehydrated ? subscribeToDeviceEvents(store, connectivity) : undefined),
+    [connectivity, isRehydrated, store],
+  );
+
+  return isRehydrated ? children : null;
+}
+
+function PresentationProviders({ children }) {
+  const { haptics } = useServices();
+  const { appearance, language } = usePreferences();
+  const playSelectionHaptic = useCallback(() => haptics.playFeedback('selection'), [haptics]);
+
+  useEffect(() => {
+    i18n.changeLanguage(language);
+  }, [language]);
+
+  return (
+    <SelectionHapticsContext value={playSelectionHaptic}>
+      <ThemeProvider appearance={appearance} language={language}>
+        {children}
+        <ToastOutlet />
+      </ThemeProvider>
+    </SelectionHapticsContext>
+  );
+}

@@ -1,0 +1,34 @@
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ConfirmationContext } from '../../hooks/useConfirmation';
+import { ConfirmationDialog } from '../ui';
+
+/** Hosts the dialog that `useConfirmation` opens. */
+export function ConfirmationProvider({ children }) {
+  const [request, setRequest] = useState(null);
+
+  const requestConfirmation = useCallback(dialogProps => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setRequest({ dialogProps, resolve }));
+  }, []);
+
+  function closeDialog(isConfirmed) {
+    setRequest(null);
+    request.resolve(isConfirmed);
+  }
+
+  return (
+    <ConfirmationContext value={requestConfirmation}>
+      {children}
+      {request && (
+        <ConfirmationDialog
+          {...request.dialogProps}
+          isVisible
+          onConfirm={() => closeDialog(true)}
+          onCancel={() => closeDialog(false)}
+        />
+      )}
+    </ConfirmationContext>
+  );
+}

@@ -1,0 +1,5 @@
+export { FormField } from './FormField';
+export { FormTextField } from './FormTextField';
+export { RestrictionNote } from './RestrictionNote';
+export { SubmitButton } from './SubmitButton';
+export { WriteButton } from './WriteButton';

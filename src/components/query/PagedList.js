@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStyles } from '../../theme';
+import { ListPlaceholder, useTabBarInset } from '../ui';
+import { PagedListFooter } from './PagedListFooter';
+import { hasQueryContent, QueryFallback } from './QueryFallback';
+import { QueryRefreshControl } from './QueryRefreshControl';
+
+// FlashList otherwise keeps the first visible row in position, which hides rows added above it.
+const CONTENT_POSITION_OPTIONS = { disabled: true };
+
+const getItemId = item => item.id;
+
+// FlashList reports the end once, and a page cannot be requested while a refetch is running.
+function useNextPageRequest({ hasNextPage, isFetching, isFetchingNextPage, fetchNextPage }) {
+  const [isRequested, setIsRequested] = useState(false);
+
+  useEffect(() => {
+    if (isRequested && !isFetching) {
+      setIsRequested(false);
+      if (hasNextPage) {
+        fetchNextPage();
+      }
+    }
+  }, [fetchNextPage, hasNextPage, isFetching, isRequested]);
+
+  return () => setIsRequested(hasNextPage && !isFetchingNextPage);
+}
+
+/**
+ * A FlashList over `usePagedQuery` with every state of `QueryView`, paging and pull to refresh.
+ * Rows get the screen margin. Other props go to FlashList.
+ *
+ * @param {object} props
+ * @param {React.ReactNode} props.emptyView Shown when the list loaded and has no rows.
+ * @param {'row' | 'card'} [props.variant] Sets the gap between rows and the placeholder's shape.
+ * @param {object[]} [props.data] Replaces `query.items`, for example to add section headers.
+ */
+export function PagedList({
+  query,
+  emptyView,
+  renderItem,
+  variant = 'row',
+  data = query.items,
+  ...listProps
+}) {
+  const styles = useStyles(createStyles);
+  const tabBarInset = useTabBarInset();
+  const requestNextPage = useNextPageRequest(query);
+  const hasContent = hasQueryContent(query);
+  const fallback = (
+    <QueryFallback query={query} placeholder={<ListPlaceholder variant={variant} />} />
+  );
+
+  const renderRow = useCallback(
+    itemInfo => <View style={styles[variant]}>{renderItem(itemInfo)}</View>,
+    [renderItem, styles, variant],
+  );
+
+  return (
+    <FlashList
+      data={hasContent ? data : []}
+      renderItem={renderRow}
+      keyExtractor={getItemId}
+      onEndReached={requestNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={<QueryRefreshControl query={query} />}
+      ListEmptyComponent={hasContent ? emptyView : fallback}
+      ListFooterComponent={
+        hasContent && query.hasNextPage ? <PagedListFooter query={query} /> : null
+      }
+      contentContainerStyle={{ paddingBottom: tabBarInset }}
+      maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
+    />
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    row: { paddingHorizontal: spacing.screenMargin },
+    card: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.md },
+  });

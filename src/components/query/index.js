@@ -1,0 +1,3 @@
+export { PagedList } from './PagedList';
+export { QueryRefreshControl } from './QueryRefreshControl';
+export { QueryView } from './QueryView';

@@ -1,0 +1,22 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const DEFAULT_INTERVAL_MS = 30_000;
+
+/** Returns the epoch time in milliseconds, updated every `intervalMs` and on foreground. */
+export function useCurrentTime(intervalMs = DEFAULT_INTERVAL_MS) {
+  const [currentTime, setCurrentTime] = useState(Date.now);
+
+  useEffect(() => {
+    const updateTime = () => setCurrentTime(Date.now());
+    const intervalId = setInterval(updateTime, intervalMs);
+    const subscription = AppState.addEventListener('change', updateTime);
+
+    return () => {
+      clearInterval(intervalId);
+      subscription.remove();
+    };
+  }, [intervalMs]);
+
+  return currentTime;
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatDateTime } from '../utils/dates';
+import { useSignedInUser } from './useSignedInUser';
+import { useIsOffline } from './useIsOffline';
+
+/** Returns the user-facing reason why writes are disabled, or null when they are allowed. */
+export function useWriteRestriction({ isAllowedWhenSuspended = false } = {}) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const suspension = useSignedInUser()?.suspension;
+
+  if (suspension && !isAllowedWhenSuspended) {
+    return suspension.until
+      ? t('writeRestriction.suspendedUntil', { until: formatDateTime(suspension.until) })
+      : t('writeRestriction.suspended');
+  }
+  return isOffline ? t('writeRestriction.offline') : null;
+}

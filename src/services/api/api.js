@@ -1,0 +1,43 @@
+import { listInvalidatedTags } from './cacheTags';
+import { generatedApi } from './generated/endpoints';
+
+const generatedDefinitions = new Map();
+
+function enhanceDefinition(endpointName, definition) {
+  const [tag] = definition.providesTags ?? definition.invalidatesTags ?? [];
+  generatedDefinitions.set(endpointName, { tag, createRequest: definition.query });
+  if (definition.invalidatesTags) {
+    definition.invalidatesTags = (result, error) => listInvalidatedTags(tag, error);
+  }
+}
+
+generatedApi.enhanceEndpoints({
+  endpoints: Object.fromEntries(
+    Object.keys(generatedApi.endpoints).map(endpointName => [
+      endpointName,
+      definition => enhanceDefinition(endpointName, definition),
+    ]),
+  ),
+});
+
+/** Returns the OpenAPI tag of a generated endpoint. */
+export function getEndpointTag(endpointName) {
+  return generatedDefinitions.get(endpointName).tag;
+}
+
+export const api = generatedApi.injectEndpoints({
+  endpoints: build => ({
+    // Pages through any generated endpoint that takes `cursor` and returns `nextCursor`.
+    getPages: build.infiniteQuery({
+      query: ({ queryArg: { endpointName, args }, pageParam }) =>
+        generatedDefinitions.get(endpointName).createRequest({ ...args, cursor: pageParam }),
+      providesTags: (result, error, { endpointName }) => [getEndpointTag(endpointName)],
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: lastPage => lastPage.nextCursor,
+      },
+      // A reopened list starts from its first page instead of refetching every page seen before.
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});

@@ -1,0 +1,289 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+import { baseApi as api } from '../baseApi';
+export const addTagTypes = ['auth', 'clubs', 'health', 'memberships', 'me', 'places'];
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      requestCode: build.mutation({
+        query: queryArg => ({
+          url: `/auth/request-code`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      verifyCode: build.mutation({
+        query: queryArg => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      signOut: build.mutation({
+        query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+        invalidatesTags: ['auth'],
+      }),
+      uploadClubLogo: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/logo`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['clubs'],
+      }),
+      deleteClubLogo: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/logo`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['clubs'],
+      }),
+      createClub: build.mutation({
+        query: queryArg => ({
+          url: `/clubs`,
+          method: 'POST',
+          body: queryArg.body,
+          headers: {
+            'Idempotency-Key': queryArg['Idempotency-Key'],
+          },
+        }),
+        invalidatesTags: ['clubs'],
+      }),
+      getClub: build.query({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}`,
+        }),
+        providesTags: ['clubs'],
+      }),
+      updateClub: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['clubs'],
+      }),
+      archiveClub: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/archive`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['clubs'],
+      }),
+      getClubByInviteCode: build.query({
+        query: queryArg => ({
+          url: `/invite-link`,
+          params: {
+            code: queryArg.code,
+          },
+        }),
+        providesTags: ['clubs'],
+      }),
+      revokeInviteCode: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/invite-link`,
+          method: 'DELETE',
+          params: {
+            code: queryArg.code,
+          },
+        }),
+        invalidatesTags: ['clubs'],
+      }),
+      checkHealth: build.query({
+        query: () => ({ url: `/health` }),
+        providesTags: ['health'],
+      }),
+      invitePlayer: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/invites/${encodeURIComponent(String(queryArg.playerId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      withdrawInvite: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/invites/${encodeURIComponent(String(queryArg.playerId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      acceptInvite: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/invite/accept`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      declineInvite: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/invite/decline`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      requestToJoin: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/join-request`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      withdrawJoinRequest: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/join-request`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      approveJoinRequest: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/join-requests/${encodeURIComponent(String(queryArg.playerId))}/approve`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      approveJoinRequests: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/join-requests/approve`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      declineJoinRequest: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/join-requests/${encodeURIComponent(String(queryArg.playerId))}/decline`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      getCurrentUser: build.query({
+        query: () => ({ url: `/me` }),
+        providesTags: ['me'],
+      }),
+      updateProfile: build.mutation({
+        query: queryArg => ({
+          url: `/me/profile`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['me'],
+      }),
+      leaveClub: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/membership`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      removeMember: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/members/${encodeURIComponent(String(queryArg.playerId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      promoteMember: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/captains/${encodeURIComponent(String(queryArg.playerId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      demoteCaptain: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/captains/${encodeURIComponent(String(queryArg.playerId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      transferOwnership: build.mutation({
+        query: queryArg => ({
+          url: `/clubs/${encodeURIComponent(String(queryArg.clubId))}/owner`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['memberships'],
+      }),
+      searchPlaces: build.query({
+        query: queryArg => ({
+          url: `/places`,
+          params: {
+            q: queryArg.q,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['places'],
+      }),
+      listNearestLocalities: build.query({
+        query: queryArg => ({
+          url: `/places/nearest`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['places'],
+      }),
+      uploadProfilePhoto: build.mutation({
+        query: queryArg => ({
+          url: `/me/photo`,
+          method: 'PUT',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['me'],
+      }),
+      deleteProfilePhoto: build.mutation({
+        query: () => ({ url: `/me/photo`, method: 'DELETE' }),
+        invalidatesTags: ['me'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as generatedApi };
+export const {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useSignOutMutation,
+  useUploadClubLogoMutation,
+  useDeleteClubLogoMutation,
+  useCreateClubMutation,
+  useGetClubQuery,
+  useLazyGetClubQuery,
+  useUpdateClubMutation,
+  useArchiveClubMutation,
+  useGetClubByInviteCodeQuery,
+  useLazyGetClubByInviteCodeQuery,
+  useRevokeInviteCodeMutation,
+  useCheckHealthQuery,
+  useLazyCheckHealthQuery,
+  useInvitePlayerMutation,
+  useWithdrawInviteMutation,
+  useAcceptInviteMutation,
+  useDeclineInviteMutation,
+  useRequestToJoinMutation,
+  useWithdrawJoinRequestMutation,
+  useApproveJoinRequestMutation,
+  useApproveJoinRequestsMutation,
+  useDeclineJoinRequestMutation,
+  useGetCurrentUserQuery,
+  useLazyGetCurrentUserQuery,
+  useUpdateProfileMutation,
+  useLeaveClubMutation,
+  useRemoveMemberMutation,
+  usePromoteMemberMutation,
+  useDemoteCaptainMutation,
+  useTransferOwnershipMutation,
+  useSearchPlacesQuery,
+  useLazySearchPlacesQuery,
+  useListNearestLocalitiesQuery,
+  useLazyListNearestLocalitiesQuery,
+  useUploadProfilePhotoMutation,
+  useDeleteProfilePhotoMutation,
+} = injectedRtkApi;

@@ -1,0 +1,2369 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export interface paths {
+  '/auth/request-code': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Request Code */
+    post: operations['request_code'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/verify': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Verify Code */
+    post: operations['verify_code'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/sign-out': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Sign Out */
+    post: operations['sign_out'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/logo': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Upload Club Logo */
+    put: operations['upload_club_logo'];
+    post?: never;
+    /** Delete Club Logo */
+    delete: operations['delete_club_logo'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Create Club */
+    post: operations['create_club'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Club */
+    get: operations['get_club'];
+    /** Update Club */
+    put: operations['update_club'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/archive': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Archive Club */
+    post: operations['archive_club'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/invite-link': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Club By Invite Code */
+    get: operations['get_club_by_invite_code'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/invite-link': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Revoke Invite Code */
+    delete: operations['revoke_invite_code'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/health': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Check Health */
+    get: operations['check_health'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/invites/{player_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Invite Player */
+    put: operations['invite_player'];
+    post?: never;
+    /** Withdraw Invite */
+    delete: operations['withdraw_invite'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/invite/accept': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Accept Invite */
+    post: operations['accept_invite'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/invite/decline': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Decline Invite */
+    post: operations['decline_invite'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/join-request': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Request To Join */
+    put: operations['request_to_join'];
+    post?: never;
+    /** Withdraw Join Request */
+    delete: operations['withdraw_join_request'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/join-requests/{player_id}/approve': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Approve Join Request */
+    post: operations['approve_join_request'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/join-requests/approve': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Approve Join Requests */
+    post: operations['approve_join_requests'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/join-requests/{player_id}/decline': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Decline Join Request */
+    post: operations['decline_join_request'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Current User */
+    get: operations['get_current_user'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/profile': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Update Profile */
+    put: operations['update_profile'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/membership': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Leave Club */
+    delete: operations['leave_club'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/members/{player_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    post?: never;
+    /** Remove Member */
+    delete: operations['remove_member'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/captains/{player_id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Promote Member */
+    put: operations['promote_member'];
+    post?: never;
+    /** Demote Captain */
+    delete: operations['demote_captain'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/clubs/{club_id}/owner': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Transfer Ownership */
+    put: operations['transfer_ownership'];
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/places': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * Search Places
+     * @description The best matches for a name or PIN code, as one page. `lat` and `lng` favour nearby ones.
+     */
+    get: operations['search_places'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/places/nearest': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Nearest Localities
+     * @description The five nearest localities, nearest first. Empty for a point far from India.
+     */
+    get: operations['list_nearest_localities'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/photo': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    /** Upload Profile Photo */
+    put: operations['upload_profile_photo'];
+    post?: never;
+    /** Delete Profile Photo */
+    delete: operations['delete_profile_photo'];
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export interface webhooks {
+  'realtime-event': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /**
+     * Receive Realtime Event
+     * @description Sent on the WebSocket `/realtime`, after `{"type": "authenticate", "token": "..."}`.
+     */
+    post: operations['receive_realtime_eventrealtime_event_post'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export interface components {
+  schemas: {
+    /** ApproveJoinRequestsRequest */
+    ApproveJoinRequestsRequest: {
+      /** Playerids */
+      playerIds: string[];
+    };
+    /** ApproveJoinRequestsResponse */
+    ApproveJoinRequestsResponse: {
+      /** Approvedcount */
+      approvedCount: number;
+      /**
+       * Pendingcount
+       * @description Requests left pending because the club became full.
+       */
+      pendingCount: number;
+    };
+    /**
+     * BattingStyle
+     * @enum {string}
+     */
+    BattingStyle: 'right' | 'left';
+    /** Body_upload_club_logo */
+    Body_upload_club_logo: {
+      /**
+       * File
+       * Format: binary
+       */
+      file: string;
+    };
+    /** Body_upload_profile_photo */
+    Body_upload_profile_photo: {
+      /**
+       * File
+       * Format: binary
+       */
+      file: string;
+    };
+    /**
+     * BowlingStyle
+     * @enum {string}
+     */
+    BowlingStyle:
+      | 'right_arm_fast'
+      | 'right_arm_medium'
+      | 'right_arm_off_spin'
+      | 'right_arm_leg_spin'
+      | 'left_arm_fast'
+      | 'left_arm_medium'
+      | 'left_arm_orthodox'
+      | 'left_arm_wrist_spin';
+    /**
+     * ClubAction
+     * @enum {string}
+     */
+    ClubAction:
+      | 'request_to_join'
+      | 'withdraw_request'
+      | 'answer_invite'
+      | 'leave'
+      | 'edit'
+      | 'manage_members'
+      | 'invite'
+      | 'archive'
+      | 'challenge'
+      | 'share'
+      | 'report';
+    /**
+     * ClubManagement
+     * @description The part of a club that only its captains see.
+     */
+    ClubManagement: {
+      /** Invitecode */
+      inviteCode: string;
+      hiddenReason: components['schemas']['ViolationReason'] | null;
+      /** Requestingplayers */
+      requestingPlayers: components['schemas']['PlayerSummary'][];
+      /** Invitedplayers */
+      invitedPlayers: components['schemas']['PlayerSummary'][];
+    };
+    /** ClubMember */
+    ClubMember: {
+      player: components['schemas']['PlayerSummary'];
+      role: components['schemas']['ClubRole'];
+      /** Allowedactions */
+      allowedActions: components['schemas']['MemberAction'][];
+    };
+    /** ClubRequest */
+    ClubRequest: {
+      /** Name */
+      name: string;
+      /**
+       * Description
+       * @default
+       */
+      description: string;
+      /** Lat */
+      lat: number;
+      /** Lng */
+      lng: number;
+      /** Localityid */
+      localityId?: number | null;
+      /**
+       * Recruiting
+       * @default false
+       */
+      recruiting: boolean;
+      /**
+       * Recruitingroles
+       * @default []
+       */
+      recruitingRoles: components['schemas']['PlayerRole'][];
+    };
+    /** ClubResponse */
+    ClubResponse: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Thumbnailurl */
+      thumbnailUrl: string | null;
+      /** Locality */
+      locality: string;
+      /** Trustscore */
+      trustScore: number;
+      /** Isnew */
+      isNew: boolean;
+      /** Logourl */
+      logoUrl: string | null;
+      /** Description */
+      description: string;
+      /** Lat */
+      lat: number;
+      /** Lng */
+      lng: number;
+      /** Localityid */
+      localityId: number;
+      /**
+       * Ownerid
+       * Format: uuid
+       */
+      ownerId: string;
+      /** Recruiting */
+      recruiting: boolean;
+      /** Recruitingroles */
+      recruitingRoles: components['schemas']['PlayerRole'][];
+      /** Matchcount */
+      matchCount: number;
+      /** Wins */
+      wins: number;
+      /** Losses */
+      losses: number;
+      /** Draws */
+      draws: number;
+      /** Recentform */
+      recentForm: components['schemas']['MatchOutcome'][];
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+      /** Isarchived */
+      isArchived: boolean;
+      /**
+       * Distancekm
+       * @description From the centre of the viewer's home locality.
+       */
+      distanceKm: number | null;
+      /** Members */
+      members: components['schemas']['ClubMember'][];
+      /** Maxmembercount */
+      maxMemberCount: number;
+      viewerStatus: components['schemas']['MembershipStatus'] | null;
+      viewerRole: components['schemas']['ClubRole'] | null;
+      management: components['schemas']['ClubManagement'] | null;
+      /** Allowedactions */
+      allowedActions: components['schemas']['ClubAction'][];
+    };
+    /**
+     * ClubRole
+     * @enum {string}
+     */
+    ClubRole: 'owner' | 'captain' | 'player';
+    /** ClubSummary */
+    ClubSummary: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Thumbnailurl */
+      thumbnailUrl: string | null;
+      /** Locality */
+      locality: string;
+      /** Trustscore */
+      trustScore: number;
+      /** Isnew */
+      isNew: boolean;
+    };
+    /** CurrentUserResponse */
+    CurrentUserResponse: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Phone */
+      phone: string;
+      /** Hasprofile */
+      hasProfile: boolean;
+      /** Displayname */
+      displayName: string | null;
+      /** Photourl */
+      photoUrl: string | null;
+      /** Thumbnailurl */
+      thumbnailUrl: string | null;
+      role: components['schemas']['PlayerRole'] | null;
+      battingStyle: components['schemas']['BattingStyle'] | null;
+      bowlingStyle: components['schemas']['BowlingStyle'] | null;
+      /** Achievements */
+      achievements: string[];
+      /** Homelat */
+      homeLat: number | null;
+      /** Homelng */
+      homeLng: number | null;
+      /** Homelocality */
+      homeLocality: string | null;
+      /** Ismoderator */
+      isModerator: boolean;
+      hiddenReason: components['schemas']['ViolationReason'] | null;
+      homePlace?: components['schemas']['PlaceResponse'] | null;
+      suspension?: components['schemas']['Suspension'] | null;
+      /**
+       * Clubs
+       * @default []
+       */
+      clubs: components['schemas']['OwnClub'][];
+    };
+    /** ErrorResponse */
+    ErrorResponse: {
+      /**
+       * Code
+       * @enum {string}
+       */
+      code:
+        | 'account_suspended'
+        | 'acting_club_hidden'
+        | 'acting_for_both_clubs'
+        | 'challenge_closed'
+        | 'challenge_expired'
+        | 'club_archived'
+        | 'club_full'
+        | 'club_limit_reached'
+        | 'club_name_taken'
+        | 'code_expired'
+        | 'code_incorrect'
+        | 'code_limit_reached'
+        | 'conflict'
+        | 'forbidden'
+        | 'image_too_large'
+        | 'internal_error'
+        | 'invalid_image'
+        | 'invalid_input'
+        | 'location_outside_india'
+        | 'match_action_unavailable'
+        | 'membership_changed'
+        | 'not_found'
+        | 'opponent_unavailable'
+        | 'player_not_in_squad'
+        | 'player_unavailable'
+        | 'profile_required'
+        | 'rate_limited'
+        | 'repeated_counter'
+        | 'resend_too_soon'
+        | 'schedule_unchanged'
+        | 'self_challenge'
+        | 'sms_delivery_failed'
+        | 'start_too_late'
+        | 'start_too_soon'
+        | 'terms_unchanged'
+        | 'unauthenticated'
+        | 'unavailable'
+        | 'verification_locked'
+        | 'winner_not_in_match';
+      /** Message */
+      message: string;
+      /**
+       * Fielderrors
+       * @description An error code for each refused field.
+       */
+      fieldErrors: {
+        [key: string]: string;
+      };
+      /** Retryafterseconds */
+      retryAfterSeconds?: number | null;
+      /** Remainingattemptcount */
+      remainingAttemptCount?: number | null;
+    };
+    /**
+     * EventType
+     * @enum {string}
+     */
+    EventType:
+      | 'ready'
+      | 'pong'
+      | 'resync'
+      | 'notification_created'
+      | 'notifications_read'
+      | 'user_changed'
+      | 'club_changed'
+      | 'challenge_changed'
+      | 'match_changed';
+    /** HTTPValidationError */
+    HTTPValidationError: {
+      /** Detail */
+      detail?: components['schemas']['ValidationError'][];
+    };
+    /** HealthResponse */
+    HealthResponse: {
+      /**
+       * Status
+       * @constant
+       */
+      status: 'ok';
+    };
+    /**
+     * MatchOutcome
+     * @enum {string}
+     */
+    MatchOutcome: 'win' | 'loss' | 'draw';
+    /**
+     * MemberAction
+     * @enum {string}
+     */
+    MemberAction: 'promote' | 'demote' | 'transfer_ownership' | 'remove';
+    /** MembershipResponse */
+    MembershipResponse: {
+      status: components['schemas']['MembershipStatus'];
+    };
+    /**
+     * MembershipStatus
+     * @enum {string}
+     */
+    MembershipStatus: 'invited' | 'requested' | 'active' | 'removed';
+    /** NearbyLocalityResponse */
+    NearbyLocalityResponse: {
+      place: components['schemas']['PlaceResponse'];
+      /** Distancekm */
+      distanceKm: number;
+    };
+    /** OwnClub */
+    OwnClub: {
+      club: components['schemas']['ClubSummary'];
+      role: components['schemas']['ClubRole'];
+    };
+    /** Page[NearbyLocalityResponse] */
+    Page_NearbyLocalityResponse_: {
+      /** Items */
+      items: components['schemas']['NearbyLocalityResponse'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[PlaceResponse] */
+    Page_PlaceResponse_: {
+      /** Items */
+      items: components['schemas']['PlaceResponse'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** PhotoResponse */
+    PhotoResponse: {
+      /** Photourl */
+      photoUrl: string | null;
+      /** Thumbnailurl */
+      thumbnailUrl: string | null;
+    };
+    /** PlaceResponse */
+    PlaceResponse: {
+      /** Id */
+      id: number;
+      /** Name */
+      name: string;
+      /** Label */
+      label: string;
+      /** City */
+      city: string;
+      /** District */
+      district: string;
+      /** State */
+      state: string;
+      /** Pincode */
+      pinCode: string;
+      /** Lat */
+      lat: number;
+      /** Lng */
+      lng: number;
+    };
+    /**
+     * PlayerRole
+     * @enum {string}
+     */
+    PlayerRole: 'batter' | 'bowler' | 'all_rounder' | 'wicketkeeper';
+    /**
+     * PlayerSummary
+     * @description A player in a list. The profile fields are null unless `visibility` is `visible`.
+     */
+    PlayerSummary: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** @default visible */
+      visibility: components['schemas']['PlayerVisibility'];
+      /** Displayname */
+      displayName?: string | null;
+      /** Thumbnailurl */
+      thumbnailUrl?: string | null;
+      role?: components['schemas']['PlayerRole'] | null;
+      battingStyle?: components['schemas']['BattingStyle'] | null;
+      bowlingStyle?: components['schemas']['BowlingStyle'] | null;
+      /** Homelocality */
+      homeLocality?: string | null;
+    };
+    /**
+     * PlayerVisibility
+     * @enum {string}
+     */
+    PlayerVisibility: 'visible' | 'anonymous' | 'deleted';
+    /** ProfileRequest */
+    ProfileRequest: {
+      /** Displayname */
+      displayName: string;
+      role: components['schemas']['PlayerRole'];
+      battingStyle: components['schemas']['BattingStyle'];
+      bowlingStyle?: components['schemas']['BowlingStyle'] | null;
+      /**
+       * Achievements
+       * @default []
+       */
+      achievements: string[];
+      /** Homelat */
+      homeLat: number;
+      /** Homelng */
+      homeLng: number;
+      /** Localityid */
+      localityId?: number | null;
+    };
+    /**
+     * RealtimeEvent
+     * @description Names what changed. The client reads the data itself over HTTP.
+     */
+    RealtimeEvent: {
+      type: components['schemas']['EventType'];
+      /** Refid */
+      refId?: string | null;
+    };
+    /** RequestCodeRequest */
+    RequestCodeRequest: {
+      /** Phone */
+      phone: string;
+    };
+    /** RequestCodeResponse */
+    RequestCodeResponse: {
+      /** Phone */
+      phone: string;
+      /** Resendafterseconds */
+      resendAfterSeconds: number;
+    };
+    /** SignInResponse */
+    SignInResponse: {
+      /** Token */
+      token: string;
+      user: components['schemas']['CurrentUserResponse'];
+    };
+    /** Suspension */
+    Suspension: {
+      /**
+       * Until
+       * @description Null for a permanent suspension.
+       */
+      until: string | null;
+      reason: components['schemas']['ViolationReason'] | null;
+    };
+    /** TransferOwnershipRequest */
+    TransferOwnershipRequest: {
+      /**
+       * Playerid
+       * Format: uuid
+       */
+      playerId: string;
+    };
+    /** ValidationError */
+    ValidationError: {
+      /** Location */
+      loc: (string | number)[];
+      /** Message */
+      msg: string;
+      /** Error Type */
+      type: string;
+      /** Input */
+      input?: unknown;
+      /** Context */
+      ctx?: Record<string, never>;
+    };
+    /** VerifyCodeRequest */
+    VerifyCodeRequest: {
+      /** Phone */
+      phone: string;
+      /** Code */
+      code: string;
+    };
+    /**
+     * ViolationReason
+     * @description The reason for a report, and for the hiding or suspension that follows it.
+     * @enum {string}
+     */
+    ViolationReason: 'abuse' | 'spam' | 'fake' | 'other';
+  };
+  responses: never;
+  parameters: never;
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type ApproveJoinRequestsRequest = components['schemas']['ApproveJoinRequestsRequest'];
+export type ApproveJoinRequestsResponse = components['schemas']['ApproveJoinRequestsResponse'];
+export type BattingStyle = components['schemas']['BattingStyle'];
+export type BodyUploadClubLogo = components['schemas']['Body_upload_club_logo'];
+export type BodyUploadProfilePhoto = components['schemas']['Body_upload_profile_photo'];
+export type BowlingStyle = components['schemas']['BowlingStyle'];
+export type ClubAction = components['schemas']['ClubAction'];
+export type ClubManagement = components['schemas']['ClubManagement'];
+export type ClubMember = components['schemas']['ClubMember'];
+export type ClubRequest = components['schemas']['ClubRequest'];
+export type ClubResponse = components['schemas']['ClubResponse'];
+export type ClubRole = components['schemas']['ClubRole'];
+export type ClubSummary = components['schemas']['ClubSummary'];
+export type CurrentUserResponse = components['schemas']['CurrentUserResponse'];
+export type ErrorResponse = components['schemas']['ErrorResponse'];
+export type EventType = components['schemas']['EventType'];
+export type HttpValidationError = components['schemas']['HTTPValidationError'];
+export type HealthResponse = components['schemas']['HealthResponse'];
+export type MatchOutcome = components['schemas']['MatchOutcome'];
+export type MemberAction = components['schemas']['MemberAction'];
+export type MembershipResponse = components['schemas']['MembershipResponse'];
+export type MembershipStatus = components['schemas']['MembershipStatus'];
+export type NearbyLocalityResponse = components['schemas']['NearbyLocalityResponse'];
+export type OwnClub = components['schemas']['OwnClub'];
+export type PageNearbyLocalityResponse = components['schemas']['Page_NearbyLocalityResponse_'];
+export type PagePlaceResponse = components['schemas']['Page_PlaceResponse_'];
+export type PhotoResponse = components['schemas']['PhotoResponse'];
+export type PlaceResponse = components['schemas']['PlaceResponse'];
+export type PlayerRole = components['schemas']['PlayerRole'];
+export type PlayerSummary = components['schemas']['PlayerSummary'];
+export type PlayerVisibility = components['schemas']['PlayerVisibility'];
+export type ProfileRequest = components['schemas']['ProfileRequest'];
+export type RealtimeEvent = components['schemas']['RealtimeEvent'];
+export type RequestCodeRequest = components['schemas']['RequestCodeRequest'];
+export type RequestCodeResponse = components['schemas']['RequestCodeResponse'];
+export type SignInResponse = components['schemas']['SignInResponse'];
+export type Suspension = components['schemas']['Suspension'];
+export type TransferOwnershipRequest = components['schemas']['TransferOwnershipRequest'];
+export type ValidationError = components['schemas']['ValidationError'];
+export type VerifyCodeRequest = components['schemas']['VerifyCodeRequest'];
+export type ViolationReason = components['schemas']['ViolationReason'];
+export type $defs = Record<string, never>;
+export interface operations {
+  request_code: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['RequestCodeRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['RequestCodeResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  verify_code: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['VerifyCodeRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['SignInResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  sign_out: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  upload_club_logo: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'multipart/form-data': components['schemas']['Body_upload_club_logo'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PhotoResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  delete_club_logo: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  create_club: {
+    parameters: {
+      query?: never;
+      header?: {
+        'Idempotency-Key'?: string | null;
+      };
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ClubRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ClubResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_club: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ClubResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  update_club: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ClubRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ClubResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  archive_club: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_club_by_invite_code: {
+    parameters: {
+      query: {
+        /** @description A code, or text that contains an invite link. */
+        code: string;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ClubResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  revoke_invite_code: {
+    parameters: {
+      query: {
+        /** @description A code, or text that contains an invite link. */
+        code: string;
+      };
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  check_health: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HealthResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  invite_player: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+        player_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['MembershipResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  withdraw_invite: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+        player_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  accept_invite: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  decline_invite: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  request_to_join: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['MembershipResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  withdraw_join_request: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  approve_join_request: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+        player_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  approve_join_requests: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ApproveJoinRequestsRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ApproveJoinRequestsResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  decline_join_request: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+        player_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  get_current_user: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CurrentUserResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  update_profile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProfileRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['CurrentUserResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  leave_club: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  remove_member: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+        player_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  promote_member: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+        player_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  demote_captain: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+        player_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  transfer_ownership: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        club_id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['TransferOwnershipRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  search_places: {
+    parameters: {
+      query: {
+        q: string;
+        lat?: number | null;
+        lng?: number | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_PlaceResponse_'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  list_nearest_localities: {
+    parameters: {
+      query: {
+        lat: number;
+        lng: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_NearbyLocalityResponse_'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  upload_profile_photo: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'multipart/form-data': components['schemas']['Body_upload_profile_photo'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PhotoResponse'];
+        };
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  delete_profile_photo: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description The request can be sent again. */
+      503: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+      /** @description The request was refused. */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorResponse'];
+        };
+      };
+    };
+  };
+  receive_realtime_eventrealtime_event_post: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['RealtimeEvent'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': unknown;
+        };
+      };
+      /** @description Validation Error */
+      422: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HTTPValidationError'];
+        };
+      };
+    };
+  };
+}

@@ -1,0 +1,69 @@
+import { createReducer } from '@reduxjs/toolkit';
+import { REMEMBER_REHYDRATED, rememberEnhancer } from 'redux-remember';
+
+import { API_SCHEMA_HASH } from '../services/api';
+import { preferencesSlice } from './preferencesSlice';
+
+const TOKEN_KEY = 'token';
+const PERSISTED_KEYS = [
+  TOKEN_KEY,
+  'session',
+  'preferences',
+  'pendingRoute',
+  'drafts',
+  'offlineCache',
+];
+
+function createStorageDriver({ tokenStorage, keyValueStorage }) {
+  const saveToken = token => (token ? tokenStorage.setToken(token) : tokenStorage.clearToken());
+  const readValue = key =>
+    key === TOKEN_KEY ? tokenStorage.getToken() : keyValueStorage.getItem(key);
+
+  return {
+    // redux-remember discards every key when one read fails, so an unreadable value is a miss.
+    getItem: key => readValue(key).catch(() => null),
+    setItem: (key, value) =>
+      key === TOKEN_KEY ? saveToken(value) : keyValueStorage.setItem(key, value),
+  };
+}
+
+function serializeValue(value, key) {
+  return key === TOKEN_KEY ? value : JSON.stringify(value);
+}
+
+function parseValue(text, key) {
+  try {
+    return key === TOKEN_KEY ? text : JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+// A key that is left undefined starts from its slice's initial state.
+function discardInvalidState({ token, session, drafts, offlineCache, preferences, pendingRoute }) {
+  const deviceState = {
+    pendingRoute,
+    preferences: { ...preferencesSlice.getInitialState(), ...preferences },
+  };
+  // The iOS keychain outlives an uninstall, so a token alone is not a session.
+  if (!token || !session?.user) {
+    return deviceState;
+  }
+  const isCacheCurrent = offlineCache?.schemaHash === API_SCHEMA_HASH;
+  return { ...deviceState, token, session, drafts, ...(isCacheCurrent && { offlineCache }) };
+}
+
+export function createPersistenceEnhancer(services) {
+  return rememberEnhancer(createStorageDriver(services), PERSISTED_KEYS, {
+    prefix: '',
+    serialize: serializeValue,
+    unserialize: parseValue,
+    migrate: discardInvalidState,
+  });
+}
+
+export const isRehydratedReducer = createReducer(false, builder =>
+  builder.addCase(REMEMBER_REHYDRATED, () => true),
+);
+
+export const selectIsRehydrated = state => state.isRehydrated;

@@ -1,0 +1,32 @@
+const WHOLE_NUMBER_PATTERN = /^₹?\s*\d+((,\d{2,3})*,\d{3})?$/;
+
+/** Counts as the server does: in code points, after trimming. */
+function countCharacters(text) {
+  return [...text.trim()].length;
+}
+
+/** Parses "20", "1,500" or "₹1500". Any other text, such as "500.50" or "1e3", gives NaN. */
+export function parseWholeNumber(value) {
+  const text = String(value).trim();
+  return WHOLE_NUMBER_PATTERN.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
+}
+
+/** Builds react-hook-form rules from a text field's entry in the generated `limits`. */
+export function createTextRules({ minLength = 0, maxLength }, message) {
+  return {
+    validate: text => {
+      const length = countCharacters(text);
+      return (length >= minLength && length <= maxLength) || message;
+    },
+  };
+}
+
+/** Builds react-hook-form rules from an integer field's entry in the generated `limits`. */
+export function createWholeNumberRules({ minimum, maximum }, message) {
+  return {
+    validate: text => {
+      const number = parseWholeNumber(text);
+      return (number >= minimum && number <= maximum) || message;
+    },
+  };
+}
