@@ -1,6 +1,8 @@
 """The development server: the real API with a fake SMS gateway and an adjustable clock."""
 
+import asyncio
 import os
+from contextlib import aclosing
 from pathlib import Path
 
 import typer
@@ -15,8 +17,11 @@ from dev.database import (
 from dev.routes import create_dev_router
 from dev.settings import build_development_settings
 from dev.sms import ConsoleSmsGateway
+from tappa.core.database import Database
 from tappa.core.logging import configure_logging
 from tappa.main import UVICORN_OPTIONS, create_app
+from tappa.places.loading import load_places
+from tappa.places.service import has_places
 
 HOST = "127.0.0.1"
 DEFAULT_API_PORT = 8000
@@ -27,6 +32,14 @@ def prepare_database(database_url: str) -> None:
     create_database_if_missing(database_url)
     typer.echo("Migrating the database")
     migrate_database(database_url)
+    asyncio.run(load_initial_data(database_url))
+
+
+async def load_initial_data(database_url: str) -> None:
+    async with aclosing(Database(database_url)) as database:
+        if not await database.run_read(has_places):
+            typer.echo("Loading the gazetteer (first start only)")
+            typer.echo(f"Loaded {await load_places(database)} places")
 
 
 def main() -> None:

@@ -9,8 +9,11 @@ NOISE_PATTERN = re.compile(r"[(\[][^)\]]*[)\]]?|,.*|[_?`]")
 # B.O, SO, G.P.O. and their variants, such as NDTSO: a non-delivery town sub office.
 OFFICE_SUFFIX_PATTERN = re.compile(
     r"(?i:[\s.-]+(?:GDS|N?DT?|ED?|T|L)?\s?(?:G\.?\s?P|H\.?P|[BSHP])\.?\s?O(?![a-z]).*)"
+    r"|(?i: (?:head |sub )?post office.*)"
     r"|(?<=[a-z])(?:GDS|N?DT?|ED?)?[BSH]\.?O\b.*"
 )
+SECTOR_PATTERN = re.compile(r"\bsec(?:t|tor)?[\s.-]*0?(?=\d)", re.IGNORECASE)
+WORD_START_PATTERN = re.compile(r"(?<![^\s.])[a-z]")
 INSTITUTION_PATTERN = re.compile(
     r"\b(?:college|university|institute|school|vidyalaya|vidyapeeth|academy|campus|polytechnic"
     r"|factory|mills?|refinery|colliery|project|plant|works|press"
@@ -30,7 +33,8 @@ def clean_name(source_name: str) -> str:
     """Return "Indiranagar" for "Indiranagar S.O (Bengaluru)"."""
     words = NOISE_PATTERN.sub(" ", remove_latin_accents(source_name)).split()
     name = OFFICE_SUFFIX_PATTERN.sub("", " ".join(words)).strip(" .-)")
-    return name.title() if name.isupper() or name[:1].islower() else name
+    name = SECTOR_PATTERN.sub("Sector ", name.title() if name.isupper() else name)
+    return WORD_START_PATTERN.sub(lambda match: match[0].upper(), name)
 
 
 def format_region_name(source_name: str) -> str:

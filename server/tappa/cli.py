@@ -1,7 +1,11 @@
 """Operator commands: `python -m tappa.cli --help`."""
 
+import asyncio
 import json
+from collections.abc import Awaitable, Callable
+from contextlib import aclosing
 from pathlib import Path
+from typing import Annotated, TypeVar
 
 import typer
 import uvicorn
@@ -9,10 +13,15 @@ from pydantic import ValidationError
 
 from tappa.api.app import create_api
 from tappa.auth.sms import SmsSettings
+from tappa.core.database import Database
 from tappa.core.settings import Settings
 from tappa.main import UVICORN_OPTIONS
+from tappa.places.loading import load_places
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
+
+ResultT = TypeVar("ResultT")
+DatabaseUrl = Annotated[str, typer.Option(envvar="DATABASE_URL")]
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
@@ -41,6 +50,20 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
 def export_openapi(output_path: Path = OPENAPI_PATH) -> None:
     """Write the OpenAPI file from which the app's API client is generated."""
     output_path.write_text(json.dumps(create_api().openapi(), indent=2) + "\n")
+
+
+@cli.command("load-places")
+def load_gazetteer(database_url: DatabaseUrl) -> None:
+    """Insert or update the places of the bundled gazetteer."""
+    place_count = asyncio.run(_run_with_database(database_url, load_places))
+    typer.echo(f"Loaded {place_count} places")
+
+
+async def _run_with_database(
+    database_url: str, operation: Callable[[Database], Awaitable[ResultT]]
+) -> ResultT:
+    async with aclosing(Database(database_url)) as database:
+        return await operation(database)
 
 
 if __name__ == "__main__":

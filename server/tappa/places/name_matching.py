@@ -24,7 +24,8 @@ MIN_TRIGRAM_MATCH_LENGTH = 5
 EXACT_SCORE = 6.0
 PREFIX_SCORE = 4.5
 PHONETIC_BASE_SCORE = 3.8
-SIMILARITY_FACTOR = 5.0
+DISSIMILARITY_PENALTY = 8.0
+MIN_SIMILARITY = 0.4
 DISTANCE_PENALTY_FACTOR = 1.5
 DISTANCE_SCALE_KM = 20
 
@@ -41,6 +42,7 @@ class MatchRule(NamedTuple):
 
 
 async def list_places_by_name(session: AsyncSession, query: NameQuery) -> list[Place]:
+    await _set_similarity_threshold(session)
     rules = _build_match_rules(query.key)
     score: ColumnElement[Any] = case(*rules) + col(PlaceSearchName.weight)
     if query.origin is not None:
@@ -62,6 +64,13 @@ async def list_places_by_name(session: AsyncSession, query: NameQuery) -> list[P
     return list((await session.exec(statement)).unique())[:MAX_RESULT_COUNT]
 
 
+async def _set_similarity_threshold(session: AsyncSession) -> None:
+    """Configure the % operator until the transaction ends."""
+    is_local = True
+    setting = func.set_config("pg_trgm.similarity_threshold", str(MIN_SIMILARITY), is_local)
+    await session.exec(select(setting))
+
+
 def _build_match_rules(key: str) -> list[MatchRule]:
     """Return the rules that apply to `key`. A name gets the score of the first that it meets."""
     name_key = col(PlaceSearchName.key)
@@ -76,13 +85,15 @@ def _build_match_rules(key: str) -> list[MatchRule]:
         is_phonetic_match = col(PlaceSearchName.phonetic_key) == build_phonetic_key(key)
         rules.append(MatchRule(is_phonetic_match, similarity + PHONETIC_BASE_SCORE))
     if len(latin_key) >= MIN_TRIGRAM_MATCH_LENGTH:
-        rules.append(MatchRule(name_key.bool_op("%")(latin_key), similarity * SIMILARITY_FACTOR))
+        trigram_score = EXACT_SCORE - DISSIMILARITY_PENALTY * (1 - similarity)
+        rules.append(MatchRule(name_key.bool_op("%")(latin_key), trigram_score))
     return rules
 
 
 def _build_prefix_filter(prefix: str) -> ColumnElement[bool]:
     # A prepared statement can use the index for a range, but not for LIKE with a parameter.
-    has_prefix = col(PlaceSearchName.key).between(prefix, prefix + chr(sys.maxunicode))
+    name_key = col(PlaceSearchName.key)
+    has_prefix = and_(name_key >= prefix, name_key < prefix + chr(sys.maxunicode))
     if len(prefix) >= MIN_ALIAS_PREFIX_LENGTH:
         return has_prefix
     return and_(has_prefix, ~col(PlaceSearchName.is_alias))

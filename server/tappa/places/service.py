@@ -9,6 +9,10 @@ MAX_LOCALITY_DISTANCE_KM = 100
 NEARBY_LOCALITY_COUNT = 5
 
 
+async def has_places(session: AsyncSession) -> bool:
+    return (await session.exec(select(Place.id).limit(1))).first() is not None
+
+
 async def list_nearest_localities(
     session: AsyncSession, point: Point, limit: int = NEARBY_LOCALITY_COUNT
 ) -> list[Place]:
