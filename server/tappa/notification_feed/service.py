@@ -1,0 +1,109 @@
+"""Reads notifications together with the names and terms that their text needs."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, func, select, tuple_
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
+
+from tappa.clubs.models import Club
+from tappa.clubs.schemas import ClubSummary
+from tappa.core.errors import NotFoundError
+from tappa.core.pagination import Page, PageQuery, TimestampCursor, build_page
+from tappa.notification_feed.answers import get_answer_statuses
+from tappa.notification_feed.schemas import AnswerStatus, NotificationResponse
+from tappa.notification_feed.terms import SubjectTerms, get_terms_by_ref_id
+from tappa.notification_feed.visibility import (
+    NOTIFICATIONS_WITH_NAMES,
+    build_notification_visibility_filter,
+)
+from tappa.notifications.models import IS_UNREAD, Notification
+from tappa.users.models import User
+from tappa.users.summaries import build_player_summary
+
+# The badge shows "99+" from this count on.
+MAX_UNREAD_COUNT = 100
+
+NotificationRow = tuple[Notification, Club | None, User | None]
+
+
+async def list_notifications(
+    session: AsyncSession, *, viewer_id: UUID, query: PageQuery
+) -> Page[NotificationResponse]:
+    statement = (
+        _select_visible_notifications(viewer_id)
+        .order_by(col(Notification.created_at).desc(), col(Notification.id).desc())
+        .limit(query.limit + 1)
+    )
+    if query.cursor:
+        cursor = TimestampCursor.decode(query.cursor)
+        statement = statement.where(
+            tuple_(Notification.created_at, Notification.id) < (cursor.timestamp, cursor.id)
+        )
+    return build_page(
+        await _build_responses(session, (await session.exec(statement)).all(), viewer_id),
+        limit=query.limit,
+        build_item=lambda item: item,
+        build_cursor=lambda item: TimestampCursor(timestamp=item.created_at, id=item.id),
+    )
+
+
+async def get_notification(
+    session: AsyncSession, *, notification_id: UUID, viewer_id: UUID
+) -> NotificationResponse:
+    statement = _select_visible_notifications(viewer_id).where(Notification.id == notification_id)
+    row = (await session.exec(statement)).first()
+    if row is None:
+        raise NotFoundError("notification_id does not exist")
+    [response] = await _build_responses(session, [row], viewer_id)
+    return response
+
+
+async def count_unread_notifications(session: AsyncSession, *, viewer_id: UUID) -> int:
+    unread_ids = (
+        select(Notification.id)
+        .select_from(NOTIFICATIONS_WITH_NAMES)
+        .where(IS_UNREAD, build_notification_visibility_filter(viewer_id))
+        .limit(MAX_UNREAD_COUNT)
+    )
+    return (await session.exec(select(func.count()).select_from(unread_ids.subquery()))).one()
+
+
+def _select_visible_notifications(viewer_id: UUID) -> Select[Notification, Club, User]:
+    return (
+        select(Notification, Club, User)
+        .select_from(NOTIFICATIONS_WITH_NAMES)
+        .where(build_notification_visibility_filter(viewer_id))
+    )
+
+
+async def _build_responses(
+    session: AsyncSession, rows: Sequence[NotificationRow], viewer_id: UUID
+) -> list[NotificationResponse]:
+    notifications = [notification for notification, _club, _actor in rows]
+    terms_by_ref_id = await get_terms_by_ref_id(session, [row.ref_id for row in notifications])
+    answer_statuses = await get_answer_statuses(session, notifications, viewer_id)
+    return [_build_response(row, terms_by_ref_id, answer_statuses) for row in rows]
+
+
+def _build_response(
+    row: NotificationRow,
+    terms_by_ref_id: dict[UUID, SubjectTerms],
+    answer_statuses: dict[UUID, AnswerStatus],
+) -> NotificationResponse:
+    notification, club, actor = row
+    terms = terms_by_ref_id.get(notification.ref_id, SubjectTerms())
+    return NotificationResponse(
+        id=notification.id,
+        type=notification.type,
+        subject=notification.type.subject,
+        ref_id=notification.ref_id,
+        read=notification.read,
+        created_at=notification.created_at,
+        club=ClubSummary.model_validate(club) if club else None,
+        player=build_player_summary(actor) if actor else None,
+        terms=terms.current,
+        previous_terms=terms.previous,
+        answer_status=answer_statuses.get(notification.id),
+    )
