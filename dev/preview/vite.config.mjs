@@ -17,6 +17,8 @@ const serverOptions = {
 export default defineConfig({
   root: import.meta.dirname,
   base: '/preview/',
+  // In the default mode, Expo's runtime would try to connect to Metro's development sockets.
+  mode: 'preview',
   clearScreen: false,
   plugins: [rnw({ babel: { plugins: ['react-native-worklets/plugin'] } })],
   // Vite's default also reads jsnext:main, which gives moment's locales a second copy of moment.
