@@ -14,6 +14,7 @@ from dev.database import (
     get_development_database_url,
     migrate_database,
 )
+from dev.logins import DEV_LOGINS
 from dev.routes import create_dev_router
 from dev.settings import build_development_settings
 from dev.sms import ConsoleSmsGateway
@@ -27,12 +28,21 @@ HOST = "127.0.0.1"
 DEFAULT_API_PORT = 8000
 MEDIA_DIRECTORY = Path(__file__).parent.parent / ".media"
 
+cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
-def prepare_database(database_url: str) -> None:
+
+@cli.command("prepare")
+def prepare_database() -> None:
+    """Create, migrate and fill the database as needed, then list the test logins."""
+    database_url = get_development_database_url()
     create_database_if_missing(database_url)
     typer.echo("Migrating the database")
     migrate_database(database_url)
     asyncio.run(load_initial_data(database_url))
+
+    typer.echo("Test logins (each code is printed here and shown beside the preview):")
+    for login in DEV_LOGINS:
+        typer.echo(f"  {login.phone}  {login.display_name}: {login.description}")
 
 
 async def load_initial_data(database_url: str) -> None:
@@ -42,7 +52,9 @@ async def load_initial_data(database_url: str) -> None:
             typer.echo(f"Loaded {await load_places(database)} places")
 
 
-def main() -> None:
+@cli.command("serve")
+def serve_api() -> None:
+    """Serve the API on loopback at API_PORT."""
     port = int(os.environ.get("API_PORT", DEFAULT_API_PORT))
     settings = build_development_settings(
         database_url=get_development_database_url(),
@@ -50,7 +62,6 @@ def main() -> None:
         public_url=f"http://{HOST}:{port}",
     )
     configure_logging()
-    prepare_database(settings.database_url)
 
     sms_gateway, clock = ConsoleSmsGateway(), AdjustableClock()
     app = create_app(settings, sms_gateway, clock)
@@ -59,4 +70,4 @@ def main() -> None:
 
 
 if __name__ == "__main__":
-    main()
+    cli()
