@@ -1,0 +1,28 @@
+"""Users with a membership of the `captain` fixture's club."""
+
+import pytest
+
+from tappa.clubs.models import ClubRole, MembershipStatus
+from tests.factories import create_member
+
+
+@pytest.fixture
+async def member(database, captain):
+    return await create_member(database, club_id=captain.club_id)
+
+
+@pytest.fixture
+async def co_captain(database, captain):
+    return await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
+
+
+@pytest.fixture
+async def requester(database, captain):
+    return await create_member(database, club_id=captain.club_id, status=MembershipStatus.REQUESTED)
+
+
+@pytest.fixture
+async def invitee(database, captain):
+    return await create_member(
+        database, club_id=captain.club_id, status=MembershipStatus.INVITED, invited_by=captain.id
+    )

@@ -1,0 +1,83 @@
+from uuid import uuid4
+
+from tappa.clubs.models import Club
+from tappa.users.models import ViolationReason
+from tests.clubs.requests import get_club
+from tests.factories import create_block, create_user
+from tests.rows import update_row
+
+
+async def test_squad_lists_owner_then_captains_then_players(client, member, co_captain, captain):
+    response = await get_club(client, captain.club_id, member)
+
+    member_ids = [item["player"]["id"] for item in response.json()["members"]]
+    assert member_ids == [str(captain.id), str(co_captain.id), str(member.id)]
+
+
+async def test_distance_is_from_the_home_locality(client, opponent, player):
+    response = await get_club(client, opponent.club_id, player)
+
+    assert response.json()["distanceKm"] == 6.1
+
+
+async def test_user_without_a_profile_gets_no_distance(client, database, captain):
+    user = await create_user(database)
+
+    response = await get_club(client, captain.club_id, user)
+
+    assert response.json()["distanceKm"] is None
+
+
+async def test_captain_sees_the_invited_players(client, co_captain, invitee):
+    response = await get_club(client, co_captain.club_id, co_captain)
+
+    [invited_player] = response.json()["management"]["invitedPlayers"]
+    assert invited_player["id"] == str(invitee.id)
+
+
+async def test_member_does_not_see_the_management_fields(client, member):
+    response = await get_club(client, member.club_id, member)
+
+    assert response.json()["management"] is None
+
+
+async def test_blocked_member_is_an_anonymous_row(client, database, captain, member):
+    await create_block(database, blocker=member, blocked=captain)
+
+    response = await get_club(client, captain.club_id, captain)
+
+    blocked_player = response.json()["members"][1]["player"]
+    assert (blocked_player["visibility"], blocked_player["displayName"]) == ("anonymous", None)
+
+
+async def test_club_of_a_blocked_captain_looks_missing(client, database, co_captain, player):
+    await create_block(database, blocker=player, blocked=co_captain)
+
+    response = await get_club(client, co_captain.club_id, player)
+
+    assert response.status_code == 404
+    assert response.json() == (await get_club(client, uuid4(), player)).json()
+
+
+async def test_own_club_stays_visible_after_blocking_its_owner(client, database, captain, member):
+    await create_block(database, blocker=member, blocked=captain)
+
+    response = await get_club(client, member.club_id, member)
+
+    assert response.status_code == 200
+
+
+async def test_hidden_club_returns_404_to_outsiders(client, database, captain, player):
+    await update_row(database, Club, captain.club_id, hidden_reason=ViolationReason.SPAM)
+
+    response = await get_club(client, captain.club_id, player)
+
+    assert response.status_code == 404
+
+
+async def test_captain_of_a_hidden_club_sees_the_reason(client, database, captain):
+    await update_row(database, Club, captain.club_id, hidden_reason=ViolationReason.SPAM)
+
+    response = await get_club(client, captain.club_id, captain)
+
+    assert response.json()["management"]["hiddenReason"] == "spam"

@@ -1,0 +1,107 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+
+from tappa.clubs.models import Club
+from tests.clubs.requests import post_club
+from tests.factories import create_club
+from tests.localities import KARVE_NAGAR
+from tests.rows import list_rows
+
+
+@pytest.fixture
+async def owner_at_limit(database, player):
+    for _ in range(3):
+        await create_club(database, owner=player)
+    return player
+
+
+async def test_creator_becomes_the_owner(client, player):
+    response = await post_club(client, player)
+
+    [member] = response.json()["members"]
+    assert response.status_code == 201
+    assert (member["player"]["id"], member["role"]) == (str(player.id), "owner")
+
+
+async def test_new_club_starts_at_trust_score_50(client, player):
+    response = await post_club(client, player)
+
+    assert (response.json()["trustScore"], response.json()["isNew"]) == (50, True)
+
+
+async def test_locality_defaults_to_the_nearest(client, player):
+    response = await post_club(client, player)
+
+    assert response.json()["locality"] == "Kothrud, Pune"
+
+
+async def test_chosen_locality_overrides_the_nearest(client, player):
+    response = await post_club(client, player, localityId=KARVE_NAGAR.id)
+
+    assert response.json()["locality"] == "Karve Nagar, Pune"
+
+
+async def test_recruiting_roles_are_stored_without_duplicates(client, player):
+    roles = ["wicketkeeper", "bowler", "bowler"]
+
+    response = await post_club(client, player, recruiting=True, recruitingRoles=roles)
+
+    assert response.json()["recruitingRoles"] == ["bowler", "wicketkeeper"]
+
+
+async def test_recruiting_roles_are_dropped_when_recruiting_is_off(client, player):
+    response = await post_club(client, player, recruiting=False, recruitingRoles=["bowler"])
+
+    assert response.json()["recruitingRoles"] == []
+
+
+async def test_description_over_500_characters_returns_422(client, player):
+    response = await post_club(client, player, description="a" * 501)
+
+    assert response.status_code == 422
+
+
+async def test_fourth_club_in_a_day_returns_429(client, clock, owner_at_limit):
+    clock.advance_time(timedelta(hours=23))
+
+    response = await post_club(client, owner_at_limit)
+
+    assert response.status_code == 429
+    assert response.json()["code"] == "club_limit_reached"
+    assert response.headers["Retry-After"] == "3600"
+
+
+async def test_club_limit_ends_after_a_day(client, clock, owner_at_limit):
+    clock.advance_time(timedelta(days=1))
+
+    response = await post_club(client, owner_at_limit)
+
+    assert response.status_code == 201
+
+
+async def test_concurrent_requests_create_at_most_3_clubs(client, player):
+    responses = await asyncio.gather(
+        *(post_club(client, player, name=f"Club {index}") for index in range(5))
+    )
+
+    assert sorted(response.status_code for response in responses) == [201, 201, 201, 429, 429]
+
+
+async def test_retried_request_returns_the_same_club(client, player):
+    first_response = await post_club(client, player, idempotency_key="key-1")
+
+    response = await post_club(client, player, idempotency_key="key-1")
+
+    assert response.status_code == 201
+    assert response.json()["id"] == first_response.json()["id"]
+
+
+async def test_concurrent_retries_create_one_club(client, database, player):
+    responses = await asyncio.gather(
+        *(post_club(client, player, idempotency_key="key-1") for _ in range(4))
+    )
+
+    [club] = await list_rows(database, Club)
+    assert {response.json()["id"] for response in responses} == {str(club.id)}
