@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, delete
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.access import get_club_access, require_club_action
@@ -92,9 +92,9 @@ async def replace_owner(
 
 async def delete_user_memberships(session: AsyncSession, user_id: UUID) -> None:
     """Erase the memberships of a user who no longer owns a club."""
-    statement = delete(Membership).where(col(Membership.user_id) == user_id)
-    for club_id in (await session.scalars(statement.returning(col(Membership.club_id)))).all():
-        await publish_club_change(session, club_id)
+    for membership in await session.exec(select(Membership).where(Membership.user_id == user_id)):
+        await session.delete(membership)
+        await publish_club_change(session, membership.club_id)
 
 
 async def _get_member(session: AsyncSession, club_id: UUID, user_id: UUID) -> Membership:
