@@ -1,0 +1,17 @@
+import { API_URL } from '../config';
+
+export function buildClubLink(clubId) {
+  return `${API_URL}/c/${clubId}`;
+}
+
+export function buildChallengeLink(challengeId) {
+  return `${API_URL}/ch/${challengeId}`;
+}
+
+export function buildMatchLink(matchId) {
+  return `${API_URL}/m/${matchId}`;
+}
+
+export function buildInviteLink(inviteCode) {
+  return `${API_URL}/join/${inviteCode}`;
+}
