@@ -1,0 +1,139 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Text } from 'react-native';
+
+import {
+  createClubSummary,
+  createErrorResponse,
+  createNetworkError,
+  delayForever,
+  getCurrentRoute,
+  mockRoute,
+  renderScreen,
+} from '../../../dev/testing';
+import { Routes } from '../../navigation/routes';
+import { api, useGetClubQuery } from '../../services/api';
+import { QueryView } from './QueryView';
+
+const CLUB_ROUTE = 'GET /clubs/:clubId';
+const club = createClubSummary({ name: 'Riverside XI' });
+const renamedClub = { ...club, name: 'Riverside CC' };
+
+function ClubNameScreen() {
+  const query = useGetClubQuery({ clubId: club.id });
+
+  return <QueryView query={query}>{({ name }) => <Text>{name}</Text>}</QueryView>;
+}
+
+function renderClub(response, options) {
+  return renderScreen(ClubNameScreen, { api: { [CLUB_ROUTE]: response }, ...options });
+}
+
+async function renderStoredClub() {
+  const result = await renderClub(club);
+  await screen.findByText(club.name);
+  await waitFor(async () => {
+    expect(await result.services.keyValueStorage.getItem('offlineCache')).toContain(club.name);
+  });
+  return result;
+}
+
+describe('without content', () => {
+  it('shows a placeholder while loading', async () => {
+    await renderClub(delayForever);
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('adds a spinner to a slow load', async () => {
+    await renderClub(delayForever);
+
+    await waitFor(() => expect(screen.getAllByLabelText('Loading')).toHaveLength(2));
+  });
+
+  it('loads on Retry after a failure', async () => {
+    const { user } = await renderClub(createNetworkError());
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    mockRoute(CLUB_ROUTE, club);
+
+    await user.press(retryButton);
+
+    expect(await screen.findByText(club.name)).toBeOnTheScreen();
+  });
+
+  it('offers a way back from a missing resource', async () => {
+    const { user } = await renderClub(createErrorResponse(404, 'not_found'));
+
+    await user.press(await screen.findByRole('button', { name: 'Go back' }));
+
+    expect(getCurrentRoute().name).toBe(Routes.MAIN_TABS);
+  });
+
+  it('loads when the connection returns', async () => {
+    const { services } = await renderClub(club, { isOffline: true });
+    await screen.findByText('You’re offline');
+
+    await act(() => services.connectivity.setOnline(true));
+
+    expect(await screen.findByText(club.name)).toBeOnTheScreen();
+  });
+});
+
+describe('with content', () => {
+  it('refetches after a write under a related tag', async () => {
+    const { store } = await renderStoredClub();
+    mockRoute('PUT /clubs/:clubId/join-request', null);
+    mockRoute(CLUB_ROUTE, renamedClub);
+
+    await act(() => store.dispatch(api.endpoints.requestToJoin.initiate({ clubId: club.id })));
+
+    expect(await screen.findByText(renamedClub.name)).toBeOnTheScreen();
+  });
+
+  it('refetches when the app returns to the foreground', async () => {
+    AppState.addEventListener.mockClear();
+    await renderStoredClub();
+    mockRoute(CLUB_ROUTE, renamedClub);
+
+    await act(() =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+    );
+
+    expect(await screen.findByText(renamedClub.name)).toBeOnTheScreen();
+  });
+});
+
+describe('after a restart', () => {
+  it('shows the stored content under the Offline bar', async () => {
+    const { services } = await renderStoredClub();
+
+    await renderClub(renamedClub, { services, isOffline: true });
+
+    expect(await screen.findByText(club.name)).toBeOnTheScreen();
+    expect(screen.getByText(/^Offline · updated /)).toBeOnTheScreen();
+  });
+
+  it('shows the stored content while the request is pending', async () => {
+    const { services } = await renderStoredClub();
+
+    await renderClub(delayForever, { services });
+
+    expect(await screen.findByText(club.name)).toBeOnTheScreen();
+  });
+
+  it('replaces the stored content with the response', async () => {
+    const { services } = await renderStoredClub();
+
+    await renderClub(renamedClub, { services });
+
+    expect(await screen.findByText(renamedClub.name)).toBeOnTheScreen();
+  });
+
+  it('removes stored content that is no longer available', async () => {
+    const { services } = await renderStoredClub();
+
+    const { store } = await renderClub(createErrorResponse(404, 'not_found'), { services });
+
+    expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();
+    expect(store.getState().offlineCache.entries).toEqual({});
+  });
+});
