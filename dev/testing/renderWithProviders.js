@@ -23,11 +23,11 @@ export async function renderWithProviders(navigator, options) {
   if (currentUser) {
     await storeSession(services, { token: 'test-token', user: currentUser });
   }
+  const store = await createTestStore(services);
   if (options.isOffline) {
     services.connectivity.setOnline(false);
   }
 
-  const store = await createTestStore(services);
   await render(
     <AppProviders services={services} store={store}>
       {navigator}

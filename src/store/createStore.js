@@ -3,6 +3,7 @@ import { rememberReducer } from 'redux-remember';
 
 import { api } from '../services/api';
 import { connectivitySlice } from './connectivitySlice';
+import { deviceLocationSlice } from './deviceLocationSlice';
 import { draftsSlice } from './draftsSlice';
 import { offlineCacheMiddleware } from './offlineCacheMiddleware';
 import { offlineCacheSlice } from './offlineCacheSlice';
@@ -16,6 +17,7 @@ import { toastsSlice } from './toastsSlice';
 const rootReducer = combineSlices(
   api,
   connectivitySlice,
+  deviceLocationSlice,
   draftsSlice,
   offlineCacheSlice,
   pendingRouteSlice,

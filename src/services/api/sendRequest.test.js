@@ -3,7 +3,6 @@ import { HttpResponse } from 'msw';
 import {
   createErrorResponse,
   createNetworkError,
-  delayForever,
   mockRoute,
 } from '../../../dev/testing/mockServer';
 import { getErrorMessage } from './errorMessages';
@@ -13,7 +12,16 @@ function requestPlaces({ token = null, params } = {}) {
   return sendRequest({ url: '/places', params }, { getState: () => ({ token }) });
 }
 
-afterEach(() => jest.useRealTimers());
+function rejectOnAbort({ signal }) {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('Aborted')));
+  });
+}
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 it('sends the token as a bearer header', async () => {
   const requests = mockRoute('GET /places', {});
@@ -63,12 +71,13 @@ it.each([
 });
 
 it('times out after 15 seconds', async () => {
-  mockRoute('GET /places', delayForever);
-  jest.useFakeTimers();
+  jest.spyOn(globalThis, 'fetch').mockImplementation(rejectOnAbort);
+  jest.useFakeTimers({ now: 0 });
 
   const result = requestPlaces();
-  await jest.advanceTimersByTimeAsync(15_000);
+  await jest.runAllTimersAsync();
 
+  expect(Date.now()).toBe(15_000);
   expect((await result).error).toMatchObject({ code: 'connection_failed', isRetryable: true });
 });
 
