@@ -52,7 +52,7 @@ class ReminderType(StrEnum):
 
 
 class Reminder(Schema):
-    """A notification that the phone schedules itself, so that it appears while the app is closed."""
+    """A notification that the phone schedules itself, to appear while the app is closed."""
 
     type: ReminderType
     trigger_at: datetime
