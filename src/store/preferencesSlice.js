@@ -8,6 +8,7 @@ const initialState = {
   language: null,
   discoverRadiusKm: 25,
   areNotificationsEnabled: true,
+  hasSeenNotificationPrompt: false,
 };
 
 export const preferencesSlice = createSlice({

@@ -40,3 +40,5 @@ export const tokenReducer = createReducer(null, builder =>
     .addCase(startSession, (state, { payload }) => payload.token)
     .addCase(endSession, () => null),
 );
+
+export const selectToken = state => state.token;

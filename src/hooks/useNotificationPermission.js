@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { api } from '../services/api';
+import { PermissionStatus } from '../services/statuses';
+import { useServices } from './useServices';
+
+/**
+ * `status` is null until it has been read. `requestPermission` opens the system settings when the
+ * system no longer shows its prompt.
+ */
+export function useNotificationPermission() {
+  const dispatch = useDispatch();
+  const { links, localNotifications } = useServices();
+  const [status, setStatus] = useState(null);
+
+  useEffect(() => {
+    const updateStatus = () => localNotifications.getPermissionStatus().then(setStatus);
+    updateStatus();
+    const subscription = AppState.addEventListener('change', updateStatus);
+    return () => subscription.remove();
+  }, [localNotifications]);
+
+  async function requestPermission() {
+    if (status === PermissionStatus.BLOCKED) {
+      await links.openSettings();
+      return;
+    }
+    setStatus(await localNotifications.requestPermission());
+    // Reminders are scheduled when their query responds.
+    dispatch(api.util.invalidateTags(['notifications']));
+  }
+
+  return { status, requestPermission };
+}

@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { API_URL } from '../config';
+import { api } from '../services/api';
+import { createRealtimeClient, createTagBatcher, listEventTags } from '../services/realtime';
+import { selectToken } from '../store/sessionSlice';
+import { useServices } from './useServices';
+
+const REALTIME_URL = `${API_URL.replace(/^http/, 'ws')}/realtime`;
+
+// A socket can die unnoticed while the app is in the background or the device is offline.
+function subscribeToResumption(connectivity, onResume) {
+  let wasOnline = true;
+  const unsubscribeFromConnectivity = connectivity.subscribe(isOnline => {
+    if (isOnline && !wasOnline) {
+      onResume();
+    }
+    wasOnline = isOnline;
+  });
+  const appStateSubscription = AppState.addEventListener('change', appState => {
+    if (appState === 'active') {
+      onResume();
+    }
+  });
+
+  return () => {
+    unsubscribeFromConnectivity();
+    appStateSubscription.remove();
+  };
+}
+
+/** Keeps the user's socket open. Each event refreshes the affected queries and reaches `onEvent`. */
+export function useRealtimeConnection(onEvent) {
+  const dispatch = useDispatch();
+  const token = useSelector(selectToken);
+  const { WebSocket, connectivity } = useServices();
+  const forwardEvent = useEffectEvent(onEvent);
+
+  useEffect(() => {
+    const batcher = createTagBatcher(tags => dispatch(api.util.invalidateTags(tags)));
+    const client = createRealtimeClient({
+      url: REALTIME_URL,
+      WebSocket,
+      token,
+      onEvent(event) {
+        batcher.addTags(listEventTags(event));
+        forwardEvent(event);
+      },
+      // The refetch receives a 401, which ends the session.
+      onTokenRejected: () => batcher.addTags(['me']),
+    });
+    const unsubscribeFromResumption = subscribeToResumption(connectivity, client.reconnect);
+
+    return () => {
+      unsubscribeFromResumption();
+      client.close();
+      batcher.cancelBatch();
+    };
+  }, [connectivity, dispatch, token, WebSocket]);
+}

@@ -1,0 +1,96 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { WriteButton } from '../../components/form';
+import { PagedList } from '../../components/query';
+import { Button, EmptyView, Screen, TabHeader, ThemedText } from '../../components/ui';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useWriteAction } from '../../hooks/useWriteAction';
+import { Routes } from '../../navigation/routes';
+import { api, useGetUnreadCountQuery } from '../../services/api';
+import { useStyles } from '../../theme';
+import { groupNotifications } from './groupNotifications';
+import { NotificationListItem } from './NotificationListItem';
+import { PermissionBanner } from './PermissionBanner';
+
+const getRowType = row => (row.dayGroup ? 'dayGroup' : 'notification');
+
+export function NotificationsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const query = usePagedQuery(api.endpoints.listNotifications, {});
+
+  function renderRow({ item: { dayGroup, notification } }) {
+    return dayGroup ? (
+      <DayGroupHeading dayGroup={dayGroup} />
+    ) : (
+      <NotificationListItem notification={notification} now={now} />
+    );
+  }
+
+  return (
+    <Screen>
+      <TabHeader title={t('notifications.title')}>
+        <MarkAllReadButton />
+      </TabHeader>
+      <PagedList
+        query={query}
+        data={groupNotifications(query.items, now)}
+        getItemType={getRowType}
+        renderItem={renderRow}
+        ListHeaderComponent={PermissionBanner}
+        emptyView={
+          <EmptyView
+            illustration="bell"
+            title={t('notifications.empty.title')}
+            message={t('notifications.empty.message')}
+          >
+            <Button
+              label={t('notifications.empty.action')}
+              variant="tonal"
+              onPress={() => navigation.navigate(Routes.DISCOVER, { segment: 'clubs' })}
+            />
+          </EmptyView>
+        }
+      />
+    </Screen>
+  );
+}
+
+function MarkAllReadButton() {
+  const { t } = useTranslation();
+  const { data } = useGetUnreadCountQuery();
+  const markAllRead = useWriteAction(api.endpoints.markAllNotificationsRead, {
+    isAllowedWhenSuspended: true,
+  });
+
+  if (!data?.unreadCount) {
+    return null;
+  }
+
+  return (
+    <WriteButton
+      action={markAllRead}
+      label={t('notifications.markAllRead')}
+      variant="text"
+      size="small"
+    />
+  );
+}
+
+function DayGroupHeading({ dayGroup }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <ThemedText role="heading" variant="overline" color="onSurfaceMuted" style={styles.heading}>
+      {t(`notifications.groups.${dayGroup}`)}
+    </ThemedText>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    heading: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  });

@@ -1,0 +1,3 @@
+export { buildLiveNotification, buildScheduledNotification } from './localNotificationContent';
+export { getNotificationRoute } from './notificationRoutes';
+export { buildTextSegments } from './notificationText';

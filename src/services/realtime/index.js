@@ -1,0 +1,3 @@
+export { listEventTags } from './eventTags';
+export { createRealtimeClient } from './realtimeClient';
+export { createTagBatcher } from './tagBatcher';
