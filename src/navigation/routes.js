@@ -14,6 +14,7 @@ export const Routes = Object.freeze({
   NOTIFICATIONS: 'Notifications',
 
   PLACE_PICKER: 'PlacePicker',
+  PLACE_MAP: 'PlaceMap',
 
   CLUB_DETAIL: 'ClubDetail',
   CREATE_CLUB: 'CreateClub',

@@ -99,7 +99,6 @@ def upgrade() -> None:
         ["location"],
         unique=False,
         postgresql_using="gist",
-        postgresql_where=sa.text("is_locality"),
         postgresql_ops={},
     )
     op.create_index(op.f("ix_places_pin_code"), "places", ["pin_code"], unique=False)
@@ -1000,7 +999,6 @@ def downgrade() -> None:
         op.f("ix_places_location"),
         table_name="places",
         postgresql_using="gist",
-        postgresql_where=sa.text("is_locality"),
         column_name="location",
     )
     op.drop_geospatial_table("places")

@@ -1,6 +1,6 @@
 from typing import Any
 
-from sqlalchemy import Column, Index, String, text
+from sqlalchemy import Column, Index, String
 from sqlmodel import Field
 
 from tappa.core.columns import Table, build_location_column
@@ -9,9 +9,7 @@ from tappa.core.geography import Point
 
 class Place(Table, table=True):
     __tablename__ = "places"
-    __table_args__ = (
-        Index(None, "location", postgresql_using="gist", postgresql_where=text("is_locality")),
-    )
+    __table_args__ = (Index(None, "location", postgresql_using="gist"),)
 
     id: int = Field(default=None, primary_key=True)
     source_key: str = Field(unique=True)

@@ -1,0 +1,6 @@
+export { LocalityField } from './LocalityField';
+export { LocateButton } from './LocateButton';
+export { LocationBanner } from './LocationBanner';
+export { createPinMarker } from './pinMarker';
+export { PlaceKind } from './usePlacePicker';
+export { VenueField } from './VenueField';

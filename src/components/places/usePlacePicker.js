@@ -1,0 +1,27 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+
+import { Routes } from '../../navigation/routes';
+
+export const PlaceKind = Object.freeze({ LOCALITY: 'locality', VENUE: 'venue' });
+
+/**
+ * Returns a function that opens the place picker. The picker returns to the current route with the
+ * `pickedPlace` param, so a screen can hold only one place field.
+ */
+export function usePlacePicker(kind, onPick) {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const pickedPlace = route.params?.pickedPlace;
+  const handlePick = useEffectEvent(onPick);
+
+  useEffect(() => {
+    if (pickedPlace) {
+      handlePick(pickedPlace);
+      navigation.setParams({ pickedPlace: undefined });
+    }
+  }, [navigation, pickedPlace]);
+
+  return params =>
+    navigation.navigate(Routes.PLACE_PICKER, { kind, returnRouteName: route.name, ...params });
+}

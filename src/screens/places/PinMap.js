@@ -1,0 +1,86 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createPinMarker, LocateButton } from '../../components/places';
+import { InlineNote } from '../../components/ui';
+import { useServices } from '../../hooks/useServices';
+import { useStyles } from '../../theme';
+import { MapUnavailableNotice } from './MapUnavailableNotice';
+
+const PIN_RADIUS_KM = 1.5;
+const ORIGIN_RADIUS_KM = 4;
+const INDIA_AREA = { center: { lat: 22.5, lng: 81 }, radiusKm: 1500 };
+
+function getInitialArea(pin, origin) {
+  if (pin) {
+    return { center: pin, radiusKm: PIN_RADIUS_KM };
+  }
+  return origin ? { center: origin, radiusKm: ORIGIN_RADIUS_KM } : INDIA_AREA;
+}
+
+export function PinMap({ origin, pin, onPinChange }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles(createStyles);
+  const { MapView, haptics } = useServices();
+  const mapRef = useRef(null);
+  const [area, setArea] = useState(() => getInitialArea(pin, origin));
+  // With a pin, a panel lies between the map and the home bar.
+  const bottomInset = pin ? 0 : insets.bottom;
+
+  function handleMapPress(position) {
+    Keyboard.dismiss();
+    haptics.playFeedback('selection');
+    onPinChange(position);
+  }
+
+  function handleDevicePosition(position) {
+    // An unchanged area does not move a camera that the user has panned away.
+    mapRef.current?.resetCamera();
+    setArea({ center: position, radiusKm: PIN_RADIUS_KM });
+    onPinChange(position);
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      {...area}
+      markers={pin ? [createPinMarker(pin)] : []}
+      onPress={handleMapPress}
+      fallback={<MapUnavailableNotice hasPin={pin !== null} onPosition={onPinChange} />}
+      accessibilityLabel={t('places.map.label')}
+      bottomInset={bottomInset}
+      style={styles.map}
+    >
+      <View style={styles.hint}>
+        <InlineNote icon="gesture-tap" color="onSurface" weight="semiBold">
+          {pin ? t('places.map.movePin') : t('places.map.dropPin')}
+        </InlineNote>
+      </View>
+      <LocateButton
+        variant="floating"
+        onPosition={handleDevicePosition}
+        style={[styles.locateButton, { marginBottom: bottomInset }]}
+      />
+    </MapView>
+  );
+}
+
+const createStyles = ({ colors, radii, shadows, spacing }) =>
+  StyleSheet.create({
+    map: { flex: 1 },
+    hint: {
+      position: 'absolute',
+      top: spacing.md,
+      alignSelf: 'center',
+      paddingVertical: spacing.sm,
+      paddingHorizontal: spacing.cardPadding,
+      borderRadius: radii.full,
+      backgroundColor: colors.surface,
+      boxShadow: shadows.floating,
+      pointerEvents: 'none',
+    },
+    locateButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  });
