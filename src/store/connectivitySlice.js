@@ -1,6 +1,11 @@
-import { createSlice, isFulfilled, isPending, isRejectedWithValue } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
-import { ClientErrorCode } from '../services/api';
+import {
+  ClientErrorCode,
+  isRequestFulfilled,
+  isRequestPending,
+  isRequestRejected,
+} from '../services/api';
 
 // Some networks are reported as offline although they carry requests. A request that starts after
 // such a report acts as a probe: its success overrules the report until a connection fails.
@@ -15,13 +20,13 @@ export const connectivitySlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addMatcher(isPending, (state, { meta }) => {
+      .addMatcher(isRequestPending, (state, { meta }) => {
         state.probeRequestId = meta.requestId;
       })
-      .addMatcher(isFulfilled, (state, { meta }) => {
+      .addMatcher(isRequestFulfilled, (state, { meta }) => {
         state.hasProbeSucceeded ||= meta.requestId === state.probeRequestId;
       })
-      .addMatcher(isRejectedWithValue, (state, { payload: error }) => {
+      .addMatcher(isRequestRejected, (state, { payload: error }) => {
         state.hasProbeSucceeded &&= error.code !== ClientErrorCode.CONNECTION_FAILED;
       }),
   selectors: {

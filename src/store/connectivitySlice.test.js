@@ -3,6 +3,7 @@ import { createTestStore } from '../../dev/testing/createTestStore';
 import { createNetworkError, mockRoute } from '../../dev/testing/mockServer';
 import { api } from '../services/api';
 import { reportConnectivity, selectIsOffline } from './connectivitySlice';
+import { readDeviceLocation } from './deviceLocationSlice';
 
 let store;
 
@@ -51,4 +52,12 @@ it('stays online when a connection fails on a connected device', async () => {
   await completeRequest(createNetworkError());
 
   expect(selectIsOffline(store.getState())).toBe(false);
+});
+
+it('ignores the success of a thunk that is not a request', async () => {
+  store.dispatch(reportConnectivity(false));
+
+  await store.dispatch(readDeviceLocation(createFakeServices().location));
+
+  expect(selectIsOffline(store.getState())).toBe(true);
 });

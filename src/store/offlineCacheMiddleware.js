@@ -1,6 +1,11 @@
-import { isFulfilled, isPending, isRejectedWithValue } from '@reduxjs/toolkit';
-
-import { api, getEndpointTag, isUnavailableError } from '../services/api';
+import {
+  api,
+  getEndpointTag,
+  isRequestFulfilled,
+  isRequestPending,
+  isRequestRejected,
+  isUnavailableError,
+} from '../services/api';
 import { getOfflineCacheKey, isEssentialResponse } from './offlineCachePolicy';
 import {
   cacheResponse,
@@ -39,9 +44,9 @@ function handleQueryAction(store, action) {
   if (!query.key) {
     return;
   }
-  if (isPending(action)) {
+  if (isRequestPending(action)) {
     restoreResponse(store, action, query);
-  } else if (isFulfilled(action)) {
+  } else if (isRequestFulfilled(action)) {
     storeResponse(store, action, query);
   } else if (isUnavailableError(action.payload)) {
     store.dispatch(removeCachedResponse(query.key));
@@ -50,7 +55,7 @@ function handleQueryAction(store, action) {
 
 function handleMutationAction({ dispatch }, action) {
   // Stored lists would keep showing a blocked user while offline.
-  if (isFulfilled(action) && getEndpointTag(action.meta.arg.endpointName) === 'blocks') {
+  if (isRequestFulfilled(action) && getEndpointTag(action.meta.arg.endpointName) === 'blocks') {
     dispatch(removeNonEssentialResponses());
   }
 }
@@ -58,7 +63,7 @@ function handleMutationAction({ dispatch }, action) {
 /** Stores each query's response, and gives a starting query the stored one as its initial data. */
 export const offlineCacheMiddleware = store => next => action => {
   const result = next(action);
-  if (isPending(action) || isFulfilled(action) || isRejectedWithValue(action)) {
+  if (isRequestPending(action) || isRequestFulfilled(action) || isRequestRejected(action)) {
     const handleAction =
       action.meta.arg.type === 'query' ? handleQueryAction : handleMutationAction;
     handleAction(store, action);

@@ -1,11 +1,11 @@
-import { createListenerMiddleware, isRejectedWithValue } from '@reduxjs/toolkit';
+import { createListenerMiddleware } from '@reduxjs/toolkit';
 
-import { api, HttpStatus } from '../services/api';
+import { api, HttpStatus, isRequestRejected } from '../services/api';
 import { endSession, selectCurrentUser, SignOutReason } from './sessionSlice';
 
 function isSessionRejected(action, state) {
   return (
-    isRejectedWithValue(action) &&
+    isRequestRejected(action) &&
     action.payload.status === HttpStatus.UNAUTHORIZED &&
     selectCurrentUser(state) !== null
   );

@@ -7,3 +7,4 @@ export * from './generated/endpoints';
 export * from './generated/enums';
 export { limits } from './generated/limits';
 export { API_SCHEMA_HASH } from './generated/schemaHash';
+export { isRequestFulfilled, isRequestPending, isRequestRejected } from './requestMatchers';
