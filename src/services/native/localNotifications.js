@@ -1,4 +1,5 @@
 import notifee, { AlarmType, AndroidImportance, TriggerType } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { checkNotifications, requestNotifications } from 'react-native-permissions';
 
 import { ballColors } from '../../theme';
@@ -66,8 +67,8 @@ async function prepareNotification({ id, title, body, data, channel }) {
 
   return {
     id,
-    title,
-    body,
+    title: escapeText(title),
+    body: escapeText(body),
     data,
     android: {
       channelId,
@@ -77,4 +78,9 @@ async function prepareNotification({ id, title, body, data, channel }) {
     },
     ios: { sound: 'default' },
   };
+}
+
+// Notifee parses the title and body as HTML on Android only.
+function escapeText(text) {
+  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
 }

@@ -1,4 +1,5 @@
 import notifee, { AlarmType, TriggerType } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { requestNotifications } from 'react-native-permissions';
 
 import { createFakeKeyValueStorage } from '../../../dev/fakes/keyValueStorage';
@@ -52,6 +53,14 @@ it('displays a notification that opens the app when pressed', async () => {
       pressAction: { id: 'default' },
     },
   });
+});
+
+it('shows markup in a club name as text', async () => {
+  await localNotifications.displayNotification({ ...REMINDER, body: '<b>R&B XI' });
+
+  expect(notifee.displayNotification.mock.lastCall[0].body).toBe(
+    Platform.select({ android: '&lt;b>R&amp;B XI', ios: '<b>R&B XI' }),
+  );
 });
 
 it('schedules an inexact alarm that fires in Doze mode', async () => {
