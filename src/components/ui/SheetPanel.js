@@ -1,35 +1,28 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStyles, useTheme } from '../../theme';
 import { ThemedText } from './ThemedText';
+import { useHardwareBack } from './useHardwareBack';
 
+const CLOSED_INDEX = -1;
 const HANDLE_WIDTH = 40;
-
-function useHardwareBack(isEnabled, onBack) {
-  useEffect(() => {
-    if (!isEnabled) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled, onBack]);
-}
 
 export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
   const { sizes } = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   const sheetRef = useRef(null);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
+  const [hasOpened, setHasOpened] = useState(false);
 
   useHardwareBack(isVisible, onClose);
 
+  // The library ignores close() until it has measured the content, so hasOpened repeats the call.
   useEffect(() => {
     if (isVisible) {
       Keyboard.dismiss();
@@ -37,7 +30,7 @@ export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
     } else {
       sheetRef.current.close();
     }
-  }, [isVisible]);
+  }, [hasOpened, isVisible]);
 
   function handleClosed() {
     if (isVisible) {
@@ -55,6 +48,7 @@ export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
     >
+      <Backdrop animatedIndex={animatedIndex} onPress={onClose} />
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -62,9 +56,10 @@ export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
         accessibilityLabel={null}
         enablePanDownToClose
         topInset={insets.top + sizes.header}
-        backdropComponent={Backdrop}
+        animatedIndex={animatedIndex}
         backgroundComponent={Background}
         handleComponent={Handle}
+        onChange={() => setHasOpened(true)}
         onClose={handleClosed}
       >
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
@@ -82,24 +77,24 @@ export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
   );
 }
 
-// The library's backdrop, background and handle carry English accessibility labels by default.
-function Backdrop({ style, ...backdropProps }) {
+function Backdrop({ animatedIndex, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() - CLOSED_INDEX }));
 
   return (
-    <BottomSheetBackdrop
-      {...backdropProps}
-      accessibilityLabel={t('common.close')}
-      accessibilityHint={t('common.closeSheetHint')}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[style, styles.backdrop]}
-    />
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={onPress}
+        style={styles.backdrop}
+      />
+    </Animated.View>
   );
 }
 
+// The library's background and handle carry English accessibility labels.
 function Background({ style }) {
   const styles = useStyles(createStyles);
 
@@ -115,7 +110,7 @@ function Handle() {
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     closing: { pointerEvents: 'none' },
-    backdrop: { backgroundColor: colors.scrim },
+    backdrop: { flex: 1, backgroundColor: colors.scrim },
     background: {
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
