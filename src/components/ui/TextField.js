@@ -34,7 +34,7 @@ export function TextField({
   const styles = useStyles(createStyles);
   const counter =
     characterLimit &&
-    t('common.characterCount', { length: [...value].length, limit: characterLimit });
+    t('common.characterCount', { length: [...value.trim()].length, limit: characterLimit });
 
   return (
     <Field
