@@ -31,7 +31,7 @@ class Match(Table, table=True):
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    challenge_id: UUID = Field(unique=True)
+    challenge_id: UUID = Field(foreign_key="challenges.id", unique=True)
     home_club_id: UUID = Field(foreign_key="clubs.id")
     away_club_id: UUID = Field(foreign_key="clubs.id")
     created_at: datetime
@@ -78,12 +78,6 @@ class Match(Table, table=True):
 
     def get_opponent_id(self, club_id: UUID) -> UUID:
         return self.away_club_id if club_id == self.home_club_id else self.home_club_id
-
-    def get_outcome(self, club_id: UUID) -> MatchOutcome:
-        """Return the outcome of a completed match for `club_id`."""
-        if self.winner_club_id is None:
-            return MatchOutcome.DRAW
-        return MatchOutcome.WIN if self.winner_club_id == club_id else MatchOutcome.LOSS
 
 
 class MatchCaptain(Table, table=True):

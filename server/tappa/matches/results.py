@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from tappa.clubs.models import MatchOutcome
 from tappa.core.schemas import Schema
 
 Runs = Annotated[int, Field(ge=0, le=999)]
@@ -33,3 +34,9 @@ class SubmittedResult(MatchResult):
     """One club's submission, without its rating of the opponent."""
 
     club_id: UUID
+
+
+def get_outcome(winner_club_id: UUID | None, club_id: UUID) -> MatchOutcome:
+    if winner_club_id is None:
+        return MatchOutcome.DRAW
+    return MatchOutcome.WIN if winner_club_id == club_id else MatchOutcome.LOSS

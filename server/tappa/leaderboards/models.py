@@ -1,0 +1,113 @@
+"""Summary tables. Every row is derived from completed matches, and `matches` keeps it current."""
+
+from datetime import UTC, datetime, timedelta
+from enum import StrEnum
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import Column, Index, text
+from sqlmodel import Field
+
+from tappa.core.columns import Table, build_enum_column, build_enum_type, build_location_column
+
+INDIA_AREA_KEY = "india"
+RECENT_PERIOD_DURATION = timedelta(days=30)
+ALL_TIME_CUTOFF = datetime(1970, 1, 1, tzinfo=UTC)
+
+# The value that orders a leaderboard, and the value that breaks its ties.
+Score = tuple[int, float]
+
+
+class LeaderboardPeriod(StrEnum):
+    LAST_30_DAYS = "last_30_days"
+    ALL_TIME = "all_time"
+
+    def get_cutoff(self, now: datetime) -> datetime:
+        """A match belongs to the period if it started after the returned time."""
+        if self == LeaderboardPeriod.ALL_TIME:
+            return ALL_TIME_CUTOFF
+        return now - RECENT_PERIOD_DURATION
+
+
+def _build_period_key_column() -> Column[Any]:
+    return Column(build_enum_type(LeaderboardPeriod), primary_key=True)
+
+
+class ClubRanking(Table, table=True):
+    __tablename__ = "club_rankings"
+    __table_args__ = (
+        Index("ix_club_rankings_india", "period", "trust_score", "wins", "club_id"),
+        Index("ix_club_rankings_city", "period", "city_key", "trust_score", "wins", "club_id"),
+        Index(None, "location", postgresql_using="gist"),
+    )
+
+    club_id: UUID = Field(primary_key=True, foreign_key="clubs.id")
+    period: LeaderboardPeriod = Field(sa_column=_build_period_key_column())
+    trust_score: int
+    wins: int
+    city_key: str
+    lat: float
+    lng: float
+    location: Any = Field(default=None, sa_column=build_location_column())
+
+    @property
+    def score(self) -> Score:
+        return self.trust_score, self.wins
+
+
+class PlayerRanking(Table, table=True):
+    __tablename__ = "player_rankings"
+    __table_args__ = (
+        Index("ix_player_rankings_india", "period", "match_count", "win_share", "user_id"),
+        Index(
+            "ix_player_rankings_city", "city_key", "period", "match_count", "win_share", "user_id"
+        ),
+        Index(
+            "ix_player_rankings_locality",
+            "locality_id",
+            "period",
+            "match_count",
+            "win_share",
+            "user_id",
+        ),
+    )
+
+    user_id: UUID = Field(primary_key=True, foreign_key="users.id")
+    period: LeaderboardPeriod = Field(sa_column=_build_period_key_column())
+    match_count: int
+    # The best share of wins among the clubs for which the player appeared in the period.
+    win_share: float
+    locality_id: int = Field(foreign_key="places.id")
+    city_key: str
+
+    @property
+    def score(self) -> Score:
+        return self.match_count, self.win_share
+
+
+class PlayerScoreCount(Table, table=True):
+    """The histogram of PlayerRanking for one area: a city_key, or INDIA_AREA_KEY."""
+
+    __tablename__ = "player_score_counts"
+    __table_args__ = (
+        Index("ix_player_score_counts_empty", "area_key", postgresql_where=text("player_count = 0")),
+    )
+
+    area_key: str = Field(primary_key=True)
+    period: LeaderboardPeriod = Field(sa_column=_build_period_key_column())
+    match_count: int = Field(primary_key=True)
+    win_share: float = Field(primary_key=True)
+    player_count: int
+
+
+class PlayerScoreDelta(Table, table=True):
+    """A positive or negative `player_count` that is yet to be added to a PlayerScoreCount."""
+
+    __tablename__ = "player_score_deltas"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    area_key: str = Field(index=True)
+    period: LeaderboardPeriod = Field(sa_column=build_enum_column(LeaderboardPeriod))
+    match_count: int
+    win_share: float
+    player_count: int

@@ -1,0 +1,82 @@
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.matches.access import MatchActor, load_as_captain, load_as_member, require_match_action
+from tappa.matches.actions import MatchAction
+from tappa.matches.announcements import notify_side
+from tappa.matches.models import AvailabilityReminder
+from tappa.matches.squads import Squad, get_squad, save_appearance
+from tappa.notifications.models import NotificationType
+from tappa.realtime.publishing import publish_event
+from tappa.realtime.schemas import EventType
+
+REMINDER_INTERVAL = timedelta(days=1)
+
+
+async def answer_availability(
+    session: AsyncSession, *, actor: MatchActor, available: bool, now: datetime
+) -> None:
+    state, participant = await load_as_member(session, actor, now)
+    require_match_action(state, participant, MatchAction.ANSWER_AVAILABILITY, now)
+
+    squad = await get_squad(session, state.match, actor.club_id)
+    await _set_availability(session, squad, actor.user_id, available=available, is_final=False)
+
+
+async def mark_availability(
+    session: AsyncSession, *, actor: MatchActor, player_id: UUID, available: bool, now: datetime
+) -> None:
+    state, participant = await load_as_captain(session, actor, now)
+    require_match_action(state, participant, MatchAction.MARK_AVAILABILITY, now)
+
+    squad = await get_squad(session, state.match, actor.club_id)
+    await _set_availability(session, squad, player_id, available=available, is_final=True)
+
+
+async def remind_squad(session: AsyncSession, *, actor: MatchActor, now: datetime) -> None:
+    """Ask those who have not answered. A repeat within REMINDER_INTERVAL sends nothing."""
+    state, participant = await load_as_captain(session, actor, now)
+    require_match_action(state, participant, MatchAction.REMIND_SQUAD, now)
+    if await find_next_reminder_time(session, actor.match_id, actor.club_id, now):
+        return
+
+    squad = await get_squad(session, state.match, actor.club_id)
+    unanswered_ids = {
+        player.id for player in squad.players if squad.get_appearance(player.id).available is None
+    }
+    await notify_side(
+        session,
+        state.match,
+        NotificationType.MATCH_AVAILABILITY_REQUESTED,
+        club_id=actor.club_id,
+        recipient_ids=unanswered_ids - {actor.user_id},
+        now=now,
+    )
+    await session.merge(
+        AvailabilityReminder(match_id=actor.match_id, club_id=actor.club_id, sent_at=now)
+    )
+
+
+async def find_next_reminder_time(
+    session: AsyncSession, match_id: UUID, club_id: UUID, now: datetime
+) -> datetime | None:
+    """Return None when the club can send a reminder at `now`."""
+    reminder = await session.get(AvailabilityReminder, (match_id, club_id))
+    if reminder is None or reminder.sent_at + REMINDER_INTERVAL <= now:
+        return None
+    return reminder.sent_at + REMINDER_INTERVAL
+
+
+async def _set_availability(
+    session: AsyncSession, squad: Squad, player_id: UUID, *, available: bool, is_final: bool
+) -> None:
+    squad.require_players([player_id])
+    appearance = squad.get_appearance(player_id)
+    appearance.available = available
+    appearance.is_marked_by_captain = is_final
+    save_appearance(session, squad, appearance)
+
+    user_ids = [player.id for player in squad.players]
+    await publish_event(session, EventType.MATCH_CHANGED, user_ids=user_ids, ref_id=squad.match_id)

@@ -1,0 +1,34 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.matches.access import MatchActor, load_as_captain, require_match_action
+from tappa.matches.actions import MatchAction
+from tappa.matches.filters import IS_SCHEDULED, build_club_filter
+from tappa.matches.finalization import finalize_match
+from tappa.matches.state import list_match_states, select_match_states
+from tappa.matches.statuses import MatchEndReason
+from tappa.matches.terms import is_cancellation_free
+
+
+async def cancel_match(session: AsyncSession, *, actor: MatchActor, now: datetime) -> None:
+    state, participant = await load_as_captain(session, actor, now)
+    if state.match.cancelled_by_club_id == actor.club_id:
+        return
+    require_match_action(state, participant, MatchAction.CANCEL, now)
+
+    is_free = is_cancellation_free(state.match.start_at, now)
+    reason = MatchEndReason.EARLY_CANCELLATION if is_free else MatchEndReason.LATE_CANCELLATION
+    await finalize_match(
+        session, state, reason, cancelled_by_club_id=actor.club_id, actor_id=actor.user_id, now=now
+    )
+
+
+async def cancel_club_matches(session: AsyncSession, *, club_id: UUID, now: datetime) -> None:
+    """Cancel the scheduled matches of a club that is being archived."""
+    statement = select_match_states().where(build_club_filter([club_id]), IS_SCHEDULED)
+    for state in await list_match_states(session, statement):
+        await finalize_match(
+            session, state, MatchEndReason.CLUB_ARCHIVED, cancelled_by_club_id=club_id, now=now
+        )

@@ -1,0 +1,102 @@
+"""Match detail. Any signed-in user can open a match, also across a block."""
+
+from collections.abc import Container
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.blocks.visibility import get_blocked_user_ids
+from tappa.core.geography import Point
+from tappa.matches.actions import list_match_actions
+from tappa.matches.filters import IS_COMPLETED, build_club_filter
+from tappa.matches.models import Appearance, Match, TrustScoreChange
+from tappa.matches.own_side import build_own_side
+from tappa.matches.participants import get_participants_by_match_id
+from tappa.matches.schemas import Attendee, HeadToHead, MatchResponse, TrustScoreChangeResponse
+from tappa.matches.state import get_match_state
+from tappa.matches.statuses import MatchStatus
+from tappa.matches.summaries import load_match_summaries
+from tappa.matches.terms import FREE_CANCELLATION_NOTICE
+from tappa.places.service import list_nearest_localities
+from tappa.users.models import User
+from tappa.users.summaries import build_player_summary
+
+
+async def get_match_detail(
+    session: AsyncSession, *, match_id: UUID, user_id: UUID, now: datetime
+) -> MatchResponse:
+    state = await get_match_state(session, match_id)
+    match = state.match
+    summaries = await load_match_summaries(session, [match])
+    participants = await get_participants_by_match_id(
+        session, user_id=user_id, match_ids=[match_id]
+    )
+    participant = participants.get(match_id)
+    blocked_user_ids = await get_blocked_user_ids(session, user_id)
+    own_side = None
+    if participant:
+        own_side = await build_own_side(session, state, participant, blocked_user_ids, now)
+
+    return MatchResponse(
+        **match.model_dump() | dict(summaries[match_id]),
+        venue_locality=await _find_venue_locality(session, match),
+        free_cancellation_ends_at=match.start_at - FREE_CANCELLATION_NOTICE,
+        dispute_reason=state.dispute_reason,
+        head_to_head=await _get_head_to_head(session, match),
+        attendees=await _list_attendees(session, match, blocked_user_ids),
+        trust_score_changes=await _list_trust_score_changes(session, match),
+        own_side=own_side,
+        allowed_actions=list_match_actions(state, participant, now) if participant else [],
+    )
+
+
+async def _find_venue_locality(session: AsyncSession, match: Match) -> str | None:
+    venue = Point(match.venue_lat, match.venue_lng)
+    localities = await list_nearest_localities(session, venue, limit=1)
+    return localities[0].label if localities else None
+
+
+async def _get_head_to_head(session: AsyncSession, match: Match) -> HeadToHead:
+    statement = select(Match.winner_club_id).where(
+        col(Match.home_club_id).in_(match.club_ids),
+        col(Match.away_club_id).in_(match.club_ids),
+        IS_COMPLETED,
+    )
+    winner_ids = (await session.exec(statement)).all()
+    return HeadToHead(
+        home_wins=winner_ids.count(match.home_club_id),
+        away_wins=winner_ids.count(match.away_club_id),
+        draws=winner_ids.count(None),
+    )
+
+
+async def _list_attendees(
+    session: AsyncSession, match: Match, blocked_user_ids: Container[UUID]
+) -> list[Attendee]:
+    if match.status != MatchStatus.COMPLETED:
+        return []
+
+    statement = (
+        select(User, Appearance.club_id)
+        .join(Appearance)
+        .where(Appearance.match_id == match.id, col(Appearance.attended))
+        .order_by(col(User.name_key), col(User.id))
+    )
+    return [
+        Attendee(player=build_player_summary(player, blocked_user_ids), club_id=club_id)
+        for player, club_id in await session.exec(statement)
+    ]
+
+
+async def _list_trust_score_changes(
+    session: AsyncSession, match: Match
+) -> list[TrustScoreChangeResponse]:
+    if not match.is_final:
+        return []
+
+    changes = await session.exec(
+        select(TrustScoreChange).where(TrustScoreChange.match_id == match.id)
+    )
+    return [TrustScoreChangeResponse.model_validate(change) for change in changes]

@@ -1,0 +1,104 @@
+"""The disputed matches, and the rulings that end them. The caller authorizes the moderator."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import tuple_
+from sqlmodel import and_, col, func, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.core.errors import InvalidInputError
+from tappa.core.pagination import Page, PageQuery, TimestampCursor, build_page
+from tappa.core.schemas import Schema
+from tappa.matches.errors import MatchActionUnavailableError
+from tappa.matches.filters import IS_NOT_FINAL
+from tappa.matches.finalization import complete_match, finalize_match
+from tappa.matches.models import Match
+from tappa.matches.results import ResultField, SubmittedResult
+from tappa.matches.schemas import NoShowClaimResponse
+from tappa.matches.state import MatchState, list_match_states, select_match_states
+from tappa.matches.statuses import DisputeReason, MatchEndReason, MatchStatus
+from tappa.matches.summaries import MatchSummary, load_match_summaries
+from tappa.matches.transitions import apply_due_transitions
+
+# Equivalent to `status == DISPUTED`, in a form that the partial index serves.
+IS_DISPUTED = and_(col(Match.disputed_at).is_not(None), IS_NOT_FINAL)
+SORT_COLUMNS = (col(Match.disputed_at), col(Match.id))
+
+
+class Dispute(Schema):
+    match: MatchSummary
+    reason: DisputeReason
+    submissions: list[SubmittedResult]
+    differing_fields: list[ResultField]
+    no_show_claim: NoShowClaimResponse | None
+    disputed_at: datetime
+    abandons_at: datetime
+
+
+async def list_disputes(session: AsyncSession, query: PageQuery) -> Page[Dispute]:
+    """List the disputes oldest first, which is also the order of their deadlines."""
+    statement = select_match_states().where(IS_DISPUTED).order_by(*SORT_COLUMNS)
+    if query.cursor:
+        cursor = TimestampCursor.decode(query.cursor)
+        statement = statement.where(tuple_(*SORT_COLUMNS) > (cursor.timestamp, cursor.id))
+
+    states = await list_match_states(session, statement.limit(query.limit + 1))
+    summaries = await load_match_summaries(session, [state.match for state in states])
+    return build_page(
+        states,
+        limit=query.limit,
+        build_item=lambda state: _build_dispute(state, summaries[state.match.id]),
+        build_cursor=lambda state: TimestampCursor(
+            timestamp=state.match.disputed_at, id=state.match.id
+        ),
+    )
+
+
+async def count_disputes(session: AsyncSession) -> int:
+    return (await session.exec(select(func.count()).where(IS_DISPUTED))).one()
+
+
+async def get_disputed_match(session: AsyncSession, match_id: UUID, now: datetime) -> MatchState:
+    state = await apply_due_transitions(session, match_id, now)
+    if state.match.status != MatchStatus.DISPUTED:
+        raise MatchActionUnavailableError(f"match_id={match_id} is {state.match.status}")
+    return state
+
+
+async def adopt_result(
+    session: AsyncSession, state: MatchState, *, club_id: UUID, now: datetime
+) -> None:
+    submission = state.submissions.get(club_id)
+    if submission is None:
+        raise InvalidInputError(f"club_id={club_id} has no submission in this match")
+    await complete_match(
+        session, state, MatchEndReason.RESULT_ADOPTED, submission=submission, now=now
+    )
+
+
+async def record_no_show(
+    session: AsyncSession, state: MatchState, *, club_id: UUID, now: datetime
+) -> None:
+    """`club_id` is the club that did not turn up."""
+    if club_id not in state.match.club_ids:
+        raise InvalidInputError(f"club_id={club_id} is not in this match")
+    await finalize_match(
+        session, state, MatchEndReason.NO_SHOW, cancelled_by_club_id=club_id, now=now
+    )
+
+
+async def abandon_dispute(session: AsyncSession, state: MatchState, *, now: datetime) -> None:
+    await finalize_match(session, state, MatchEndReason.DISPUTE_ABANDONED, now=now)
+
+
+def _build_dispute(state: MatchState, summary: MatchSummary) -> Dispute:
+    return Dispute(
+        match=summary,
+        reason=state.dispute_reason,
+        submissions=state.submitted_results,
+        differing_fields=state.differing_fields,
+        no_show_claim=state.no_show_claim,
+        disputed_at=state.match.disputed_at,
+        abandons_at=state.match.next_transition_at,
+    )

@@ -1,0 +1,105 @@
+"""Accepting, declining and withdrawing a proposal. Repeating the same answer changes nothing."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.core.clock import IST
+from tappa.core.errors import NotFoundError
+from tappa.matches.access import MatchActor, load_as_captain, require_match_action
+from tappa.matches.actions import MatchAction
+from tappa.matches.announcements import (
+    notify_members,
+    notify_opposing_captains,
+    publish_match_change,
+)
+from tappa.matches.errors import MatchActionUnavailableError
+from tappa.matches.finalization import finalize_match
+from tappa.matches.models import Appearance, MatchProposal, ProposalKind, ProposalStatus
+from tappa.matches.state import MatchState
+from tappa.matches.statuses import MatchEndReason, MatchStatus
+from tappa.matches.terms import MatchSchedule
+from tappa.matches.transitions import schedule_next_transition
+from tappa.notifications.models import NotificationType
+
+REQUIRED_ACTIONS = {
+    ProposalStatus.ACCEPTED: MatchAction.ACCEPT_PROPOSAL,
+    ProposalStatus.DECLINED: MatchAction.DECLINE_PROPOSAL,
+    ProposalStatus.WITHDRAWN: MatchAction.WITHDRAW_PROPOSAL,
+}
+DECLINE_NOTIFICATION_TYPES = {
+    ProposalKind.CALL_OFF: NotificationType.MATCH_CALL_OFF_DECLINED,
+    ProposalKind.RESCHEDULE: NotificationType.MATCH_RESCHEDULE_DECLINED,
+}
+
+
+async def close_proposal(
+    session: AsyncSession,
+    *,
+    actor: MatchActor,
+    proposal_id: UUID,
+    status: ProposalStatus,
+    now: datetime,
+) -> None:
+    state, participant = await load_as_captain(session, actor, now)
+    proposal = await session.get(MatchProposal, proposal_id)
+    if proposal is None or proposal.match_id != actor.match_id:
+        raise NotFoundError("proposal_id does not exist")
+    if proposal.status == status:
+        return
+    if proposal.status != ProposalStatus.PENDING:
+        raise MatchActionUnavailableError(f"proposal_id={proposal_id} is {proposal.status}")
+    require_match_action(state, participant, REQUIRED_ACTIONS[status], now)
+
+    proposal.status = status
+    state.pending_proposal = None
+    await _apply_answer(session, state, proposal, actor, now)
+
+
+async def _apply_answer(
+    session: AsyncSession,
+    state: MatchState,
+    proposal: MatchProposal,
+    actor: MatchActor,
+    now: datetime,
+) -> None:
+    if proposal.status == ProposalStatus.WITHDRAWN:
+        await publish_match_change(session, state.match)
+    elif proposal.status == ProposalStatus.DECLINED:
+        notification_type = DECLINE_NOTIFICATION_TYPES[proposal.kind]
+        await notify_opposing_captains(
+            session, state.match, notification_type, acting_club_id=actor.club_id, now=now
+        )
+    elif proposal.kind == ProposalKind.CALL_OFF:
+        await finalize_match(
+            session, state, MatchEndReason.CALLED_OFF, actor_id=actor.user_id, now=now
+        )
+    else:
+        await _reschedule_match(session, state, MatchSchedule.model_validate(proposal), actor, now)
+
+
+async def _reschedule_match(
+    session: AsyncSession,
+    state: MatchState,
+    schedule: MatchSchedule,
+    actor: MatchActor,
+    now: datetime,
+) -> None:
+    match = state.match
+    # The players' answers were for the previous date.
+    if schedule.start_at.astimezone(IST).date() != match.start_at.astimezone(IST).date():
+        await session.exec(delete(Appearance).where(col(Appearance.match_id) == match.id))
+    if schedule.start_at != match.start_at:
+        match.status = MatchStatus.SCHEDULED
+
+    match.sqlmodel_update(schedule)
+    schedule_next_transition(state)
+    await notify_members(
+        session,
+        match,
+        NotificationType.MATCH_RESCHEDULE_ACCEPTED,
+        excluded_user_ids=[actor.user_id],
+        now=now,
+    )

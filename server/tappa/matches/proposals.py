@@ -1,0 +1,77 @@
+"""Proposing to call off or to reschedule a match."""
+
+from datetime import datetime
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.matches.access import MatchActor, load_as_captain, require_match_action
+from tappa.matches.actions import MatchAction
+from tappa.matches.announcements import notify_opposing_captains
+from tappa.matches.errors import ScheduleUnchangedError
+from tappa.matches.models import MatchProposal, ProposalKind
+from tappa.matches.participants import Participant
+from tappa.matches.state import MatchState
+from tappa.matches.terms import MatchSchedule, require_valid_start_time
+from tappa.notifications.models import NotificationType
+
+REQUIRED_ACTIONS = {
+    ProposalKind.CALL_OFF: MatchAction.PROPOSE_CALL_OFF,
+    ProposalKind.RESCHEDULE: MatchAction.PROPOSE_RESCHEDULE,
+}
+NOTIFICATION_TYPES = {
+    ProposalKind.CALL_OFF: NotificationType.MATCH_CALL_OFF_PROPOSED,
+    ProposalKind.RESCHEDULE: NotificationType.MATCH_RESCHEDULE_PROPOSED,
+}
+
+
+async def propose_call_off(session: AsyncSession, *, actor: MatchActor, now: datetime) -> None:
+    state, participant = await load_as_captain(session, actor, now)
+    schedule = MatchSchedule.model_validate(state.match)
+    await _create_proposal(session, state, participant, ProposalKind.CALL_OFF, schedule, now)
+
+
+async def propose_reschedule(
+    session: AsyncSession, *, actor: MatchActor, schedule: MatchSchedule, now: datetime
+) -> None:
+    state, participant = await load_as_captain(session, actor, now)
+    if schedule == MatchSchedule.model_validate(state.match):
+        raise ScheduleUnchangedError("start_at and the venue equal those of the match")
+    if schedule.start_at != state.match.start_at:
+        require_valid_start_time(schedule.start_at, now)
+
+    await _create_proposal(session, state, participant, ProposalKind.RESCHEDULE, schedule, now)
+
+
+async def _create_proposal(
+    session: AsyncSession,
+    state: MatchState,
+    participant: Participant,
+    kind: ProposalKind,
+    schedule: MatchSchedule,
+    now: datetime,
+) -> None:
+    if _is_already_proposed(state, participant, schedule):
+        return
+    require_match_action(state, participant, REQUIRED_ACTIONS[kind], now)
+
+    session.add(
+        MatchProposal(
+            **schedule.model_dump(by_alias=False),
+            match_id=state.match.id,
+            club_id=participant.club_id,
+            kind=kind,
+            created_at=now,
+        )
+    )
+    await notify_opposing_captains(
+        session, state.match, NOTIFICATION_TYPES[kind], acting_club_id=participant.club_id, now=now
+    )
+
+
+def _is_already_proposed(
+    state: MatchState, participant: Participant, schedule: MatchSchedule
+) -> bool:
+    proposal = state.pending_proposal
+    if proposal is None or proposal.club_id != participant.club_id:
+        return False
+    return MatchSchedule.model_validate(proposal) == schedule

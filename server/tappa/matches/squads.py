@@ -1,0 +1,85 @@
+"""The players whom a club can name in a match."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import except_, union
+from sqlmodel import and_, col, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
+
+from tappa.clubs.membership_queries import IS_ACTIVE_MEMBER
+from tappa.clubs.models import Membership
+from tappa.matches.errors import PlayerNotInSquadError
+from tappa.matches.models import Appearance, Match
+from tappa.users.models import User
+
+
+@dataclass(frozen=True)
+class Squad:
+    """`players` is in name order. A row in `appearances` may name the other side."""
+
+    match_id: UUID
+    club_id: UUID
+    players: list[User]
+    appearances: dict[UUID, Appearance]
+
+    def get_appearance(self, user_id: UUID) -> Appearance:
+        """Return the player's row for this side, or a blank row that is not yet stored."""
+        appearance = self.appearances.get(user_id)
+        if appearance and appearance.club_id == self.club_id:
+            return appearance
+        return Appearance(match_id=self.match_id, user_id=user_id, club_id=self.club_id)
+
+    def require_players(self, user_ids: Iterable[UUID]) -> None:
+        unknown_ids = set(user_ids) - {player.id for player in self.players}
+        if unknown_ids:
+            raise PlayerNotInSquadError(
+                f"user_id={min(unknown_ids)} is not a member of club_id={self.club_id}, "
+                "or appears for the other side"
+            )
+
+
+async def get_squad(session: AsyncSession, match: Match, club_id: UUID) -> Squad:
+    """Return the members, and former members who attended, except those on the other side."""
+    opponent_id = match.get_opponent_id(club_id)
+    attendee_ids = _select_player_ids(match, club_id).where(col(Appearance.attended))
+    is_available_to_opponent = and_(
+        col(Appearance.available), col(Appearance.user_id).in_(_select_member_ids(opponent_id))
+    )
+    opposing_player_ids = _select_player_ids(match, opponent_id).where(
+        or_(col(Appearance.attended), is_available_to_opponent)
+    )
+    user_ids = except_(union(_select_member_ids(club_id), attendee_ids), opposing_player_ids)
+    statement = (
+        select(User, Appearance)
+        .outerjoin(Appearance, and_(Appearance.match_id == match.id, Appearance.user_id == User.id))
+        .where(col(User.id).in_(user_ids))
+        .order_by(col(User.name_key), col(User.id))
+    )
+    rows = (await session.exec(statement)).all()
+    return Squad(
+        match_id=match.id,
+        club_id=club_id,
+        players=[player for player, _ in rows],
+        appearances={player.id: appearance for player, appearance in rows if appearance},
+    )
+
+
+def save_appearance(session: AsyncSession, squad: Squad, appearance: Appearance) -> None:
+    """Store `appearance`. It replaces a row that the other side no longer needs."""
+    stored_appearance = squad.appearances.setdefault(appearance.user_id, appearance)
+    session.add(stored_appearance.sqlmodel_update(appearance))
+
+
+def _select_member_ids(club_id: UUID) -> SelectOfScalar[UUID]:
+    return select(Membership.user_id).where(Membership.club_id == club_id, IS_ACTIVE_MEMBER)
+
+
+def _select_player_ids(match: Match, club_id: UUID) -> SelectOfScalar[UUID]:
+    return (
+        select(Appearance.user_id)
+        .where(Appearance.match_id == match.id, Appearance.club_id == club_id)
+        .correlate(None)
+    )

@@ -1,0 +1,64 @@
+"""Recomputes all that is derived from completed matches: records, trust scores and rankings."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.clubs.models import Club, MatchOutcome
+from tappa.leaderboards.club_rankings import save_club_rankings
+from tappa.leaderboards.models import RECENT_PERIOD_DURATION, LeaderboardPeriod
+from tappa.matches.club_records import RECENT_FORM_LENGTH, ClubRecord, get_club_record
+from tappa.matches.models import StandingsExpiry
+from tappa.matches.player_standings import refresh_player_standings
+from tappa.trust_score.formula import PARTICIPATION_WINDOW, calculate_trust_score
+
+
+async def refresh_standings(session: AsyncSession, clubs: Sequence[Club], now: datetime) -> None:
+    for club in clubs:
+        record = await get_club_record(session, club.id)
+        _update_club(club, record, now)
+        await save_club_rankings(session, club, _count_wins_by_period(record, now))
+        expires_at = _find_expiry_time(record, now)
+        await session.merge(StandingsExpiry(club_id=club.id, expires_at=expires_at))
+    await refresh_player_standings(session, [club.id for club in clubs], now)
+
+
+async def list_expired_club_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:
+    statement = select(StandingsExpiry.club_id).where(col(StandingsExpiry.expires_at) <= now)
+    return (await session.exec(statement)).all()
+
+
+async def refresh_expired_club(session: AsyncSession, club_id: UUID, now: datetime) -> None:
+    expiry = await session.get_one(StandingsExpiry, club_id)
+    if expiry.expires_at and expiry.expires_at <= now:
+        await refresh_standings(session, [await session.get_one(Club, club_id)], now)
+
+
+def _update_club(club: Club, record: ClubRecord, now: datetime) -> None:
+    outcomes = record.outcomes
+    club.wins = outcomes.count(MatchOutcome.WIN)
+    club.losses = outcomes.count(MatchOutcome.LOSS)
+    club.draws = outcomes.count(MatchOutcome.DRAW)
+    club.recent_form = outcomes[:RECENT_FORM_LENGTH]
+    if outcomes:
+        club.trust_score = calculate_trust_score(record.build_trust_inputs(now))
+
+
+def _count_wins_by_period(record: ClubRecord, now: datetime) -> dict[LeaderboardPeriod, int]:
+    return {
+        period: outcomes.count(MatchOutcome.WIN)
+        for period in LeaderboardPeriod
+        if (outcomes := record.list_outcomes_after(period.get_cutoff(now)))
+    }
+
+
+def _find_expiry_time(record: ClubRecord, now: datetime) -> datetime | None:
+    exit_times = [
+        match.start_at + window
+        for match in record.matches
+        for window in (RECENT_PERIOD_DURATION, PARTICIPATION_WINDOW)
+    ]
+    return min((exit_time for exit_time in exit_times if exit_time > now), default=None)

@@ -1,0 +1,124 @@
+from collections.abc import Collection
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, delete
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.matches.access import MatchActor, load_as_captain, require_match_action
+from tappa.matches.actions import MatchAction
+from tappa.matches.announcements import notify_opposing_captains, publish_match_change
+from tappa.matches.errors import WinnerNotInMatchError
+from tappa.matches.finalization import complete_match
+from tappa.matches.models import Appearance, Match, MatchSubmission
+from tappa.matches.results import MatchResult
+from tappa.matches.schemas import SubmissionRequest
+from tappa.matches.squads import get_squad, save_appearance
+from tappa.matches.state import MatchState
+from tappa.matches.statuses import MatchEndReason, MatchStatus
+from tappa.matches.transitions import open_dispute, schedule_next_transition
+from tappa.notifications.models import NotificationType
+
+
+async def submit_result(
+    session: AsyncSession, *, actor: MatchActor, request: SubmissionRequest, now: datetime
+) -> None:
+    """Store or correct a club's submission. Repeating it after completion changes nothing."""
+    state, participant = await load_as_captain(session, actor, now)
+    is_same_result = _is_same_result(state.submissions.get(actor.club_id), request)
+    if is_same_result and state.match.status == MatchStatus.COMPLETED:
+        return
+    require_match_action(state, participant, MatchAction.SUBMIT_RESULT, now)
+    if request.winner_club_id not in (None, *state.match.club_ids):
+        raise WinnerNotInMatchError(f"winner_club_id={request.winner_club_id} is not in the match")
+
+    await _record_attendance(session, state.match, actor.club_id, request.attended_user_ids)
+    await _save_submission(session, state, actor, request, now)
+    if is_same_result:
+        await publish_match_change(session, state.match)
+    else:
+        await _contradict_no_show_claim(session, state, actor.club_id)
+        await _reconcile_submissions(session, state, actor, now)
+
+
+def _is_same_result(submission: MatchSubmission | None, result: MatchResult) -> bool:
+    if submission is None:
+        return False
+    return not MatchResult.model_validate(submission).list_differing_fields(result)
+
+
+async def _record_attendance(
+    session: AsyncSession, match: Match, club_id: UUID, attended_user_ids: Collection[UUID]
+) -> None:
+    squad = await get_squad(session, match, club_id)
+    squad.require_players(attended_user_ids)
+    for player in squad.players:
+        appearance = squad.get_appearance(player.id)
+        attended = player.id in attended_user_ids
+        if appearance.attended != attended:
+            appearance.attended = attended
+            save_appearance(session, squad, appearance)
+
+    # A player who was available and then left the club must not count as absent.
+    await session.exec(
+        delete(Appearance).where(
+            col(Appearance.match_id) == match.id,
+            col(Appearance.club_id) == club_id,
+            col(Appearance.user_id).not_in([player.id for player in squad.players]),
+        )
+    )
+
+
+async def _save_submission(
+    session: AsyncSession,
+    state: MatchState,
+    actor: MatchActor,
+    request: SubmissionRequest,
+    now: datetime,
+) -> None:
+    previous_submission = state.submissions.get(actor.club_id)
+    submission = MatchSubmission(
+        **request.model_dump(by_alias=False, exclude={"attended_user_ids"}),
+        match_id=actor.match_id,
+        club_id=actor.club_id,
+        submitted_by=actor.user_id,
+        submitted_at=previous_submission.submitted_at if previous_submission else now,
+    )
+    state.submissions[actor.club_id] = await session.merge(submission)
+
+
+async def _contradict_no_show_claim(session: AsyncSession, state: MatchState, club_id: UUID) -> None:
+    """A result says that the match was played: it withdraws an own claim and denies the other's."""
+    claim = state.no_show_claim
+    if claim is None:
+        return
+    if claim.club_id == club_id:
+        await session.delete(claim)
+        state.no_show_claim = None
+    else:
+        claim.is_denied = True
+
+
+async def _reconcile_submissions(
+    session: AsyncSession, state: MatchState, actor: MatchActor, now: datetime
+) -> None:
+    if state.differing_fields or state.no_show_claim:
+        await open_dispute(session, state, disputed_at=now, actor_id=actor.user_id, now=now)
+    elif state.has_both_submissions:
+        await complete_match(
+            session,
+            state,
+            MatchEndReason.RESULT_AGREED,
+            submission=state.submissions[actor.club_id],
+            actor_id=actor.user_id,
+            now=now,
+        )
+    else:
+        schedule_next_transition(state)
+        await notify_opposing_captains(
+            session,
+            state.match,
+            NotificationType.MATCH_RESULT_SUBMITTED,
+            acting_club_id=actor.club_id,
+            now=now,
+        )

@@ -1,0 +1,80 @@
+"""The matches that wait for a captain's answer."""
+
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.clubs.membership_queries import IS_CAPTAIN, select_user_club_ids
+from tappa.core.pagination import MAX_PAGE_SIZE
+from tappa.core.schemas import Schema
+from tappa.matches.actions import MatchAction, list_match_actions
+from tappa.matches.filters import IS_NOT_FINAL, OLDEST_FIRST, build_club_filter
+from tappa.matches.models import ProposalKind
+from tappa.matches.participants import Participant, get_participants_by_match_id
+from tappa.matches.state import MatchState, list_match_states, select_match_states
+from tappa.matches.summaries import MatchSummary, load_match_summaries
+
+
+class MatchTaskKind(StrEnum):
+    SUBMIT_RESULT = "submit_result"
+    CONFIRM_RESULT = "confirm_result"
+    REVIEW_DISPUTE = "review_dispute"
+    ANSWER_NO_SHOW_CLAIM = "answer_no_show_claim"
+    ANSWER_CALL_OFF = "answer_call_off"
+    ANSWER_RESCHEDULE = "answer_reschedule"
+
+
+PROPOSAL_TASK_KINDS = {
+    ProposalKind.CALL_OFF: MatchTaskKind.ANSWER_CALL_OFF,
+    ProposalKind.RESCHEDULE: MatchTaskKind.ANSWER_RESCHEDULE,
+}
+
+
+class MatchTask(Schema):
+    kind: MatchTaskKind
+    match: MatchSummary
+    club_id: UUID = Field(description="The user's side.")
+
+
+async def list_match_tasks(
+    session: AsyncSession, *, user_id: UUID, now: datetime
+) -> list[MatchTask]:
+    club_ids = (await session.exec(select_user_club_ids(user_id).where(IS_CAPTAIN))).all()
+    if not club_ids:
+        return []
+
+    statement = select_match_states().where(build_club_filter(club_ids), IS_NOT_FINAL)
+    states = await list_match_states(
+        session, statement.order_by(*OLDEST_FIRST).limit(MAX_PAGE_SIZE)
+    )
+    summaries = await load_match_summaries(session, [state.match for state in states])
+    participants = await get_participants_by_match_id(
+        session, user_id=user_id, match_ids=list(summaries)
+    )
+    tasks = []
+    for state in states:
+        participant = participants.get(state.match.id)
+        if participant and (kind := _find_task_kind(state, participant, now)):
+            match = summaries[state.match.id]
+            tasks.append(MatchTask(kind=kind, match=match, club_id=participant.club_id))
+    return tasks
+
+
+def _find_task_kind(
+    state: MatchState, participant: Participant, now: datetime
+) -> MatchTaskKind | None:
+    actions = list_match_actions(state, participant, now)
+    if MatchAction.DENY_NO_SHOW in actions:
+        return MatchTaskKind.ANSWER_NO_SHOW_CLAIM
+    if state.pending_proposal and MatchAction.ACCEPT_PROPOSAL in actions:
+        return PROPOSAL_TASK_KINDS[state.pending_proposal.kind]
+    if state.no_show_claim or MatchAction.SUBMIT_RESULT not in actions:
+        return None
+    if state.has_both_submissions:
+        return MatchTaskKind.REVIEW_DISPUTE
+    if participant.club_id in state.submissions:
+        return None
+    return MatchTaskKind.CONFIRM_RESULT if state.submissions else MatchTaskKind.SUBMIT_RESULT
