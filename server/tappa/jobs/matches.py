@@ -3,12 +3,12 @@ from datetime import datetime, timedelta
 from tappa.core.database import Database
 from tappa.jobs.job import Job, process_due_rows
 from tappa.matches.standings import list_expired_club_ids, refresh_expired_club
-from tappa.matches.transitions import apply_due_transitions, list_due_match_ids
+from tappa.matches.transitions import advance_match, list_due_match_ids
 
 
 async def advance_matches(database: Database, now: datetime) -> None:
     await process_due_rows(
-        database, now, list_due_ids=list_due_match_ids, process_row=apply_due_transitions
+        database, now, list_due_ids=list_due_match_ids, process_row=advance_match
     )
 
 

@@ -14,7 +14,7 @@ async def save_club_rankings(
 ) -> None:
     """Replace the club's rows. `wins_by_period` omits a period with no completed match."""
     await delete_club_rankings(session, club.id)
-    if club.archived_at is not None:
+    if club.is_archived:
         return
 
     locality = await session.get_one(Place, club.locality_id)

@@ -90,7 +90,9 @@ class PlayerScoreCount(Table, table=True):
 
     __tablename__ = "player_score_counts"
     __table_args__ = (
-        Index("ix_player_score_counts_empty", "area_key", postgresql_where=text("player_count = 0")),
+        Index(
+            "ix_player_score_counts_empty", "area_key", postgresql_where=text("player_count = 0")
+        ),
     )
 
     area_key: str = Field(primary_key=True)

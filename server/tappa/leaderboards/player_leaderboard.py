@@ -1,35 +1,27 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Subquery, literal, true, tuple_
-from sqlalchemy.orm import aliased
-from sqlmodel import and_, col, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from tappa.blocks.visibility import build_player_visibility_filter
-from tappa.core.geography import build_radius_filter
+from tappa.core.pagination import build_page
 from tappa.leaderboards.boards import (
-    NEARBY_RADIUS_KM,
     Board,
     PlayerCursor,
     build_board,
     calculate_ranks,
 )
-from tappa.leaderboards.histogram import select_histogram
-from tappa.leaderboards.models import INDIA_AREA_KEY, PlayerRanking
+from tappa.leaderboards.models import PlayerRanking
+from tappa.leaderboards.player_queries import select_page, select_rankings, select_score_counts
 from tappa.leaderboards.schemas import (
     LeaderboardQuery,
-    LeaderboardScope,
     PlayerLeaderboardResponse,
     RankedPlayer,
 )
-from tappa.core.pagination import build_page
-from tappa.leaderboards.player_queries import select_page, select_rankings, select_score_counts
 from tappa.users.models import User
 from tappa.users.service import get_home_locality
 from tappa.users.summaries import build_player_summary
-
 
 
 async def get_player_leaderboard(

@@ -11,7 +11,7 @@ from tappa.matches.actions import MatchAction, list_match_actions
 from tappa.matches.errors import ActingForBothClubsError, MatchActionUnavailableError
 from tappa.matches.models import MatchCaptain
 from tappa.matches.participants import Participant, list_participants
-from tappa.matches.state import MatchState
+from tappa.matches.state import MatchState, get_match_state
 from tappa.matches.transitions import apply_due_transitions
 
 
@@ -27,7 +27,8 @@ class MatchActor:
 async def load_as_member(
     session: AsyncSession, actor: MatchActor, now: datetime
 ) -> tuple[MatchState, Participant]:
-    state = await apply_due_transitions(session, actor.match_id, now)
+    state = await get_match_state(session, actor.match_id)
+    await apply_due_transitions(session, state, now)
     participants = await list_participants(
         session, user_id=actor.user_id, match_ids=[actor.match_id]
     )

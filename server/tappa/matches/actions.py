@@ -51,7 +51,9 @@ def list_match_actions(
     return [action for action in MatchAction if rules.get(action)]
 
 
-def can_answer_availability(match: Match | MatchSummary, participant: Participant, now: datetime) -> bool:
+def can_answer_availability(
+    match: Match | MatchSummary, participant: Participant, now: datetime
+) -> bool:
     appearance = participant.own_appearance
     is_marked = appearance is not None and appearance.is_marked_by_captain
     is_upcoming = match.status == MatchStatus.SCHEDULED and now < match.start_at

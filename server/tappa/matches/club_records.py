@@ -71,7 +71,9 @@ class ClubRecord:
 
 
 async def get_club_record(session: AsyncSession, club_id: UUID) -> ClubRecord:
-    is_from_opponent = and_(MatchSubmission.match_id == Match.id, MatchSubmission.club_id != club_id)
+    is_from_opponent = and_(
+        MatchSubmission.match_id == Match.id, MatchSubmission.club_id != club_id
+    )
     is_own_no_show = and_(IS_NO_SHOW, Match.cancelled_by_club_id == club_id)
     statement = (
         select(Match, MatchSubmission.opponent_sportsmanship)

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.blocks.visibility import get_blocked_user_ids
 from tappa.core.geography import Point
 from tappa.matches.actions import list_match_actions
-from tappa.matches.filters import IS_COMPLETED, build_club_filter
+from tappa.matches.filters import IS_COMPLETED
 from tappa.matches.models import Appearance, Match, TrustScoreChange
 from tappa.matches.own_side import build_own_side
 from tappa.matches.participants import get_participants_by_match_id

@@ -16,7 +16,7 @@ from tappa.matches.finalization import complete_match, finalize_match
 from tappa.matches.models import Match
 from tappa.matches.results import ResultField, SubmittedResult
 from tappa.matches.schemas import NoShowClaimResponse
-from tappa.matches.state import MatchState, list_match_states, select_match_states
+from tappa.matches.state import MatchState, get_match_state, list_match_states, select_match_states
 from tappa.matches.statuses import DisputeReason, MatchEndReason, MatchStatus
 from tappa.matches.summaries import MatchSummary, load_match_summaries
 from tappa.matches.transitions import apply_due_transitions
@@ -60,7 +60,8 @@ async def count_disputes(session: AsyncSession) -> int:
 
 
 async def get_disputed_match(session: AsyncSession, match_id: UUID, now: datetime) -> MatchState:
-    state = await apply_due_transitions(session, match_id, now)
+    state = await get_match_state(session, match_id)
+    await apply_due_transitions(session, state, now)
     if state.match.status != MatchStatus.DISPUTED:
         raise MatchActionUnavailableError(f"match_id={match_id} is {state.match.status}")
     return state

@@ -16,6 +16,8 @@ OLDEST_FIRST = (col(Match.start_at), col(Match.id))
 NEWEST_FIRST = (col(Match.start_at).desc(), col(Match.id).desc())
 
 
-def build_club_filter(club_ids: Collection[UUID | SQLColumnExpression[UUID]]) -> ColumnElement[bool]:
+def build_club_filter(
+    club_ids: Collection[UUID | SQLColumnExpression[UUID]],
+) -> ColumnElement[bool]:
     """Select the matches in which any of `club_ids` plays."""
     return or_(col(Match.home_club_id).in_(club_ids), col(Match.away_club_id).in_(club_ids))

@@ -5,7 +5,6 @@ from uuid import UUID, uuid4
 from sqlalchemy import CheckConstraint, Index, text
 from sqlmodel import Field
 
-from tappa.clubs.models import MatchOutcome
 from tappa.core.columns import Table, build_enum_column
 from tappa.matches.statuses import FINAL_STATUSES, MatchEndReason, MatchStatus
 from tappa.matches.terms import BallType, calculate_end_time

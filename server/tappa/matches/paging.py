@@ -1,5 +1,4 @@
 from sqlalchemy import tuple_
-from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -7,7 +6,6 @@ from tappa.core.pagination import Page, PageQuery, TimestampCursor, build_page
 from tappa.matches.filters import NEWEST_FIRST, OLDEST_FIRST
 from tappa.matches.models import Match
 from tappa.matches.summaries import MatchSummary, load_match_summaries
-
 
 
 async def get_match_page(

@@ -9,7 +9,7 @@ from sqlmodel import and_, col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import select_blocked_user_ids
-from tappa.clubs.membership_queries import IS_CAPTAIN
+from tappa.clubs.membership_queries import IS_CAPTAIN, list_captain_ids
 from tappa.clubs.models import Membership
 from tappa.matches.access import MatchActor, load_as_captain, require_match_action
 from tappa.matches.actions import MatchAction
@@ -18,7 +18,6 @@ from tappa.matches.filters import build_club_filter
 from tappa.matches.models import Match, MatchCaptain
 from tappa.notifications.models import NotificationType
 from tappa.notifications.service import create_notifications
-from tappa.clubs.membership_queries import list_captain_ids
 from tappa.users.models import User
 
 

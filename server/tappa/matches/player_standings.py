@@ -3,7 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import Float, Integer, ScalarSelect, SQLColumnExpression, cast
-from sqlmodel import and_, col, func, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -23,11 +23,10 @@ async def refresh_player_standings(
         col(Appearance.club_id).in_(club_ids), col(Appearance.attended)
     )
     user_ids = (await session.exec(statement.distinct())).all()
-    rankings = [
-        PlayerRanking(period=period, **row._asdict())
-        for period in LeaderboardPeriod
-        for row in await session.exec(_select_player_totals(user_ids, period.get_cutoff(now)))
-    ]
+    rankings = []
+    for period in LeaderboardPeriod:
+        totals = await session.exec(_select_player_totals(user_ids, period.get_cutoff(now)))
+        rankings += [PlayerRanking(period=period, **row) for row in totals.mappings()]
     await replace_player_rankings(session, user_ids, rankings)
 
 

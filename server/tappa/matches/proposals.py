@@ -56,7 +56,7 @@ async def _create_proposal(
 
     session.add(
         MatchProposal(
-            **schedule.model_dump(by_alias=False),
+            **dict(schedule),
             match_id=state.match.id,
             club_id=participant.club_id,
             kind=kind,

@@ -26,7 +26,7 @@ async def create_match(
 ) -> Match:
     """`club_ids_by_captain_id` holds everyone who acted in the chain, the accepter included."""
     match = Match(
-        **terms.model_dump(by_alias=False),
+        **dict(terms),
         challenge_id=challenge_id,
         home_club_id=home_club_id,
         away_club_id=away_club_id,

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import except_, union
+from sqlalchemy import except_, true, union
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
@@ -46,7 +46,7 @@ async def get_squad(session: AsyncSession, match: Match, club_id: UUID) -> Squad
     opponent_id = match.get_opponent_id(club_id)
     attendee_ids = _select_player_ids(match, club_id).where(col(Appearance.attended))
     is_available_to_opponent = and_(
-        col(Appearance.available), col(Appearance.user_id).in_(_select_member_ids(opponent_id))
+        Appearance.available == true(), col(Appearance.user_id).in_(_select_member_ids(opponent_id))
     )
     opposing_player_ids = _select_player_ids(match, opponent_id).where(
         or_(col(Appearance.attended), is_available_to_opponent)

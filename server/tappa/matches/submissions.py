@@ -87,7 +87,9 @@ async def _save_submission(
     state.submissions[actor.club_id] = await session.merge(submission)
 
 
-async def _contradict_no_show_claim(session: AsyncSession, state: MatchState, club_id: UUID) -> None:
+async def _contradict_no_show_claim(
+    session: AsyncSession, state: MatchState, club_id: UUID
+) -> None:
     """A result says that the match was played: it withdraws an own claim and denies the other's."""
     claim = state.no_show_claim
     if claim is None:

@@ -24,14 +24,14 @@ async def list_due_match_ids(session: AsyncSession, now: datetime) -> Sequence[U
     return (await session.exec(select(Match.id).where(due_at <= now).order_by(due_at))).all()
 
 
-async def apply_due_transitions(
-    session: AsyncSession, match_id: UUID, now: datetime
-) -> MatchState:
-    """Bring the match up to `now` and return it. Writes call this too, so none waits for the job."""
-    state = await get_match_state(session, match_id)
+async def advance_match(session: AsyncSession, match_id: UUID, now: datetime) -> None:
+    await apply_due_transitions(session, await get_match_state(session, match_id), now)
+
+
+async def apply_due_transitions(session: AsyncSession, state: MatchState, now: datetime) -> None:
+    """Bring the match up to `now`. Writes call this too, so none waits for the job."""
     while (due_at := state.match.next_transition_at) and due_at <= now:
         await _apply_transition(session, state, due_at, now)
-    return state
 
 
 def schedule_next_transition(state: MatchState) -> None:

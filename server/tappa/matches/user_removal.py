@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.leaderboards.player_rankings import replace_player_rankings

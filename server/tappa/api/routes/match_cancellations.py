@@ -1,15 +1,10 @@
-from uuid import UUID
-
 from fastapi import APIRouter
 
 from tappa.api.dependencies import Now, Session
 from tappa.api.match_actors import SIDE_PATH, Actor, get_updated_match
 from tappa.api.transactions import TransactionalRoute
-from tappa.matches import cancellation, no_shows, proposals
-from tappa.matches.models import ProposalStatus
-from tappa.matches.proposal_answers import close_proposal
+from tappa.matches import cancellation, no_shows
 from tappa.matches.schemas import MatchResponse
-from tappa.matches.terms import MatchSchedule
 
 router = APIRouter(prefix=SIDE_PATH, tags=["matches"], route_class=TransactionalRoute)
 
