@@ -103,6 +103,49 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_places_pin_code"), "places", ["pin_code"], unique=False)
     op.create_table(
+        "player_score_counts",
+        sa.Column("area_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "last_30_days", "all_time", name="leaderboardperiod", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("win_share", sa.Float(), nullable=False),
+        sa.Column("player_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "area_key", "period", "match_count", "win_share", name=op.f("pk_player_score_counts")
+        ),
+    )
+    op.create_index(
+        "ix_player_score_counts_empty",
+        "player_score_counts",
+        ["area_key"],
+        unique=False,
+        postgresql_where=sa.text("player_count = 0"),
+    )
+    op.create_table(
+        "player_score_deltas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("area_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "last_30_days", "all_time", name="leaderboardperiod", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("win_share", sa.Float(), nullable=False),
+        sa.Column("player_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_player_score_deltas")),
+    )
+    op.create_index(
+        op.f("ix_player_score_deltas_area_key"), "player_score_deltas", ["area_key"], unique=False
+    )
+    op.create_table(
         "suspended_phones",
         sa.Column("phone_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("suspended_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
@@ -380,6 +423,44 @@ def upgrade() -> None:
         ["created_at"],
         unique=False,
     )
+    op.create_table(
+        "player_rankings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum(
+                "last_30_days", "all_time", name="leaderboardperiod", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("match_count", sa.Integer(), nullable=False),
+        sa.Column("win_share", sa.Float(), nullable=False),
+        sa.Column("locality_id", sa.Integer(), nullable=False),
+        sa.Column("city_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["locality_id"], ["places.id"], name=op.f("fk_player_rankings_locality_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_player_rankings_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "period", name=op.f("pk_player_rankings")),
+    )
+    op.create_index(
+        "ix_player_rankings_city",
+        "player_rankings",
+        ["city_key", "period", "match_count", "win_share", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_player_rankings_india",
+        "player_rankings",
+        ["period", "match_count", "win_share", "user_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_player_rankings_locality",
+        "player_rankings",
+        ["locality_id", "period", "match_count", "win_share", "user_id"],
+        unique=False,
+    )
     op.create_geospatial_table(
         "challenges",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -503,115 +584,56 @@ def upgrade() -> None:
         postgresql_where=sa.text("closed_at IS NULL AND to_club_id IS NULL"),
         postgresql_ops={},
     )
-    op.create_table(
-        "matches",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("challenge_id", sa.Uuid(), nullable=False),
-        sa.Column("home_club_id", sa.Uuid(), nullable=False),
-        sa.Column("away_club_id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("start_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
-        sa.Column("overs", sa.Integer(), nullable=False),
+    op.create_geospatial_table(
+        "club_rankings",
+        sa.Column("club_id", sa.Uuid(), nullable=False),
         sa.Column(
-            "ball_type",
-            sa.Enum("tennis", "leather", "other", name="balltype", native_enum=False, length=40),
-            nullable=False,
-        ),
-        sa.Column("venue_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("venue_lat", sa.Float(), nullable=False),
-        sa.Column("venue_lng", sa.Float(), nullable=False),
-        sa.Column("entry_fee_inr", sa.Integer(), nullable=False),
-        sa.Column(
-            "status",
+            "period",
             sa.Enum(
-                "scheduled",
-                "awaiting_result",
-                "completed",
-                "disputed",
-                "cancelled",
-                "abandoned",
-                name="matchstatus",
-                native_enum=False,
-                length=40,
+                "last_30_days", "all_time", name="leaderboardperiod", native_enum=False, length=40
             ),
             nullable=False,
         ),
-        sa.Column("next_transition_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("disputed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
-        sa.Column("finalized_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("trust_score", sa.Integer(), nullable=False),
+        sa.Column("wins", sa.Integer(), nullable=False),
+        sa.Column("city_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
         sa.Column(
-            "end_reason",
-            sa.Enum(
-                "result_agreed",
-                "result_adopted",
-                "early_cancellation",
-                "late_cancellation",
-                "no_show",
-                "club_archived",
-                "called_off",
-                "no_result",
-                "dispute_expired",
-                "dispute_abandoned",
-                name="matchendreason",
-                native_enum=False,
-                length=40,
+            "location",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
             ),
+            sa.Computed("ST_Point(lng, lat, 4326)::geography", persisted=True),
             nullable=True,
         ),
-        sa.Column("cancelled_by_club_id", sa.Uuid(), nullable=True),
-        sa.Column("winner_club_id", sa.Uuid(), nullable=True),
-        sa.Column("home_runs", sa.Integer(), nullable=True),
-        sa.Column("home_wickets", sa.Integer(), nullable=True),
-        sa.Column("away_runs", sa.Integer(), nullable=True),
-        sa.Column("away_wickets", sa.Integer(), nullable=True),
-        sa.CheckConstraint(
-            "(status = 'completed') = (home_runs IS NOT NULL)", name=op.f("ck_matches_has_result")
-        ),
-        sa.CheckConstraint(
-            "(finalized_at IS NULL) = (next_transition_at IS NOT NULL)",
-            name=op.f("ck_matches_final_or_timed"),
-        ),
-        sa.CheckConstraint("home_club_id <> away_club_id", name=op.f("ck_matches_different_clubs")),
-        sa.CheckConstraint(
-            "winner_club_id IN (home_club_id, away_club_id)", name=op.f("ck_matches_winner_played")
-        ),
-        sa.ForeignKeyConstraint(
-            ["away_club_id"], ["clubs.id"], name=op.f("fk_matches_away_club_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["cancelled_by_club_id"], ["clubs.id"], name=op.f("fk_matches_cancelled_by_club_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["home_club_id"], ["clubs.id"], name=op.f("fk_matches_home_club_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
-        sa.UniqueConstraint("challenge_id", name=op.f("uq_matches_challenge_id")),
+        sa.ForeignKeyConstraint(["club_id"], ["clubs.id"], name=op.f("fk_club_rankings_club_id")),
+        sa.PrimaryKeyConstraint("club_id", "period", name=op.f("pk_club_rankings")),
     )
     op.create_index(
-        op.f("ix_matches_away_club_id_start_at"),
-        "matches",
-        ["away_club_id", "start_at"],
+        "ix_club_rankings_city",
+        "club_rankings",
+        ["period", "city_key", "trust_score", "wins", "club_id"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_matches_disputed_at"),
-        "matches",
-        ["disputed_at"],
-        unique=False,
-        postgresql_where=sa.text("disputed_at IS NOT NULL AND finalized_at IS NULL"),
-    )
-    op.create_index(
-        op.f("ix_matches_home_club_id_start_at"),
-        "matches",
-        ["home_club_id", "start_at"],
+        "ix_club_rankings_india",
+        "club_rankings",
+        ["period", "trust_score", "wins", "club_id"],
         unique=False,
     )
-    op.create_index(
-        op.f("ix_matches_next_transition_at"),
-        "matches",
-        ["next_transition_at"],
+    op.create_geospatial_index(
+        op.f("ix_club_rankings_location"),
+        "club_rankings",
+        ["location"],
         unique=False,
-        postgresql_where=sa.text("next_transition_at IS NOT NULL"),
+        postgresql_using="gist",
+        postgresql_ops={},
     )
     op.create_table(
         "memberships",
@@ -744,6 +766,134 @@ def upgrade() -> None:
         op.f("ix_standings_expiries_expires_at"), "standings_expiries", ["expires_at"], unique=False
     )
     op.create_table(
+        "challenge_declines",
+        sa.Column("challenge_id", sa.Uuid(), nullable=False),
+        sa.Column("club_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"], ["challenges.id"], name=op.f("fk_challenge_declines_challenge_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["club_id"], ["clubs.id"], name=op.f("fk_challenge_declines_club_id")
+        ),
+        sa.PrimaryKeyConstraint("challenge_id", "club_id", name=op.f("pk_challenge_declines")),
+    )
+    op.create_index(
+        op.f("ix_challenge_declines_club_id"), "challenge_declines", ["club_id"], unique=False
+    )
+    op.create_table(
+        "matches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("challenge_id", sa.Uuid(), nullable=False),
+        sa.Column("home_club_id", sa.Uuid(), nullable=False),
+        sa.Column("away_club_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("start_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("overs", sa.Integer(), nullable=False),
+        sa.Column(
+            "ball_type",
+            sa.Enum("tennis", "leather", "other", name="balltype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("venue_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("venue_lat", sa.Float(), nullable=False),
+        sa.Column("venue_lng", sa.Float(), nullable=False),
+        sa.Column("entry_fee_inr", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled",
+                "awaiting_result",
+                "completed",
+                "disputed",
+                "cancelled",
+                "abandoned",
+                name="matchstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("next_transition_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("disputed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("finalized_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "result_agreed",
+                "result_adopted",
+                "early_cancellation",
+                "late_cancellation",
+                "no_show",
+                "club_archived",
+                "called_off",
+                "no_result",
+                "dispute_expired",
+                "dispute_abandoned",
+                name="matchendreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cancelled_by_club_id", sa.Uuid(), nullable=True),
+        sa.Column("winner_club_id", sa.Uuid(), nullable=True),
+        sa.Column("home_runs", sa.Integer(), nullable=True),
+        sa.Column("home_wickets", sa.Integer(), nullable=True),
+        sa.Column("away_runs", sa.Integer(), nullable=True),
+        sa.Column("away_wickets", sa.Integer(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'completed') = (home_runs IS NOT NULL)", name=op.f("ck_matches_has_result")
+        ),
+        sa.CheckConstraint(
+            "(finalized_at IS NULL) = (next_transition_at IS NOT NULL)",
+            name=op.f("ck_matches_final_or_timed"),
+        ),
+        sa.CheckConstraint("home_club_id <> away_club_id", name=op.f("ck_matches_different_clubs")),
+        sa.CheckConstraint(
+            "winner_club_id IN (home_club_id, away_club_id)", name=op.f("ck_matches_winner_played")
+        ),
+        sa.ForeignKeyConstraint(
+            ["away_club_id"], ["clubs.id"], name=op.f("fk_matches_away_club_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["cancelled_by_club_id"], ["clubs.id"], name=op.f("fk_matches_cancelled_by_club_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["challenge_id"], ["challenges.id"], name=op.f("fk_matches_challenge_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["home_club_id"], ["clubs.id"], name=op.f("fk_matches_home_club_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_matches")),
+        sa.UniqueConstraint("challenge_id", name=op.f("uq_matches_challenge_id")),
+    )
+    op.create_index(
+        op.f("ix_matches_away_club_id_start_at"),
+        "matches",
+        ["away_club_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_matches_disputed_at"),
+        "matches",
+        ["disputed_at"],
+        unique=False,
+        postgresql_where=sa.text("disputed_at IS NOT NULL AND finalized_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_matches_home_club_id_start_at"),
+        "matches",
+        ["home_club_id", "start_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_matches_next_transition_at"),
+        "matches",
+        ["next_transition_at"],
+        unique=False,
+        postgresql_where=sa.text("next_transition_at IS NOT NULL"),
+    )
+    op.create_table(
         "appearances",
         sa.Column("match_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -770,21 +920,6 @@ def upgrade() -> None:
             ["match_id"], ["matches.id"], name=op.f("fk_availability_reminders_match_id")
         ),
         sa.PrimaryKeyConstraint("match_id", "club_id", name=op.f("pk_availability_reminders")),
-    )
-    op.create_table(
-        "challenge_declines",
-        sa.Column("challenge_id", sa.Uuid(), nullable=False),
-        sa.Column("club_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["challenge_id"], ["challenges.id"], name=op.f("fk_challenge_declines_challenge_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["club_id"], ["clubs.id"], name=op.f("fk_challenge_declines_club_id")
-        ),
-        sa.PrimaryKeyConstraint("challenge_id", "club_id", name=op.f("pk_challenge_declines")),
-    )
-    op.create_index(
-        op.f("ix_challenge_declines_club_id"), "challenge_declines", ["club_id"], unique=False
     )
     op.create_table(
         "match_captains",
@@ -916,22 +1051,10 @@ def downgrade() -> None:
     op.drop_table("match_proposals")
     op.drop_index(op.f("ix_match_captains_user_id"), table_name="match_captains")
     op.drop_table("match_captains")
-    op.drop_index(op.f("ix_challenge_declines_club_id"), table_name="challenge_declines")
-    op.drop_table("challenge_declines")
     op.drop_table("availability_reminders")
     op.drop_index(op.f("ix_appearances_user_id"), table_name="appearances")
     op.drop_index(op.f("ix_appearances_club_id"), table_name="appearances")
     op.drop_table("appearances")
-    op.drop_index(op.f("ix_standings_expiries_expires_at"), table_name="standings_expiries")
-    op.drop_table("standings_expiries")
-    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
-    op.drop_index(
-        "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
-    )
-    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
-    op.drop_table("notifications")
-    op.drop_index(op.f("ix_memberships_user_id_status"), table_name="memberships")
-    op.drop_table("memberships")
     op.drop_index(
         op.f("ix_matches_next_transition_at"),
         table_name="matches",
@@ -945,6 +1068,27 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_matches_away_club_id_start_at"), table_name="matches")
     op.drop_table("matches")
+    op.drop_index(op.f("ix_challenge_declines_club_id"), table_name="challenge_declines")
+    op.drop_table("challenge_declines")
+    op.drop_index(op.f("ix_standings_expiries_expires_at"), table_name="standings_expiries")
+    op.drop_table("standings_expiries")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread", table_name="notifications", postgresql_where=sa.text("NOT read")
+    )
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_memberships_user_id_status"), table_name="memberships")
+    op.drop_table("memberships")
+    op.drop_geospatial_index(
+        op.f("ix_club_rankings_location"),
+        table_name="club_rankings",
+        postgresql_using="gist",
+        column_name="location",
+    )
+    op.drop_index("ix_club_rankings_india", table_name="club_rankings")
+    op.drop_index("ix_club_rankings_city", table_name="club_rankings")
+    op.drop_geospatial_table("club_rankings")
     op.drop_geospatial_index(
         op.f("ix_challenges_venue_location"),
         table_name="challenges",
@@ -966,6 +1110,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_challenges_created_by"), table_name="challenges")
     op.drop_index(op.f("ix_challenges_chain_id"), table_name="challenges")
     op.drop_geospatial_table("challenges")
+    op.drop_index("ix_player_rankings_locality", table_name="player_rankings")
+    op.drop_index("ix_player_rankings_india", table_name="player_rankings")
+    op.drop_index("ix_player_rankings_city", table_name="player_rankings")
+    op.drop_table("player_rankings")
     op.drop_index(op.f("ix_idempotency_records_created_at"), table_name="idempotency_records")
     op.drop_table("idempotency_records")
     op.drop_index(op.f("ix_clubs_name_key"), table_name="clubs")
@@ -994,6 +1142,14 @@ def downgrade() -> None:
     op.drop_table("place_search_names")
     op.drop_index(op.f("ix_suspended_phones_suspended_until"), table_name="suspended_phones")
     op.drop_table("suspended_phones")
+    op.drop_index(op.f("ix_player_score_deltas_area_key"), table_name="player_score_deltas")
+    op.drop_table("player_score_deltas")
+    op.drop_index(
+        "ix_player_score_counts_empty",
+        table_name="player_score_counts",
+        postgresql_where=sa.text("player_count = 0"),
+    )
+    op.drop_table("player_score_counts")
     op.drop_index(op.f("ix_places_pin_code"), table_name="places")
     op.drop_geospatial_index(
         op.f("ix_places_location"),

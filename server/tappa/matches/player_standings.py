@@ -26,7 +26,17 @@ async def refresh_player_standings(
     rankings = []
     for period in LeaderboardPeriod:
         totals = await session.exec(_select_player_totals(user_ids, period.get_cutoff(now)))
-        rankings += [PlayerRanking(period=period, **row) for row in totals.mappings()]
+        rankings += [
+            PlayerRanking(
+                user_id=user_id,
+                period=period,
+                match_count=match_count,
+                win_share=win_share,
+                locality_id=locality_id,
+                city_key=city_key,
+            )
+            for user_id, locality_id, city_key, match_count, win_share in totals
+        ]
     await replace_player_rankings(session, user_ids, rankings)
 
 
@@ -42,8 +52,8 @@ def _select_player_totals(
         .subquery()
     )
     player_columns = (club_totals.c.user_id, col(User.locality_id), col(Place.city_key))
-    match_count = cast(func.sum(club_totals.c.match_count), Integer).label("match_count")
-    win_share = func.max(_select_win_share(club_totals.c.club_id, cutoff)).label("win_share")
+    match_count = cast(func.sum(club_totals.c.match_count), Integer)
+    win_share = func.max(_select_win_share(club_totals.c.club_id, cutoff))
     return (
         Select[UUID, int, str, int, float](*player_columns, match_count, win_share)
         .join(User, col(User.id) == club_totals.c.user_id)
