@@ -13,6 +13,7 @@ const MULTILINE_MIN_HEIGHT = 104;
  *
  * @param {object} props
  * @param {number} [props.characterLimit] Shows a counter of code points; it does not truncate.
+ * @param {boolean} [props.isInvalid] Draws the error outline when the message is shown elsewhere.
  * @param {boolean} [props.isProminent] Uses large bold figures, for phone numbers and scores.
  */
 export function TextField({
@@ -22,6 +23,7 @@ export function TextField({
   hint,
   hintIcon,
   error,
+  isInvalid = Boolean(error),
   characterLimit,
   isProminent = false,
   align,
@@ -49,7 +51,7 @@ export function TextField({
         mode="outlined"
         aria-label={label}
         value={value}
-        error={Boolean(error)}
+        error={isInvalid}
         multiline={multiline}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
