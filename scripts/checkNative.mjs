@@ -69,7 +69,8 @@ function buildReleaseBundle(platform) {
 }
 
 function checkBundleModules(platform, bundlePath) {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const { sections } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const sources = sections.flatMap(({ map }) => map.sources);
   const prefixes = FORBIDDEN_DIRECTORIES.map(directory => path.resolve(directory) + path.sep);
   const forbiddenPaths = sources.filter(source =>
     prefixes.some(prefix => source.startsWith(prefix)),
