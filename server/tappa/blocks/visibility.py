@@ -19,7 +19,8 @@ def select_blocked_user_ids(viewer_id: UUID) -> CompoundSelect[UUID]:
 
 
 async def get_blocked_user_ids(session: AsyncSession, viewer_id: UUID) -> set[UUID]:
-    return set(await session.scalars(select_blocked_user_ids(viewer_id)))
+    blocked_users = select_blocked_user_ids(viewer_id).subquery()
+    return set(await session.exec(select(blocked_users.c.blocked_id)))
 
 
 def build_player_visibility_filter(viewer_id: UUID) -> ColumnElement[bool]:
