@@ -11,6 +11,8 @@ const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const TOKEN_DIRECTORY = path.join(tmpdir(), 'tappa-preview-tokens');
 const DEFAULT_ORIGIN = `http://127.0.0.1:${process.env.PREVIEW_PORT ?? 5173}`;
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+// Vite bundles the dependencies during the first page load.
+const STARTUP_TIMEOUT_MS = 120_000;
 
 export function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
@@ -51,7 +53,9 @@ async function createStorageState({ origin, phone, language, location, isOnline 
 }
 
 export async function waitUntilReady(page) {
-  await page.waitForFunction(() => window.preview?.navigationRef.isReady());
+  await page.waitForFunction(() => window.preview?.navigationRef.isReady(), null, {
+    timeout: STARTUP_TIMEOUT_MS,
+  });
 }
 
 /** Opens a route by its name in `Routes`. A tab's name works while the tabs are showing. */

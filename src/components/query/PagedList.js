@@ -50,6 +50,7 @@ export function PagedList({
   const tabBarInset = useTabBarInset();
   const requestNextPage = useNextPageRequest(query);
   const hasContent = hasQueryContent(query);
+  const rows = hasContent ? data : [];
   const fallback = (
     <QueryFallback query={query} placeholder={<ListPlaceholder variant={variant} />} />
   );
@@ -61,7 +62,7 @@ export function PagedList({
 
   return (
     <FlashList
-      data={hasContent ? data : []}
+      data={rows}
       renderItem={renderRow}
       keyExtractor={getItemId}
       onEndReached={requestNextPage}
@@ -71,7 +72,7 @@ export function PagedList({
       ListFooterComponent={
         hasContent && query.hasNextPage ? <PagedListFooter query={query} /> : null
       }
-      contentContainerStyle={{ paddingBottom: tabBarInset }}
+      contentContainerStyle={[rows.length === 0 && styles.fill, { paddingBottom: tabBarInset }]}
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -82,6 +83,7 @@ export function PagedList({
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
+    fill: { flexGrow: 1 },
     row: { paddingHorizontal: spacing.screenMargin },
     card: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.md },
   });
