@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tappa.challenges.closing import close_club_challenges
 from tappa.clubs.access import get_club_access
 from tappa.clubs.actions import ClubAction
 from tappa.clubs.membership_queries import list_member_ids
@@ -30,6 +31,7 @@ async def archive_club(session: AsyncSession, club: Club, now: datetime) -> None
     club.archived_at = now
     club.recruiting = False
     club.recruiting_roles = []
+    await close_club_challenges(session, club_id=club.id, now=now)
 
     member_ids = await list_member_ids(session, club.id)
     await notify_players(

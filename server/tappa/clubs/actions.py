@@ -15,6 +15,7 @@ class ClubAction(StrEnum):
     MANAGE_MEMBERS = "manage_members"
     INVITE = "invite"
     ARCHIVE = "archive"
+    POST_CHALLENGE = "post_challenge"
     CHALLENGE = "challenge"
     SHARE = "share"
     REPORT = "report"
@@ -53,6 +54,7 @@ def list_club_actions(club: Club, viewer: ClubViewer) -> list[ClubAction]:
         ClubAction.MANAGE_MEMBERS: is_captain,
         ClubAction.INVITE: is_captain and is_listed,
         ClubAction.ARCHIVE: is_owner and viewer.is_only_member,
+        ClubAction.POST_CHALLENGE: is_captain and is_listed,
         ClubAction.CHALLENGE: viewer.captains_another_club and not is_captain and is_listed,
         ClubAction.SHARE: is_listed,
         ClubAction.REPORT: not is_captain,

@@ -1,4 +1,4 @@
-from tappa.core.errors import ConflictError, RateLimitedError
+from tappa.core.errors import ConflictError, NotFoundError, RateLimitedError
 
 
 class ClubNameTakenError(ConflictError):
@@ -8,6 +8,11 @@ class ClubNameTakenError(ConflictError):
 
 class ClubLimitReachedError(RateLimitedError):
     code = "club_limit_reached"
+
+
+class InviteCodeNotFoundError(NotFoundError):
+    code = "invite_code_not_found"
+    field = "code"
 
 
 class ClubArchivedError(ConflictError):

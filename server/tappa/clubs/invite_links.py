@@ -7,11 +7,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.access import require_club_action
 from tappa.clubs.actions import ClubAction
+from tappa.clubs.errors import InviteCodeNotFoundError
 from tappa.clubs.invite_codes import generate_invite_code, normalize_invite_code
 from tappa.clubs.models import Club
 from tappa.clubs.notifications import publish_club_change
 from tappa.clubs.visibility import IS_LISTED_CLUB, build_club_visibility_filter
-from tappa.core.errors import NotFoundError
 from tappa.users.models import User
 
 
@@ -24,7 +24,7 @@ async def resolve_invite_code(session: AsyncSession, *, code: str, viewer_id: UU
     )
     club_id = (await session.exec(statement)).first()
     if club_id is None:
-        raise NotFoundError("code does not exist")
+        raise InviteCodeNotFoundError("code does not exist")
     return club_id
 
 

@@ -77,6 +77,10 @@ class Club(Table, table=True):
         return self.match_count < ESTABLISHED_CLUB_MATCH_COUNT
 
     @property
+    def matches_until_established(self) -> int:
+        return max(ESTABLISHED_CLUB_MATCH_COUNT - self.match_count, 0)
+
+    @property
     def is_archived(self) -> bool:
         return self.archived_at is not None
 

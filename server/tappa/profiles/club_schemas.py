@@ -21,6 +21,7 @@ class ClubProfile(ClubSummary):
     recruiting: bool
     recruiting_roles: list[PlayerRole]
     match_count: int
+    matches_until_established: int
     wins: int
     losses: int
     draws: int

@@ -4,7 +4,7 @@ from tappa.clubs.actions import ClubViewer, list_club_actions, list_member_actio
 from tappa.clubs.models import Club
 from tests.clock import START_TIME
 
-CAPTAIN_ACTIONS = {"edit", "manage_members", "invite", "share"}
+CAPTAIN_ACTIONS = {"edit", "manage_members", "invite", "post_challenge", "share"}
 
 
 @pytest.mark.parametrize(
@@ -27,7 +27,7 @@ def test_club_actions_depend_on_the_viewer(viewer, expected_actions):
     assert set(list_club_actions(Club(), viewer)) == expected_actions
 
 
-def test_hidden_club_cannot_be_shared_or_invite():
+def test_hidden_club_allows_only_internal_actions():
     actions = list_club_actions(Club(hidden_reason="spam"), ClubViewer("active", "owner"))
 
     assert actions == ["edit", "manage_members"]

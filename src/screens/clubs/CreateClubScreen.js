@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSignedInUser } from '../../hooks/useSignedInUser';
+import { Routes } from '../../navigation/routes';
+import { useCreateClubMutation } from '../../services/api';
+import { ClubForm } from './form/ClubForm';
+import { useClubForm } from './form/useClubForm';
+
+export function CreateClubScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { homePlace } = useSignedInUser();
+  const [createClub] = useCreateClubMutation();
+
+  const form = useClubForm({
+    defaultValues: {
+      name: '',
+      locality: homePlace,
+      description: '',
+      recruiting: true,
+      recruitingRoles: [],
+    },
+    draftKey: 'createClub',
+    saveClub: (body, idempotencyHeader) => createClub({ body, ...idempotencyHeader }),
+    successMessage: t('clubs.form.created'),
+    onSuccess: club => navigation.replace(Routes.CLUB_DETAIL, { clubId: club.id }),
+  });
+
+  return (
+    <ClubForm
+      form={form}
+      title={t('clubs.form.createTitle')}
+      submitLabel={t('clubs.form.create')}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RecentForm } from '../../../components/RecentForm';
+import { Button, SectionHeader } from '../../../components/ui';
+import { Routes } from '../../../navigation/routes';
+import { ClubMatchListItem } from '../ClubMatchListItem';
+
+export function RecentMatchesSection({ club }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View>
+      <SectionHeader
+        title={t('clubs.detail.recentMatches')}
+        trailing={<RecentForm outcomes={club.recentForm} />}
+      />
+      {club.recentMatches.map(match => (
+        <ClubMatchListItem key={match.id} match={match} clubId={club.id} />
+      ))}
+      {club.hasMoreMatches && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('clubs.detail.allMatches')}
+          onPress={() => navigation.navigate(Routes.CLUB_MATCHES, { clubId: club.id })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow, Field } from '../../../components/ui';
+import { PlayerRole } from '../../../services/api';
+
+export function RecruitingRolesField({ value: selectedRoles, onChange }) {
+  const { t } = useTranslation();
+
+  function toggleRole(role) {
+    onChange(
+      selectedRoles.includes(role)
+        ? selectedRoles.filter(selectedRole => selectedRole !== role)
+        : [...selectedRoles, role],
+    );
+  }
+
+  return (
+    <Field label={t('clubs.form.recruitingRoles')} hint={t('clubs.form.recruitingRolesHint')}>
+      <ChipRow>
+        {Object.values(PlayerRole).map(role => (
+          <Chip
+            key={role}
+            label={t(`cricket.roles.${role}`)}
+            isSelected={selectedRoles.includes(role)}
+            onPress={() => toggleRole(role)}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}

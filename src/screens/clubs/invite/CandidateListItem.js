@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+
+import { WriteButton } from '../../../components/form';
+import { StatusBadge } from '../../../components/ui';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { api } from '../../../services/api';
+import { ClubPlayerListItem } from '../ClubPlayerListItem';
+import { isClubFull } from '../isClubFull';
+
+export function CandidateListItem({ club, player }) {
+  return (
+    <ClubPlayerListItem
+      player={player}
+      detail={player.homeLocality}
+      // The key stops a recycled row from keeping another player's busy state.
+      action={<CandidateAction key={player.id} club={club} player={player} />}
+    />
+  );
+}
+
+function CandidateAction({ club, player }) {
+  const { t } = useTranslation();
+
+  if (club.members.some(member => member.player.id === player.id)) {
+    return <StatusBadge tone="neutral" label={t('clubs.invite.member')} />;
+  }
+  if (club.management.invitedPlayers.some(({ id }) => id === player.id)) {
+    return <StatusBadge tone="neutral" icon="check" label={t('clubs.invite.invited')} />;
+  }
+  return <InviteButton club={club} player={player} />;
+}
+
+/** Inviting a player who has asked to join approves the request. */
+function InviteButton({ club, player }) {
+  const { t } = useTranslation();
+  const name = player.displayName;
+  const hasRequested = club.management.requestingPlayers.some(({ id }) => id === player.id);
+  const invitePlayer = useWriteAction(api.endpoints.invitePlayer, {
+    successMessage: hasRequested
+      ? t('clubs.members.approved', { name })
+      : t('clubs.invite.sent', { name }),
+  });
+
+  return (
+    <WriteButton
+      action={invitePlayer}
+      args={{ clubId: club.id, playerId: player.id }}
+      label={hasRequested ? t('common.approve') : t('common.invite')}
+      variant="tonal"
+      size="small"
+      disabled={isClubFull(club)}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function isClubFull(club) {
+  return club.members.length >= club.maxMemberCount;
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ClubLogo } from '../../../components/ClubLogo';
+import { RestrictionNote } from '../../../components/form';
+import {
+  Banner,
+  Button,
+  HeroLayout,
+  NavigationHeader,
+  StatusBadge,
+  ThemedText,
+} from '../../../components/ui';
+import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
+import { Routes } from '../../../navigation/routes';
+import { ClubAction } from '../../../services/api';
+import { useStyles } from '../../../theme';
+import { AboutSection } from '../detail/AboutSection';
+import { ClubNotices } from '../detail/ClubNotices';
+import { ClubRecord } from '../detail/ClubRecord';
+import { AcceptInviteButton, RequestToJoinButton } from '../detail/MembershipButtons';
+import { SquadPreview } from '../detail/SquadPreview';
+
+export function ClubInvitation({ club }) {
+  const { t } = useTranslation();
+
+  return (
+    <HeroLayout
+      header={<NavigationHeader variant="close" />}
+      hero={<InvitationHero club={club} />}
+      footer={<InvitationFooter club={club} />}
+    >
+      {club.viewerStatus ? (
+        <ClubNotices club={club} />
+      ) : (
+        <Banner icon="shield-check-outline" message={t('clubs.join.approvalNote')} />
+      )}
+      <SquadPreview club={club} />
+      <AboutSection club={club} />
+    </HeroLayout>
+  );
+}
+
+function InvitationHero({ club }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <>
+      <View style={styles.identity}>
+        <ClubLogo club={club} size="hero" imageUrl={club.logoUrl} />
+        <View>
+          <ThemedText role="heading" variant="headline" align="center">
+            {club.name}
+          </ThemedText>
+          <ThemedText variant="subtitle" color="onSurfaceMuted" align="center">
+            {club.locality}
+          </ThemedText>
+        </View>
+        <StatusBadge
+          tone="highlight"
+          label={club.viewerRole ? t('clubs.join.member') : t('clubs.join.invited')}
+        />
+      </View>
+      <ClubRecord club={club} />
+    </>
+  );
+}
+
+function InvitationFooter({ club }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const restriction = useWriteRestriction();
+  const canRequest = club.allowedActions.includes(ClubAction.REQUEST_TO_JOIN);
+
+  if (canRequest || club.allowedActions.includes(ClubAction.ANSWER_INVITE)) {
+    return (
+      <>
+        {canRequest ? <RequestToJoinButton club={club} /> : <AcceptInviteButton club={club} />}
+        <RestrictionNote restriction={restriction} />
+      </>
+    );
+  }
+
+  return (
+    <Button
+      label={t('clubs.join.viewClub')}
+      onPress={() => navigation.replace(Routes.CLUB_DETAIL, { clubId: club.id })}
+    />
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    identity: { alignItems: 'center', gap: spacing.sm },
+  });

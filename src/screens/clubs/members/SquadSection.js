@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton, SectionHeader, StatusBadge } from '../../../components/ui';
+import { ClubRole, PlayerRole } from '../../../services/api';
+import { getPlayerName } from '../../../utils/players';
+import { ClubPlayerListItem } from '../ClubPlayerListItem';
+import { MemberActionsSheet } from './MemberActionsSheet';
+
+export function SquadSection({ club }) {
+  const { t } = useTranslation();
+  // The member is kept after closing, so that the sheet keeps its content while it slides away.
+  const [menu, setMenu] = useState(null);
+
+  return (
+    <View>
+      <SectionHeader title={t('clubs.members.squad')} />
+      {club.members.map(member => (
+        <MemberListItem
+          key={member.player.id}
+          member={member}
+          onOpenMenu={() => setMenu({ member, isVisible: true })}
+        />
+      ))}
+      {menu && (
+        <MemberActionsSheet
+          clubId={club.id}
+          member={menu.member}
+          isVisible={menu.isVisible}
+          onClose={() => setMenu({ ...menu, isVisible: false })}
+        />
+      )}
+    </View>
+  );
+}
+
+function formatSpeciality(t, { role, battingStyle, bowlingStyle }) {
+  if (role === PlayerRole.BATTER) {
+    return t(`cricket.battingStyles.${battingStyle}`);
+  }
+  return role === PlayerRole.BOWLER && bowlingStyle
+    ? t(`cricket.bowlingStyles.${bowlingStyle}`)
+    : null;
+}
+
+function MemberListItem({ member: { player, role, allowedActions }, onOpenMenu }) {
+  const { t } = useTranslation();
+
+  const menuButton = allowedActions.length > 0 && (
+    <IconButton
+      icon="dots-vertical"
+      color="onSurfaceMuted"
+      label={t('clubs.members.manage', { name: getPlayerName(player) })}
+      onPress={onOpenMenu}
+    />
+  );
+
+  return (
+    <ClubPlayerListItem
+      player={player}
+      detail={formatSpeciality(t, player)}
+      trailing={role !== ClubRole.PLAYER && <StatusBadge label={t(`cricket.clubRoles.${role}`)} />}
+      action={menuButton}
+    />
+  );
+}
