@@ -1,0 +1,168 @@
+import { screen, within } from '@testing-library/react-native';
+
+import {
+  createErrorResponse,
+  createMatchSummary,
+  createPlayerSummary,
+  getCurrentRoute,
+  mockRoute,
+} from '../../../dev/testing';
+import { createClub, createOwnedClub } from '../../../dev/testing/clubFactories';
+import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
+import { Routes } from '../../navigation/routes';
+import { ClubDetailScreen } from './ClubDetailScreen';
+
+const findButton = name => screen.findByRole('button', { name });
+const renderClub = (club, options) => renderClubScreen(ClubDetailScreen, club, options);
+
+it('shows the trust score with its parts and the opponent count', async () => {
+  await renderClub(createClub());
+
+  expect(await screen.findByText('88')).toBeOnTheScreen();
+  expect(screen.getByText('26/30')).toBeOnTheScreen();
+  expect(screen.getByText('Earned against 9 different opponents')).toBeOnTheScreen();
+});
+
+it('shows "New" instead of the score of a new club', async () => {
+  await renderClub(createClub({ isNew: true, trustBreakdown: null, matchesUntilEstablished: 2 }));
+
+  expect(await screen.findByText('New')).toBeOnTheScreen();
+  expect(screen.getByText('2 matches to a trust score')).toBeOnTheScreen();
+  expect(screen.queryByText('88')).not.toBeOnTheScreen();
+});
+
+it('labels the owner as owner and captain', async () => {
+  await renderClub(createClub());
+
+  expect(await screen.findByText('Owner · Captain')).toBeOnTheScreen();
+});
+
+it('names the roles that a recruiting club needs', async () => {
+  await renderClub(createClub({ recruiting: true, recruitingRoles: ['wicketkeeper'] }));
+
+  expect(await screen.findByText('Needs a keeper')).toBeOnTheScreen();
+});
+
+it('opens a recent match', async () => {
+  const club = createClub();
+  const match = createMatchSummary({ awayClub: club, status: 'abandoned' });
+  const { user } = await renderClub({ ...club, recentMatches: [match] });
+
+  await user.press(await screen.findByText('vs Riverside XI'));
+
+  expect(getCurrentRoute()).toEqual({ name: Routes.MATCH_DETAIL, params: { matchId: match.id } });
+});
+
+it('offers to withdraw after a request to join', async () => {
+  const club = createClub();
+  const { user } = await renderClub(club);
+  const requestButton = await findButton('Request to join');
+  mockRoute('PUT /clubs/:clubId/join-request', { status: 'requested' });
+  mockRoute('GET /clubs/:clubId', {
+    ...club,
+    viewerStatus: 'requested',
+    allowedActions: ['withdraw_request'],
+  });
+
+  await user.press(requestButton);
+
+  expect(await findButton('Withdraw request')).toBeOnTheScreen();
+  expect(screen.getByText('You asked to join')).toBeOnTheScreen();
+});
+
+it('explains a full squad to a player who accepts an invite', async () => {
+  mockRoute('POST /clubs/:clubId/invite/accept', createErrorResponse(409, 'club_full'));
+  const { user } = await renderClub(
+    createClub({ viewerStatus: 'invited', allowedActions: ['answer_invite'] }),
+  );
+
+  await user.press(await findButton('Accept invite'));
+
+  expect(await screen.findByText(/The squad is full/)).toBeOnTheScreen();
+});
+
+it('opens a challenge directed at the club', async () => {
+  const club = createClub({ allowedActions: ['challenge'] });
+  const { user } = await renderClub(club);
+
+  await user.press(await findButton('Challenge'));
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: Routes.POST_CHALLENGE,
+    params: { toClub: { id: club.id, name: club.name } },
+  });
+});
+
+it('shares the record followed by the public link', async () => {
+  const club = createClub();
+  const { user, services } = await renderClub(club);
+
+  await user.press(await findButton('Share'));
+
+  const [{ message }] = services.share.getShares();
+  expect(message).toContain('Kothrud Kings play cricket in Kothrud, Pune. Played 31, won 20');
+  expect(message).toMatch(new RegExp(`/c/${club.id}$`));
+});
+
+it('opens the report form for the club', async () => {
+  const club = createClub();
+  const { user } = await renderClub(club);
+  await user.press(await findButton('More options'));
+
+  await user.press(await findButton('Report'));
+
+  expect(getCurrentRoute()).toEqual({
+    name: Routes.REPORT,
+    params: { targetType: 'club', targetId: club.id, targetName: club.name },
+  });
+});
+
+it.each([
+  ['Leave club', 'player', 'leave', 'DELETE /clubs/:clubId/membership', 'You left Kothrud Kings'],
+  ['Archive club', 'owner', 'archive', 'POST /clubs/:clubId/archive', 'Club archived'],
+])('runs "%s" after confirmation', async (label, viewerRole, action, route, expectedMessage) => {
+  mockRoute(route, null);
+  const { user } = await renderClub(createClub({ viewerRole, allowedActions: [action] }));
+  await user.press(await findButton('More options'));
+  await user.press(await findButton(label));
+
+  await user.press(within(await screen.findByTestId('modal-surface')).getByText(label));
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('tells an owner to transfer the club before leaving', async () => {
+  const { user } = await renderClub(createOwnedClub());
+
+  await user.press(await findButton('More options'));
+
+  expect(await findButton('Leave club')).toBeDisabled();
+  expect(screen.getByText('First make another member the owner.')).toBeOnTheScreen();
+});
+
+it('shows a captain the number of join requests', async () => {
+  await renderClub(createOwnedClub({ management: { requestingPlayers: [createPlayerSummary()] } }));
+
+  expect(await screen.findByText('1 player wants to join')).toBeOnTheScreen();
+});
+
+it('shows a captain why the club is hidden', async () => {
+  await renderClub(createOwnedClub({ management: { hiddenReason: 'spam' } }));
+
+  expect(await screen.findByText(/reported as spam/)).toBeOnTheScreen();
+});
+
+it('marks an archived club', async () => {
+  await renderClub(createClub({ isArchived: true, members: [], allowedActions: ['report'] }));
+
+  expect(await screen.findByText('This club is archived')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Request to join' })).not.toBeOnTheScreen();
+});
+
+it('says that a missing club is not available', async () => {
+  await renderClub(createClub(), {
+    api: { 'GET /clubs/:clubId': createErrorResponse(404, 'not_found') },
+  });
+
+  expect(await screen.findByText('This club isn’t available')).toBeOnTheScreen();
+});

@@ -1,0 +1,125 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createErrorResponse,
+  createNetworkError,
+  createPlace,
+  getCurrentRoute,
+  mockRoute,
+  renderScreen,
+} from '../../../dev/testing';
+import { createOwnedClub } from '../../../dev/testing/clubFactories';
+import { Routes } from '../../navigation/routes';
+import { CreateClubScreen } from './CreateClubScreen';
+
+const findButton = name => screen.findByRole('button', { name });
+
+async function renderNamedClubForm(name = 'Riverside XI') {
+  const view = await renderScreen(CreateClubScreen);
+  await view.user.paste(screen.getByLabelText('Club name'), name);
+  return view;
+}
+
+async function pickLogo(user) {
+  await user.press(await findButton('Add a logo'));
+  await user.press(await findButton('Take a photo'));
+}
+
+it('sends the centre of the home locality and the chosen roles', async () => {
+  const requests = mockRoute('POST /clubs', createOwnedClub());
+  const { id: localityId, lat, lng } = createPlace();
+  const { user } = await renderNamedClubForm();
+  await user.press(screen.getByRole('checkbox', { name: 'Bowler' }));
+
+  await user.press(await findButton('Create club'));
+
+  await screen.findByText('Club created');
+  expect(requests[0].body).toEqual({
+    name: 'Riverside XI',
+    description: '',
+    recruiting: true,
+    recruitingRoles: ['bowler'],
+    localityId,
+    lat,
+    lng,
+  });
+});
+
+it('refuses a name of two characters', async () => {
+  const { user } = await renderNamedClubForm('XI');
+
+  await user.press(await findButton('Create club'));
+
+  expect(await screen.findByText('Club name must be 3–50 characters.')).toBeOnTheScreen();
+});
+
+it('says that the name is taken', async () => {
+  const fieldErrors = { name: 'club_name_taken' };
+  mockRoute('POST /clubs', createErrorResponse(409, 'club_name_taken', { fieldErrors }));
+  const { user } = await renderNamedClubForm();
+
+  await user.press(await findButton('Create club'));
+
+  expect(await screen.findByText(/That name is taken/)).toBeOnTheScreen();
+});
+
+it('retries a failed save with the same values and idempotency key', async () => {
+  const failedRequests = mockRoute('POST /clubs', createNetworkError());
+  const { user } = await renderNamedClubForm();
+  await user.press(await findButton('Create club'));
+  const retryButton = await findButton('Retry');
+  const requests = mockRoute('POST /clubs', createOwnedClub());
+
+  await user.press(retryButton);
+
+  await screen.findByText('Club created');
+  expect(requests[0].headers['idempotency-key']).toEqual(expect.any(String));
+  expect(requests).toEqual(failedRequests);
+});
+
+it('opens the saved club when the logo upload fails and is skipped', async () => {
+  const club = createOwnedClub();
+  mockRoute('POST /clubs', club);
+  mockRoute('PUT /clubs/:clubId/logo', createNetworkError());
+  const { user } = await renderNamedClubForm();
+  await pickLogo(user);
+  await user.press(await findButton('Create club'));
+
+  await user.press(await findButton('Not now'));
+
+  await screen.findByText('Club created');
+  expect(getCurrentRoute()).toEqual({ name: Routes.CLUB_DETAIL, params: { clubId: club.id } });
+});
+
+it('retries only the logo after a failed upload', async () => {
+  const clubRequests = mockRoute('POST /clubs', createOwnedClub());
+  mockRoute('PUT /clubs/:clubId/logo', createNetworkError());
+  const { user } = await renderNamedClubForm();
+  await pickLogo(user);
+  await user.press(await findButton('Create club'));
+  const retryButton = await findButton('Retry');
+  const logoRequests = mockRoute('PUT /clubs/:clubId/logo', {});
+
+  await user.press(retryButton);
+
+  await screen.findByText('Club created');
+  expect(clubRequests).toHaveLength(1);
+  expect(logoRequests).toHaveLength(1);
+});
+
+it('offers the system settings when the camera permission is denied', async () => {
+  const { user, services } = await renderScreen(CreateClubScreen);
+  services.imagePicker.setFailure('permission_denied');
+  await pickLogo(user);
+
+  await user.press(await findButton('Open settings'));
+
+  expect(services.links.hasOpenedSettings()).toBe(true);
+});
+
+it('disables creating a club while offline', async () => {
+  await renderScreen(CreateClubScreen, { isOffline: true });
+
+  expect(await findButton('Create club')).toBeDisabled();
+  expect(screen.getByText('Connect to post')).toBeOnTheScreen();
+});

@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+
+import { mockRoute } from '../../../dev/testing';
+import { createOwnedClub } from '../../../dev/testing/clubFactories';
+import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
+import { EditClubScreen } from './EditClubScreen';
+
+const findButton = name => screen.findByRole('button', { name });
+
+it('saves a new name and keeps the other fields', async () => {
+  const club = createOwnedClub({ lat: 18.559, lng: 73.7868, localityId: 3 });
+  const requests = mockRoute('PUT /clubs/:clubId', club);
+  const { user } = await renderClubScreen(EditClubScreen, club);
+  await user.paste(await screen.findByLabelText('Club name'), 'Baner Kings');
+
+  await user.press(await findButton('Save'));
+
+  await screen.findByText('Club saved');
+  expect(requests[0].body).toMatchObject({
+    name: 'Baner Kings',
+    description: club.description,
+    lat: 18.559,
+    lng: 73.7868,
+    localityId: 3,
+  });
+});
+
+it('removes the logo on save', async () => {
+  const club = createOwnedClub({ logoUrl: '/media/logo/full.webp' });
+  mockRoute('PUT /clubs/:clubId', club);
+  const requests = mockRoute('DELETE /clubs/:clubId/logo', null);
+  const { user } = await renderClubScreen(EditClubScreen, club);
+  await user.press(await findButton('Change logo'));
+  await user.press(await findButton('Remove'));
+
+  await user.press(await findButton('Save'));
+
+  await screen.findByText('Club saved');
+  expect(requests).toHaveLength(1);
+});

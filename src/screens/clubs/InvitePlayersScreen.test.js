@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import { createPage, createPlayerSummary, mockRoute } from '../../../dev/testing';
+import { createClub, createOwnedClub } from '../../../dev/testing/clubFactories';
+import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
+import { InvitePlayersScreen } from './InvitePlayersScreen';
+
+const player = createPlayerSummary({ displayName: 'Arjun Kale' });
+
+const findButton = name => screen.findByRole('button', { name });
+
+function renderInvitePlayers(club, nearbyPlayers = [player]) {
+  return renderClubScreen(InvitePlayersScreen, club, {
+    api: { 'GET /discover/players': createPage(nearbyPlayers) },
+  });
+}
+
+it('searches by name within 50 km of the club', async () => {
+  const { user } = await renderInvitePlayers(createOwnedClub({ lat: 18.15, lng: 74.55 }));
+  await screen.findByText('Arjun Kale');
+  const requests = mockRoute('GET /discover/players', createPage([]));
+
+  await user.paste(screen.getByRole('searchbox'), 'Tejas');
+
+  expect(await screen.findByText('Nobody by that name nearby')).toBeOnTheScreen();
+  expect(requests[0].query).toEqual({ q: 'Tejas', lat: '18.15', lng: '74.55', radiusKm: '50' });
+});
+
+it('invites a nearby player', async () => {
+  mockRoute(`PUT /clubs/:clubId/invites/${player.id}`, { status: 'invited' });
+  const { user } = await renderInvitePlayers(createOwnedClub());
+
+  await user.press(await findButton('Invite'));
+
+  expect(await screen.findByText('Invite sent to Arjun Kale')).toBeOnTheScreen();
+});
+
+it('offers no invite to members and invited players', async () => {
+  const club = createOwnedClub({ management: { invitedPlayers: [player] } });
+
+  await renderInvitePlayers(club, [player, club.members[0].player]);
+
+  expect(await screen.findByText('Invited')).toBeOnTheScreen();
+  expect(screen.getByText('In squad')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Invite' })).not.toBeOnTheScreen();
+});
+
+it('shows the new code after resetting the link', async () => {
+  const requests = mockRoute('DELETE /clubs/:clubId/invite-link', null);
+  const { user } = await renderInvitePlayers(createOwnedClub());
+  await user.press(await findButton('Reset link'));
+  mockRoute('GET /clubs/:clubId', createOwnedClub({ management: { inviteCode: 'W3RT9HNB' } }));
+
+  await user.press(await findButton('Reset'));
+
+  expect(await screen.findByText('W3RT 9HNB')).toBeOnTheScreen();
+  expect(requests[0].query).toEqual({ code: 'K7MPQ4XD' });
+});
+
+it('explains why a viewer without the invite action cannot invite', async () => {
+  await renderInvitePlayers(createClub());
+
+  expect(await screen.findByText('You can’t invite players right now')).toBeOnTheScreen();
+});
