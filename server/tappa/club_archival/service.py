@@ -13,6 +13,8 @@ from tappa.clubs.membership_queries import list_member_ids
 from tappa.clubs.membership_transitions import end_membership
 from tappa.clubs.models import Club, Membership
 from tappa.clubs.notifications import notify_players
+from tappa.leaderboards.club_rankings import delete_club_rankings
+from tappa.matches.cancellation import cancel_club_matches
 from tappa.notifications.models import NotificationType
 from tappa.users.models import User
 
@@ -32,7 +34,12 @@ async def archive_club(session: AsyncSession, club: Club, now: datetime) -> None
     club.recruiting = False
     club.recruiting_roles = []
     await close_club_challenges(session, club_id=club.id, now=now)
+    await cancel_club_matches(session, club_id=club.id, now=now)
+    await delete_club_rankings(session, club.id)
+    await _end_memberships(session, club, now)
 
+
+async def _end_memberships(session: AsyncSession, club: Club, now: datetime) -> None:
     member_ids = await list_member_ids(session, club.id)
     await notify_players(
         session,

@@ -53,12 +53,13 @@ async def create_club(
 
 async def update_club(
     session: AsyncSession, *, club_id: UUID, request: ClubRequest, current_user: User
-) -> None:
+) -> Club:
     access = await require_club_action(session, club_id, current_user, ClubAction.EDIT)
     await _require_available_name(session, request, excluded_club_id=club_id)
 
     access.club.sqlmodel_update(await _build_club_columns(session, request))
     await publish_club_change(session, club_id)
+    return access.club
 
 
 async def replace_logo(

@@ -1,5 +1,6 @@
 """Assembles the one response that every screen of a club shows."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,20 +12,31 @@ from tappa.clubs.membership_queries import list_squad
 from tappa.clubs.models import MAX_MEMBER_COUNT, Club, MembershipStatus
 from tappa.clubs.pending_memberships import list_pending_players
 from tappa.core.geography import calculate_distance_km
+from tappa.core.pagination import PageQuery
+from tappa.matches.club_records import get_trust_breakdown
+from tappa.matches.history import list_club_matches
 from tappa.profiles.club_schemas import ClubManagement, ClubMember, ClubProfile, ClubResponse
 from tappa.users.models import User
 from tappa.users.service import get_home_locality
 from tappa.users.summaries import build_player_summary
 
+RECENT_MATCHES_QUERY = PageQuery(limit=3)
 
-async def get_club_detail(session: AsyncSession, club_id: UUID, viewer: User) -> ClubResponse:
+
+async def get_club_detail(
+    session: AsyncSession, club_id: UUID, viewer: User, now: datetime
+) -> ClubResponse:
     access = await get_club_access(session, club_id, viewer)
     club = access.club
     allowed_actions = list_club_actions(club, access.viewer)
     can_manage = ClubAction.MANAGE_MEMBERS in allowed_actions
+    match_page = await list_club_matches(session, club_id=club_id, query=RECENT_MATCHES_QUERY)
     return ClubResponse(
         **dict(ClubProfile.model_validate(club)),
         distance_km=await _calculate_home_distance_km(session, club, viewer),
+        trust_breakdown=None if club.is_new else await get_trust_breakdown(session, club_id, now),
+        recent_matches=match_page.items,
+        has_more_matches=match_page.next_cursor is not None,
         members=await _list_members(session, access, viewer.id),
         max_member_count=MAX_MEMBER_COUNT,
         viewer_status=access.viewer.status,

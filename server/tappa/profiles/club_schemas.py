@@ -7,6 +7,8 @@ from tappa.clubs.actions import ClubAction, MemberAction
 from tappa.clubs.models import ClubRole, MatchOutcome, MembershipStatus
 from tappa.clubs.schemas import ClubSummary
 from tappa.core.schemas import Schema
+from tappa.matches.club_records import TrustBreakdown
+from tappa.matches.summaries import MatchSummary
 from tappa.users.models import PlayerRole, ViolationReason
 from tappa.users.schemas import PlayerSummary
 
@@ -47,6 +49,9 @@ class ClubManagement(Schema):
 
 class ClubResponse(ClubProfile):
     distance_km: float | None = Field(description="From the centre of the viewer's home locality.")
+    trust_breakdown: TrustBreakdown | None = Field(description="Null while the club is new.")
+    recent_matches: list[MatchSummary]
+    has_more_matches: bool
     members: list[ClubMember]
     max_member_count: int
     viewer_status: MembershipStatus | None

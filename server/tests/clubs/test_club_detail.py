@@ -1,10 +1,49 @@
+from datetime import timedelta
 from uuid import uuid4
+
+from tests.matches.scenarios import YESTERDAY, play_match
 
 from tappa.clubs.models import Club
 from tappa.users.models import ViolationReason
 from tests.clubs.requests import get_club
 from tests.factories import create_block, create_user
 from tests.rows import update_row
+
+
+async def play_matches(client, database, *, home, away, match_count):
+    """Returns the matches newest first."""
+    return [
+        await play_match(
+            client, database, home=home, away=away, start_at=YESTERDAY - timedelta(hours=index)
+        )
+        for index in range(match_count)
+    ]
+
+
+async def test_new_club_has_no_trust_breakdown(client, database, captain, opponent):
+    await play_matches(client, database, home=captain, away=opponent, match_count=2)
+
+    club = (await get_club(client, captain.club_id, opponent)).json()
+
+    assert (club["trustBreakdown"], club["matchesUntilEstablished"]) == (None, 1)
+
+
+async def test_third_match_reveals_the_trust_breakdown(client, database, captain, opponent):
+    await play_matches(client, database, home=captain, away=opponent, match_count=3)
+
+    club = (await get_club(client, captain.club_id, opponent)).json()
+
+    assert club["trustBreakdown"]["performance"] == {"points": 20, "maxPoints": 20}
+    assert club["trustBreakdown"]["opponentCount"] == 1
+
+
+async def test_recent_matches_are_the_newest_three(client, database, captain, opponent):
+    matches = await play_matches(client, database, home=captain, away=opponent, match_count=4)
+
+    club = (await get_club(client, captain.club_id, opponent)).json()
+
+    assert [item["id"] for item in club["recentMatches"]] == [str(item.id) for item in matches[:3]]
+    assert club["hasMoreMatches"] is True
 
 
 async def test_squad_lists_owner_then_captains_then_players(client, member, co_captain, captain):

@@ -10,6 +10,7 @@ from tappa.api.transactions import TransactionalRoute
 from tappa.club_archival.service import archive_own_club
 from tappa.clubs import invite_links, service
 from tappa.clubs.schemas import ClubRequest, InviteCodeQuery
+from tappa.leaderboards.club_rankings import move_club_rankings
 from tappa.profiles.club_detail import get_club_detail
 from tappa.profiles.club_schemas import ClubResponse
 
@@ -29,20 +30,25 @@ async def create_club(
     club_id = await idempotency.create_once(
         lambda: service.create_club(session, request=body, current_user=current_user, now=now)
     )
-    return await get_club_detail(session, club_id, current_user)
+    return await get_club_detail(session, club_id, current_user, now)
 
 
 @router.get("/clubs/{club_id}")
-async def get_club(club_id: UUID, session: Session, current_user: CurrentUser) -> ClubResponse:
-    return await get_club_detail(session, club_id, current_user)
+async def get_club(
+    club_id: UUID, session: Session, current_user: CurrentUser, now: Now
+) -> ClubResponse:
+    return await get_club_detail(session, club_id, current_user, now)
 
 
 @router.put("/clubs/{club_id}")
 async def update_club(
-    club_id: UUID, body: ClubRequest, session: Session, current_user: PostingUser
+    club_id: UUID, body: ClubRequest, session: Session, current_user: PostingUser, now: Now
 ) -> ClubResponse:
-    await service.update_club(session, club_id=club_id, request=body, current_user=current_user)
-    return await get_club_detail(session, club_id, current_user)
+    club = await service.update_club(
+        session, club_id=club_id, request=body, current_user=current_user
+    )
+    await move_club_rankings(session, club)
+    return await get_club_detail(session, club_id, current_user, now)
 
 
 @router.post("/clubs/{club_id}/archive", status_code=HTTPStatus.NO_CONTENT)
@@ -58,12 +64,13 @@ async def get_club_by_invite_code(
     context: Context,
     session: Session,
     current_user: CurrentUser,
+    now: Now,
 ) -> ClubResponse:
     context.rate_limiter.count_request(INVITE_CODE_RATE_LIMIT, str(current_user.id))
     club_id = await invite_links.resolve_invite_code(
         session, code=query.code, viewer_id=current_user.id
     )
-    return await get_club_detail(session, club_id, current_user)
+    return await get_club_detail(session, club_id, current_user, now)
 
 
 @router.delete("/clubs/{club_id}/invite-link", status_code=HTTPStatus.NO_CONTENT)
