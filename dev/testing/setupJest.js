@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { setUpTests } from 'react-native-reanimated';
+import { configureReanimatedLogger, ReanimatedLogLevel, setUpTests } from 'react-native-reanimated';
 
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 jest.mock('react-native-keyboard-controller', () =>
@@ -11,6 +11,8 @@ jest.mock(
 );
 
 setUpTests();
+// @gorhom/bottom-sheet passes dependency arrays, and Reanimated warns about each on every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // The first render in a file loads React Native's lazy modules, which exceeds the default 1 s.
 configure({ asyncUtilTimeout: 10_000 });
