@@ -33,10 +33,6 @@ class Chain:
             current = self.challenges_by_id.get(current.next_challenge_id)
         return successor_ids
 
-    def get_away_club_id(self, first_club_id: UUID, second_club_id: UUID) -> UUID:
-        """Return whichever of the two clubs did not begin the chain."""
-        return second_club_id if first_club_id == self.original.from_club_id else first_club_id
-
 
 async def load_chain(session: AsyncSession, challenge: Challenge) -> Chain:
     rows = await session.exec(select(Challenge).where(Challenge.chain_id == challenge.chain_id))

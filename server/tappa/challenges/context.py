@@ -7,12 +7,11 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.challenges.actions import Actor
+from tappa.challenges.captains import get_blocked_club_ids, list_captained_clubs
 from tappa.challenges.chains import Chain, load_chain
-from tappa.challenges.club_blocks import get_blocked_club_ids
 from tappa.challenges.models import Challenge, ChallengeDecline
 from tappa.challenges.visibility import ChallengeRow, get_visible_challenge_row
-from tappa.clubs.membership_queries import list_captain_ids, list_user_clubs
-from tappa.clubs.models import CAPTAIN_ROLES
+from tappa.clubs.membership_queries import list_captain_ids
 from tappa.core.errors import ForbiddenError
 
 
@@ -55,9 +54,8 @@ async def _list_actors(
 ) -> list[Actor]:
     clubs = [
         club
-        for club, membership in await list_user_clubs(session, user_id)
-        if membership.role in CAPTAIN_ROLES
-        and (club.id == challenge.from_club_id or challenge.is_addressed_to(club.id))
+        for club in await list_captained_clubs(session, user_id)
+        if club.id == challenge.from_club_id or challenge.is_addressed_to(club.id)
     ]
     if not clubs:
         return []

@@ -1,12 +1,12 @@
 """The challenges of the clubs that a user captains."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import col, not_, or_, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tappa.challenges.captains import list_captained_clubs
 from tappa.challenges.models import Challenge
 from tappa.challenges.schemas import ChallengeState, ChallengeSummary, UserChallengesQuery
 from tappa.challenges.summaries import build_challenge_summary
@@ -15,7 +15,6 @@ from tappa.challenges.visibility import (
     build_unexpired_filter,
     select_visible_challenges,
 )
-from tappa.clubs.membership_queries import IS_CAPTAIN, select_user_club_ids
 from tappa.core.pagination import DEFAULT_PAGE_SIZE, Page, TimestampCursor, build_page
 
 
@@ -23,7 +22,7 @@ async def list_user_challenges(
     session: AsyncSession, *, user_id: UUID, query: UserChallengesQuery, now: datetime
 ) -> Page[ChallengeSummary]:
     """List the challenges sent and received, newest first."""
-    club_ids = await _list_captained_club_ids(session, user_id)
+    club_ids = [club.id for club in await list_captained_clubs(session, user_id)]
     is_open = build_unexpired_filter(now)
     statement = (
         select_visible_challenges(user_id)
@@ -51,7 +50,7 @@ async def list_challenges_awaiting_answer(
     session: AsyncSession, *, user_id: UUID, now: datetime
 ) -> list[ChallengeSummary]:
     """List the open challenges received, those that expire soonest first."""
-    club_ids = await _list_captained_club_ids(session, user_id)
+    club_ids = [club.id for club in await list_captained_clubs(session, user_id)]
     if not club_ids:
         return []
 
@@ -66,11 +65,6 @@ async def list_challenges_awaiting_answer(
         .limit(DEFAULT_PAGE_SIZE)
     )
     return [build_challenge_summary(row, now) for row in await session.exec(statement)]
-
-
-async def _list_captained_club_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
-    # As a subquery inside an OR, these ids would force a sequential scan of the challenges.
-    return (await session.exec(select_user_club_ids(user_id).where(IS_CAPTAIN))).all()
 
 
 def _build_cursor(row: ChallengeRow) -> TimestampCursor:

@@ -1,0 +1,100 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, or_, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.blocks.visibility import get_blocked_user_ids
+from tappa.challenges.acceptance import list_accept_warnings
+from tappa.challenges.actions import Actor, ChallengeAction, find_refusal, list_challenge_actions
+from tappa.challenges.context import ChallengeContext, load_challenge_context
+from tappa.challenges.models import Challenge, ChallengeStatus
+from tappa.challenges.reposting import is_repost_due
+from tappa.challenges.schemas import ActingClub, ChallengeResponse, ParentChallenge
+from tappa.challenges.summaries import build_challenge_summary
+from tappa.challenges.visibility import select_visible_challenges
+from tappa.clubs.membership_queries import select_user_club_ids
+from tappa.clubs.schemas import ClubSummary
+from tappa.core.geography import Point
+from tappa.matches.models import Match
+from tappa.users.models import User
+from tappa.users.summaries import build_player_summary
+
+
+async def get_challenge_detail(
+    session: AsyncSession, *, challenge_id: UUID, viewer: User, now: datetime
+) -> ChallengeResponse:
+    context = await load_challenge_context(session, challenge_id=challenge_id, user_id=viewer.id)
+    challenge, chain = context.challenge, context.chain
+    author = await session.get_one(User, challenge.created_by)
+    parent_id = challenge.parent_challenge_id
+    return ChallengeResponse(
+        **dict(build_challenge_summary(context.row, now, _get_home_point(viewer))),
+        from_club_id=challenge.from_club_id,
+        to_club_id=challenge.to_club_id,
+        home_club_id=chain.original.from_club_id,
+        note=challenge.note,
+        author=build_player_summary(author, await get_blocked_user_ids(session, viewer.id)),
+        created_by=challenge.created_by,
+        created_at=challenge.created_at,
+        expires_at=challenge.expires_at,
+        hidden_reason=challenge.hidden_reason,
+        is_repost=challenge.is_repost,
+        parent=parent_id and ParentChallenge.model_validate(chain.challenges_by_id[parent_id]),
+        successor_id=await _find_successor_id(session, context, viewer.id),
+        match_id=await _find_match_id(session, challenge, viewer.id),
+        acting_clubs=[
+            await _build_acting_club(session, context, actor, now) for actor in context.actors
+        ],
+    )
+
+
+def _get_home_point(user: User) -> Point | None:
+    if user.home_lat is None or user.home_lng is None:
+        return None
+    return Point(user.home_lat, user.home_lng)
+
+
+async def _find_successor_id(
+    session: AsyncSession, context: ChallengeContext, viewer_id: UUID
+) -> UUID | None:
+    successor_ids = context.chain.list_successor_ids(context.challenge)
+    if not successor_ids:
+        return None
+    statement = select_visible_challenges(viewer_id).where(col(Challenge.id).in_(successor_ids))
+    visible_ids = [challenge.id for challenge, _, _ in await session.exec(statement)]
+    return max(visible_ids, key=successor_ids.index, default=None)
+
+
+async def _find_match_id(
+    session: AsyncSession, challenge: Challenge, viewer_id: UUID
+) -> UUID | None:
+    if challenge.status != ChallengeStatus.ACCEPTED:
+        return None
+    own_club_ids = select_user_club_ids(viewer_id)
+    statement = select(Match.id).where(
+        Match.challenge_id == challenge.id,
+        or_(col(Match.home_club_id).in_(own_club_ids), col(Match.away_club_id).in_(own_club_ids)),
+    )
+    return (await session.exec(statement)).first()
+
+
+async def _build_acting_club(
+    session: AsyncSession, context: ChallengeContext, actor: Actor, now: datetime
+) -> ActingClub:
+    challenge, club = context.challenge, actor.club
+    accept_refusal = find_refusal(ChallengeAction.ACCEPT, challenge, actor, now)
+    accept_warnings = []
+    if accept_refusal is None:
+        accept_warnings = await list_accept_warnings(session, challenge, club_id=club.id, now=now)
+
+    is_sender = club.id == challenge.from_club_id
+    final_status = ChallengeStatus.CANCELLED if is_sender else ChallengeStatus.DECLINED
+    return ActingClub(
+        club=ClubSummary.model_validate(club),
+        allowed_actions=list_challenge_actions(challenge, actor, now),
+        accept_warnings=accept_warnings,
+        accept_error_code=accept_refusal.code if accept_refusal else None,
+        has_declined=actor.has_declined,
+        reposts_on_close=is_repost_due(challenge, context.chain, final_status, now),
+    )

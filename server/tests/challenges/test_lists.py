@@ -1,0 +1,95 @@
+from datetime import timedelta
+
+from tappa.challenges.lists import list_challenges_awaiting_answer
+from tappa.challenges.models import ChallengeStatus
+from tappa.challenges.visibility import build_listed_challenge_filter, select_visible_challenges
+from tests.challenges.factories import create_challenge
+from tests.challenges.requests import decline_challenge, list_user_challenges
+from tests.clock import START_TIME
+from tests.factories import create_club, create_member
+
+
+def list_item_ids(page):
+    return [item["id"] for item in page["items"]]
+
+
+async def list_awaiting_ids(database, user, now=START_TIME):
+    summaries = await database.run_read(
+        lambda session: list_challenges_awaiting_answer(session, user_id=user.id, now=now)
+    )
+    return [summary.id for summary in summaries]
+
+
+async def list_listed_ids(database, viewer):
+    is_listed = build_listed_challenge_filter(viewer.id, START_TIME)
+    statement = select_visible_challenges(viewer.id).where(is_listed)
+    rows = await database.run_read(lambda session: session.exec(statement))
+    return [challenge.id for challenge, _, _ in rows]
+
+
+async def test_own_list_holds_sent_and_received_challenges(
+    client, database, opponent, third_captain, directed_challenge
+):
+    await create_challenge(database, captain=third_captain)
+    later_time = START_TIME + timedelta(minutes=1)
+    sent_challenge = await create_challenge(database, captain=opponent, created_at=later_time)
+
+    page = await list_user_challenges(client, opponent)
+
+    assert list_item_ids(page) == [str(sent_challenge.id), str(directed_challenge.id)]
+
+
+async def test_closed_list_holds_closed_and_overdue_challenges(client, database, captain):
+    await create_challenge(database, captain=captain)
+    await create_challenge(database, captain=captain, status=ChallengeStatus.CANCELLED)
+    await create_challenge(database, captain=captain, start_at=START_TIME)
+
+    page = await list_user_challenges(client, captain, state="closed")
+
+    assert sorted(item["status"] for item in page["items"]) == ["cancelled", "expired"]
+
+
+async def test_pages_hold_each_challenge_once(client, database, captain):
+    challenges = [await create_challenge(database, captain=captain) for _ in range(3)]
+    first_page = await list_user_challenges(client, captain, limit=2)
+
+    last_page = await list_user_challenges(client, captain, cursor=first_page["nextCursor"])
+
+    expected_ids = sorted((str(challenge.id) for challenge in challenges), reverse=True)
+    assert list_item_ids(first_page) + list_item_ids(last_page) == expected_ids
+
+
+async def test_directed_challenge_awaits_only_the_opposing_captain(
+    database, captain, opponent, directed_challenge
+):
+    member = await create_member(database, club_id=opponent.club_id)
+
+    assert await list_awaiting_ids(database, opponent) == [directed_challenge.id]
+    assert await list_awaiting_ids(database, captain) == []
+    assert await list_awaiting_ids(database, member) == []
+
+
+async def test_expired_challenge_awaits_no_answer(database, opponent, directed_challenge):
+    assert await list_awaiting_ids(database, opponent, now=directed_challenge.expires_at) == []
+
+
+async def test_decline_unlists_challenge_for_that_club_only(
+    client, database, player, opponent, open_challenge
+):
+    member = await create_member(database, club_id=opponent.club_id)
+
+    await decline_challenge(client, open_challenge.id, opponent)
+
+    assert await list_listed_ids(database, opponent) == []
+    assert await list_listed_ids(database, member) == []
+    assert await list_listed_ids(database, player) == [open_challenge.id]
+
+
+async def test_declined_challenge_stays_listed_for_the_captains_other_club(
+    client, database, opponent, open_challenge
+):
+    await create_club(database, owner=opponent)
+
+    await decline_challenge(client, open_challenge.id, opponent)
+
+    assert await list_listed_ids(database, opponent) == [open_challenge.id]
