@@ -1,0 +1,226 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createClubSummary,
+  createErrorResponse,
+  getCurrentRoute,
+  mockRoute,
+  renderScreen,
+} from '../../../dev/testing';
+import {
+  createActingClub,
+  createCaptainUser,
+  createChallenge,
+} from '../../../dev/testing/challengeFactories';
+import { API_URL } from '../../config';
+import { Routes } from '../../navigation/routes';
+import { ChallengeDetailScreen } from './ChallengeDetailScreen';
+
+const DETAIL_ROUTE = 'GET /challenges/:challengeId';
+const ACCEPT_ROUTE = 'POST /challenges/:challengeId/accept';
+
+const club = createClubSummary();
+const opponent = createClubSummary({ name: 'Kothrud Kings' });
+
+function createReceivedChallenge(actingClubOverrides, overrides) {
+  const actingClubs = [createActingClub({ club, ...actingClubOverrides })];
+  return createChallenge({ fromClub: opponent, toClub: club, actingClubs, ...overrides });
+}
+
+function createSentChallenge(allowedActions, overrides) {
+  const actingClubs = [createActingClub({ club, allowedActions })];
+  return createChallenge({ fromClub: club, toClub: opponent, actingClubs, ...overrides });
+}
+
+function renderDetail(challenge, options) {
+  return renderScreen(ChallengeDetailScreen, {
+    params: { challengeId: challenge.id },
+    currentUser: createCaptainUser(club),
+    api: { [DETAIL_ROUTE]: challenge },
+    ...options,
+  });
+}
+
+async function pressButton(user, name) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+describe('a received challenge', () => {
+  it('marks only the term that a counter changed', async () => {
+    await renderDetail(createReceivedChallenge({}, { overs: 15, parent: createChallenge() }));
+
+    expect(await screen.findByText('Kothrud Kings countered')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Was 20 overs')).toBeOnTheScreen();
+    expect(screen.getAllByText('Changed')).toHaveLength(1);
+  });
+
+  it('opens the new match after two taps', async () => {
+    mockRoute(ACCEPT_ROUTE, { id: 'match-1' });
+    const { user } = await renderDetail(createReceivedChallenge());
+
+    await pressButton(user, 'Accept');
+    await pressButton(user, 'Accept challenge');
+
+    const params = { matchId: 'match-1', isNewlyAccepted: true };
+    await waitFor(() => expect(getCurrentRoute()).toEqual({ name: Routes.MATCH_DETAIL, params }));
+  });
+
+  it.each([
+    ['overlapping_match', /already has a match at this time/],
+    ['free_cancellation_ended', /counts as a no-show/],
+  ])('shows the warning %s before accepting', async (warning, expectedText) => {
+    const { user } = await renderDetail(createReceivedChallenge({ acceptWarnings: [warning] }));
+
+    await pressButton(user, 'Accept');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('shows the new status when another club accepted first', async () => {
+    const challenge = createReceivedChallenge({}, { toClub: null });
+    const { user } = await renderDetail(challenge);
+    await pressButton(user, 'Accept');
+    mockRoute(ACCEPT_ROUTE, createErrorResponse(409, 'challenge_closed'));
+    mockRoute(DETAIL_ROUTE, { ...challenge, status: 'accepted', actingClubs: [] });
+
+    await pressButton(user, 'Accept challenge');
+
+    expect(await screen.findByText('Another club got there first.')).toBeOnTheScreen();
+  });
+
+  it('answers for the club that the captain selects', async () => {
+    const otherClub = createClubSummary({ name: 'Warje Warriors' });
+    const actingClubs = [createActingClub({ club }), createActingClub({ club: otherClub })];
+    const challenge = createChallenge({ actingClubs });
+    const { user } = await renderDetail(challenge);
+    await pressButton(user, 'Your club: Riverside XI');
+    await user.press(await screen.findByRole('radio', { name: 'Warje Warriors' }));
+
+    await pressButton(user, 'Counter');
+
+    const params = { challengeId: challenge.id, clubId: otherClub.id };
+    expect(getCurrentRoute()).toEqual({ name: Routes.COUNTER_CHALLENGE, params });
+  });
+
+  it('declines for the club after confirmation', async () => {
+    const requests = mockRoute('POST /challenges/:challengeId/decline', createChallenge());
+    const { user } = await renderDetail(createReceivedChallenge());
+    await pressButton(user, 'Decline');
+
+    await pressButton(user, 'Yes, decline');
+
+    expect(await screen.findByText('Challenge declined')).toBeOnTheScreen();
+    expect(requests[0].body).toEqual({ clubId: club.id });
+  });
+
+  it('says before declining that the original terms will be reposted', async () => {
+    const { user } = await renderDetail(createReceivedChallenge({ repostsOnClose: true }));
+
+    await pressButton(user, 'Decline');
+
+    expect(await screen.findByText(/will be open to all clubs again/)).toBeOnTheScreen();
+  });
+
+  it('says why it cannot be accepted', async () => {
+    const refusal = { allowedActions: ['decline'], acceptErrorCode: 'opponent_unavailable' };
+
+    await renderDetail(createReceivedChallenge(refusal));
+
+    expect(await screen.findByText(/can’t be arranged/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
+  });
+
+  it('can be reported', async () => {
+    const challenge = createReceivedChallenge();
+    const { user } = await renderDetail(challenge);
+    await pressButton(user, 'More options');
+
+    await pressButton(user, 'Report');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: Routes.REPORT,
+      params: { targetType: 'challenge', targetId: challenge.id },
+    });
+  });
+});
+
+describe('a sent challenge', () => {
+  it('is cancelled after confirmation', async () => {
+    const challenge = createSentChallenge(['cancel']);
+    const requests = mockRoute('POST /challenges/:challengeId/cancel', challenge);
+    const { user } = await renderDetail(challenge);
+    await pressButton(user, 'Cancel challenge');
+
+    await pressButton(user, 'Yes, cancel it');
+
+    expect(await screen.findByText('Challenge cancelled')).toBeOnTheScreen();
+    expect(requests[0].params.challengeId).toBe(challenge.id);
+  });
+
+  it('shares text that holds every term and ends with the link', async () => {
+    const challenge = createSentChallenge(['cancel'], { toClub: null });
+    const { user, services } = await renderDetail(challenge);
+
+    await pressButton(user, 'Share');
+
+    expect(services.share.getShares()[0].message.split(/\n+/)).toEqual([
+      'Riverside XI are looking for a match. Who’s up for it?',
+      'Sun 17 Jan, 7:00 am',
+      '20 overs · Tennis ball',
+      'Ground: Balewadi Ground',
+      'Entry per team: ₹500',
+      `${API_URL}/ch/${challenge.id}`,
+    ]);
+  });
+
+  it.each([
+    ['countering', { parent: createChallenge() }, 'have sent Kothrud Kings new terms'],
+    ['cancelling', { status: 'cancelled' }, 'have withdrawn the offer to play Kothrud Kings'],
+  ])('offers to tell the other captain after %s', async (_, overrides, expectedText) => {
+    const { user, services } = await renderDetail(createSentChallenge([], overrides));
+
+    await pressButton(user, 'Tell their captain');
+
+    expect(services.share.getShares()[0].message).toContain(expectedText);
+  });
+});
+
+describe('a closed challenge', () => {
+  it.each([
+    ['View match', { status: 'accepted', matchId: 'm1' }, Routes.MATCH_DETAIL, { matchId: 'm1' }],
+    [
+      'View latest offer',
+      { status: 'countered', successorId: 'c2' },
+      Routes.CHALLENGE_DETAIL,
+      { challengeId: 'c2' },
+    ],
+    ['Post again', { status: 'expired' }, Routes.POST_CHALLENGE, { terms: { overs: 20 } }],
+  ])('leads on through "%s"', async (label, overrides, name, params) => {
+    const { user } = await renderDetail(createSentChallenge([], overrides));
+
+    await pressButton(user, label);
+
+    expect(getCurrentRoute()).toMatchObject({ name, params });
+  });
+});
+
+it('tells a player that only captains answer', async () => {
+  await renderDetail(createChallenge());
+
+  expect(await screen.findByText('Only captains can answer a challenge.')).toBeOnTheScreen();
+});
+
+it('tells the club why its challenge is hidden, and does not offer to share it', async () => {
+  await renderDetail(createSentChallenge(['cancel'], { hiddenReason: 'spam' }));
+
+  expect(await screen.findByText('This challenge was reported as spam.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Share' })).not.toBeOnTheScreen();
+});
+
+it('says when the challenge is not available', async () => {
+  const api = { [DETAIL_ROUTE]: createErrorResponse(404, 'not_found') };
+
+  await renderDetail(createChallenge(), { api });
+
+  expect(await screen.findByText('This challenge isn’t available')).toBeOnTheScreen();
+});

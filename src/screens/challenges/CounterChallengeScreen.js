@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { SubmitButton } from '../../components/form';
+import { QueryView } from '../../components/query';
+import { Banner, FormLayout, NavigationHeader, Screen } from '../../components/ui';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import { Routes } from '../../navigation/routes';
+import { useCounterChallengeMutation, useGetChallengeQuery } from '../../services/api';
+import { FormPlaceholder } from './form/FormPlaceholder';
+import { TermFields } from './form/TermFields';
+import { buildTermsRequest, buildTermValues } from './form/termValues';
+
+export function CounterChallengeScreen({ route }) {
+  const { t } = useTranslation();
+  const { challengeId, clubId } = route.params;
+  const query = useGetChallengeQuery({ challengeId });
+  const header = <NavigationHeader title={t('challenges.counter.title')} variant="close" />;
+
+  return (
+    <Screen>
+      <QueryView
+        query={query}
+        fallbackHeader={header}
+        placeholder={<FormPlaceholder />}
+        notFoundTitle={t('challenges.detail.notFound')}
+      >
+        {challenge => <CounterForm challenge={challenge} clubId={clubId} header={header} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function CounterForm({ challenge, clubId, header }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [counterChallenge] = useCounterChallengeMutation();
+  const form = useSubmitForm({
+    defaultValues: { ...buildTermValues(challenge), note: '' },
+    draftKey: `counterChallenge:${challenge.id}`,
+    onSubmit: (values, idempotencyHeader) =>
+      counterChallenge({
+        challengeId: challenge.id,
+        body: { ...buildTermsRequest(values), clubId },
+        ...idempotencyHeader,
+      }).unwrap(),
+    onSuccess: counter => navigation.popTo(Routes.CHALLENGE_DETAIL, { challengeId: counter.id }),
+    successMessage: t('challenges.counter.sent'),
+  });
+  const footer = (
+    <SubmitButton
+      form={form}
+      label={t('challenges.counter.submit')}
+      retryMessage={t('challenges.counter.failed')}
+    />
+  );
+
+  return (
+    <FormLayout header={header} footer={footer}>
+      <Banner
+        icon="swap-horizontal"
+        title={t('challenges.counter.heading', { club: challenge.fromClub.name })}
+        message={t('challenges.counter.hint')}
+      />
+      <TermFields control={form.control} clubId={clubId} />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ChallengeCard } from '../../components/ChallengeCard';
+import { PagedList } from '../../components/query';
+import { ActionBar, EmptyView, NavigationHeader, Screen, SegmentedTabs } from '../../components/ui';
+import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { Routes } from '../../navigation/routes';
+import { api, ChallengeState } from '../../services/api';
+import { useStyles } from '../../theme';
+import { CaptainsOnlyView } from './CaptainsOnlyView';
+import { ChallengeStatusBadge } from './ChallengeStatusBadge';
+import { PostChallengeButton } from './PostChallengeButton';
+
+/** Returns the opponent, or the user's own club while the challenge is open to all. */
+function getDisplayedClub({ fromClub, toClub }, captainedClubs) {
+  const isSentByUser = captainedClubs.some(club => club.id === fromClub.id);
+  return isSentByUser && toClub ? toClub : fromClub;
+}
+
+export function MyChallengesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isCaptain = useCaptainedClubs().length > 0;
+
+  return (
+    <Screen>
+      <NavigationHeader title={t('challenges.list.title')} />
+      {isCaptain ? (
+        <>
+          <ChallengeList
+            onOpen={({ id }) => navigation.navigate(Routes.CHALLENGE_DETAIL, { challengeId: id })}
+          />
+          <ActionBar>
+            <PostChallengeButton label={t('challenges.post.submit')} />
+          </ActionBar>
+        </>
+      ) : (
+        <CaptainsOnlyView />
+      )}
+    </Screen>
+  );
+}
+
+function ChallengeList({ onOpen }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const captainedClubs = useCaptainedClubs();
+  const [state, setState] = useState(ChallengeState.OPEN);
+  const query = usePagedQuery(api.endpoints.listUserChallenges, { state });
+  const stateOptions = Object.values(ChallengeState).map(value => ({
+    value,
+    label: t(`challenges.list.states.${value}`),
+  }));
+
+  return (
+    <>
+      <SegmentedTabs options={stateOptions} value={state} onChange={setState} style={styles.tabs} />
+      <PagedList
+        query={query}
+        variant="card"
+        renderItem={({ item: challenge }) => (
+          <ChallengeCard
+            challenge={challenge}
+            club={getDisplayedClub(challenge, captainedClubs)}
+            badge={<ChallengeStatusBadge challenge={challenge} />}
+            onPress={() => onOpen(challenge)}
+          />
+        )}
+        emptyView={
+          <EmptyView
+            illustration="stumps"
+            title={t(`challenges.list.emptyTitles.${state}`)}
+            message={t(`challenges.list.emptyMessages.${state}`)}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    tabs: { marginBottom: spacing.md, marginHorizontal: spacing.screenMargin },
+  });

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createChallengeSummary,
+  createClubSummary,
+  createPage,
+  getCurrentRoute,
+  renderScreen,
+} from '../../../dev/testing';
+import { createCaptainUser } from '../../../dev/testing/challengeFactories';
+import { Routes } from '../../navigation/routes';
+import { MyChallengesScreen } from './MyChallengesScreen';
+
+const club = createClubSummary();
+const opponent = createClubSummary({ name: 'Kothrud Kings' });
+
+function renderList(challengesByState) {
+  return renderScreen(MyChallengesScreen, {
+    currentUser: createCaptainUser(club),
+    api: { 'GET /me/challenges': ({ query }) => createPage(challengesByState[query.state] ?? []) },
+  });
+}
+
+it.each([
+  ['received', { fromClub: opponent, toClub: club }, 'Your turn'],
+  ['sent', { fromClub: club, toClub: opponent }, 'Waiting'],
+])('shows the opponent and whose turn it is on a %s challenge', async (_, clubs, expectedBadge) => {
+  await renderList({ open: [createChallengeSummary(clubs)] });
+
+  expect(await screen.findByText('Kothrud Kings')).toBeOnTheScreen();
+  expect(screen.getByText(expectedBadge)).toBeOnTheScreen();
+});
+
+it('lists closed challenges under Past', async () => {
+  const { user } = await renderList({ closed: [createChallengeSummary({ status: 'countered' })] });
+
+  await user.press(screen.getByRole('tab', { name: 'Past' }));
+
+  expect(await screen.findByText('Countered')).toBeOnTheScreen();
+});
+
+it('opens a challenge', async () => {
+  const challenge = createChallengeSummary({ fromClub: opponent, toClub: club });
+  const { user } = await renderList({ open: [challenge] });
+
+  await user.press(await screen.findByText('Kothrud Kings'));
+
+  expect(getCurrentRoute()).toEqual({
+    name: Routes.CHALLENGE_DETAIL,
+    params: { challengeId: challenge.id },
+  });
+});
+
+it('offers to post a challenge when none is open', async () => {
+  const { user } = await renderList({});
+  await screen.findByText('No open challenges');
+
+  await user.press(screen.getByRole('button', { name: 'Post challenge' }));
+
+  expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
+});
+
+it('tells a player that challenges are for captains', async () => {
+  await renderScreen(MyChallengesScreen);
+
+  expect(screen.getByText('Challenges are for captains')).toBeOnTheScreen();
+});

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+
+import { NavigationHeader, Screen } from '../../components/ui';
+import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
+import { useGetChallengeDefaultsQuery } from '../../services/api';
+import { CaptainsOnlyView } from './CaptainsOnlyView';
+import { FormPlaceholder } from './form/FormPlaceholder';
+import { PostChallengeForm } from './form/PostChallengeForm';
+
+export function PostChallengeScreen({ route }) {
+  const { t } = useTranslation();
+  const { fromClubId, toClub, terms } = route.params ?? {};
+  const clubs = useCaptainedClubs().filter(club => club.id !== toClub?.id);
+  const initialClub = clubs.find(club => club.id === fromClubId) ?? clubs[0];
+  const { data: defaults, error } = useGetChallengeDefaultsQuery(
+    { clubId: initialClub?.id },
+    { skip: !initialClub },
+  );
+  // The last terms only save typing, so the form also opens when they fail to load.
+  const isReady = Boolean(terms ?? defaults ?? error);
+
+  if (!initialClub || !isReady) {
+    return (
+      <Screen>
+        <NavigationHeader title={t('challenges.post.title')} variant="close" />
+        {initialClub ? <FormPlaceholder /> : <CaptainsOnlyView />}
+      </Screen>
+    );
+  }
+
+  return (
+    <PostChallengeForm
+      clubs={clubs}
+      initialClub={initialClub}
+      toClub={toClub}
+      rematchTerms={terms}
+      lastTerms={defaults?.lastTerms}
+    />
+  );
+}

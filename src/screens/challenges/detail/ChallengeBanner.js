@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../../components/ui';
+import { ChallengeStatus, getErrorMessage } from '../../../services/api';
+import { ClosedBanner } from './ClosedBanner';
+import { useChallengeSharing } from './useChallengeSharing';
+
+/** Says where the challenge stands for this viewer, when the buttons alone do not. */
+export function ChallengeBanner({ challenge, actingClub }) {
+  const { t } = useTranslation();
+  const isSender = actingClub?.club.id === challenge.fromClub.id;
+
+  if (challenge.hiddenReason) {
+    return (
+      <Banner
+        tone="warning"
+        icon="eye-off-outline"
+        title={t('challenges.banners.hidden')}
+        message={t(`challenges.banners.hiddenReasons.${challenge.hiddenReason}`)}
+      />
+    );
+  }
+  if (challenge.status !== ChallengeStatus.OPEN) {
+    return <ClosedBanner challenge={challenge} isSender={isSender} />;
+  }
+  return isSender ? (
+    <SenderBanner challenge={challenge} />
+  ) : (
+    <RecipientBanner actingClub={actingClub} />
+  );
+}
+
+function SenderBanner({ challenge }) {
+  const { t } = useTranslation();
+  const { shareTerms } = useChallengeSharing(challenge);
+
+  if (challenge.toClub) {
+    return (
+      <Banner
+        icon="message-text-outline"
+        title={t('challenges.banners.waiting', { club: challenge.toClub.name })}
+        message={t('challenges.banners.waitingMessage')}
+        actionLabel={t('challenges.banners.tellCaptain')}
+        onAction={shareTerms}
+      />
+    );
+  }
+
+  return (
+    <Banner
+      icon="bullhorn-outline"
+      title={challenge.isRepost ? t('challenges.banners.reposted') : t('challenges.banners.posted')}
+      message={t('challenges.banners.postedMessage')}
+      actionLabel={t('challenges.banners.sendLink')}
+      onAction={shareTerms}
+    />
+  );
+}
+
+function RecipientBanner({ actingClub }) {
+  const { t } = useTranslation();
+
+  if (!actingClub) {
+    return <Banner tone="neutral" message={t('challenges.banners.captainsAnswer')} />;
+  }
+  if (actingClub.acceptErrorCode) {
+    return (
+      <Banner tone="warning" message={getErrorMessage({ code: actingClub.acceptErrorCode })} />
+    );
+  }
+  if (actingClub.hasDeclined) {
+    const message = t('challenges.banners.declinedByClub', { club: actingClub.club.name });
+    return <Banner tone="neutral" icon="eye-off-outline" message={message} />;
+  }
+  return null;
+}

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/ui';
+import { Routes } from '../../../navigation/routes';
+import { ChallengeStatus } from '../../../services/api';
+import { PostChallengeButton } from '../PostChallengeButton';
+import { useChallengeSharing } from './useChallengeSharing';
+
+function pickTerms({ startAt, overs, ballType, venueName, venueLat, venueLng, entryFeeInr }) {
+  return { startAt, overs, ballType, venueName, venueLat, venueLng, entryFeeInr };
+}
+
+/** The way forward from a challenge on which the viewer cannot act. */
+export function NextStepButton({ challenge, actingClub }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { shareTerms } = useChallengeSharing(challenge);
+  const { status, fromClub, matchId, successorId } = challenge;
+
+  if (status === ChallengeStatus.OPEN && !challenge.hiddenReason) {
+    return (
+      <Button
+        label={t('challenges.nextSteps.share')}
+        icon="share-variant-outline"
+        onPress={shareTerms}
+      />
+    );
+  }
+  if (matchId) {
+    return (
+      <Button
+        label={t('challenges.nextSteps.viewMatch')}
+        onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId })}
+      />
+    );
+  }
+  if (successorId) {
+    return (
+      <Button
+        label={t('challenges.nextSteps.viewLatest')}
+        onPress={() => navigation.replace(Routes.CHALLENGE_DETAIL, { challengeId: successorId })}
+      />
+    );
+  }
+  if (actingClub?.club.id === fromClub.id && !challenge.hiddenReason) {
+    return (
+      <PostChallengeButton
+        label={t('challenges.nextSteps.postAgain')}
+        params={{ fromClubId: fromClub.id, terms: pickTerms(challenge) }}
+      />
+    );
+  }
+  return (
+    <Button
+      label={t('challenges.nextSteps.findOthers')}
+      variant="tonal"
+      onPress={() =>
+        navigation.popTo(Routes.MAIN_TABS, {
+          screen: Routes.DISCOVER,
+          params: { segment: 'challenges' },
+        })
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ClubListItem } from '../../../components/ClubListItem';
+import { IconTile, ListCard, ListItem } from '../../../components/ui';
+import { useSignedInUser } from '../../../hooks/useSignedInUser';
+import { Routes } from '../../../navigation/routes';
+import { formatDateTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/formatters';
+
+/** Links to the opposing club, with its trust score, and to the offer that a counter replaced. */
+export function RelatedLinks({ challenge: { fromClub, toClub, parent } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFromOwnClub = useSignedInUser().clubs.some(({ club }) => club.id === fromClub.id);
+  const opponent = isFromOwnClub ? toClub : fromClub;
+
+  if (!opponent) {
+    return null;
+  }
+
+  return (
+    <ListCard>
+      <ClubListItem
+        club={opponent}
+        hasChevron
+        onPress={() => navigation.push(Routes.CLUB_DETAIL, { clubId: opponent.id })}
+      />
+      {parent && (
+        <ListItem
+          leading={<IconTile icon="history" tone="neutral" />}
+          title={t('challenges.detail.previousOffer')}
+          subtitle={joinDetails(toClub.name, formatDateTime(parent.createdAt))}
+          onPress={() => navigation.push(Routes.CHALLENGE_DETAIL, { challengeId: parent.id })}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile, StatusBadge, ThemedText } from '../../../components/ui';
+import { useStyles } from '../../../theme';
+
+/**
+ * One term of a challenge. `previousValue` is the text of that term before a counter.
+ * `isChanged` marks a change that the text does not show.
+ */
+export function TermRow({ icon, label, value, previousValue = value, isChanged = false }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const isTextChanged = previousValue !== value;
+  const isHighlighted = isChanged || isTextChanged;
+
+  return (
+    <View style={styles.row}>
+      <IconTile icon={icon} tone={isHighlighted ? 'warning' : 'primary'} />
+      <View style={styles.text}>
+        <ThemedText variant="subtitle" color="onSurfaceMuted">
+          {label}
+        </ThemedText>
+        <View style={styles.values}>
+          {isTextChanged && (
+            <ThemedText
+              aria-label={t('challenges.terms.previousValue', { value: previousValue })}
+              color="onSurfaceMuted"
+              style={styles.previousValue}
+            >
+              {previousValue}
+            </ThemedText>
+          )}
+          <ThemedText weight="bold">{value}</ThemedText>
+        </View>
+      </View>
+      {isHighlighted && <StatusBadge label={t('challenges.terms.changed')} tone="warning" />}
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    text: { flex: 1 },
+    values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.iconGap },
+    previousValue: { textDecorationLine: 'line-through' },
+  });

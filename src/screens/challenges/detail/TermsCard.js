@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, SectionHeader } from '../../../components/ui';
+import { useStyles } from '../../../theme';
+import { formatDistance, joinDetails } from '../../../utils/formatters';
+import { formatTerms } from './formatTerms';
+import { getChallengeKind } from './getChallengeKind';
+import { TermRow } from './TermRow';
+
+function isVenueMoved({ parent, venueLat, venueLng }) {
+  return parent !== null && (parent.venueLat !== venueLat || parent.venueLng !== venueLng);
+}
+
+export function TermsCard({ challenge }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const terms = formatTerms(challenge);
+  const previousTerms = challenge.parent ? formatTerms(challenge.parent) : terms;
+  const distance = formatDistance(challenge.distanceKm);
+  const title = t(`challenges.detail.headings.${getChallengeKind(challenge)}`, {
+    club: challenge.fromClub.name,
+  });
+
+  return (
+    <View>
+      <SectionHeader title={title} />
+      <Card style={styles.card}>
+        <TermRow
+          icon="calendar"
+          label={t('startTime.label')}
+          value={terms.time}
+          previousValue={previousTerms.time}
+        />
+        <TermRow
+          icon="cricket"
+          label={joinDetails(
+            t('cricket.terms.overs'),
+            t(`challenges.terms.balls.${challenge.ballType}`),
+          )}
+          value={terms.overs}
+          previousValue={previousTerms.overs}
+        />
+        <TermRow
+          icon="map-marker-outline"
+          label={joinDetails(
+            t('challenges.terms.venue'),
+            distance && t('challenges.terms.distanceFromHome', { distance }),
+          )}
+          value={terms.venue}
+          previousValue={previousTerms.venue}
+          isChanged={isVenueMoved(challenge)}
+        />
+        <TermRow
+          icon="currency-inr"
+          label={t('challenges.terms.entryFeePerTeam')}
+          value={terms.fee}
+          previousValue={previousTerms.fee}
+        />
+      </Card>
+    </View>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    card: { gap: spacing.lg },
+  });

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { WriteButton } from '../../../components/form';
+import { Banner, Button } from '../../../components/ui';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
+import { Routes } from '../../../navigation/routes';
+import { api } from '../../../services/api';
+import { formatTerms } from './formatTerms';
+import { getChallengeKind } from './getChallengeKind';
+
+export function AcceptButton({ challenge, actingClub: { club, acceptWarnings } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const accept = useWriteAction(api.endpoints.acceptChallenge, {
+    confirmation: {
+      title: t('challenges.accept.title', { opponent: challenge.fromClub.name }),
+      message: t('challenges.accept.message', { club: club.name, ...formatTerms(challenge) }),
+      confirmLabel: t('challenges.accept.confirm'),
+      cancelLabel: t('challenges.accept.dismiss'),
+      children: acceptWarnings.map(warning => (
+        <Banner key={warning} tone="warning" message={t(`challenges.accept.warnings.${warning}`)} />
+      )),
+    },
+    onSuccess: match =>
+      navigation.replace(Routes.MATCH_DETAIL, { matchId: match.id, isNewlyAccepted: true }),
+  });
+
+  return (
+    <WriteButton
+      action={accept}
+      args={{ challengeId: challenge.id, body: { clubId: club.id } }}
+      label={t('common.accept')}
+    />
+  );
+}
+
+export function CounterButton({ challenge, actingClub: { club } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const restriction = useWriteRestriction();
+
+  return (
+    <Button
+      label={t('challenges.counter.action')}
+      variant="tonal"
+      disabled={restriction !== null}
+      onPress={() =>
+        navigation.navigate(Routes.COUNTER_CHALLENGE, {
+          challengeId: challenge.id,
+          clubId: club.id,
+        })
+      }
+    />
+  );
+}
+
+export function DeclineButton({ challenge, actingClub: { club, repostsOnClose } }) {
+  const { t } = useTranslation();
+  const kind = getChallengeKind(challenge);
+  const decline = useWriteAction(api.endpoints.declineChallenge, {
+    confirmation: {
+      title: t('challenges.decline.title'),
+      message: t(`challenges.decline.messages.${kind}`, {
+        club: club.name,
+        opponent: challenge.fromClub.name,
+      }),
+      confirmLabel: t('challenges.decline.confirm'),
+      cancelLabel: t('challenges.detail.keepOpen'),
+      isDestructive: true,
+      children: repostsOnClose && <RepostNotice />,
+    },
+    successMessage: t('challenges.decline.done'),
+  });
+
+  return (
+    <WriteButton
+      action={decline}
+      args={{ challengeId: challenge.id, body: { clubId: club.id } }}
+      label={t('common.decline')}
+      variant="outline"
+    />
+  );
+}
+
+export function CancelButton({ challenge, actingClub: { repostsOnClose } }) {
+  const { t } = useTranslation();
+  const subject = challenge.parent ? 'counter' : 'challenge';
+  const cancel = useWriteAction(api.endpoints.cancelChallenge, {
+    confirmation: {
+      title: t(`challenges.cancel.titles.${subject}`),
+      message: t('challenges.cancel.message'),
+      confirmLabel: t(`challenges.cancel.confirmLabels.${subject}`),
+      cancelLabel: t('challenges.detail.keepOpen'),
+      isDestructive: true,
+      children: repostsOnClose && <RepostNotice />,
+    },
+    successMessage: t(`challenges.cancel.successMessages.${subject}`),
+  });
+
+  return (
+    <WriteButton
+      action={cancel}
+      args={{ challengeId: challenge.id }}
+      label={t(`challenges.cancel.actions.${subject}`)}
+      variant="outline"
+    />
+  );
+}
+
+function RepostNotice() {
+  const { t } = useTranslation();
+
+  return <Banner icon="autorenew" message={t('challenges.detail.repostNotice')} />;
+}
