@@ -3,9 +3,7 @@ from datetime import datetime
 from tappa.challenges.schemas import ChallengeSummary
 from tappa.challenges.visibility import ChallengeRow
 from tappa.clubs.schemas import ClubSummary
-from tappa.core.geography import Point, calculate_distance_km
-
-DISTANCE_DECIMAL_PLACES = 1
+from tappa.core.geography import Point, calculate_distance_km, round_distance_km
 
 
 def build_challenge_summary(
@@ -26,5 +24,5 @@ def build_challenge_summary(
         entry_fee_inr=challenge.entry_fee_inr,
         status=challenge.get_status(now),
         parent_challenge_id=challenge.parent_challenge_id,
-        distance_km=distance_km and round(distance_km, DISTANCE_DECIMAL_PLACES),
+        distance_km=distance_km and round_distance_km(distance_km),
     )

@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, Float, SQLColumnExpression, cast, false, f
 # The radius of the sphere that PostGIS uses.
 EARTH_RADIUS_KM = 6371.00877
 METERS_PER_KM = 1000
+DISTANCE_DECIMAL_PLACES = 1
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
@@ -28,6 +29,10 @@ def calculate_distance_km(origin: Point, destination: Point) -> float:
         + math.cos(origin_lat) * math.cos(destination_lat) * math.sin(lng_difference / 2) ** 2
     )
     return 2 * EARTH_RADIUS_KM * math.asin(min(1, math.sqrt(haversine)))
+
+
+def round_distance_km(distance_km: float) -> float:
+    return round(distance_km, DISTANCE_DECIMAL_PLACES)
 
 
 def build_geography(point: Point) -> ColumnElement[Any]:

@@ -51,7 +51,10 @@ class User(Table, table=True):
     """An account. The profile columns are empty before profile setup and after deletion."""
 
     __tablename__ = "users"
-    __table_args__ = (Index(None, "locality_id", "id"),)
+    __table_args__ = (
+        # The included columns let Discover filter and count a metro's players by index-only scans.
+        Index(None, "locality_id", "id", postgresql_include=["hidden_reason", "role", "name_key"]),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     phone: str | None = Field(unique=True)
