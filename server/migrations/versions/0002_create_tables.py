@@ -287,7 +287,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
-    op.create_index(op.f("ix_users_locality_id_id"), "users", ["locality_id", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_locality_id_id"),
+        "users",
+        ["locality_id", "id"],
+        unique=False,
+        postgresql_include=["hidden_reason", "role", "name_key"],
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -1130,7 +1136,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
-    op.drop_index(op.f("ix_users_locality_id_id"), table_name="users")
+    op.drop_index(
+        op.f("ix_users_locality_id_id"),
+        table_name="users",
+        postgresql_include=["hidden_reason", "role", "name_key"],
+    )
     op.drop_table("users")
     op.drop_index(op.f("ix_place_search_names_phonetic_key"), table_name="place_search_names")
     op.drop_index(
