@@ -55,7 +55,7 @@ it('returns a recent venue in one press', async () => {
   const { user, onChange } = await renderPlaceField(VenueField, { props });
   await user.press(screen.getByRole('button', { name: 'Place' }));
 
-  await user.press(await screen.findByRole('button', { name: RECENT_VENUE.name }));
+  await user.press(await screen.findByRole('button', { name: /Law College Ground/ }));
 
   expect(onChange).toHaveBeenCalledWith(RECENT_VENUE);
 });

@@ -14,7 +14,7 @@ export function VenuePanel({ pin, initialName, onConfirm }) {
   const insets = useSafeAreaInsets();
   const { nearestLocality, isOutsideIndia } = useNearestLocalities(pin);
   const form = useForm({ defaultValues: { name: initialName } });
-  const nameLimits = limits.ChallengeRequest.venueName;
+  const nameLimits = limits.MatchSchedule.venueName;
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>

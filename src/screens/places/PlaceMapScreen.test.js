@@ -1,0 +1,98 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../dev/fakes';
+import { UnavailableMapView } from '../../../dev/fakes/FakeMapView';
+import { createPlace, mockRoute } from '../../../dev/testing';
+import { createNearestPage } from '../../../dev/testing/placePicker';
+import { renderPlaceField } from '../../../dev/testing/renderPlaceField';
+import { LocalityField, VenueField } from '../../components/places';
+
+const KOTHRUD = createPlace();
+const KARVE_NAGAR = createPlace({ id: 2, name: 'Karve Nagar', lat: 18.4898, lng: 73.8203 });
+
+async function openMap(Field, { nearestPlaces = [KOTHRUD, KARVE_NAGAR], services } = {}) {
+  const api = { 'GET /places/nearest': createNearestPage(nearestPlaces) };
+  const result = await renderPlaceField(Field, { api, services });
+  await result.user.press(screen.getByRole('button', { name: 'Place' }));
+  await result.user.press(await screen.findByRole('button', { name: /Choose on the map/ }));
+  return result;
+}
+
+async function dropPin(locationY = 100) {
+  const map = await screen.findByTestId('map');
+  await fireEvent.press(map, { nativeEvent: { locationX: 195, locationY } });
+}
+
+it('selects the locality nearest to the pin', async () => {
+  await openMap(LocalityField);
+
+  await dropPin();
+
+  expect(await screen.findByRole('radio', { name: /Kothrud/ })).toBeChecked();
+});
+
+it('returns the centre of the chosen locality, not the pin', async () => {
+  const { user, onChange } = await openMap(LocalityField);
+  await dropPin();
+  await user.press(await screen.findByRole('radio', { name: /Karve Nagar/ }));
+
+  await user.press(screen.getByRole('button', { name: 'Use this locality' }));
+
+  expect(onChange).toHaveBeenCalledWith(KARVE_NAGAR);
+});
+
+it('selects the nearest locality again after the pin moves', async () => {
+  const { user } = await openMap(LocalityField);
+  await dropPin();
+  await user.press(await screen.findByRole('radio', { name: /Karve Nagar/ }));
+  const warje = createPlace({ id: 3, name: 'Warje' });
+  mockRoute('GET /places/nearest', createNearestPage([warje, KARVE_NAGAR]));
+
+  await dropPin(400);
+
+  expect(await screen.findByRole('radio', { name: /Warje/ })).toBeChecked();
+});
+
+it.each([
+  ['Use this locality', LocalityField],
+  ['Use this venue', VenueField],
+])('disables "%s" for a pin outside India', async (buttonName, Field) => {
+  await openMap(Field, { nearestPlaces: [] });
+
+  await dropPin();
+
+  expect(await screen.findByText(/Tappa covers India only/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
+});
+
+it('finds a locality from the device position when the map is unavailable', async () => {
+  const services = createFakeServices({ MapView: UnavailableMapView });
+  const { user } = await openMap(LocalityField, { services });
+  await screen.findByText('The map couldn’t load');
+
+  await user.press(screen.getByRole('button', { name: 'Use my current location' }));
+
+  expect(await screen.findByRole('radio', { name: /Kothrud/ })).toBeChecked();
+});
+
+it('returns a venue at the pin', async () => {
+  const { user, onChange } = await openMap(VenueField);
+  await dropPin();
+  await user.type(await screen.findByLabelText('Ground name'), 'Oval');
+
+  await user.press(screen.getByRole('button', { name: 'Use this venue' }));
+
+  const [venue] = onChange.mock.lastCall;
+  expect(venue.name).toBe('Oval');
+  expect(venue.lat).toBeGreaterThan(KOTHRUD.lat);
+});
+
+it('requires a venue name', async () => {
+  const { user, onChange } = await openMap(VenueField);
+  await dropPin();
+
+  await user.press(await screen.findByRole('button', { name: 'Use this venue' }));
+
+  expect(await screen.findByText('Ground name must be 2–120 characters.')).toBeOnTheScreen();
+  expect(onChange).not.toHaveBeenCalled();
+});
