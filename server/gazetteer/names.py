@@ -9,7 +9,7 @@ NOISE_PATTERN = re.compile(r"[(\[][^)\]]*[)\]]?|,.*|[_?`]")
 # B.O, SO, G.P.O. and their variants, such as NDTSO: a non-delivery town sub office.
 OFFICE_SUFFIX_PATTERN = re.compile(
     r"(?i:[\s.-]+(?:GDS|N?DT?|ED?|T|L)?\s?(?:G\.?\s?P|H\.?P|[BSHP])\.?\s?O(?![a-z]).*)"
-    r"|(?i: (?:head |sub )?post office.*)"
+    r"|(?i: (?:(?:head |sub )?post office|MDG|MDO)\b.*)"
     r"|(?<=[a-z])(?:GDS|N?DT?|ED?)?[BSH]\.?O\b.*"
 )
 SECTOR_PATTERN = re.compile(r"\bsec(?:t|tor)?[\s.-]*0?(?=\d)", re.IGNORECASE)

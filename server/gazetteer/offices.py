@@ -7,6 +7,7 @@ from tappa.places.search_keys import build_search_key
 
 ASSUMED_POPULATIONS = {OfficeType.BRANCH: 1_500, OfficeType.SUB: 8_000, OfficeType.HEAD: 50_000}
 NON_DELIVERY_POPULATION_FACTOR = 0.5
+MAX_ACRONYM_LENGTH = 3
 
 
 def build_office_places(
@@ -39,8 +40,8 @@ def _build_office_place(office: PostOffice, pin_area: PinArea, position: Positio
 
 
 def _is_named_after_landmark(office: PostOffice, name: str) -> bool:
-    has_several_words = " " in name
-    return is_address_name(name) or (has_several_words and not office.has_delivery)
+    is_phrase_or_acronym = " " in name or len(name) <= MAX_ACRONYM_LENGTH
+    return is_address_name(name) or (is_phrase_or_acronym and not office.has_delivery)
 
 
 def _estimate_population(office: PostOffice) -> int:

@@ -14,7 +14,7 @@ from tappa.places.search_keys import build_search_key
 
 PIN_CODE_LENGTH = 6
 PIN_CODE_PATTERN = re.compile(r"(?<!\d)\d{3} ?\d{3}(?!\d)")
-COUNTRY_SUFFIX_PATTERN = re.compile(r"[\s,]+india\W*$", re.IGNORECASE)
+COUNTRY_KEY = "india"
 WORD_SEPARATOR_PATTERN = re.compile(r"[\s,(-]+")
 MAX_AREA_WORD_COUNT = 4
 
@@ -61,8 +61,7 @@ async def _list_places_by_pin_code(
 
 async def _parse_name_query(session: AsyncSession, text: str, origin: Point | None) -> NameQuery:
     """Remove areas from the end of `text` until a known name remains, and keep the innermost."""
-    parts = WORD_SEPARATOR_PATTERN.split(COUNTRY_SUFFIX_PATTERN.sub("", text))
-    words = [word for word in map(build_search_key, parts) if word]
+    words = _split_into_keys(text)
     name_query = NameQuery("".join(words), origin)
 
     while len(words) > 1 and not await _is_known_name(session, name_query.key):
@@ -72,6 +71,11 @@ async def _parse_name_query(session: AsyncSession, text: str, origin: Point | No
         largest_area = max(areas, key=lambda area: area.population)
         name_query = NameQuery("".join(words), Point(largest_area.lat, largest_area.lng), areas)
     return name_query
+
+
+def _split_into_keys(text: str) -> list[str]:
+    keys = [key for key in map(build_search_key, WORD_SEPARATOR_PATTERN.split(text)) if key]
+    return keys[:-1] if len(keys) > 1 and keys[-1] == COUNTRY_KEY else keys
 
 
 async def _is_known_name(session: AsyncSession, key: str) -> bool:
