@@ -12,7 +12,7 @@ from tappa.clubs.actions import ClubAction
 from tappa.clubs.membership_queries import list_member_ids
 from tappa.clubs.membership_transitions import end_membership
 from tappa.clubs.models import Club, Membership
-from tappa.clubs.notifications import notify_players
+from tappa.clubs.notifications import notify_players, publish_club_change
 from tappa.leaderboards.club_rankings import delete_club_rankings
 from tappa.matches.cancellation import cancel_club_matches
 from tappa.notifications.models import NotificationType
@@ -48,5 +48,9 @@ async def _end_memberships(session: AsyncSession, club: Club, now: datetime) -> 
         player_ids=[member_id for member_id in member_ids if member_id != club.owner_id],
         now=now,
     )
-    for membership in await session.exec(select(Membership).where(Membership.club_id == club.id)):
+
+    statement = select(Membership).where(Membership.club_id == club.id)
+    memberships = (await session.exec(statement)).all()
+    for membership in memberships:
         end_membership(membership)
+    await publish_club_change(session, club.id, *(membership.user_id for membership in memberships))

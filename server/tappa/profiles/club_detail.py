@@ -9,18 +9,18 @@ from tappa.blocks.visibility import get_blocked_user_ids
 from tappa.clubs.access import ClubAccess, get_club_access
 from tappa.clubs.actions import ClubAction, list_club_actions, list_member_actions
 from tappa.clubs.membership_queries import list_squad
-from tappa.clubs.models import MAX_MEMBER_COUNT, Club, MembershipStatus
-from tappa.clubs.pending_memberships import list_pending_players
+from tappa.clubs.models import MAX_MEMBER_COUNT, Club
 from tappa.core.geography import calculate_distance_km
 from tappa.core.pagination import PageQuery
 from tappa.matches.club_records import get_trust_breakdown
 from tappa.matches.history import list_club_matches
-from tappa.profiles.club_schemas import ClubManagement, ClubMember, ClubProfile, ClubResponse
+from tappa.profiles.club_management import get_club_management
+from tappa.profiles.club_schemas import ClubMember, ClubProfile, ClubResponse
 from tappa.users.models import User
 from tappa.users.service import get_home_locality
 from tappa.users.summaries import build_player_summary
 
-RECENT_MATCHES_QUERY = PageQuery(limit=3)
+RECENT_MATCHES_QUERY = PageQuery(limit=2)
 
 
 async def get_club_detail(
@@ -41,7 +41,7 @@ async def get_club_detail(
         max_member_count=MAX_MEMBER_COUNT,
         viewer_status=access.viewer.status,
         viewer_role=access.viewer.role,
-        management=await _get_management(session, club, viewer.id) if can_manage else None,
+        management=await get_club_management(session, club, viewer.id) if can_manage else None,
         allowed_actions=allowed_actions,
     )
 
@@ -67,16 +67,3 @@ async def _list_members(
         )
         for user, membership in await list_squad(session, access.club.id)
     ]
-
-
-async def _get_management(session: AsyncSession, club: Club, viewer_id: UUID) -> ClubManagement:
-    return ClubManagement(
-        invite_code=club.invite_code,
-        hidden_reason=club.hidden_reason,
-        requesting_players=await list_pending_players(
-            session, club_id=club.id, status=MembershipStatus.REQUESTED, viewer_id=viewer_id
-        ),
-        invited_players=await list_pending_players(
-            session, club_id=club.id, status=MembershipStatus.INVITED, viewer_id=viewer_id
-        ),
-    )

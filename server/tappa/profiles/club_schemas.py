@@ -38,12 +38,16 @@ class ClubMember(Schema):
     allowed_actions: list[MemberAction]
 
 
+class RequestingPlayer(PlayerSummary):
+    match_count: int
+
+
 class ClubManagement(Schema):
     """The part of a club that only its captains see."""
 
     invite_code: str
     hidden_reason: ViolationReason | None
-    requesting_players: list[PlayerSummary]
+    requesting_players: list[RequestingPlayer]
     invited_players: list[PlayerSummary]
 
 

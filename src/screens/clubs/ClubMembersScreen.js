@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QueryRefreshControl } from '../../components/query';
 import { ListPlaceholder, NavigationHeader } from '../../components/ui';
 import { ClubAction } from '../../services/api';
-import { useStyles } from '../../theme';
+import { useStyles, useTheme } from '../../theme';
 import { ClubLoader } from './ClubLoader';
 import { InvitePlayersButton } from './detail/CaptainButtons';
 import { InviteLinkBanner } from './invite/InviteLinkBanner';
@@ -30,6 +30,7 @@ export function ClubMembersScreen({ route }) {
 
 function MemberSections({ club, query }) {
   const { t } = useTranslation();
+  const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   const canInvite = club.allowedActions.includes(ClubAction.INVITE);
@@ -42,7 +43,7 @@ function MemberSections({ club, query }) {
       />
       <ScrollView
         refreshControl={<QueryRefreshControl query={query} />}
-        contentContainerStyle={[styles.sections, { paddingBottom: insets.bottom }]}
+        contentContainerStyle={[styles.sections, { paddingBottom: insets.bottom + spacing.lg }]}
       >
         <SquadCapacity club={club} />
         {club.management?.requestingPlayers.length > 0 && <JoinRequestsSection club={club} />}

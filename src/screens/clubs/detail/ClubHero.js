@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../../components/ClubLogo';
 import { StatusBadge, ThemedText } from '../../../components/ui';
+import { PlayerRole } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { formatDistance, joinDetails } from '../../../utils/formatters';
 import { ClubRecord } from './ClubRecord';
@@ -25,7 +26,7 @@ export function ClubHero({ club }) {
           <ThemedText variant="subtitle" color="onSurfaceMuted">
             {joinDetails(club.locality, distance)}
           </ThemedText>
-          {club.recruiting && <RecruitingBadges roles={club.recruitingRoles} />}
+          <ClubBadges club={club} />
         </View>
       </View>
       <ClubRecord club={club} />
@@ -33,14 +34,17 @@ export function ClubHero({ club }) {
   );
 }
 
-function RecruitingBadges({ roles }) {
+function ClubBadges({ club }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const needsEveryRole = club.recruitingRoles.length === Object.keys(PlayerRole).length;
+  const displayedRoles = needsEveryRole ? [] : club.recruitingRoles;
 
   return (
     <View style={styles.badges}>
-      <StatusBadge tone="highlight" label={t('clubs.detail.recruiting')} />
-      {roles.map(role => (
+      {club.viewerRole && <StatusBadge icon="check-circle" label={t('clubs.detail.yourClub')} />}
+      {club.recruiting && <StatusBadge tone="highlight" label={t('clubs.detail.recruiting')} />}
+      {displayedRoles.map(role => (
         <StatusBadge key={role} label={t(`clubs.detail.neededRoles.${role}`)} />
       ))}
     </View>

@@ -52,7 +52,7 @@ export function DeclineInviteButton(props) {
       {...props}
       variant="outline"
       endpoint={api.endpoints.declineInvite}
-      label={t('common.decline')}
+      label={t('clubs.membership.declineInvite')}
       successMessage={t('clubs.membership.inviteDeclined')}
     />
   );

@@ -1,9 +1,12 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../../components/ClubLogo';
 import { FormField } from '../../../components/form';
 import { PhotoField } from '../../../components/PhotoField';
+import { Icon } from '../../../components/ui';
+import { extractInitials } from '../../../utils/initials';
 
 const UNSAVED_CLUB = { id: '', logoUrl: null };
 
@@ -20,9 +23,26 @@ export function LogoField({ control, club = UNSAVED_CLUB }) {
       savedUrl={club.logoUrl}
       addLabel={t('clubs.form.addLogo')}
       changeLabel={t('clubs.form.changeLogo')}
-      renderPhoto={imageUrl => (
-        <ClubLogo club={{ id: club.id, name }} size="hero" imageUrl={imageUrl} />
-      )}
+      renderPhoto={imageUrl => <LogoPreview club={{ id: club.id, name }} imageUrl={imageUrl} />}
     />
   );
 }
+
+function LogoPreview({ club, imageUrl }) {
+  const isBlank = !imageUrl && extractInitials(club.name) === '';
+
+  return (
+    <View>
+      <ClubLogo club={club} size="hero" imageUrl={imageUrl} />
+      {isBlank && (
+        <View style={[StyleSheet.absoluteFill, styles.centered]}>
+          <Icon name="camera-plus-outline" size="lg" color="onClub" />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -34,7 +34,11 @@ export function ClubInvitation({ club }) {
       {club.viewerStatus ? (
         <ClubNotices club={club} />
       ) : (
-        <Banner icon="shield-check-outline" message={t('clubs.join.approvalNote')} />
+        <Banner
+          icon="shield-check-outline"
+          title={t('clubs.join.approvalTitle')}
+          message={t('clubs.join.approvalMessage')}
+        />
       )}
       <SquadPreview club={club} />
       <AboutSection club={club} />

@@ -1,9 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FormTextField, SubmitButton } from '../../../components/form';
-import { Banner, FormLayout, NavigationHeader } from '../../../components/ui';
+import {
+  BallGraphic,
+  FormLayout,
+  HeroCard,
+  NavigationHeader,
+  ThemedText,
+} from '../../../components/ui';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { api } from '../../../services/api';
+import { avatarSizes, useStyles } from '../../../theme';
 
 export function InviteCodeForm({ onValidCode }) {
   const { t } = useTranslation();
@@ -26,11 +34,7 @@ export function InviteCodeForm({ onValidCode }) {
         />
       }
     >
-      <Banner
-        icon="ticket-confirmation-outline"
-        title={t('clubs.join.heading')}
-        message={t('clubs.join.message')}
-      />
+      <IntroductionCard />
       <FormTextField
         control={form.control}
         name="code"
@@ -48,3 +52,26 @@ export function InviteCodeForm({ onValidCode }) {
     </FormLayout>
   );
 }
+
+function IntroductionCard() {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <HeroCard style={styles.card}>
+      <View style={styles.text}>
+        <ThemedText variant="title">{t('clubs.join.heading')}</ThemedText>
+        <ThemedText variant="bodySmall" color="onSurfaceMuted">
+          {t('clubs.join.message')}
+        </ThemedText>
+      </View>
+      <BallGraphic size={avatarSizes.xxl} />
+    </HeroCard>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.xl },
+    text: { flex: 1, gap: spacing.xs },
+  });

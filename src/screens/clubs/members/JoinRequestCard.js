@@ -6,6 +6,7 @@ import { ButtonRow, Card } from '../../../components/ui';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { api } from '../../../services/api';
 import { useStyles } from '../../../theme';
+import { joinDetails } from '../../../utils/formatters';
 import { ClubPlayerListItem } from '../ClubPlayerListItem';
 import { isClubFull } from '../isClubFull';
 
@@ -13,6 +14,8 @@ export function JoinRequestCard({ club, player }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const args = { clubId: club.id, playerId: player.id };
+  const experience =
+    player.matchCount > 0 && t('clubs.members.matchCount', { count: player.matchCount });
   const approve = useWriteAction(api.endpoints.approveJoinRequest, {
     successMessage: t('clubs.members.approved', { name: player.displayName }),
   });
@@ -22,7 +25,7 @@ export function JoinRequestCard({ club, player }) {
 
   return (
     <Card style={styles.card}>
-      <ClubPlayerListItem player={player} detail={player.homeLocality} />
+      <ClubPlayerListItem player={player} detail={joinDetails(player.homeLocality, experience)} />
       <ButtonRow>
         <WriteButton
           action={decline}
