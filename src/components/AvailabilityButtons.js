@@ -9,9 +9,16 @@ import { useStyles } from '../theme';
 import { RestrictionNote, WriteButton } from './form';
 import { Button, ButtonRow, Icon, ThemedText } from './ui';
 
-/** A member's one-tap answer for a match. `available` is null until they have answered. */
-export function AvailabilityButtons({ matchId, clubId, available }) {
+/**
+ * A member's one-tap answer for a match. `available` is null until they have answered, and
+ * `canAnswer` is false once the answer is final.
+ */
+export function AvailabilityButtons({ matchId, clubId, available, canAnswer = true }) {
   const [isChanging, setIsChanging] = useState(false);
+
+  if (!canAnswer) {
+    return available === null ? null : <AnswerStatus available={available} />;
+  }
 
   if (available === null || isChanging) {
     return (
@@ -76,7 +83,7 @@ function AnswerStatus({ available, onChangePress }) {
       <ThemedText variant="bodySmall" weight="bold" style={styles.statusText}>
         {available ? t('availability.playing') : t('availability.notPlaying')}
       </ThemedText>
-      {!restriction && (
+      {onChangePress && !restriction && (
         <Button
           label={t('common.change')}
           variant="text"

@@ -1,5 +1,6 @@
 import { Routes } from '../../navigation/routes';
+import { DiscoverScreen } from './DiscoverScreen';
 
 export const discoverScreens = {
-  [Routes.DISCOVER]: () => null,
+  [Routes.DISCOVER]: DiscoverScreen,
 };

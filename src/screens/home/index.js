@@ -1,5 +1,6 @@
 import { Routes } from '../../navigation/routes';
+import { HomeScreen } from './HomeScreen';
 
 export const homeScreens = {
-  [Routes.HOME]: () => null,
+  [Routes.HOME]: HomeScreen,
 };

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Chip, IconButton, SearchField, TabHeader } from '../../components/ui';
+import { useStyles } from '../../theme';
+
+export function DiscoverHeader({ search, isMapVisible, onToggleMap }) {
+  const { t } = useTranslation();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+
+  if (isSearchOpen) {
+    return <SearchHeader search={search} onClose={() => setIsSearchOpen(false)} />;
+  }
+
+  return (
+    <TabHeader title={t('tabBar.discover')}>
+      <IconButton icon="magnify" label={t('common.search')} onPress={() => setIsSearchOpen(true)} />
+      <Chip
+        icon={isMapVisible ? 'format-list-bulleted' : 'map-outline'}
+        label={isMapVisible ? t('discover.showList') : t('discover.showMap')}
+        onPress={onToggleMap}
+      />
+    </TabHeader>
+  );
+}
+
+function SearchHeader({ search, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  function cancelSearch() {
+    search.setText('');
+    onClose();
+  }
+
+  return (
+    <TabHeader
+      leading={
+        <SearchField
+          autoFocus
+          value={search.text}
+          placeholder={t(`discover.searchPlaceholders.${search.segment}`)}
+          onChangeText={search.setText}
+          style={styles.searchField}
+        />
+      }
+    >
+      <Button label={t('common.cancel')} variant="text" size="small" onPress={cancelSearch} />
+    </TabHeader>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    searchField: { marginVertical: spacing.iconGap, marginRight: spacing.xs },
+  });

@@ -1,0 +1,14 @@
+import { NearbyChallengeCard } from '../../../components/NearbyChallengeCard';
+import { DiscoverSegment } from '../segments';
+import { NearbyClubCard } from './NearbyClubCard';
+import { NearbyPlayerCard } from './NearbyPlayerCard';
+
+export function ResultCard({ segment, item }) {
+  if (segment === DiscoverSegment.PLAYERS) {
+    return <NearbyPlayerCard player={item} />;
+  }
+  if (segment === DiscoverSegment.CLUBS) {
+    return <NearbyClubCard club={item} />;
+  }
+  return <NearbyChallengeCard challenge={item} />;
+}

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ClubLogo } from '../../../components/ClubLogo';
+import { Icon, ThemedText } from '../../../components/ui';
+import { avatarSizes, useStyles } from '../../../theme';
+import { SEGMENT_ICONS } from '../segments';
+
+/** A club's logo, a light pill for the items at one place, or a solid disc for several places. */
+export function ClusterIcon({ cluster: { marker, itemCount }, segment, isSelected }) {
+  const styles = useStyles(createStyles);
+
+  if (marker?.club) {
+    return <ClubLogo club={marker.club} size={isSelected ? 'xl' : 'md'} isOutlined />;
+  }
+
+  const isSolid = !marker || isSelected;
+  const color = isSolid ? 'onPrimary' : 'primary';
+
+  return (
+    <View style={[styles.pill, isSolid && styles.solidPill]}>
+      {marker && <Icon name={SEGMENT_ICONS[segment]} size="sm" color={color} />}
+      <ThemedText variant="bodySmall" weight="extraBold" color={color}>
+        {itemCount}
+      </ThemedText>
+    </View>
+  );
+}
+
+const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
+  StyleSheet.create({
+    pill: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xxs,
+      minWidth: avatarSizes.sm,
+      minHeight: avatarSizes.sm,
+      paddingHorizontal: spacing.sm,
+      borderWidth: sizes.activeBorder,
+      borderColor: colors.primary,
+      borderRadius: radii.full,
+      backgroundColor: colors.surface,
+      boxShadow: shadows.raised,
+    },
+    solidPill: { borderColor: colors.surface, backgroundColor: colors.primary },
+  });

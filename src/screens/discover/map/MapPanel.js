@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconTile } from '../../../components/ui';
+import { formatDistance } from '../../../utils/formatters';
+import { DiscoverSegment, SEGMENT_ICONS } from '../segments';
+import { useNoResultsAdvice } from '../useNoResultsAdvice';
+import { MarkerCarousel } from './MarkerCarousel';
+import { PanelCard, PendingQueryCard } from './PanelCard';
+
+/** The card at the bottom of the map: the selected marker's items, or else the map's total. */
+export function MapPanel({ search, mapQuery, selectedMarker, onShowLocality }) {
+  const markers = mapQuery.currentData?.markers;
+
+  if (!markers) {
+    return <PendingQueryCard query={mapQuery} />;
+  }
+  if (markers.length === 0) {
+    return <NoResultsCard search={search} />;
+  }
+  if (!selectedMarker) {
+    return <TotalCard search={search} markers={markers} />;
+  }
+  if (search.segment === DiscoverSegment.PLAYERS) {
+    return <LocalityCard marker={selectedMarker} onPress={() => onShowLocality(selectedMarker)} />;
+  }
+  return (
+    <MarkerCarousel
+      key={`${search.segment}/${selectedMarker.cell}`}
+      search={search}
+      marker={selectedMarker}
+    />
+  );
+}
+
+function NoResultsCard({ search }) {
+  const { title, remedies } = useNoResultsAdvice(search);
+  const [remedy] = remedies;
+
+  return <PanelCard title={title} action={remedy && <Button size="small" {...remedy} />} />;
+}
+
+function TotalCard({ search: { segment, radiusKm }, markers }) {
+  const { t } = useTranslation();
+  const count = markers.reduce((total, { itemCount }) => total + itemCount, 0);
+
+  return (
+    <PanelCard
+      leading={<IconTile icon={SEGMENT_ICONS[segment]} />}
+      title={t(`discover.totals.${segment}`, { count, radius: formatDistance(radiusKm) })}
+      subtitle={t('discover.map.hint')}
+    />
+  );
+}
+
+function LocalityCard({ marker, onPress }) {
+  const { t } = useTranslation();
+
+  return (
+    <PanelCard
+      leading={<IconTile icon="account-group" />}
+      title={t('discover.map.aroundPlace', { place: marker.placeName })}
+      subtitle={t('cricket.playerCount', { count: marker.itemCount })}
+      action={<Button label={t('discover.map.seePlayers')} size="small" onPress={onPress} />}
+    />
+  );
+}

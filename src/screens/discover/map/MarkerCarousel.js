@@ -1,0 +1,49 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useStyles, useTheme } from '../../../theme';
+import { ResultCard } from '../cards/ResultCard';
+import { useNearbyListQuery } from '../queries';
+import { PendingQueryCard } from './PanelCard';
+
+/** The clubs or challenges of `marker`. With several, the edge of the next card is visible. */
+export function MarkerCarousel({ search, marker }) {
+  const { spacing } = useTheme();
+  const styles = useStyles(createStyles);
+  const frame = useSafeAreaFrame();
+  const query = useNearbyListQuery(search, marker.cell);
+
+  if (!query.currentData) {
+    return <PendingQueryCard query={query} />;
+  }
+
+  const fullWidth = frame.width - 2 * spacing.screenMargin;
+  const cardWidth = query.items.length > 1 ? fullWidth - spacing.md : fullWidth;
+
+  return (
+    <FlatList
+      horizontal
+      data={query.items}
+      renderItem={({ item }) => (
+        <View style={{ width: cardWidth }}>
+          <ResultCard segment={search.segment} item={item} />
+        </View>
+      )}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      snapToInterval={cardWidth + spacing.sm}
+      decelerationRate="fast"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    content: {
+      alignItems: 'flex-end',
+      gap: spacing.sm,
+      paddingVertical: spacing.sm,
+      paddingHorizontal: spacing.screenMargin,
+    },
+  });

@@ -1,0 +1,106 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { IconButton, useTabBarInset } from '../../../components/ui';
+import { useServices } from '../../../hooks/useServices';
+import { useStyles } from '../../../theme';
+import { joinDetails } from '../../../utils/formatters';
+import { NearbyFilters } from '../NearbyFilters';
+import { useNearbyMapQuery } from '../queries';
+import { ClusterIcon } from './ClusterIcon';
+import { MapPanel } from './MapPanel';
+import { MapUnavailableView } from './MapUnavailableView';
+import { useMarkerClusters } from './useMarkerClusters';
+
+export function NearbyMap({ search, onShowList, onShowLocality }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { MapView, haptics } = useServices();
+  const tabBarInset = useTabBarInset();
+  const mapRef = useRef(null);
+  const [zoom, setZoom] = useState(null);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const [selectedCell, setSelectedCell] = useState(null);
+  const query = useNearbyMapQuery(search);
+  const markers = query.currentData?.markers;
+  const clusters = useMarkerClusters(markers, zoom);
+
+  function selectCell(cell) {
+    Keyboard.dismiss();
+    setSelectedCell(cell);
+  }
+
+  function handleClusterPress({ marker, position, expansionZoom }) {
+    haptics.playFeedback('selection');
+    if (marker) {
+      selectCell(marker.cell);
+    } else {
+      mapRef.current.moveCamera({ center: position, zoom: expansionZoom });
+    }
+  }
+
+  function createMapMarker(cluster) {
+    const { id, position, itemCount, marker } = cluster;
+    const countLabel = t(`discover.counts.${search.segment}`, { count: itemCount });
+
+    return {
+      id,
+      position,
+      element: (
+        <ClusterIcon cluster={cluster} segment={search.segment} isSelected={id === selectedCell} />
+      ),
+      accessibilityLabel:
+        marker?.club?.name ??
+        joinDetails(marker?.placeName ?? t('discover.map.zoomIn'), countLabel),
+      onPress: () => handleClusterPress(cluster),
+    };
+  }
+
+  return (
+    <MapView
+      ref={mapRef}
+      center={search.center}
+      radiusKm={search.radiusKm}
+      isRadiusVisible
+      viewerPosition={search.devicePosition}
+      markers={clusters.map(createMapMarker)}
+      onZoomChange={setZoom}
+      onPress={() => selectCell(null)}
+      fallback={<MapUnavailableView onShowList={onShowList} />}
+      accessibilityLabel={t('discover.map.label')}
+      bottomInset={tabBarInset + panelHeight}
+      style={styles.map}
+    >
+      <NearbyFilters search={search} />
+      <View style={[styles.overlay, { bottom: tabBarInset }]}>
+        <IconButton
+          icon="crosshairs-gps"
+          label={t('discover.map.recenter')}
+          variant="floating"
+          onPress={() => mapRef.current?.resetCamera()}
+          style={styles.recenterButton}
+        />
+        <View onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
+          <MapPanel
+            search={search}
+            mapQuery={query}
+            selectedMarker={markers?.find(({ cell }) => cell === selectedCell)}
+            onShowLocality={onShowLocality}
+          />
+        </View>
+      </View>
+    </MapView>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    map: { flex: 1, marginTop: spacing.md },
+    overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+    recenterButton: {
+      alignSelf: 'flex-end',
+      marginRight: spacing.screenMargin,
+      marginBottom: spacing.xs,
+    },
+  });

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, IconTile, ListCard, ListItem, Spinner } from '../../../components/ui';
+import { useIsOffline } from '../../../hooks/useIsOffline';
+import { useStyles } from '../../../theme';
+
+/** A `ListItem` that floats over the map. */
+export function PanelCard(itemProps) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <ListCard style={styles.card}>
+      <ListItem {...itemProps} />
+    </ListCard>
+  );
+}
+
+/** The loading, offline or failed state of a `query` that has no data. */
+export function PendingQueryCard({ query }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+
+  if (!query.isError) {
+    return <PanelCard leading={<Spinner />} title={t('common.loading')} />;
+  }
+
+  return (
+    <PanelCard
+      leading={<IconTile icon="cloud-off-outline" tone="neutral" />}
+      title={isOffline ? t('query.offline.title') : t('query.failed')}
+      action={
+        <Button
+          label={t('common.retry')}
+          variant="tonal"
+          size="small"
+          onPress={() => query.refetch()}
+        />
+      }
+    />
+  );
+}
+
+const createStyles = ({ shadows, spacing }) =>
+  StyleSheet.create({
+    card: {
+      marginVertical: spacing.sm,
+      marginHorizontal: spacing.screenMargin,
+      paddingVertical: spacing.iconGap,
+      boxShadow: shadows.floating,
+    },
+  });

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { usePreferences } from '../../hooks/usePreferences';
+import { useSearchCenter } from '../../hooks/useSearchCenter';
+import { useSearchTerm } from '../../hooks/useSearchTerm';
+
+/**
+ * Holds what the list and the map search for. Each segment keeps its own filters, under the names
+ * of its endpoint's parameters; a filter that is off is undefined.
+ */
+export function useNearbySearch(segment) {
+  const { center, devicePosition } = useSearchCenter();
+  const { discoverRadiusKm: radiusKm, updatePreferences } = usePreferences();
+  const [filtersBySegment, setFiltersBySegment] = useState({});
+  const [text, setText] = useState('');
+  const term = useSearchTerm(text);
+  const filters = filtersBySegment[segment] ?? {};
+
+  function replaceFilters(nextFilters) {
+    setFiltersBySegment({ ...filtersBySegment, [segment]: nextFilters });
+  }
+
+  return {
+    segment,
+    center,
+    devicePosition,
+    radiusKm,
+    text,
+    term,
+    filters,
+    hasFilters: Object.values(filters).some(Boolean),
+    queryArgs: { ...center, radiusKm, q: term, ...filters },
+    setText,
+    setRadiusKm: discoverRadiusKm => updatePreferences({ discoverRadiusKm }),
+    setFilter: (name, value) => replaceFilters({ ...filters, [name]: value || undefined }),
+    clearFilters: () => replaceFilters({}),
+  };
+}

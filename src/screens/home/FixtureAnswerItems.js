@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ClubLogo } from '../../components/ClubLogo';
+import { ListItem } from '../../components/ui';
+import { Routes } from '../../navigation/routes';
+import { MatchTaskKind } from '../../services/api';
+import { formatDate, formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/formatters';
+import { getMatchSides } from '../../utils/matches';
+
+const RESULT_FORM_TASK_KINDS = [MatchTaskKind.SUBMIT_RESULT, MatchTaskKind.CONFIRM_RESULT];
+
+export function ChallengeAnswerItem({ challenge }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, fromClub, parentChallengeId, startAt, overs } = challenge;
+
+  return (
+    <ListItem
+      leading={<ClubLogo club={fromClub} />}
+      title={
+        parentChallengeId
+          ? t('home.pending.counter', { club: fromClub.name })
+          : t('home.pending.challenge', { club: fromClub.name })
+      }
+      subtitle={joinDetails(formatDateTime(startAt), t('cricket.overCount', { count: overs }))}
+      onPress={() => navigation.navigate(Routes.CHALLENGE_DETAIL, { challengeId: id })}
+    />
+  );
+}
+
+/** @param {{ task: import('../../services/api/generated/types').MatchTask }} props */
+export function MatchTaskItem({ task: { kind, match, clubId } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { opponent } = getMatchSides(match, clubId);
+  const routeName = RESULT_FORM_TASK_KINDS.includes(kind)
+    ? Routes.SUBMIT_RESULT
+    : Routes.MATCH_DETAIL;
+
+  return (
+    <ListItem
+      leading={<ClubLogo club={opponent} />}
+      title={t(`home.pending.matchTasks.${kind}`)}
+      subtitle={joinDetails(
+        t('cricket.matchTitles.undecided', { opponent: opponent.name }),
+        formatDate(match.startAt),
+      )}
+      onPress={() => navigation.navigate(routeName, { matchId: match.id })}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { QueryRefreshControl, QueryView } from '../../components/query';
+import { Screen, useTabBarInset } from '../../components/ui';
+import { usePreferences } from '../../hooks/usePreferences';
+import { useSearchCenter } from '../../hooks/useSearchCenter';
+import { useGetHomeQuery } from '../../services/api';
+import { AccountBanners } from './AccountBanners';
+import { HomeFeed } from './HomeFeed';
+import { HomeHeader } from './HomeHeader';
+
+export function HomeScreen() {
+  const scrollViewRef = useRef(null);
+  const tabBarInset = useTabBarInset();
+  const { center, label } = useSearchCenter();
+  const { discoverRadiusKm } = usePreferences();
+  const query = useGetHomeQuery({ ...center, radiusKm: discoverRadiusKm });
+
+  useScrollToTop(scrollViewRef);
+
+  return (
+    <Screen>
+      <HomeHeader locality={label} />
+      <ScrollView
+        ref={scrollViewRef}
+        refreshControl={<QueryRefreshControl query={query} />}
+        contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}
+      >
+        <AccountBanners />
+        <QueryView query={query}>{home => <HomeFeed home={home} />}</QueryView>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

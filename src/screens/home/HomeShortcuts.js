@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ClubLogo } from '../../components/ClubLogo';
+import { Chip, ChipRow } from '../../components/ui';
+import { useSignedInUser } from '../../hooks/useSignedInUser';
+import { Routes } from '../../navigation/routes';
+
+export function HomeShortcuts({ isCaptain }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clubs } = useSignedInUser();
+
+  if (clubs.length === 0) {
+    return null;
+  }
+
+  return (
+    <ChipRow isScrollable>
+      {clubs.map(({ club }) => (
+        <Chip
+          key={club.id}
+          label={club.name}
+          leading={<ClubLogo club={club} size="xs" />}
+          onPress={() => navigation.navigate(Routes.CLUB_DETAIL, { clubId: club.id })}
+        />
+      ))}
+      <Chip
+        label={t('home.shortcuts.matches')}
+        icon="calendar-month-outline"
+        onPress={() => navigation.navigate(Routes.MY_MATCHES)}
+      />
+      {isCaptain && (
+        <Chip
+          label={t('home.shortcuts.challenges')}
+          icon="cricket"
+          onPress={() => navigation.navigate(Routes.MY_CHALLENGES)}
+        />
+      )}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { CreateClubButton, PostChallengeButton } from '../../components/CreateButtons';
+import { Button, EmptyView } from '../../components/ui';
+import { usePreferences } from '../../hooks/usePreferences';
+import { Routes } from '../../navigation/routes';
+import { formatDistance } from '../../utils/formatters';
+import { DiscoverSegment } from '../discover/segments';
+
+export function NoMatchesView({ isCaptain, recruitingClubCount }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const radius = formatDistance(usePreferences().discoverRadiusKm);
+
+  function openNearbyClubs() {
+    navigation.navigate(Routes.DISCOVER, { segment: DiscoverSegment.CLUBS });
+  }
+
+  if (isCaptain) {
+    return (
+      <EmptyView title={t('home.empty.title')} message={t('home.empty.captainHint')}>
+        <PostChallengeButton />
+        <Button label={t('home.empty.findOpponent')} variant="tonal" onPress={openNearbyClubs} />
+      </EmptyView>
+    );
+  }
+
+  const message =
+    recruitingClubCount > 0
+      ? t('home.empty.recruitingClubs', { count: recruitingClubCount, radius })
+      : t('home.empty.noRecruitingClubs', { radius });
+
+  return (
+    <EmptyView title={t('home.empty.title')} message={message}>
+      <Button label={t('home.empty.findClub')} onPress={openNearbyClubs} />
+      <CreateClubButton variant="tonal" />
+    </EmptyView>
+  );
+}
