@@ -61,6 +61,11 @@ async def answer_proposal(client, match, user, proposal_id, answer):
     return await post_match_action(client, match, user, f"proposals/{proposal_id}/{answer}")
 
 
+def get_squad_row(detail, player):
+    rows = {row["player"]["id"]: row for row in detail["ownSide"]["squad"]}
+    return rows[str(player.id)]
+
+
 def get_proposal_id(response):
     return response.json()["ownSide"]["proposal"]["id"]
 

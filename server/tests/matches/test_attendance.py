@@ -1,0 +1,67 @@
+from tappa.clubs.models import Membership, MembershipStatus
+from tappa.matches.models import Appearance
+from tests.factories import create_membership
+from tests.matches.requests import answer_availability, get_squad_row, submit_result
+from tests.rows import get_row, update_row
+
+
+async def remove_member(database, member):
+    primary_key = (member.club_id, member.id)
+    await update_row(database, Membership, primary_key, status=MembershipStatus.REMOVED)
+
+
+async def test_completed_match_lists_who_played(client, played_match, captain, member, opponent):
+    await submit_result(client, played_match, captain, attendedUserIds=[member.id])
+
+    response = await submit_result(client, played_match, opponent)
+
+    club_ids = {row["player"]["id"]: row["clubId"] for row in response.json()["attendees"]}
+    assert club_ids == {
+        str(member.id): str(captain.club_id),
+        str(opponent.id): str(opponent.club_id),
+    }
+
+
+async def test_correction_replaces_the_attendance(client, played_match, captain, member):
+    await submit_result(client, played_match, captain, attendedUserIds=[captain.id])
+
+    response = await submit_result(client, played_match, captain, attendedUserIds=[member.id])
+
+    assert get_squad_row(response.json(), member)["attended"] is True
+    assert get_squad_row(response.json(), captain)["attended"] is False
+
+
+async def test_correction_can_keep_a_player_who_has_left(
+    client, database, played_match, captain, member
+):
+    await submit_result(client, played_match, captain, attendedUserIds=[member.id])
+    await remove_member(database, member)
+
+    response = await submit_result(
+        client, played_match, captain, homeRuns=159, attendedUserIds=[member.id]
+    )
+
+    assert get_squad_row(response.json(), member)["attended"] is True
+
+
+async def test_player_cannot_attend_for_both_sides(
+    client, database, played_match, captain, member, opponent
+):
+    await create_membership(database, club_id=opponent.club_id, user_id=member.id)
+    await submit_result(client, played_match, captain, attendedUserIds=[member.id])
+
+    response = await submit_result(client, played_match, opponent, attendedUserIds=[member.id])
+
+    assert response.json()["code"] == "player_not_in_squad"
+
+
+async def test_available_player_who_left_the_club_is_not_recorded_as_absent(
+    client, database, clock, match, captain, member
+):
+    (await answer_availability(client, match, member)).raise_for_status()
+    await remove_member(database, member)
+    clock.set_time(match.result_due_at)
+
+    await submit_result(client, match, captain)
+
+    assert await get_row(database, Appearance, (match.id, member.id)) is None

@@ -1,0 +1,88 @@
+from datetime import timedelta
+
+from tappa.matches.cancellation import cancel_club_matches
+from tappa.notifications.models import NotificationType
+from tests.clock import START_TIME
+from tests.factories import create_block
+from tests.matches.notifications import list_recipient_ids
+from tests.matches.requests import get_match, post_match_action
+from tests.matches.scenarios import play_match
+
+
+async def test_cancelling_more_than_24_hours_ahead_is_free(client, clock, match, captain):
+    clock.set_time(match.start_at - timedelta(hours=24, seconds=1))
+
+    detail = (await post_match_action(client, match, captain, "cancel")).json()
+
+    assert (detail["status"], detail["endReason"]) == ("cancelled", "early_cancellation")
+    assert detail["trustScoreChanges"] == []
+
+
+async def test_cancelling_exactly_24_hours_ahead_is_a_no_show(
+    client, database, clock, match, captain, opponent
+):
+    await play_match(client, database, home=captain, away=opponent)
+    clock.set_time(match.start_at - timedelta(hours=24))
+
+    detail = (await post_match_action(client, match, captain, "cancel")).json()
+
+    assert detail["endReason"] == "late_cancellation"
+    # Attendance falls from 25 points to 12.5, and the score from 78.125 to 65.625.
+    assert detail["trustScoreChanges"] == [
+        {"clubId": str(captain.club_id), "trustScore": 66, "difference": -12}
+    ]
+
+
+async def test_score_stays_50_until_the_first_completed_match(client, clock, match, captain):
+    clock.set_time(match.start_at - timedelta(hours=1))
+
+    response = await post_match_action(client, match, captain, "cancel")
+
+    assert response.json()["homeClub"]["trustScore"] == 50
+
+
+async def test_cancelling_closes_at_the_start(client, clock, match, captain):
+    clock.set_time(match.start_at)
+
+    response = await post_match_action(client, match, captain, "cancel")
+
+    assert response.status_code == 409
+
+
+async def test_repeating_a_free_cancellation_keeps_it_free(client, clock, match, captain):
+    await post_match_action(client, match, captain, "cancel")
+    clock.set_time(match.start_at - timedelta(hours=1))
+
+    response = await post_match_action(client, match, captain, "cancel")
+
+    assert response.json()["endReason"] == "early_cancellation"
+
+
+async def test_opponent_cannot_cancel_a_cancelled_match(client, match, captain, opponent):
+    await post_match_action(client, match, captain, "cancel")
+
+    response = await post_match_action(client, match, opponent, "cancel")
+
+    assert response.status_code == 409
+
+
+async def test_cancellation_reaches_both_squads_across_a_block(
+    client, database, match, captain, member, opponent
+):
+    await create_block(database, blocker=opponent, blocked=captain)
+
+    await post_match_action(client, match, captain, "cancel")
+
+    recipient_ids = await list_recipient_ids(database, NotificationType.MATCH_CANCELLED)
+    assert recipient_ids == sorted([member.id, opponent.id])
+
+
+async def test_archiving_cancels_only_scheduled_matches(client, database, match, captain, opponent):
+    completed_match = await play_match(client, database, home=captain, away=opponent)
+
+    await database.run_write(
+        lambda session: cancel_club_matches(session, club_id=captain.club_id, now=START_TIME)
+    )
+
+    assert (await get_match(client, match, opponent))["endReason"] == "club_archived"
+    assert (await get_match(client, completed_match, opponent))["status"] == "completed"

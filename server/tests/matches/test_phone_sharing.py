@@ -1,0 +1,101 @@
+from datetime import timedelta
+
+import pytest
+
+from tappa.clubs.models import ClubRole, Membership
+from tappa.matches.phone_sharing import end_phone_sharing_between
+from tests.factories import create_block, create_captain, create_member
+from tests.matches.factories import create_match
+from tests.matches.requests import get_match, post_match_action, set_phone_sharing
+from tests.matches.scenarios import play_match
+from tests.rows import update_row
+
+
+async def list_phones(client, match, viewer):
+    detail = await get_match(client, match, viewer)
+    return [contact["phone"] for contact in detail["ownSide"]["opponentContacts"]]
+
+
+async def test_sharing_shows_the_number_in_one_direction(client, match, captain, opponent):
+    await set_phone_sharing(client, match, opponent)
+
+    assert await list_phones(client, match, captain) == [opponent.phone]
+    assert await list_phones(client, match, opponent) == []
+
+
+async def test_ordinary_member_does_not_see_the_number(client, match, member, opponent):
+    await set_phone_sharing(client, match, opponent)
+
+    assert await list_phones(client, match, member) == []
+
+
+async def test_sharing_applies_to_one_match(client, database, match, captain, opponent):
+    other_match = await create_match(database, home=captain, away=opponent)
+
+    await set_phone_sharing(client, match, opponent)
+
+    assert await list_phones(client, other_match, captain) == []
+
+
+async def test_withdrawal_ends_sharing(client, match, captain, opponent):
+    await set_phone_sharing(client, match, opponent)
+
+    await set_phone_sharing(client, match, opponent, is_shared=False)
+
+    assert await list_phones(client, match, captain) == []
+
+
+async def test_cancellation_ends_sharing(client, match, captain, opponent):
+    await set_phone_sharing(client, match, opponent)
+
+    await post_match_action(client, match, captain, "cancel")
+
+    assert await list_phones(client, match, captain) == []
+
+
+async def test_demotion_ends_sharing(client, database, match, captain, opponent):
+    sharer = await create_member(database, club_id=opponent.club_id, role=ClubRole.CAPTAIN)
+    await set_phone_sharing(client, match, sharer)
+
+    await update_row(database, Membership, (sharer.club_id, sharer.id), role=ClubRole.PLAYER)
+
+    assert await list_phones(client, match, captain) == []
+
+
+@pytest.mark.parametrize(
+    ("elapsed", "expected_phone_count"),
+    [(timedelta(hours=48, seconds=-1), 1), (timedelta(hours=48), 0)],
+)
+async def test_sharing_ends_48_hours_after_the_match_is_final(
+    client, database, clock, captain, opponent, elapsed, expected_phone_count
+):
+    match = await play_match(client, database, home=captain, away=opponent)
+    await set_phone_sharing(client, match, opponent)
+
+    clock.advance_time(elapsed)
+
+    assert len(await list_phones(client, match, captain)) == expected_phone_count
+
+
+async def test_number_shared_after_a_block_stays_hidden(client, database, match, captain, opponent):
+    await create_block(database, blocker=captain, blocked=opponent)
+
+    await set_phone_sharing(client, match, opponent)
+
+    assert await list_phones(client, match, captain) == []
+
+
+async def test_block_withdraws_consent_only_in_matches_between_the_two(
+    client, database, match, captain, opponent
+):
+    third_captain = await create_captain(database)
+    other_match = await create_match(database, home=opponent, away=third_captain)
+    await set_phone_sharing(client, match, opponent)
+    await set_phone_sharing(client, other_match, opponent)
+
+    await database.run_write(
+        lambda session: end_phone_sharing_between(session, captain.id, opponent.id)
+    )
+
+    assert await list_phones(client, match, captain) == []
+    assert await list_phones(client, other_match, third_captain) == [opponent.phone]

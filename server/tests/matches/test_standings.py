@@ -1,0 +1,104 @@
+from datetime import timedelta
+
+import pytest
+
+from tappa.clubs.models import Club, MatchOutcome
+from tappa.matches.club_records import get_trust_breakdown
+from tests.clock import START_TIME
+from tests.factories import create_captain
+from tests.matches.requests import get_match, submit_result
+from tests.matches.scenarios import YESTERDAY, play_match
+from tests.rows import get_row
+
+
+async def win_matches(client, database, *, winner, loser, match_count):
+    for _ in range(match_count):
+        await play_match(client, database, home=winner, away=loser)
+
+
+async def read_breakdown(database, club_id):
+    return await database.run_read(
+        lambda session: get_trust_breakdown(session, club_id, START_TIME)
+    )
+
+
+async def test_each_score_uses_the_rating_from_the_opponent(
+    client, played_match, captain, opponent
+):
+    await submit_result(client, played_match, captain, opponentSportsmanship=1)
+
+    detail = (await submit_result(client, played_match, opponent, opponentSportsmanship=4)).json()
+
+    # 3.125 + 25 + 22.5 + 20, and 3.125 + 25 + 0 + 0.
+    assert (detail["homeClub"]["trustScore"], detail["awayClub"]["trustScore"]) == (71, 28)
+
+
+async def test_match_keeps_its_score_change_after_later_matches(
+    client, database, captain, opponent
+):
+    first_match = await play_match(client, database, home=captain, away=opponent)
+    await play_match(client, database, home=opponent, away=captain)
+
+    changes = (await get_match(client, first_match, captain))["trustScoreChanges"]
+
+    assert {"clubId": str(captain.club_id), "trustScore": 78, "difference": 28} in changes
+    assert {"clubId": str(opponent.club_id), "trustScore": 58, "difference": 8} in changes
+
+
+@pytest.mark.parametrize(("match_count", "expected_is_new"), [(2, True), (3, False)])
+async def test_club_is_new_until_its_third_match(
+    client, database, captain, opponent, match_count, expected_is_new
+):
+    await win_matches(client, database, winner=captain, loser=opponent, match_count=match_count)
+
+    assert (await get_row(database, Club, captain.club_id)).is_new is expected_is_new
+
+
+async def test_recent_form_holds_the_five_newest_outcomes(client, database, captain, opponent):
+    latest_start = YESTERDAY + timedelta(hours=1)
+    await play_match(client, database, home=opponent, away=captain, start_at=latest_start)
+
+    await win_matches(client, database, winner=captain, loser=opponent, match_count=5)
+
+    club = await get_row(database, Club, captain.club_id)
+    assert club.recent_form == [MatchOutcome.LOSS] + [MatchOutcome.WIN] * 4
+
+
+@pytest.mark.parametrize(
+    ("match_age", "expected_score"),
+    [(timedelta(days=90, seconds=-1), 78), (timedelta(days=90), 75)],
+)
+async def test_job_removes_participation_after_90_days(
+    client, database, run_jobs_at, captain, opponent, match_age, expected_score
+):
+    match = await play_match(client, database, home=captain, away=opponent)
+    await run_jobs_at(match.start_at + timedelta(days=31))
+
+    await run_jobs_at(match.start_at + match_age)
+
+    assert (await get_row(database, Club, captain.club_id)).trust_score == expected_score
+
+
+async def test_breakdown_holds_the_four_parts(client, database, captain, opponent):
+    await play_match(client, database, home=captain, away=opponent, opponentSportsmanship=5)
+    await play_match(client, database, home=opponent, away=captain, opponentSportsmanship=3)
+
+    breakdown = await read_breakdown(database, captain.club_id)
+
+    assert (breakdown.participation.points, breakdown.participation.max_points) == (6.25, 25)
+    assert (breakdown.attendance.points, breakdown.attendance.max_points) == (25, 25)
+    assert (breakdown.sportsmanship.points, breakdown.sportsmanship.max_points) == (22.5, 30)
+    assert (breakdown.performance.points, breakdown.performance.max_points) == (10, 20)
+
+
+async def test_breakdown_counts_different_opponents(client, database, captain, opponent):
+    await win_matches(client, database, winner=captain, loser=opponent, match_count=2)
+    await play_match(client, database, home=await create_captain(database), away=captain)
+
+    breakdown = await read_breakdown(database, captain.club_id)
+
+    assert breakdown.opponent_count == 2
+
+
+async def test_club_without_a_completed_match_has_no_breakdown(database, captain):
+    assert await read_breakdown(database, captain.club_id) is None
