@@ -7,7 +7,6 @@ from tests.matches.requests import (
     answer_proposal,
     get_match,
     get_proposal_id,
-    get_squad_row,
     propose_reschedule,
     submit_result,
 )
@@ -62,9 +61,9 @@ async def test_only_a_new_date_clears_the_answers(
 ):
     await answer_availability(client, match, member)
 
-    detail = await agree_reschedule(startAt=match.start_at + delay)
+    await agree_reschedule(startAt=match.start_at + delay)
 
-    assert get_squad_row(detail, member)["available"] is expected_availability
+    assert (await get_match(client, match, member))["ownSide"]["available"] is expected_availability
 
 
 async def test_unchanged_schedule_returns_422(client, match, captain):
