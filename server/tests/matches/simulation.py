@@ -7,12 +7,18 @@ from random import Random
 from uuid import uuid4
 
 from httpx2 import AsyncClient
-from pydantic_core import to_jsonable_python
 
 from tappa.core.database import Database
 from tappa.jobs.scheduler import run_all_jobs
 from tappa.matches.filters import IS_NOT_FINAL
 from tappa.matches.models import Match
+from tests.challenges.requests import (
+    accept_challenge,
+    cancel_challenge,
+    create_counter,
+    decline_challenge,
+    post_challenge,
+)
 from tests.clock import FrozenClock
 from tests.factories import Player, create_captain, create_member, create_membership, create_player
 from tests.localities import BANER, BARAMATI, INDIRANAGAR, KOTHRUD
@@ -30,6 +36,9 @@ SIMPLE_ACTION_PATHS = {
     "deny_no_show": "no-show/deny",
     "propose_call_off": "proposals/call-off",
 }
+# None leaves the challenge to expire.
+CHALLENGE_ANSWERS = [accept_challenge] * 12 + [decline_challenge, cancel_challenge, None]
+COUNTER_OVERS = (10, 15)
 LEAD_HOURS = (3, 3, 5, 30)
 CLOCK_STEP_HOURS = (1, 4, 6, 6, 8, 8, 12, 30, 80, 400)
 DISAGREEMENT_PROBABILITY = 0.2
@@ -69,34 +78,20 @@ class Season:
 
     async def _negotiate_challenge(self):
         sender, recipient = self.random.sample(self.captains, 2)
-        terms = {
-            "startAt": self._choose_start_time(),
-            "overs": 10,
-            "venueName": "NCL Ground",
-            "venueLat": KOTHRUD.lat,
-            "venueLng": KOTHRUD.lng,
-            "entryFeeInr": 0,
-        }
-        to_club_id = self.random.choice([None, recipient.club_id])
-        challenge = await self._post(
-            "/challenges", sender, fromClubId=sender.club_id, toClubId=to_club_id, **terms
-        )
-        for counter_index in range(self.random.randint(0, 2)):
-            terms["overs"] = 11 + counter_index
-            path = f"/challenges/{challenge['id']}/counter"
-            challenge = await self._post(path, recipient, clubId=recipient.club_id, **terms)
+        start_at = self._choose_start_time().isoformat()
+        to_club_id = self.random.choice([None, str(recipient.club_id)])
+        response = await post_challenge(self.client, sender, startAt=start_at, toClubId=to_club_id)
+        challenge_id = response.raise_for_status().json()["id"]
+        for overs in self.random.sample(COUNTER_OVERS, self.random.randint(0, 2)):
+            challenge_id = await create_counter(
+                self.client, challenge_id, recipient, startAt=start_at, overs=overs
+            )
             sender, recipient = recipient, sender
 
-        [answer] = self.random.choices(["accept", "decline", "cancel", None], weights=[12, 1, 1, 1])
-        if answer:
-            captain = sender if answer == "cancel" else recipient
-            path = f"/challenges/{challenge['id']}/{answer}"
-            await self._post(path, captain, clubId=captain.club_id)
-
-    async def _post(self, path, captain, **fields):
-        body = to_jsonable_python(fields)
-        response = await self.client.post(path, json=body, headers=captain.headers)
-        return response.raise_for_status().json()
+        send_answer = self.random.choice(CHALLENGE_ANSWERS)
+        if send_answer:
+            captain = sender if send_answer is cancel_challenge else recipient
+            (await send_answer(self.client, challenge_id, captain)).raise_for_status()
 
     async def _act_in_matches(self, action_count):
         """The two captains of each open match take turns."""
