@@ -4,6 +4,7 @@ import asyncio
 import json
 from collections.abc import Awaitable, Callable
 from contextlib import aclosing
+from functools import partial
 from pathlib import Path
 from typing import Annotated, TypeVar
 
@@ -12,10 +13,13 @@ import uvicorn
 from pydantic import ValidationError
 
 from tappa.api.app import create_api
+from tappa.auth.phone import normalize_phone
 from tappa.auth.sms import SmsSettings
 from tappa.core.database import Database
+from tappa.core.errors import NotFoundError
 from tappa.core.settings import Settings
 from tappa.main import UVICORN_OPTIONS
+from tappa.moderation.roles import set_moderator_role
 from tappa.places.loading import load_places
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
@@ -57,6 +61,31 @@ def load_gazetteer(database_url: DatabaseUrl) -> None:
     """Insert or update the places of the bundled gazetteer."""
     place_count = asyncio.run(_run_with_database(database_url, load_places))
     typer.echo(f"Loaded {place_count} places")
+
+
+@cli.command()
+def grant_moderator(phone: str, database_url: DatabaseUrl) -> None:
+    """Give the moderator role to the account of PHONE."""
+    _set_moderator_role(database_url, phone, is_moderator=True)
+
+
+@cli.command()
+def revoke_moderator(phone: str, database_url: DatabaseUrl) -> None:
+    """Take the moderator role from the account of PHONE."""
+    _set_moderator_role(database_url, phone, is_moderator=False)
+
+
+def _set_moderator_role(database_url: str, phone: str, *, is_moderator: bool) -> None:
+    try:
+        operation = partial(
+            set_moderator_role, phone=normalize_phone(phone), is_moderator=is_moderator
+        )
+        asyncio.run(
+            _run_with_database(database_url, lambda database: database.run_write(operation))
+        )
+    except (ValueError, NotFoundError) as error:
+        raise SystemExit(str(error)) from error
+    typer.echo(f"Set is_moderator={is_moderator}")
 
 
 async def _run_with_database(

@@ -35,6 +35,34 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "pending_reviews",
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("user", "club", "challenge", name="targettype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "abuse",
+                "spam",
+                "fake",
+                "other",
+                name="violationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_auto_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("target_id", name=op.f("pk_pending_reviews")),
+    )
+    op.create_index(
+        op.f("ix_pending_reviews_created_at"), "pending_reviews", ["created_at"], unique=False
+    )
+    op.create_table(
         "phone_verifications",
         sa.Column("phone_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -148,6 +176,7 @@ def upgrade() -> None:
     op.create_table(
         "suspended_phones",
         sa.Column("phone_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("suspension_id", sa.Uuid(), nullable=True),
         sa.Column("suspended_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column(
             "reason",
@@ -160,7 +189,7 @@ def upgrade() -> None:
                 native_enum=False,
                 length=40,
             ),
-            nullable=False,
+            nullable=True,
         ),
         sa.PrimaryKeyConstraint("phone_hash", name=op.f("pk_suspended_phones")),
     )
@@ -168,6 +197,12 @@ def upgrade() -> None:
         op.f("ix_suspended_phones_suspended_until"),
         "suspended_phones",
         ["suspended_until"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_suspended_phones_suspension_id"),
+        "suspended_phones",
+        ["suspension_id"],
         unique=False,
     )
     op.create_table(
@@ -256,6 +291,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("suspension_id", sa.Uuid(), nullable=True),
         sa.Column("suspended_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column(
             "suspension_reason",
@@ -294,6 +330,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["hidden_reason", "role", "name_key"],
     )
+    op.create_index(op.f("ix_users_suspension_id"), "users", ["suspension_id"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("token_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -466,6 +503,54 @@ def upgrade() -> None:
         "player_rankings",
         ["locality_id", "period", "match_count", "win_share", "user_id"],
         unique=False,
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("user", "club", "challenge", name="targettype", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "abuse",
+                "spam",
+                "fake",
+                "other",
+                name="violationreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "dismissed", "actioned", name="reportstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("closed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'open') = (closed_at IS NULL)", name=op.f("ck_reports_closed_unless_open")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_target_id"), "reports", ["target_id"], unique=False)
+    op.create_index(
+        "uq_reports_open",
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_geospatial_table(
         "challenges",
@@ -1027,6 +1112,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("match_id", name=op.f("pk_no_show_claims")),
     )
     op.create_table(
+        "rulings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "dismiss",
+                "hide",
+                "suspend_for_7_days",
+                "suspend_permanently",
+                "undo_hide",
+                "undo_suspension",
+                "adopt_result",
+                "record_no_show",
+                "abandon_match",
+                name="rulingtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum("user", "club", "challenge", name="targettype", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("match_id", sa.Uuid(), nullable=True),
+        sa.Column("is_undoable", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["match_id"], ["matches.id"], name=op.f("fk_rulings_match_id")),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_rulings_moderator_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rulings")),
+    )
+    op.create_index(op.f("ix_rulings_created_at"), "rulings", ["created_at"], unique=False)
+    op.create_index(op.f("ix_rulings_target_id"), "rulings", ["target_id"], unique=False)
+    op.create_table(
         "trust_score_changes",
         sa.Column("match_id", sa.Uuid(), nullable=False),
         sa.Column("club_id", sa.Uuid(), nullable=False),
@@ -1046,6 +1170,9 @@ def upgrade() -> None:
 def downgrade() -> None:
     # ### commands auto generated by Alembic - please adjust! ###
     op.drop_table("trust_score_changes")
+    op.drop_index(op.f("ix_rulings_target_id"), table_name="rulings")
+    op.drop_index(op.f("ix_rulings_created_at"), table_name="rulings")
+    op.drop_table("rulings")
     op.drop_table("no_show_claims")
     op.drop_table("match_submissions")
     op.drop_index(
@@ -1116,6 +1243,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_challenges_created_by"), table_name="challenges")
     op.drop_index(op.f("ix_challenges_chain_id"), table_name="challenges")
     op.drop_geospatial_table("challenges")
+    op.drop_index(
+        "uq_reports_open", table_name="reports", postgresql_where=sa.text("closed_at IS NULL")
+    )
+    op.drop_index(op.f("ix_reports_target_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index("ix_player_rankings_locality", table_name="player_rankings")
     op.drop_index("ix_player_rankings_india", table_name="player_rankings")
     op.drop_index("ix_player_rankings_city", table_name="player_rankings")
@@ -1136,6 +1269,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
     op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
     op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_users_suspension_id"), table_name="users")
     op.drop_index(
         op.f("ix_users_locality_id_id"),
         table_name="users",
@@ -1150,6 +1284,7 @@ def downgrade() -> None:
         postgresql_ops={"key": "gin_trgm_ops"},
     )
     op.drop_table("place_search_names")
+    op.drop_index(op.f("ix_suspended_phones_suspension_id"), table_name="suspended_phones")
     op.drop_index(op.f("ix_suspended_phones_suspended_until"), table_name="suspended_phones")
     op.drop_table("suspended_phones")
     op.drop_index(op.f("ix_player_score_deltas_area_key"), table_name="player_score_deltas")
@@ -1171,6 +1306,8 @@ def downgrade() -> None:
     op.drop_table("place_search_areas")
     op.drop_index(op.f("ix_phone_verifications_expires_at"), table_name="phone_verifications")
     op.drop_table("phone_verifications")
+    op.drop_index(op.f("ix_pending_reviews_created_at"), table_name="pending_reviews")
+    op.drop_table("pending_reviews")
     op.drop_index(op.f("ix_code_requests_phone_hash_created_at"), table_name="code_requests")
     op.drop_index(op.f("ix_code_requests_created_at"), table_name="code_requests")
     op.drop_index(op.f("ix_code_requests_address_hash_created_at"), table_name="code_requests")

@@ -53,5 +53,8 @@ class SuspendedPhone(Table, table=True):
     __tablename__ = "suspended_phones"
 
     phone_hash: str = Field(primary_key=True)
+    suspension_id: UUID | None = Field(default=None, index=True)
     suspended_until: datetime | None = Field(index=True)
-    reason: ViolationReason = Field(sa_column=build_enum_column(ViolationReason))
+    reason: ViolationReason | None = Field(
+        sa_column=build_enum_column(ViolationReason, nullable=True)
+    )

@@ -27,10 +27,26 @@ async def get_or_register_user(
     return user
 
 
+def preserve_suspension(
+    session: AsyncSession, user: User, *, secret_key: SecretStr, now: datetime
+) -> None:
+    """Keep a running suspension under a hash of the phone number, before `user` is deleted."""
+    if user.phone and user.is_suspended(now):
+        session.add(
+            SuspendedPhone(
+                phone_hash=compute_keyed_hash(user.phone, secret_key),
+                suspension_id=user.suspension_id,
+                suspended_until=user.suspended_until,
+                reason=user.suspension_reason,
+            )
+        )
+
+
 async def _restore_suspension(session: AsyncSession, user: User, phone_hash: str) -> None:
     suspended_phone = await session.get(SuspendedPhone, phone_hash)
     if suspended_phone:
         user.status = UserStatus.SUSPENDED
+        user.suspension_id = suspended_phone.suspension_id
         user.suspended_until = suspended_phone.suspended_until
         user.suspension_reason = suspended_phone.reason
         await session.delete(suspended_phone)

@@ -11,7 +11,7 @@ from tappa.club_archival.service import archive_club
 from tappa.clubs.membership_queries import list_squad, list_user_clubs
 from tappa.clubs.models import Club, ClubRole
 from tappa.clubs.schemas import ClubSummary
-from tappa.clubs.squad import can_own_club, replace_owner
+from tappa.clubs.squad import replace_owner
 from tappa.core.schemas import Schema
 from tappa.users.models import User
 from tappa.users.schemas import PlayerSummary
@@ -55,6 +55,6 @@ async def _list_successions(
 
 async def _find_longest_serving_captain(session: AsyncSession, club_id: UUID) -> User | None:
     for user, membership in await list_squad(session, club_id):
-        if membership.role == ClubRole.CAPTAIN and can_own_club(user):
+        if membership.role == ClubRole.CAPTAIN and not user.is_permanently_suspended:
             return user
     return None

@@ -14,7 +14,7 @@ from tappa.clubs.membership_transitions import end_membership, require_status, s
 from tappa.clubs.models import Club, ClubRole, Membership, MembershipStatus
 from tappa.clubs.notifications import notify_captains, notify_player, publish_club_change
 from tappa.notifications.models import NotificationType
-from tappa.users.models import User, UserStatus
+from tappa.users.models import User
 
 
 async def leave_club(
@@ -69,14 +69,10 @@ async def transfer_ownership(
         return
 
     access.require_member_action(MemberAction.TRANSFER_OWNERSHIP, member)
-    if not can_own_club(await session.get_one(User, player_id)):
+    successor = await session.get_one(User, player_id)
+    if successor.is_permanently_suspended:
         raise PlayerUnavailableError(f"player_id={player_id} cannot own club_id={club_id}")
     await replace_owner(session, club=access.club, successor_id=player_id, now=now)
-
-
-def can_own_club(user: User) -> bool:
-    """A permanently suspended user cannot."""
-    return user.status != UserStatus.SUSPENDED or user.suspended_until is not None
 
 
 async def replace_owner(

@@ -3,10 +3,11 @@
 import base64
 from collections.abc import Callable, Sequence
 from datetime import UTC, datetime
-from typing import Generic, Self, TypeVar
+from typing import Any, Generic, Self, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field
+from sqlalchemy import Select, SQLColumnExpression, tuple_
 
 from tappa.core.errors import InvalidInputError
 from tappa.core.schemas import Schema
@@ -17,6 +18,7 @@ MAX_CURSOR_LENGTH = 400
 
 ItemT = TypeVar("ItemT")
 RowT = TypeVar("RowT")
+SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 
 
 class PageQuery(Schema):
@@ -49,6 +51,26 @@ class TimestampCursor(Cursor):
         gt=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)
     )
     id: UUID
+
+
+def paginate_by_timestamp(
+    statement: SelectT,
+    query: PageQuery,
+    *,
+    timestamp_column: SQLColumnExpression[Any],
+    id_column: SQLColumnExpression[UUID],
+    newest_first: bool,
+) -> SelectT:
+    """Order and limit `statement` to the rows after the TimestampCursor of `query`."""
+    if query.cursor:
+        cursor = TimestampCursor.decode(query.cursor)
+        row_key, cursor_key = tuple_(timestamp_column, id_column), (cursor.timestamp, cursor.id)
+        statement = statement.where(row_key < cursor_key if newest_first else row_key > cursor_key)
+    if newest_first:
+        statement = statement.order_by(timestamp_column.desc(), id_column.desc())
+    else:
+        statement = statement.order_by(timestamp_column, id_column)
+    return statement.limit(query.limit + 1)
 
 
 def build_page(

@@ -87,6 +87,8 @@ class User(Table, table=True):
 
     is_moderator: bool = False
     status: UserStatus = Field(default=UserStatus.ACTIVE, sa_column=build_enum_column(UserStatus))
+    # The id of the moderation action that imposed the suspension.
+    suspension_id: UUID | None = Field(default=None, index=True)
     # None while status is SUSPENDED means a permanent suspension.
     suspended_until: datetime | None = None
     suspension_reason: ViolationReason | None = Field(
@@ -107,6 +109,10 @@ class User(Table, table=True):
     @property
     def thumbnail_url(self) -> str | None:
         return build_thumbnail_url(self.photo_id)
+
+    @property
+    def is_permanently_suspended(self) -> bool:
+        return self.status == UserStatus.SUSPENDED and self.suspended_until is None
 
     def is_suspended(self, now: datetime) -> bool:
         has_ended = self.suspended_until is not None and self.suspended_until <= now

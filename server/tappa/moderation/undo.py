@@ -1,0 +1,41 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tappa.core.errors import NotFoundError
+from tappa.moderation.actions import reject_conflict_of_interest
+from tappa.moderation.models import Ruling, RulingType
+from tappa.moderation.roles import Moderator
+from tappa.moderation.suspensions import end_suspension
+from tappa.reports.targets import TARGET_MODELS, Target, unhide_target
+
+
+async def undo_ruling(
+    session: AsyncSession, *, ruling_id: UUID, moderator: Moderator, now: datetime
+) -> None:
+    """Reverse a hide or a suspension. A ruling that is not undoable stays as it is."""
+    ruling = await session.get(Ruling, ruling_id)
+    if ruling is None or ruling.target_type is None:
+        raise NotFoundError("ruling_id does not exist or has no target")
+    target: Target = await session.get_one(TARGET_MODELS[ruling.target_type], ruling.target_id)
+    reject_conflict_of_interest(target, moderator)
+    if not ruling.is_undoable:
+        return
+
+    is_hide = ruling.type == RulingType.HIDE
+    if is_hide:
+        await unhide_target(session, target)
+    else:
+        await end_suspension(session, ruling.id)
+
+    ruling.is_undoable = False
+    session.add(
+        Ruling(
+            type=RulingType.UNDO_HIDE if is_hide else RulingType.UNDO_SUSPENSION,
+            moderator_id=moderator.id,
+            target_type=ruling.target_type,
+            target_id=ruling.target_id,
+            created_at=now,
+        )
+    )

@@ -1,0 +1,12 @@
+from datetime import datetime
+from uuid import UUID
+
+from tappa.core.schemas import Schema
+
+
+class BlockedUser(Schema):
+    """Has no photo or locality, which would show them to a user who was blocked first."""
+
+    id: UUID
+    display_name: str
+    blocked_at: datetime
