@@ -22,12 +22,16 @@ export function SubmitButton({
   const styles = useStyles(createStyles);
   const restriction = useWriteRestriction({ isAllowedWhenSuspended });
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const { isRetryable, message } = errors.root?.server ?? {};
+  const { root: rootErrors, ...fieldErrors } = errors;
+  const { isRetryable, message } = rootErrors?.server ?? {};
   const errorMessage = isRetryable ? (retryMessage ?? t('form.saveFailed')) : message;
+  // An invalid text field takes the focus and scrolls into view; any other may be off screen.
+  const hasUnfocusableError = Object.values(fieldErrors).some(error => !error.ref?.focus);
 
   return (
     <View style={styles.container}>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
+      {hasUnfocusableError && <Banner tone="error" message={t('form.checkFields')} />}
       <Button
         {...buttonProps}
         {...(isRetryable && { label: t('common.retry'), icon: 'refresh' })}

@@ -1,0 +1,49 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderScreen } from '../../../dev/testing';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import { SelectField } from '../ui';
+import { FormField, FormTextField, SubmitButton } from '.';
+
+const SUMMARY_TEXT = 'Something above needs your attention.';
+
+function VenueFormScreen({ route }) {
+  const form = useSubmitForm({ defaultValues: route.params, onSubmit: jest.fn() });
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        rules={{ required: 'Missing' }}
+      />
+      <FormField
+        as={SelectField}
+        control={form.control}
+        name="venue"
+        label="Venue"
+        rules={{ required: 'Missing' }}
+      />
+      <SubmitButton form={form} label="Save" />
+    </>
+  );
+}
+
+async function submitInvalidValues(params) {
+  const { user } = await renderScreen(VenueFormScreen, { params });
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await screen.findByText('Missing');
+}
+
+it('points to an invalid field that cannot take the focus', async () => {
+  await submitInvalidValues({ name: 'Riverside XI', venue: '' });
+
+  expect(screen.getByText(SUMMARY_TEXT)).toBeOnTheScreen();
+});
+
+it('adds nothing to the error of a text field', async () => {
+  await submitInvalidValues({ name: '', venue: 'Balewadi Ground' });
+
+  expect(screen.queryByText(SUMMARY_TEXT)).not.toBeOnTheScreen();
+});
