@@ -30,7 +30,9 @@ class Place(Table, table=True):
 
     @property
     def label(self) -> str:
-        return self.name if self.name == self.city else f"{self.name}, {self.city}"
+        """The name with its city, as in "Kothrud, Pune", unless it ends with it: "New Delhi"."""
+        ends_with_city = f" {self.name}".endswith(f" {self.city}")
+        return self.name if ends_with_city else f"{self.name}, {self.city}"
 
     @property
     def point(self) -> Point:

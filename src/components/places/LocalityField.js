@@ -48,6 +48,6 @@ export function LocalityField({ label, value, onChange, error, hint, hintIcon })
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', gap: spacing.xs },
+    row: { flexDirection: 'row', gap: spacing.sm },
     select: { flex: 1 },
   });

@@ -30,7 +30,7 @@ export function LocateButton({ variant, onPosition, style }) {
 const createStyles = ({ sizes }) =>
   StyleSheet.create({
     container: {
-      width: sizes.control,
+      width: sizes.touchTarget,
       height: sizes.control,
       alignItems: 'center',
       justifyContent: 'center',

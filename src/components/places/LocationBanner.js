@@ -23,7 +23,7 @@ export function LocationBanner({ style }) {
     if (fallbackCause === OUTSIDE_INDIA_CAUSE) {
       return undefined;
     }
-    return isLocating ? t('places.banner.locating') : t(`places.banner.actions.${fallbackCause}`);
+    return isLocating ? t('places.locating') : t(`places.banner.actions.${fallbackCause}`);
   }
 
   const isFirstRequest = fallbackCause === LocationStatus.NOT_ASKED;

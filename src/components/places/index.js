@@ -2,5 +2,5 @@ export { LocalityField } from './LocalityField';
 export { LocateButton } from './LocateButton';
 export { LocationBanner } from './LocationBanner';
 export { createPinMarker } from './pinMarker';
-export { PlaceKind } from './usePlacePicker';
+export { PlaceKind, useReturnPlace } from './usePlacePicker';
 export { VenueField } from './VenueField';

@@ -25,3 +25,11 @@ export function usePlacePicker(kind, onPick) {
   return params =>
     navigation.navigate(Routes.PLACE_PICKER, { kind, returnRouteName: route.name, ...params });
 }
+
+/** Returns the function with which a screen of the picker closes it and delivers a place. */
+export function useReturnPlace() {
+  const navigation = useNavigation();
+  const { returnRouteName } = useRoute().params;
+
+  return pickedPlace => navigation.popTo(returnRouteName, { pickedPlace }, { merge: true });
+}

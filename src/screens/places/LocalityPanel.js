@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { QueryView } from '../../components/query';
 import {
   ActionBar,
   Banner,
@@ -13,6 +12,7 @@ import {
   SectionHeader,
 } from '../../components/ui';
 import { useNearestLocalities } from '../../hooks/useNearestLocalities';
+import { getErrorMessage } from '../../services/api';
 import { useStyles } from '../../theme';
 import { formatDistance } from '../../utils/formatters';
 import { formatPlaceRegion } from './formatPlaceRegion';
@@ -33,25 +33,25 @@ export function LocalityPanel({ pin, onConfirm }) {
         <View style={styles.section}>
           <SectionHeader title={t('places.map.localityQuestion')} />
           {isOutsideIndia && <Banner tone="warning" message={t('errors.location_outside_india')} />}
+          {query.isError && (
+            <Banner
+              tone="error"
+              message={getErrorMessage(query.error)}
+              actionLabel={t('common.retry')}
+              onAction={() => query.refetch()}
+            />
+          )}
+          {query.currentData?.items.map(({ place, distanceKm }) => (
+            <LocalityOption
+              key={place.id}
+              place={place}
+              distanceKm={distanceKm}
+              isSelected={place.id === selectedLocality.id}
+              onPress={() => setChoice({ pin, place })}
+            />
+          ))}
         </View>
-        <QueryView query={query} placeholder={<ListPlaceholder count={LOCALITY_COUNT} />}>
-          {page =>
-            page.items.map(({ place, distanceKm }) => (
-              <ListItem
-                key={place.id}
-                role="radio"
-                aria-checked={place.id === selectedLocality.id}
-                title={place.name}
-                subtitle={formatPlaceRegion(place)}
-                leading={<CheckMark isChecked={place.id === selectedLocality.id} />}
-                value={formatDistance(distanceKm)}
-                hasChevron={false}
-                onPress={() => setChoice({ pin, place })}
-                style={styles.section}
-              />
-            ))
-          }
-        </QueryView>
+        {query.isFetching && <ListPlaceholder count={LOCALITY_COUNT} />}
       </ScrollView>
       <ActionBar>
         <Button
@@ -61,6 +61,21 @@ export function LocalityPanel({ pin, onConfirm }) {
         />
       </ActionBar>
     </>
+  );
+}
+
+function LocalityOption({ place, distanceKm, isSelected, onPress }) {
+  return (
+    <ListItem
+      role="radio"
+      aria-checked={isSelected}
+      title={place.name}
+      subtitle={formatPlaceRegion(place)}
+      leading={<CheckMark isChecked={isSelected} />}
+      value={formatDistance(distanceKm)}
+      hasChevron={false}
+      onPress={onPress}
+    />
   );
 }
 

@@ -1,15 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, ListItem, Spinner } from '../../components/ui';
+import { Chip, ChipRow, IconTile, ListItem, Spinner } from '../../components/ui';
 import { usePositionRequest } from '../../hooks/usePositionRequest';
 import { useStyles } from '../../theme';
 
 /** The alternatives to searching. They always show, because the gazetteer lacks many villages. */
-export function PickerShortcuts({ onOpenMap, onPosition }) {
+export function PickerShortcuts({ isCompact, onOpenMap, onPosition }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const positionRequest = usePositionRequest(onPosition);
+
+  if (isCompact) {
+    return (
+      <ChipRow isScrollable>
+        <Chip label={t('places.picker.chooseOnMap')} icon="map-outline" onPress={onOpenMap} />
+        <Chip
+          label={positionRequest.isBusy ? t('places.locating') : t('places.picker.myLocation')}
+          icon="crosshairs-gps"
+          onPress={positionRequest.run}
+        />
+      </ChipRow>
+    );
+  }
 
   return (
     <View style={styles.shortcuts}>

@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PlaceKind } from '../../components/places';
+import { PlaceKind, useReturnPlace } from '../../components/places';
 import { NavigationHeader, Screen } from '../../components/ui';
 import { LocalityPanel } from './LocalityPanel';
 import { PinMap } from './PinMap';
 import { VenuePanel } from './VenuePanel';
 
-export function PlaceMapScreen({ navigation, route }) {
-  const { kind, returnRouteName, origin, initialPin = null, initialName } = route.params;
+export function PlaceMapScreen({ route }) {
+  const { kind, origin, initialPin = null, initialName } = route.params;
   const { t } = useTranslation();
+  const returnPlace = useReturnPlace();
   const [pin, setPin] = useState(initialPin);
-
-  const returnPlace = pickedPlace =>
-    navigation.popTo(returnRouteName, { pickedPlace }, { merge: true });
 
   return (
     <Screen>

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
 import { UnavailableMapView } from '../../../dev/fakes/FakeMapView';
-import { createPlace, mockRoute } from '../../../dev/testing';
+import { createNetworkError, createPlace, mockRoute } from '../../../dev/testing';
 import { createNearestPage } from '../../../dev/testing/placePicker';
 import { renderPlaceField } from '../../../dev/testing/renderPlaceField';
 import { LocalityField, VenueField } from '../../components/places';
@@ -51,6 +51,18 @@ it('selects the nearest locality again after the pin moves', async () => {
   await dropPin(400);
 
   expect(await screen.findByRole('radio', { name: /Warje/ })).toBeChecked();
+});
+
+it('repeats a failed lookup on Retry', async () => {
+  const { user } = await openMap(LocalityField);
+  mockRoute('GET /places/nearest', createNetworkError());
+  await dropPin();
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  mockRoute('GET /places/nearest', createNearestPage());
+
+  await user.press(retryButton);
+
+  expect(await screen.findByRole('radio', { name: /Kothrud/ })).toBeChecked();
 });
 
 it.each([

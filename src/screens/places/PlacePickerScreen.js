@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { PlaceKind } from '../../components/places';
+import { PlaceKind, useReturnPlace } from '../../components/places';
 import { NavigationHeader, Screen, SearchField } from '../../components/ui';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import { useSearchTerm } from '../../hooks/useSearchTerm';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { Routes } from '../../navigation/routes';
 import { useStyles } from '../../theme';
@@ -15,24 +15,21 @@ import { PickerShortcuts } from './PickerShortcuts';
 import { PickerSuggestions } from './PickerSuggestions';
 import { PlaceSearchResults } from './PlaceSearchResults';
 
-const MIN_QUERY_LENGTH = 2;
 const MAX_QUERY_LENGTH = 120;
 
-/** Opened by `usePlacePicker`, which documents how the result is returned. */
 export function PlacePickerScreen({ navigation, route }) {
   const { kind, returnRouteName, currentPlace, recentVenues = [] } = route.params;
   const { t } = useTranslation();
+  const returnPlace = useReturnPlace();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   const { homePlace } = useSignedInUser();
   const deviceLocation = useDeviceLocation();
   const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
+  const searchTerm = useSearchTerm(text);
   const origin = currentPlace ?? deviceLocation.position ?? homePlace;
   const isVenue = kind === PlaceKind.VENUE;
 
-  const returnPlace = pickedPlace =>
-    navigation.popTo(returnRouteName, { pickedPlace }, { merge: true });
   const openMap = initialValues =>
     navigation.navigate(Routes.PLACE_MAP, { kind, returnRouteName, origin, ...initialValues });
   const editVenue = ({ name, lat, lng }) =>
@@ -55,12 +52,13 @@ export function PlacePickerScreen({ navigation, route }) {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <PickerShortcuts
+          isCompact={Boolean(searchTerm)}
           onOpenMap={() => openMap({ initialName: text })}
           onPosition={position => openMap({ initialName: text, initialPin: position })}
         />
-        {searchText.length >= MIN_QUERY_LENGTH ? (
+        {searchTerm ? (
           <PlaceSearchResults
-            searchText={searchText}
+            searchTerm={searchTerm}
             origin={origin}
             onSelect={isVenue ? editVenue : returnPlace}
           />

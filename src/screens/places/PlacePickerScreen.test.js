@@ -85,7 +85,7 @@ it('uses the text of a search without results as the venue name', async () => {
   await searchPlaces(user, 'Oval');
   await screen.findByText('We don’t have that name');
 
-  await user.press(screen.getByRole('button', { name: /Use my current location/ }));
+  await user.press(screen.getByRole('button', { name: /My location/ }));
 
   expect(await screen.findByLabelText('Ground name')).toHaveDisplayValue('Oval');
 });

@@ -7,8 +7,8 @@ import { useSearchPlacesQuery } from '../../services/api';
 import { useStyles } from '../../theme';
 import { formatPlaceRegion } from './formatPlaceRegion';
 
-export function PlaceSearchResults({ searchText, origin, onSelect }) {
-  const query = useSearchPlacesQuery({ q: searchText, lat: origin?.lat, lng: origin?.lng });
+export function PlaceSearchResults({ searchTerm, origin, onSelect }) {
+  const query = useSearchPlacesQuery({ q: searchTerm, lat: origin?.lat, lng: origin?.lng });
   // The previous results stay during a request, so the list does not flash on each keystroke.
   const hasPreviousResults = query.isFetching && query.data?.items.length > 0;
   const currentData = hasPreviousResults ? query.data : query.currentData;
