@@ -51,7 +51,7 @@ export function createChallenge(overrides) {
     isRepost: false,
     parent: null,
     successorId: null,
-    matchId: null,
+    match: null,
     actingClubs: [],
     ...summary,
   };

@@ -70,7 +70,7 @@ function WeekendPresets({ now, value, onChange }) {
             key={startAt}
             role="radio"
             label={t('startTime.preset', {
-              weekday: formatDateParts(startAt).weekday,
+              ...formatDateParts(startAt),
               time: formatTime(startAt),
             })}
             isSelected={convertToIst(startAt).isSame(value)}

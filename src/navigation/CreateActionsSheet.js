@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubListItem } from '../components/ClubListItem';
 import { ActionMenuSheet, Sheet } from '../components/ui';
-import { useSignedInUser } from '../hooks/useSignedInUser';
+import { useCaptainedClubs } from '../hooks/useCaptainedClubs';
 import { useWriteRestriction } from '../hooks/useWriteRestriction';
 import { Routes } from './routes';
 
@@ -59,9 +59,7 @@ function useCreateActions({ isCaptain, onInvitePlayers }) {
 export function CreateActionsSheet({ isVisible, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const captainedClubs = useSignedInUser()
-    .clubs.filter(({ role }) => role !== 'player')
-    .map(({ club }) => club);
+  const captainedClubs = useCaptainedClubs();
   const [isChoosingClub, setIsChoosingClub] = useState(false);
 
   function openInvitePlayers(club) {

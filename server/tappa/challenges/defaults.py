@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, or_, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.challenges.captains import get_captained_club
 from tappa.challenges.models import Challenge
 from tappa.challenges.schemas import ChallengeDefaultsResponse, Venue
 from tappa.core.text import build_name_key
+from tappa.matches.filters import NEWEST_FIRST, build_club_filter
 from tappa.matches.models import Match
 from tappa.matches.terms import MatchTerms
 
@@ -47,8 +48,8 @@ async def _list_latest_challenges(session: AsyncSession, club_id: UUID) -> Seque
 async def _list_latest_matches(session: AsyncSession, club_id: UUID) -> Sequence[Match]:
     statement = (
         select(Match)
-        .where(or_(Match.home_club_id == club_id, Match.away_club_id == club_id))
-        .order_by(col(Match.start_at).desc())
+        .where(build_club_filter([club_id]))
+        .order_by(*NEWEST_FIRST)
         .limit(HISTORY_ROW_COUNT)
     )
     return (await session.exec(statement)).all()

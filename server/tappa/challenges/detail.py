@@ -15,9 +15,10 @@ from tappa.challenges.summaries import build_challenge_summary
 from tappa.challenges.visibility import select_visible_challenges
 from tappa.clubs.membership_queries import select_user_club_ids
 from tappa.clubs.schemas import ClubSummary
-from tappa.core.geography import Point
 from tappa.matches.models import Match
+from tappa.matches.summaries import MatchSummary, load_match_summaries
 from tappa.users.models import User
+from tappa.users.service import get_home_locality
 from tappa.users.summaries import build_player_summary
 
 
@@ -28,8 +29,9 @@ async def get_challenge_detail(
     challenge, chain = context.challenge, context.chain
     author = await session.get_one(User, challenge.created_by)
     parent_id = challenge.parent_challenge_id
+    home_point = (await get_home_locality(session, viewer)).point if viewer.has_profile else None
     return ChallengeResponse(
-        **dict(build_challenge_summary(context.row, now, _get_home_point(viewer))),
+        **dict(build_challenge_summary(context.row, now, home_point)),
         from_club_id=challenge.from_club_id,
         to_club_id=challenge.to_club_id,
         home_club_id=chain.original.from_club_id,
@@ -42,17 +44,11 @@ async def get_challenge_detail(
         is_repost=challenge.is_repost,
         parent=parent_id and ParentChallenge.model_validate(chain.challenges_by_id[parent_id]),
         successor_id=await _find_successor_id(session, context, viewer.id),
-        match_id=await _find_match_id(session, challenge, viewer.id),
+        match=await _find_own_match(session, challenge, viewer.id),
         acting_clubs=[
             await _build_acting_club(session, context, actor, now) for actor in context.actors
         ],
     )
-
-
-def _get_home_point(user: User) -> Point | None:
-    if user.home_lat is None or user.home_lng is None:
-        return None
-    return Point(user.home_lat, user.home_lng)
 
 
 async def _find_successor_id(
@@ -66,17 +62,18 @@ async def _find_successor_id(
     return max(visible_ids, key=successor_ids.index, default=None)
 
 
-async def _find_match_id(
+async def _find_own_match(
     session: AsyncSession, challenge: Challenge, viewer_id: UUID
-) -> UUID | None:
+) -> MatchSummary | None:
     if challenge.status != ChallengeStatus.ACCEPTED:
         return None
     own_club_ids = select_user_club_ids(viewer_id)
-    statement = select(Match.id).where(
+    statement = select(Match).where(
         Match.challenge_id == challenge.id,
         or_(col(Match.home_club_id).in_(own_club_ids), col(Match.away_club_id).in_(own_club_ids)),
     )
-    return (await session.exec(statement)).first()
+    match = (await session.exec(statement)).first()
+    return (await load_match_summaries(session, [match]))[match.id] if match else None
 
 
 async def _build_acting_club(

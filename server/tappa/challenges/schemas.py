@@ -11,6 +11,7 @@ from tappa.clubs.schemas import ClubSummary
 from tappa.core.pagination import PageQuery
 from tappa.core.schemas import Schema
 from tappa.core.text import MultilineText
+from tappa.matches.summaries import MatchSummary
 from tappa.matches.terms import BallType, MatchTerms, NegotiableTerms
 from tappa.users.models import ViolationReason
 from tappa.users.schemas import PlayerSummary
@@ -81,7 +82,7 @@ class ParentChallenge(NegotiableTerms):
 
 
 class ChallengeResponse(ChallengeSummary):
-    """`distanceKm` is measured from the viewer's home."""
+    """`distanceKm` is measured from the viewer's home locality."""
 
     from_club_id: UUID
     to_club_id: UUID | None
@@ -97,7 +98,7 @@ class ChallengeResponse(ChallengeSummary):
     successor_id: UUID | None = Field(
         description="The latest counter or repost after this challenge that the viewer may see."
     )
-    match_id: UUID | None = Field(description="Given only to the members of the match's clubs.")
+    match: MatchSummary | None = Field(description="Given only to the members of its clubs.")
     acting_clubs: list[ActingClub]
 
 

@@ -39,7 +39,7 @@ async def test_accepted_challenge_links_to_its_match(client, captain, opponent, 
 
     challenge = (await get_challenge(client, open_challenge.id, captain)).json()
 
-    assert (challenge["status"], challenge["matchId"]) == ("accepted", match["id"])
+    assert (challenge["status"], challenge["match"]["id"]) == ("accepted", match["id"])
 
 
 async def test_outsider_gets_no_match_link(client, player, opponent, open_challenge):
@@ -47,7 +47,7 @@ async def test_outsider_gets_no_match_link(client, player, opponent, open_challe
 
     challenge = (await get_challenge(client, open_challenge.id, player)).json()
 
-    assert (challenge["status"], challenge["matchId"]) == ("accepted", None)
+    assert (challenge["status"], challenge["match"]) == ("accepted", None)
 
 
 async def test_one_of_ten_simultaneous_accepts_wins(client, database, open_challenge):

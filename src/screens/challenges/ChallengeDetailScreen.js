@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { QueryRefreshControl, QueryView } from '../../components/query';
 import { NavigationHeader, Screen } from '../../components/ui';
+import { VenueMapCard } from '../../components/VenueMapCard';
 import { useGetChallengeQuery } from '../../services/api';
 import { useStyles } from '../../theme';
 import { AuthorNote } from './detail/AuthorNote';
@@ -13,6 +14,7 @@ import { ChallengeHeader } from './detail/ChallengeHeader';
 import { ChallengeHero } from './detail/ChallengeHero';
 import { RelatedLinks } from './detail/RelatedLinks';
 import { TermsCard } from './detail/TermsCard';
+import { buildVenueValue } from './termValues';
 
 export function ChallengeDetailScreen({ route }) {
   const { t } = useTranslation();
@@ -54,6 +56,7 @@ function ChallengeContent({ challenge, query }) {
         <TermsCard challenge={challenge} />
         <AuthorNote challenge={challenge} />
         <RelatedLinks challenge={challenge} />
+        <VenueMapCard venue={buildVenueValue(challenge)} />
       </ScrollView>
       <ChallengeActionBar
         challenge={challenge}

@@ -187,7 +187,12 @@ describe('a sent challenge', () => {
 
 describe('a closed challenge', () => {
   it.each([
-    ['View match', { status: 'accepted', matchId: 'm1' }, Routes.MATCH_DETAIL, { matchId: 'm1' }],
+    [
+      'View match',
+      { status: 'accepted', match: { id: 'm1' } },
+      Routes.MATCH_DETAIL,
+      { matchId: 'm1' },
+    ],
     [
       'View latest offer',
       { status: 'countered', successorId: 'c2' },
@@ -202,6 +207,16 @@ describe('a closed challenge', () => {
 
     expect(getCurrentRoute()).toMatchObject({ name, params });
   });
+});
+
+it('opens directions to the venue', async () => {
+  const { user, services } = await renderDetail(
+    createChallenge({ venueLat: 18.5, venueLng: 73.8 }),
+  );
+
+  await pressButton(user, 'Directions');
+
+  expect(services.links.getOpenedUrls()).toEqual([expect.stringContaining('=18.5,73.8')]);
 });
 
 it('tells a player that only captains answer', async () => {

@@ -9,7 +9,7 @@ import { Routes } from '../../navigation/routes';
 import { useCounterChallengeMutation, useGetChallengeQuery } from '../../services/api';
 import { FormPlaceholder } from './form/FormPlaceholder';
 import { TermFields } from './form/TermFields';
-import { buildTermsRequest, buildTermValues } from './form/termValues';
+import { buildTermsRequest, buildTermValues } from './termValues';
 
 export function CounterChallengeScreen({ route }) {
   const { t } = useTranslation();

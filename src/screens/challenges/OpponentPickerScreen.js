@@ -5,27 +5,26 @@ import { StyleSheet, View } from 'react-native';
 import { ClubListItem } from '../../components/ClubListItem';
 import { PagedList } from '../../components/query';
 import { EmptyView, InlineNote, NavigationHeader, Screen, SearchField } from '../../components/ui';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSearchCenter } from '../../hooks/useSearchCenter';
+import { useSearchTerm } from '../../hooks/useSearchTerm';
 import { Routes } from '../../navigation/routes';
 import { api } from '../../services/api';
 import { useStyles } from '../../theme';
 import { formatDistance } from '../../utils/formatters';
 
 const RADIUS_KM = 50;
-const MIN_SEARCH_LENGTH = 2;
 
 export function OpponentPickerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { center, label: centerLabel } = useSearchCenter();
   const [searchText, setSearchText] = useState('');
-  const searchTerm = useDebouncedValue(searchText.trim());
+  const searchTerm = useSearchTerm(searchText);
   const query = usePagedQuery(api.endpoints.listNearbyClubs, {
     ...center,
     radiusKm: RADIUS_KM,
-    q: searchTerm.length >= MIN_SEARCH_LENGTH ? searchTerm : undefined,
+    q: searchTerm,
   });
 
   function pickOpponent(pickedOpponent) {

@@ -85,7 +85,7 @@ it('posts the club’s last terms for the coming week in one tap', async () => {
 
 it('posts a first challenge from the presets and a picked venue', async () => {
   const { user, requests } = await renderForm({ defaults: { lastTerms: null, recentVenues: [] } });
-  await user.press(screen.getByRole('radio', { name: 'Sun 3:30 pm' }));
+  await user.press(screen.getByRole('radio', { name: 'Sun 24 · 3:30 pm' }));
   await user.press(screen.getByRole('radio', { name: '12' }));
   await pickVenue(user, 'Venue', 'Pandit Farms Ground');
 

@@ -11,7 +11,7 @@ import { ChallengeStatusBadge } from '../ChallengeStatusBadge';
 export function ChallengeHero({ challenge }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { fromClub, toClub, homeClubId } = challenge;
+  const { fromClub, toClub, homeClubId, match } = challenge;
   const [homeClub, awayClub] = fromClub.id === homeClubId ? [fromClub, toClub] : [toClub, fromClub];
 
   return (
@@ -24,7 +24,7 @@ export function ChallengeHero({ challenge }) {
           </ThemedText>
         )}
       </View>
-      <ClubMatchup homeClub={homeClub} awayClub={awayClub} />
+      <ClubMatchup homeClub={homeClub} awayClub={awayClub ?? match?.awayClub} />
     </HeroCard>
   );
 }

@@ -15,16 +15,15 @@ const STATUS_ICONS = {
 export function ClosedBanner({ challenge, isSender }) {
   const { t } = useTranslation();
   const { shareCancellation } = useChallengeSharing(challenge);
-  const { status, fromClub, toClub, matchId, successorId } = challenge;
-  const hasFollowUp = Boolean(matchId ?? successorId);
+  const { status, toClub, match, successorId } = challenge;
+  const hasFollowUp = Boolean(match ?? successorId);
   const canTellOpponent = isSender && toClub !== null && status === ChallengeStatus.CANCELLED;
 
   return (
     <Banner
-      tone={matchId ? 'primary' : 'neutral'}
+      tone={match ? 'primary' : 'neutral'}
       icon={STATUS_ICONS[status]}
       title={t(`challenges.closed.titles.${status}`, {
-        club: fromClub.name,
         opponent: toClub?.name,
       })}
       message={

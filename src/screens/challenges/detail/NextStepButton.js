@@ -16,7 +16,7 @@ export function NextStepButton({ challenge, actingClub }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shareTerms } = useChallengeSharing(challenge);
-  const { status, fromClub, matchId, successorId } = challenge;
+  const { status, fromClub, match, successorId } = challenge;
 
   if (status === ChallengeStatus.OPEN && !challenge.hiddenReason) {
     return (
@@ -27,11 +27,11 @@ export function NextStepButton({ challenge, actingClub }) {
       />
     );
   }
-  if (matchId) {
+  if (match) {
     return (
       <Button
         label={t('challenges.nextSteps.viewMatch')}
-        onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId })}
+        onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId: match.id })}
       />
     );
   }

@@ -26,12 +26,14 @@ export function TermRow({ icon, label, value, previousValue = value, isChanged =
             <ThemedText
               aria-label={t('challenges.terms.previousValue', { value: previousValue })}
               color="onSurfaceMuted"
-              style={styles.previousValue}
+              style={[styles.value, styles.previousValue]}
             >
               {previousValue}
             </ThemedText>
           )}
-          <ThemedText weight="bold">{value}</ThemedText>
+          <ThemedText weight="bold" style={styles.value}>
+            {value}
+          </ThemedText>
         </View>
       </View>
       {isHighlighted && <StatusBadge label={t('challenges.terms.changed')} tone="warning" />}
@@ -44,5 +46,6 @@ const createStyles = ({ spacing }) =>
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     text: { flex: 1 },
     values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.iconGap },
+    value: { maxWidth: '100%' },
     previousValue: { textDecorationLine: 'line-through' },
   });

@@ -5,7 +5,6 @@ import { Card, SectionHeader } from '../../../components/ui';
 import { useStyles } from '../../../theme';
 import { formatDistance, joinDetails } from '../../../utils/formatters';
 import { formatTerms } from './formatTerms';
-import { getChallengeKind } from './getChallengeKind';
 import { TermRow } from './TermRow';
 
 function isVenueMoved({ parent, venueLat, venueLng }) {
@@ -18,13 +17,14 @@ export function TermsCard({ challenge }) {
   const terms = formatTerms(challenge);
   const previousTerms = challenge.parent ? formatTerms(challenge.parent) : terms;
   const distance = formatDistance(challenge.distanceKm);
-  const title = t(`challenges.detail.headings.${getChallengeKind(challenge)}`, {
-    club: challenge.fromClub.name,
-  });
+  const club = challenge.fromClub.name;
+  const title = challenge.parent
+    ? t('challenges.detail.counterHeading', { club })
+    : t('challenges.detail.offerHeading', { club });
 
   return (
     <View>
-      <SectionHeader title={title} />
+      <SectionHeader title={title} style={styles.heading} />
       <Card style={styles.card}>
         <TermRow
           icon="calendar"
@@ -64,5 +64,6 @@ export function TermsCard({ challenge }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
+    heading: { paddingVertical: spacing.sm },
     card: { gap: spacing.lg },
   });

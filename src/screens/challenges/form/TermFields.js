@@ -10,8 +10,8 @@ import { limits, useGetChallengeDefaultsQuery } from '../../../services/api';
 import { formatEntryFee } from '../../../utils/formatters';
 import { isExpiringSoon, isStartTooSoon, START_TIME_RULES } from '../../../utils/startTimes';
 import { createTextRules, createWholeNumberRules } from '../../../utils/validation';
+import { buildVenueValue, normalizeEntryFee } from '../termValues';
 import { OversField } from './OversField';
-import { buildVenueValue, normalizeEntryFee } from './termValues';
 
 const { entryFeeInr: ENTRY_FEE_LIMIT, note: NOTE_LIMIT } = limits.ChallengeRequest;
 

@@ -5,7 +5,7 @@ import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { Routes } from '../../../navigation/routes';
 import { api, BallType, usePostChallengeMutation } from '../../../services/api';
 import { listWeekendStartTimes, repeatStartTime } from '../../../utils/startTimes';
-import { buildTermsRequest, buildTermValues } from './termValues';
+import { buildTermsRequest, buildTermValues } from '../termValues';
 
 const FIRST_CHALLENGE_VALUES = {
   overs: '20',

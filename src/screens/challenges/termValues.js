@@ -1,4 +1,4 @@
-import { parseWholeNumber } from '../../../utils/validation';
+import { parseWholeNumber } from '../../utils/validation';
 
 export function buildVenueValue({ venueName, venueLat, venueLng }) {
   return { name: venueName, lat: venueLat, lng: venueLng };
