@@ -65,7 +65,9 @@ function IntroductionCard() {
           {t('clubs.join.message')}
         </ThemedText>
       </View>
-      <BallGraphic size={avatarSizes.xxl} />
+      <View aria-hidden>
+        <BallGraphic size={avatarSizes.xxl} />
+      </View>
     </HeroCard>
   );
 }
