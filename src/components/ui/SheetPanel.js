@@ -2,14 +2,13 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useStyles, useTheme } from '../../theme';
+import { motion, useStyles, useTheme } from '../../theme';
 import { ThemedText } from './ThemedText';
 import { useHardwareBack } from './useHardwareBack';
 
-const CLOSED_INDEX = -1;
 const HANDLE_WIDTH = 40;
 
 export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
@@ -17,7 +16,6 @@ export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   const sheetRef = useRef(null);
-  const animatedIndex = useSharedValue(CLOSED_INDEX);
   const [hasOpened, setHasOpened] = useState(false);
 
   useHardwareBack(isVisible, onClose);
@@ -48,7 +46,7 @@ export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
     >
-      <Backdrop animatedIndex={animatedIndex} onPress={onClose} />
+      <Backdrop isVisible={isVisible} onPress={onClose} />
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -56,7 +54,6 @@ export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
         accessibilityLabel={null}
         enablePanDownToClose
         topInset={insets.top + sizes.header}
-        animatedIndex={animatedIndex}
         backgroundComponent={Background}
         handleComponent={Handle}
         onChange={() => setHasOpened(true)}
@@ -77,10 +74,15 @@ export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
   );
 }
 
-function Backdrop({ animatedIndex, onPress }) {
+function Backdrop({ isVisible, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: animatedIndex.get() - CLOSED_INDEX }));
+  const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(withTiming(isVisible ? 1 : 0, { duration: motion.fadeDurationMs }));
+  }, [isVisible, opacity]);
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
