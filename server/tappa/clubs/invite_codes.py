@@ -15,6 +15,6 @@ def generate_invite_code() -> str:
 
 
 def normalize_invite_code(text: str) -> str:
-    """Return the stored form of a typed code, or of the code in a pasted link or message."""
-    link_match = INVITE_LINK_PATTERN.search(text)
-    return build_name_key(link_match[1] if link_match else text).upper()
+    """Return the stored form of a typed code, or of the last invite link in pasted text."""
+    linked_codes = INVITE_LINK_PATTERN.findall(text)
+    return build_name_key(linked_codes[-1] if linked_codes else text).upper()

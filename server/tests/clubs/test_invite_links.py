@@ -24,7 +24,7 @@ async def known_invite_code(database, captain):
         "\u202aK7MP\u00a0Q4XD\u202c",
         "https://tappa.test/join/K7MPQ4XD",
         "tappa://join/k7mpq4xd/?source=chat",
-        "Join Riverside XI on Tappa.\nhttps://tappa.test/join/K7MPQ4XD.",
+        "Join Play/Join/Win XI on Tappa.\nhttps://tappa.test/join/K7MPQ4XD.",
     ],
 )
 async def test_typed_or_pasted_code_finds_the_club(client, captain, player, text):
