@@ -1,5 +1,5 @@
 import { Camera } from '@rnmapbox/maps';
-import { useImperativeHandle, useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getZoomToFit } from '../../map/geometry';
@@ -7,13 +7,19 @@ import { toCoordinate } from './coordinates';
 
 const ANIMATION_DURATION_MS = 320;
 
-export function AreaCamera({ ref, center: { lat, lng }, radiusKm, viewportSize }) {
+export function AreaCamera({ ref, center: { lat, lng }, radiusKm, viewportSize, onZoomChange }) {
   const cameraRef = useRef(null);
   const animationDuration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   const fittedStop = useMemo(() => {
     const center = { lat, lng };
     return createCameraStop({ center, zoom: getZoomToFit({ center, radiusKm }, viewportSize) });
   }, [lat, lng, radiusKm, viewportSize]);
+
+  // Mapbox subscribes to camera events asynchronously, so it can miss the initial camera.
+  const reportInitialZoom = useEffectEvent(() => onZoomChange(fittedStop.zoomLevel));
+  useEffect(() => {
+    reportInitialZoom();
+  }, []);
 
   function animateCamera(stop) {
     cameraRef.current.setCamera({ ...stop, animationDuration });

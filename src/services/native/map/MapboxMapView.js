@@ -47,6 +47,10 @@ export function MapboxMapView({
     }
   }
 
+  function reportZoom(zoom) {
+    onZoomChange?.(Math.floor(zoom));
+  }
+
   if (isStyleAvailable === false) {
     return fallback;
   }
@@ -72,11 +76,17 @@ export function MapboxMapView({
           logoPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN }}
           attributionPosition={{ bottom: ornamentBottom, left: ORNAMENT_MARGIN + LOGO_WIDTH }}
           onPress={({ geometry }) => onPress?.(toPosition(geometry.coordinates))}
-          onCameraChanged={({ properties }) => onZoomChange?.(Math.floor(properties.zoom))}
+          onCameraChanged={({ properties }) => reportZoom(properties.zoom)}
           onDidFinishLoadingStyle={() => setIsStyleAvailable(true)}
           onMapLoadingError={() => setIsStyleAvailable(isAvailable => isAvailable ?? false)}
         >
-          <AreaCamera ref={ref} center={center} radiusKm={radiusKm} viewportSize={initialSize} />
+          <AreaCamera
+            ref={ref}
+            center={center}
+            radiusKm={radiusKm}
+            viewportSize={initialSize}
+            onZoomChange={reportZoom}
+          />
           <IndiaWorldview />
           {isRadiusVisible && <RadiusCircle center={center} radiusKm={radiusKm} />}
           {viewerPosition && (

@@ -82,6 +82,14 @@ it('reports a tap as a position', async () => {
   expect(onPress).toHaveBeenCalledWith({ lat: 18.6, lng: 73.9 });
 });
 
+it('reports the initial zoom without a camera event', async () => {
+  const onZoomChange = jest.fn();
+
+  await renderMap({ onZoomChange });
+
+  expect(onZoomChange).toHaveBeenCalledWith(10);
+});
+
 it('reports the zoom as an integer', async () => {
   const onZoomChange = jest.fn();
   await renderMap({ onZoomChange });
