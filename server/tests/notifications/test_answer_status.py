@@ -1,0 +1,66 @@
+from datetime import timedelta
+
+from tappa.clubs.models import ClubRole
+from tests.clubs.requests import (
+    approve_join_request,
+    decline_join_request,
+    demote_captain,
+    invite_player,
+    request_to_join,
+    withdraw_invite,
+)
+from tests.factories import create_member
+from tests.notifications.requests import list_notifications
+
+
+async def list_answer_statuses(client, user):
+    items = await list_notifications(client, user)
+    return [item["answerStatus"] for item in items if item["answerStatus"]]
+
+
+async def test_new_invite_is_pending(client, captain, player):
+    await invite_player(client, captain, player)
+
+    assert await list_answer_statuses(client, player) == ["pending"]
+
+
+async def test_withdrawn_invite_is_closed(client, captain, player):
+    await invite_player(client, captain, player)
+
+    await withdraw_invite(client, captain, player)
+
+    assert await list_answer_statuses(client, player) == ["closed"]
+
+
+async def test_new_join_request_is_pending(client, captain, player):
+    await request_to_join(client, captain.club_id, player)
+
+    assert await list_answer_statuses(client, captain) == ["pending"]
+
+
+async def test_request_approved_by_another_captain_is_accepted(client, database, captain, player):
+    second_captain = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
+    await request_to_join(client, captain.club_id, player)
+
+    await approve_join_request(client, second_captain, player)
+
+    assert await list_answer_statuses(client, captain) == ["accepted"]
+
+
+async def test_request_is_closed_for_a_demoted_captain(client, database, captain, player):
+    second_captain = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
+    await request_to_join(client, captain.club_id, player)
+
+    await demote_captain(client, captain, second_captain)
+
+    assert await list_answer_statuses(client, second_captain) == ["closed"]
+
+
+async def test_repeated_request_does_not_reopen_the_declined_one(client, clock, captain, player):
+    await request_to_join(client, captain.club_id, player)
+    await decline_join_request(client, captain, player)
+    clock.advance_time(timedelta(days=30))
+
+    await request_to_join(client, captain.club_id, player)
+
+    assert await list_answer_statuses(client, captain) == ["pending", "closed"]

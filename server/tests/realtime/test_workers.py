@@ -1,0 +1,28 @@
+import pytest
+from tests.challenges.requests import counter_challenge
+
+from tests.challenges.factories import create_challenge
+from tests.realtime.listeners import wait_for_listeners
+from tests.realtime.sockets import open_authenticated_socket, receive_event
+from tests.realtime.workers import run_worker
+
+
+@pytest.fixture
+async def worker_clients(database, settings):
+    async with run_worker(settings) as first_client, run_worker(settings) as second_client:
+        # The test process listens too.
+        await wait_for_listeners(database, expected_count=3)
+        yield first_client, second_client
+
+
+async def test_counter_reaches_a_socket_on_another_process(
+    database, worker_clients, captain, opponent
+):
+    first_client, second_client = worker_clients
+    challenge = await create_challenge(database, captain=captain)
+
+    async with open_authenticated_socket(first_client, captain) as socket:
+        response = await counter_challenge(second_client, challenge, captain=opponent, overs=15)
+        event = await receive_event(socket)
+
+    assert event == {"type": "challenge_changed", "refId": response.json()["id"]}
