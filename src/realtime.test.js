@@ -1,0 +1,88 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { createFakeServices } from '../dev/fakes';
+import { createErrorResponse, getCurrentRoute, mockRoute } from '../dev/testing';
+import { receiveEvent, waitForSocket } from '../dev/testing/realtimeEvents';
+import { renderApp } from '../dev/testing/renderApp';
+import { Routes } from './navigation/routes';
+import { endSession, selectSignOutReason } from './store/sessionSlice';
+
+async function renderConnectedApp() {
+  AppState.addEventListener.mockClear();
+  const requests = mockRoute('GET /notifications/unread-count', { unreadCount: 0 });
+  const result = await renderApp();
+  await waitFor(() => expect(requests).toHaveLength(1));
+  return { ...result, socket: await waitForSocket(result.services) };
+}
+
+function enterForeground() {
+  return act(() =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+  );
+}
+
+it('sends the session token as the first message', async () => {
+  const { socket } = await renderConnectedApp();
+
+  expect(socket.sentMessages).toEqual([{ type: 'authenticate', token: 'test-token' }]);
+});
+
+it('updates the tab badge when a notification arrives', async () => {
+  const { services } = await renderConnectedApp();
+  mockRoute('GET /notifications/unread-count', { unreadCount: 3 });
+
+  await receiveEvent(services, { type: 'notification_created', refId: 'notification-id' });
+
+  expect(await screen.findByRole('tab', { name: /Notifications.*3/ })).toBeOnTheScreen();
+});
+
+it('replaces the socket on foreground', async () => {
+  const { services } = await renderConnectedApp();
+
+  await enterForeground();
+
+  await waitFor(() => expect(services.WebSocket.instances).toHaveLength(2));
+});
+
+it('replaces the socket when the device is online again', async () => {
+  const { services } = await renderConnectedApp();
+  await act(() => services.connectivity.setOnline(false));
+
+  await act(() => services.connectivity.setOnline(true));
+
+  await waitFor(() => expect(services.WebSocket.instances).toHaveLength(2));
+});
+
+it('closes the socket on sign-out', async () => {
+  const { services, socket, store } = await renderConnectedApp();
+
+  await act(() => store.dispatch(endSession()));
+
+  expect(socket.readyState).toBe(services.WebSocket.CLOSED);
+});
+
+it('ends the session when the server revokes the token', async () => {
+  const { socket, store } = await renderConnectedApp();
+  mockRoute('GET /me', createErrorResponse(401, 'unauthenticated'));
+
+  await act(() => socket.close(4401));
+
+  await waitFor(() => expect(selectSignOutReason(store.getState())).toBe('session_expired'));
+});
+
+it('opens the subject of the notification that launched the app', async () => {
+  const services = createFakeServices();
+  jest.spyOn(services.localNotifications, 'subscribeToPresses').mockImplementationOnce(onPress => {
+    onPress({ type: 'match_starting', subject: 'match', refId: 'match-id' });
+  });
+
+  await renderApp({ services });
+
+  await waitFor(() =>
+    expect(getCurrentRoute()).toEqual({
+      name: Routes.MATCH_DETAIL,
+      params: { matchId: 'match-id' },
+    }),
+  );
+});
