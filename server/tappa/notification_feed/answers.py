@@ -34,6 +34,9 @@ async def get_answer_statuses(
 ) -> dict[UUID, AnswerStatus]:
     """Return the status of each answerable notification, by its id."""
     answerable_ids = [row.id for row in notifications if row.type in ANSWERABLE_TYPES]
+    if not answerable_ids:
+        return {}
+
     captained_club_ids = select_user_club_ids(viewer_id).where(IS_CAPTAIN).correlate(None)
     rows = await session.exec(
         select(Notification.id, col(Membership.status))

@@ -30,11 +30,15 @@ NOTIFICATIONS_WITH_NAMES = outerjoin(
 
 def build_notification_visibility_filter(viewer_id: UUID) -> ColumnElement[bool]:
     """Filter NOTIFICATIONS_WITH_NAMES. An existing match stays visible across a block."""
+    # PostgreSQL can plan an EXISTS inside an OR as a scan of all challenges. A scalar subquery is
+    # always a lookup per row.
     is_challenge_visible = (
         select_visible_challenges(viewer_id)
+        .with_only_columns(col(Challenge.id))
         .where(Challenge.id == Notification.ref_id)
         .correlate(Notification)
-        .exists()
+        .scalar_subquery()
+        .is_not(None)
     )
     return and_(
         Notification.user_id == viewer_id,

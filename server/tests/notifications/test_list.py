@@ -1,10 +1,9 @@
-from tests.matches.factories import create_match
-
 from tappa.challenges.models import ChallengeStatus
 from tappa.notifications.models import NotificationType
 from tappa.users.models import User
 from tests.challenges.factories import create_challenge
 from tests.clubs.requests import request_to_join
+from tests.matches.factories import create_match
 from tests.notifications.factories import create_notification, create_notification_history
 from tests.notifications.requests import get_notification, get_notification_page, list_notifications
 from tests.rows import update_row

@@ -1,11 +1,11 @@
 from datetime import datetime, timedelta
 
 import pytest
-from tests.matches.factories import create_match
-from tests.matches.requests import cancel_match
 
 from tests.clock import START_TIME
 from tests.factories import create_member, create_membership
+from tests.matches.factories import create_match
+from tests.matches.requests import post_match_action
 from tests.notifications.requests import list_reminders
 
 START_AT = START_TIME + timedelta(days=4)
@@ -59,6 +59,6 @@ async def test_outsider_has_no_reminders(client, player):
 
 
 async def test_cancelled_match_has_no_reminders(client, captain, opponent, match):
-    await cancel_match(client, match, opponent)
+    await post_match_action(client, match, opponent, "cancel")
 
     assert await list_reminders(client, captain) == []

@@ -1,13 +1,13 @@
 import pytest
-from tests.matches.factories import create_match
 
 from tappa.challenges.models import Challenge
 from tappa.clubs.models import Club
 from tappa.notifications.models import NotificationType
-from tappa.users.models import User, ViolationReason
+from tappa.users.models import User, UserStatus, ViolationReason
 from tests.challenges.factories import create_challenge
 from tests.clubs.requests import invite_player, request_to_join
 from tests.factories import create_block
+from tests.matches.factories import create_match
 from tests.notifications.factories import create_notification
 from tests.notifications.requests import get_notification, get_unread_count, list_notifications
 from tests.rows import update_row
@@ -51,10 +51,10 @@ async def test_hiding_a_player_removes_the_join_request(client, database, captai
     assert await list_notifications(client, captain) == []
 
 
-async def test_account_deletion_removes_the_join_request(client, captain, player):
+async def test_deleting_a_player_removes_the_join_request(client, database, captain, player):
     await request_to_join(client, captain.club_id, player)
 
-    await client.delete("/me", headers=player.headers)
+    await update_row(database, User, player.id, status=UserStatus.DELETED, locality_id=None)
 
     assert await list_notifications(client, captain) == []
 

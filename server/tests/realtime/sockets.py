@@ -20,6 +20,13 @@ async def receive_event(socket):
     return await socket.receive_json(timeout=RECEIVE_TIMEOUT_SECONDS)
 
 
+async def wait_for_event(socket, event_type):
+    event = await receive_event(socket)
+    while event["type"] != event_type:
+        event = await receive_event(socket)
+    return event
+
+
 async def receive_close_code(socket):
     with pytest.raises(WebSocketDisconnect) as error_info:
         await receive_event(socket)

@@ -3,20 +3,25 @@
 import multiprocessing
 import socket
 from contextlib import asynccontextmanager
+from functools import partial
 
 import httpx2
 import uvicorn
 
+from dev.clock import AdjustableClock
 from dev.sms import FakeSmsGateway
 from tappa.main import UVICORN_OPTIONS, create_app
-from tests.clock import FrozenClock
+from tests.clock import START_TIME
 
 REQUEST_TIMEOUT_SECONDS = 60
 
 
-def serve_app(settings, server_socket):
-    app = create_app(settings, FakeSmsGateway(), FrozenClock())
-    uvicorn.Server(uvicorn.Config(app, **UVICORN_OPTIONS)).run(sockets=[server_socket])
+def create_server(settings):
+    clock = AdjustableClock()
+    clock.advance_time(START_TIME - clock.get_time())
+    app_factory = partial(create_app, settings, FakeSmsGateway(), clock)
+    config = uvicorn.Config(app_factory, factory=True, log_config=None, **UVICORN_OPTIONS)
+    return uvicorn.Server(config)
 
 
 @asynccontextmanager
@@ -25,7 +30,7 @@ async def run_worker(settings):
     with socket.create_server(("127.0.0.1", 0)) as server_socket:
         host, port = server_socket.getsockname()
         process = multiprocessing.get_context("spawn").Process(
-            target=serve_app, args=(settings, server_socket)
+            target=create_server(settings).run, kwargs={"sockets": [server_socket]}
         )
         process.start()
     try:
