@@ -1,47 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useWriteAction } from '../hooks/useWriteAction';
-import { api } from '../services/api';
+import { useInviteAnswers, useJoinRequestAnswers } from '../hooks/useMembershipAnswers';
 import { useStyles } from '../theme';
 import { RestrictionNote, WriteButton } from './form';
 
 export function InviteAnswerButtons({ club }) {
   const { t } = useTranslation();
-  const accept = useWriteAction(api.endpoints.acceptInvite, {
-    successMessage: t('membershipAnswers.inviteAccepted', { club: club.name }),
-  });
-  const decline = useWriteAction(api.endpoints.declineInvite, {
-    successMessage: t('membershipAnswers.inviteDeclined'),
-  });
+  const answers = useInviteAnswers(club);
 
-  return (
-    <AnswerButtons
-      acceptLabel={t('common.accept')}
-      accept={accept}
-      decline={decline}
-      args={{ clubId: club.id }}
-    />
-  );
+  return <AnswerButtons acceptLabel={t('common.accept')} {...answers} />;
 }
 
 export function JoinRequestAnswerButtons({ club, player }) {
   const { t } = useTranslation();
-  const approve = useWriteAction(api.endpoints.approveJoinRequest, {
-    successMessage: t('membershipAnswers.requestApproved', { player: player.displayName }),
-  });
-  const decline = useWriteAction(api.endpoints.declineJoinRequest, {
-    successMessage: t('membershipAnswers.requestDeclined'),
-  });
+  const answers = useJoinRequestAnswers(club, player);
 
-  return (
-    <AnswerButtons
-      acceptLabel={t('common.approve')}
-      accept={approve}
-      decline={decline}
-      args={{ clubId: club.id, playerId: player.id }}
-    />
-  );
+  return <AnswerButtons acceptLabel={t('common.approve')} {...answers} />;
 }
 
 function AnswerButtons({ acceptLabel, accept, decline, args }) {

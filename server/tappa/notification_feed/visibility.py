@@ -13,6 +13,16 @@ from tappa.clubs.visibility import build_club_visibility_filter
 from tappa.notifications.models import Notification, NotificationSubject, NotificationType
 from tappa.users.models import User
 
+
+def _build_subject_filter(*subjects: NotificationSubject) -> ColumnElement[bool]:
+    return col(Notification.type).in_(
+        [member for member in NotificationType if member.subject in subjects]
+    )
+
+
+IS_ABOUT_CHALLENGE = _build_subject_filter(NotificationSubject.CHALLENGE)
+IS_ABOUT_USER_OR_MATCH = _build_subject_filter(NotificationSubject.USER, NotificationSubject.MATCH)
+
 # The text of every other type names only clubs.
 IS_ACTOR_NAMED = col(Notification.type).in_(
     [
@@ -43,15 +53,6 @@ def build_notification_visibility_filter(viewer_id: UUID) -> ColumnElement[bool]
     return and_(
         Notification.user_id == viewer_id,
         or_(~IS_ACTOR_NAMED, build_player_visibility_filter(viewer_id)),
-        or_(
-            _build_subject_filter(NotificationSubject.USER, NotificationSubject.MATCH),
-            build_club_visibility_filter(viewer_id),
-        ),
-        or_(~_build_subject_filter(NotificationSubject.CHALLENGE), is_challenge_visible),
-    )
-
-
-def _build_subject_filter(*subjects: NotificationSubject) -> ColumnElement[bool]:
-    return col(Notification.type).in_(
-        [member for member in NotificationType if member.subject in subjects]
+        or_(IS_ABOUT_USER_OR_MATCH, build_club_visibility_filter(viewer_id)),
+        or_(~IS_ABOUT_CHALLENGE, is_challenge_visible),
     )
