@@ -5,7 +5,12 @@ import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
 
-export const LANGUAGES = ['en', 'hi'];
+// Each label is in its own language, so that a reader of any language can find theirs.
+export const LANGUAGE_OPTIONS = [
+  { value: 'en', label: 'English' },
+  { value: 'hi', label: 'हिन्दी' },
+];
+export const LANGUAGES = LANGUAGE_OPTIONS.map(option => option.value);
 export const DEFAULT_LANGUAGE = 'en';
 
 // The Hindi locale of moment converts digits to Devanagari; players read scores and times in 0-9.

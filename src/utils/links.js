@@ -1,5 +1,8 @@
 import { API_URL } from '../config';
 
+export const TERMS_URL = `${API_URL}/terms`;
+export const PRIVACY_URL = `${API_URL}/privacy`;
+
 export function buildClubLink(clubId) {
   return `${API_URL}/c/${clubId}`;
 }

@@ -1,5 +1,8 @@
 import { Routes } from '../../navigation/routes';
+import { SignInScreen } from './SignInScreen';
+import { VerifyCodeScreen } from './VerifyCodeScreen';
 
 export const authScreens = {
-  [Routes.SIGN_IN]: () => null,
+  [Routes.SIGN_IN]: SignInScreen,
+  [Routes.VERIFY_CODE]: VerifyCodeScreen,
 };

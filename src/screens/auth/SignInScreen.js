@@ -1,0 +1,58 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ChoiceChips } from '../../components/ui';
+import { usePreferences } from '../../hooks/usePreferences';
+import { LANGUAGE_OPTIONS } from '../../locales';
+import { useStyles } from '../../theme';
+import { PhoneForm } from './signIn/PhoneForm';
+import { SignInHero } from './signIn/SignInHero';
+import { SignOutReasonBanner } from './signIn/SignOutReasonBanner';
+import { TermsNotice } from './signIn/TermsNotice';
+
+export function SignInScreen() {
+  const insets = useSafeAreaInsets();
+  const styles = useStyles(createStyles);
+  const { language, updatePreferences } = usePreferences();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+      >
+        <SignInHero />
+        <View style={styles.panel}>
+          <SignOutReasonBanner />
+          <PhoneForm />
+          <View style={styles.footer}>
+            <TermsNotice />
+            <ChoiceChips
+              options={LANGUAGE_OPTIONS}
+              value={language}
+              onChange={value => updatePreferences({ language: value })}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors, radii, spacing }) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.surface },
+    content: { flexGrow: 1 },
+    panel: {
+      gap: spacing.lg,
+      marginTop: -radii.sheet,
+      padding: spacing.xxl,
+      paddingBottom: spacing.md,
+      borderTopLeftRadius: radii.sheet,
+      borderTopRightRadius: radii.sheet,
+      backgroundColor: colors.surface,
+    },
+    footer: { alignItems: 'center', gap: spacing.sm },
+  });

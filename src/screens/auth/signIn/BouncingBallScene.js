@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Ellipse, G, Path } from 'react-native-svg';
+
+import { BallShape } from '../../../components/ui';
+import { useTheme } from '../../../theme';
+
+const MIN_HEIGHT = 64;
+const MAX_HEIGHT = 210;
+
+/** The ground and the trajectory extend left of the view box, to fill a short, wide frame. */
+export function BouncingBallScene() {
+  const { colors } = useTheme();
+
+  return (
+    <View aria-hidden style={styles.frame}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox="0 0 390 180"
+        preserveAspectRatio="xMaxYMax meet"
+        style={StyleSheet.absoluteFill}
+      >
+        <Path
+          d="M-700 300 Q195 -26 1090 300 Z"
+          fill={colors.onHero}
+          fillOpacity={0.08}
+          stroke={colors.onHero}
+          strokeOpacity={0.2}
+          strokeWidth={2}
+        />
+        <Ellipse cx={150} cy={157} rx={18} ry={4} fill={colors.highlight} opacity={0.5} />
+        <G fill="none" strokeLinecap="round">
+          <Path
+            d="M-700 60 Q-160 -24 0 14 Q100 40 150 153 Q180 104 228 86"
+            stroke={colors.highlight}
+            strokeWidth={2.6}
+            strokeDasharray="2 9"
+          />
+          <Path
+            d="M294 48 V153 M320 48 V153 M346 48 V153"
+            stroke={colors.stumps}
+            strokeWidth={9.5}
+          />
+          <Path d="M294 38 H316 M324 38 H346" stroke={colors.stumps} strokeWidth={6} />
+        </G>
+        <BallShape cx={254} cy={78} radius={21} />
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexGrow: 5, minHeight: MIN_HEIGHT, maxHeight: MAX_HEIGHT },
+});

@@ -1,0 +1,65 @@
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { TappaWordmark } from '../../../components/TappaWordmark';
+import { HeroSurface, LightStatusBar, TextSpan, ThemedText } from '../../../components/ui';
+import { useStyles } from '../../../theme';
+import { BouncingBallScene } from './BouncingBallScene';
+
+const TALL_WINDOW_MIN_HEIGHT = 760;
+const HEADLINE_MAX_WIDTH = 290;
+
+/** Shrinks to the wordmark while the keyboard is open, so that the form fits above it. */
+export function SignInHero() {
+  const insets = useSafeAreaInsets();
+  const styles = useStyles(createStyles);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+
+  return (
+    <HeroSurface style={[styles.hero, { paddingTop: insets.top }]}>
+      <LightStatusBar />
+      <View style={styles.wordmark}>
+        <TappaWordmark />
+      </View>
+      {!isKeyboardVisible && (
+        <>
+          <Headline />
+          <BouncingBallScene />
+        </>
+      )}
+    </HeroSurface>
+  );
+}
+
+function Headline() {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.headline}>
+      <ThemedText variant={height >= TALL_WINDOW_MIN_HEIGHT ? 'display' : 'score'}>
+        <Trans
+          t={t}
+          i18nKey="auth.headline"
+          components={{ highlight: <TextSpan weight="extraBold" color="highlight" /> }}
+        />
+      </ThemedText>
+    </View>
+  );
+}
+
+const createStyles = ({ radii, spacing }) =>
+  StyleSheet.create({
+    // The form's panel overlaps the bottom padding.
+    hero: { flexGrow: 1, paddingBottom: radii.sheet },
+    wordmark: { paddingVertical: spacing.lg, paddingHorizontal: spacing.xxl },
+    headline: {
+      flexGrow: 1,
+      justifyContent: 'center',
+      maxWidth: HEADLINE_MAX_WIDTH,
+      marginHorizontal: spacing.xxl,
+    },
+  });
