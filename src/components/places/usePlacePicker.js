@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
 
+import { useRouteResult } from '../../hooks/useRouteResult';
 import { Routes } from '../../navigation/routes';
 
 export const PlaceKind = Object.freeze({ LOCALITY: 'locality', VENUE: 'venue' });
@@ -12,15 +12,7 @@ export const PlaceKind = Object.freeze({ LOCALITY: 'locality', VENUE: 'venue' })
 export function usePlacePicker(kind, onPick) {
   const navigation = useNavigation();
   const route = useRoute();
-  const pickedPlace = route.params?.pickedPlace;
-  const handlePick = useEffectEvent(onPick);
-
-  useEffect(() => {
-    if (pickedPlace) {
-      handlePick(pickedPlace);
-      navigation.setParams({ pickedPlace: undefined });
-    }
-  }, [navigation, pickedPlace]);
+  useRouteResult('pickedPlace', onPick);
 
   return params =>
     navigation.navigate(Routes.PLACE_PICKER, { kind, returnRouteName: route.name, ...params });
