@@ -45,7 +45,7 @@ def build_notification_visibility_filter(viewer_id: UUID) -> ColumnElement[bool]
     is_challenge_visible = (
         select_visible_challenges(viewer_id)
         .with_only_columns(col(Challenge.id))
-        .where(Challenge.id == Notification.ref_id)
+        .where(col(Challenge.id) == Notification.ref_id)
         .correlate(Notification)
         .scalar_subquery()
         .is_not(None)
