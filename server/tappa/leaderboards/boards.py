@@ -1,4 +1,7 @@
-"""What the club and player leaderboards share: the scope, the cursor and the rank of a score."""
+"""What the club and player leaderboards share: the scope, the cursor and the rank of a score.
+
+Blocked and hidden rows are dropped after paging. They keep their rank, and shorten their page.
+"""
 
 from collections.abc import Iterable
 from dataclasses import dataclass
@@ -64,9 +67,10 @@ async def calculate_ranks(
 
     *score_columns, row_count = score_counts.c
     row_score = tuple_(*score_columns)
-    ranks = [
-        1 + func.coalesce(func.sum(row_count).filter(row_score > score), 0)
-        for score in distinct_scores
-    ]
-    statement = Select[Any](*ranks).where(row_score > distinct_scores[0])
-    return dict(zip(distinct_scores, (await session.exec(statement)).one(), strict=True))
+    sums = [func.sum(row_count).filter(row_score > score) for score in distinct_scores]
+    statement = Select[Any](*sums).where(row_score > distinct_scores[0])
+    better_row_counts = (await session.exec(statement)).one()
+    return {
+        score: 1 + (better_row_count or 0)
+        for score, better_row_count in zip(distinct_scores, better_row_counts, strict=True)
+    }

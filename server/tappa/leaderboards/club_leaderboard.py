@@ -1,13 +1,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, literal, tuple_
+from sqlalchemy import ColumnElement, Subquery, literal, tuple_
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import SelectOfScalar
 
 from tappa.clubs.membership_queries import select_user_club_ids
 from tappa.clubs.models import Club
-from tappa.clubs.schemas import ClubSummary
 from tappa.clubs.visibility import IS_LISTED_CLUB, build_club_visibility_filter
 from tappa.core.geography import build_radius_filter
 from tappa.core.pagination import build_page
@@ -18,7 +18,7 @@ from tappa.leaderboards.boards import (
     build_board,
     calculate_ranks,
 )
-from tappa.leaderboards.models import ClubRanking, Score
+from tappa.leaderboards.models import ClubRanking
 from tappa.leaderboards.schemas import (
     ClubLeaderboardResponse,
     LeaderboardQuery,
@@ -28,12 +28,8 @@ from tappa.leaderboards.schemas import (
 from tappa.users.models import User
 from tappa.users.service import get_home_locality
 
-ClubRow = tuple[ClubRanking, Club]
-
 SORT_COLUMNS = (col(ClubRanking.trust_score), col(ClubRanking.wins), col(ClubRanking.club_id))
-SORTED_ROWS = (
-    select(ClubRanking, Club).join(Club).order_by(*(column.desc() for column in SORT_COLUMNS))
-)
+BEST_FIRST = [column.desc() for column in SORT_COLUMNS]
 
 
 async def get_club_leaderboard(
@@ -41,53 +37,66 @@ async def get_club_leaderboard(
 ) -> ClubLeaderboardResponse:
     home_locality = await get_home_locality(session, viewer)
     board = build_board(query, home_locality)
-    rows = await _list_rows(session, board, query, viewer.id)
-    ranks = await _calculate_club_ranks(session, board, rows)
     page = build_page(
-        rows,
+        (await session.exec(_select_page(board, query))).all(),
         limit=query.limit,
-        build_item=lambda row: _build_ranked_club(row, ranks),
-        build_cursor=lambda row: ClubCursor.model_validate(row[0]),
+        build_item=lambda ranking: ranking,
+        build_cursor=ClubCursor.model_validate,
     )
     return ClubLeaderboardResponse(
-        items=page.items,
+        items=await _rank_visible_clubs(session, board, page.items, viewer.id),
         next_cursor=page.next_cursor,
         city_name=home_locality.city,
         own_row=None if query.cursor else await _find_own_row(session, board, viewer.id),
     )
 
 
-async def _list_rows(
-    session: AsyncSession, board: Board, query: LeaderboardQuery, viewer_id: UUID
-) -> Sequence[ClubRow]:
-    statement = SORTED_ROWS.where(
-        _build_board_filter(board), IS_LISTED_CLUB, build_club_visibility_filter(viewer_id)
+async def _rank_visible_clubs(
+    session: AsyncSession, board: Board, rankings: Sequence[ClubRanking], viewer_id: UUID
+) -> list[RankedClub]:
+    statement = select(Club).where(
+        col(Club.id).in_([ranking.club_id for ranking in rankings]),
+        IS_LISTED_CLUB,
+        build_club_visibility_filter(viewer_id),
     )
-    if query.cursor:
-        cursor = ClubCursor.decode(query.cursor)
-        sort_key = (cursor.trust_score, cursor.wins, cursor.club_id)
-        statement = statement.where(tuple_(*SORT_COLUMNS) < sort_key)
-    return (await session.exec(statement.limit(query.limit + 1))).all()
+    clubs = {club.id: club for club in await session.exec(statement)}
+    scores = [ranking.score for ranking in rankings]
+    ranks = await calculate_ranks(session, _select_score_counts(board), scores)
+    return [
+        RankedClub(rank=ranks[ranking.score], club=clubs[ranking.club_id], wins=ranking.wins)
+        for ranking in rankings
+        if ranking.club_id in clubs
+    ]
 
 
 async def _find_own_row(session: AsyncSession, board: Board, viewer_id: UUID) -> RankedClub | None:
-    statement = SORTED_ROWS.where(
-        _build_board_filter(board), col(Club.id).in_(select_user_club_ids(viewer_id))
+    statement = (
+        select(ClubRanking, Club)
+        .join(Club)
+        .where(_build_board_filter(board), col(Club.id).in_(select_user_club_ids(viewer_id)))
+        .order_by(*BEST_FIRST)
     )
     best_row = (await session.exec(statement)).first()
     if best_row is None:
         return None
-    return _build_ranked_club(best_row, await _calculate_club_ranks(session, board, [best_row]))
+
+    ranking, club = best_row
+    ranks = await calculate_ranks(session, _select_score_counts(board), [ranking.score])
+    return RankedClub(rank=ranks[ranking.score], club=club, wins=ranking.wins)
 
 
-async def _calculate_club_ranks(
-    session: AsyncSession, board: Board, rows: Sequence[ClubRow]
-) -> dict[Score, int]:
-    score_counts = select(ClubRanking.trust_score, ClubRanking.wins, literal(1)).where(
-        _build_board_filter(board)
-    )
-    scores = [ranking.score for ranking, _ in rows]
-    return await calculate_ranks(session, score_counts.subquery(), scores)
+def _select_page(board: Board, query: LeaderboardQuery) -> SelectOfScalar[ClubRanking]:
+    statement = select(ClubRanking).where(_build_board_filter(board)).order_by(*BEST_FIRST)
+    if query.cursor:
+        cursor = ClubCursor.decode(query.cursor)
+        cursor_key = (cursor.trust_score, cursor.wins, cursor.club_id)
+        statement = statement.where(tuple_(*SORT_COLUMNS) < cursor_key)
+    return statement.limit(query.limit + 1)
+
+
+def _select_score_counts(board: Board) -> Subquery:
+    statement = select(ClubRanking.trust_score, ClubRanking.wins, literal(1))
+    return statement.where(_build_board_filter(board)).subquery()
 
 
 def _build_board_filter(board: Board) -> ColumnElement[bool]:
@@ -100,10 +109,3 @@ def _build_board_filter(board: Board) -> ColumnElement[bool]:
             return and_(is_in_period, ClubRanking.city_key == board.city_key)
         case LeaderboardScope.INDIA:
             return is_in_period
-
-
-def _build_ranked_club(row: ClubRow, ranks: dict[Score, int]) -> RankedClub:
-    ranking, club = row
-    return RankedClub(
-        rank=ranks[ranking.score], club=ClubSummary.model_validate(club), wins=ranking.wins
-    )

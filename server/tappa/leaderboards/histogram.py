@@ -5,47 +5,27 @@ unrelated matches conflict. Writers only insert deltas, readers add the deltas t
 job merges them.
 """
 
-from collections import Counter
-from collections.abc import Iterable
-from typing import NamedTuple
-
-from sqlalchemy import Subquery, literal_column, select, union_all
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import CTE, Subquery, literal_column, select, union_all
+from sqlalchemy.dialects.postgresql import array, insert
 from sqlmodel import col, delete, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.leaderboards.models import (
     INDIA_AREA_KEY,
     LeaderboardPeriod,
-    PlayerRanking,
     PlayerScoreCount,
     PlayerScoreDelta,
 )
 
-
-class Bucket(NamedTuple):
-    area_key: str
-    period: LeaderboardPeriod
-    match_count: int
-    win_share: float
+BUCKET_COLUMN_NAMES = ("area_key", "period", "match_count", "win_share")
 
 
-def build_histogram(rankings: Iterable[PlayerRanking]) -> Counter[Bucket]:
-    return Counter(
-        Bucket(area_key, ranking.period, ranking.match_count, ranking.win_share)
-        for ranking in rankings
-        for area_key in (ranking.city_key, INDIA_AREA_KEY)
-    )
+async def add_to_histogram(session: AsyncSession, rankings: CTE) -> None:
+    await _insert_deltas(session, rankings, sign=1)
 
 
-def add_score_deltas(
-    session: AsyncSession, *, previous: Counter[Bucket], current: Counter[Bucket]
-) -> None:
-    session.add_all(
-        PlayerScoreDelta(**bucket._asdict(), player_count=current[bucket] - previous[bucket])
-        for bucket in previous | current
-        if current[bucket] != previous[bucket]
-    )
+async def remove_from_histogram(session: AsyncSession, rankings: CTE) -> None:
+    await _insert_deltas(session, rankings, sign=-1)
 
 
 def select_histogram(area_key: str, period: LeaderboardPeriod) -> Subquery:
@@ -60,11 +40,11 @@ def select_histogram(area_key: str, period: LeaderboardPeriod) -> Subquery:
 
 async def merge_score_deltas(session: AsyncSession) -> None:
     deltas = delete(PlayerScoreDelta).returning(PlayerScoreDelta).cte()
-    bucket_columns = [deltas.c[name] for name in Bucket._fields]
+    bucket_columns = [deltas.c[name] for name in BUCKET_COLUMN_NAMES]
     totals = select(*bucket_columns, func.sum(deltas.c.player_count)).group_by(*bucket_columns)
-    insertion = insert(PlayerScoreCount).from_select([*Bucket._fields, "player_count"], totals)
+    insertion = insert(PlayerScoreCount).from_select([*BUCKET_COLUMN_NAMES, "player_count"], totals)
     upsert = insertion.on_conflict_do_update(
-        index_elements=Bucket._fields,
+        index_elements=BUCKET_COLUMN_NAMES,
         set_={"player_count": PlayerScoreCount.player_count + insertion.excluded.player_count},
     )
     await session.exec(upsert.add_cte(deltas))
@@ -72,3 +52,14 @@ async def merge_score_deltas(session: AsyncSession) -> None:
     # The partial index serves only a literal 0.
     is_empty = col(PlayerScoreCount.player_count) == literal_column("0")
     await session.exec(delete(PlayerScoreCount).where(is_empty))
+
+
+async def _insert_deltas(session: AsyncSession, rankings: CTE, *, sign: int) -> None:
+    """Run the statement in `rankings`, and count the PlayerRanking rows that it returns."""
+    area_key = func.unnest(array([rankings.c.city_key, INDIA_AREA_KEY])).label("area_key")
+    bucket_columns = (area_key, rankings.c.period, rankings.c.match_count, rankings.c.win_share)
+    deltas = select(func.gen_random_uuid(), *bucket_columns, sign * func.count())
+    insertion = insert(PlayerScoreDelta).from_select(
+        ["id", *BUCKET_COLUMN_NAMES, "player_count"], deltas.group_by(*bucket_columns)
+    )
+    await session.exec(insertion.add_cte(rankings))

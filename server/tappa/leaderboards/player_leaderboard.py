@@ -27,7 +27,6 @@ from tappa.users.summaries import build_player_summary
 async def get_player_leaderboard(
     session: AsyncSession, *, query: LeaderboardQuery, viewer: User
 ) -> PlayerLeaderboardResponse:
-    """Blocked and hidden players are dropped after paging, so they shorten their page."""
     home_locality = await get_home_locality(session, viewer)
     board = build_board(query, home_locality)
     page = build_page(

@@ -1,48 +1,50 @@
-"""Every write to PlayerRanking goes through this module, which keeps the histogram in step."""
+"""Every write to PlayerRanking goes through this module, which also updates the histogram."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlalchemy import Subquery, literal, select
+from sqlmodel import and_, col, delete, insert, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.leaderboards.histogram import add_score_deltas, build_histogram
-from tappa.leaderboards.models import PlayerRanking
+from tappa.leaderboards.histogram import add_to_histogram, remove_from_histogram
+from tappa.leaderboards.models import LeaderboardPeriod, PlayerRanking
+from tappa.places.models import Place
 from tappa.users.models import User
 from tappa.users.service import get_home_locality
 
 
-async def replace_player_rankings(
-    session: AsyncSession, user_ids: Collection[UUID], rankings: Sequence[PlayerRanking]
+async def insert_player_rankings(
+    session: AsyncSession, period: LeaderboardPeriod, totals: Subquery
 ) -> None:
-    """Make `rankings` the only rows of `user_ids`. Unchanged rows are not written."""
-    stored_rankings = await _list_rankings(session, user_ids)
-    add_score_deltas(
-        session, previous=build_histogram(stored_rankings), current=build_histogram(rankings)
+    """`totals` has the columns user_id, match_count and win_share."""
+    rankings = (
+        select(
+            totals,
+            literal(period.value).label("period"),
+            col(User.locality_id),
+            col(Place.city_key),
+        )
+        .join(User, col(User.id) == totals.c.user_id)
+        # A deleted user has no locality, and therefore gets no row.
+        .join(Place, col(Place.id) == User.locality_id)
     )
+    insertion = insert(PlayerRanking).from_select(rankings.selected_columns.keys(), rankings)
+    await add_to_histogram(session, insertion.returning(PlayerRanking).cte())
 
-    unsaved_rankings = {(ranking.user_id, ranking.period): ranking for ranking in rankings}
-    for stored_ranking in stored_rankings:
-        ranking = unsaved_rankings.pop((stored_ranking.user_id, stored_ranking.period), None)
-        if ranking is None:
-            await session.delete(stored_ranking)
-        else:
-            stored_ranking.sqlmodel_update(ranking)
-    session.add_all(unsaved_rankings.values())
+
+async def delete_player_rankings(session: AsyncSession, user_ids: Collection[UUID]) -> None:
+    deletion = delete(PlayerRanking).where(col(PlayerRanking.user_id).in_(user_ids))
+    await remove_from_histogram(session, deletion.returning(PlayerRanking).cte())
 
 
 async def move_player_rankings(session: AsyncSession, user: User) -> None:
     locality = await get_home_locality(session, user)
-    rankings = await _list_rankings(session, [user.id])
-    previous_histogram = build_histogram(rankings)
-    for ranking in rankings:
-        ranking.locality_id = locality.id
-        ranking.city_key = locality.city_key
-    add_score_deltas(session, previous=previous_histogram, current=build_histogram(rankings))
-
-
-async def _list_rankings(
-    session: AsyncSession, user_ids: Collection[UUID]
-) -> Sequence[PlayerRanking]:
-    statement = select(PlayerRanking).where(col(PlayerRanking.user_id).in_(user_ids))
-    return (await session.exec(statement)).all()
+    is_outdated = and_(PlayerRanking.user_id == user.id, PlayerRanking.locality_id != locality.id)
+    relocation = (
+        update(PlayerRanking)
+        .where(is_outdated)
+        .values(locality_id=locality.id, city_key=locality.city_key)
+    )
+    await remove_from_histogram(session, select(PlayerRanking).where(is_outdated).cte())
+    await add_to_histogram(session, relocation.returning(PlayerRanking).cte())

@@ -3,13 +3,15 @@
 A notification names the recipient's opponent and no user, so it is also sent across a block.
 """
 
-from collections.abc import Iterable
+from collections.abc import Container, Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.membership_queries import list_captain_ids, list_member_ids
+from tappa.clubs.membership_queries import IS_ACTIVE_MEMBER, list_member_ids
+from tappa.clubs.models import CAPTAIN_ROLES, ClubRole, Membership
 from tappa.matches.models import Match
 from tappa.notifications.models import NotificationType
 from tappa.notifications.service import create_notifications
@@ -46,20 +48,28 @@ async def notify_members(
     match: Match,
     notification_type: NotificationType,
     *,
-    captains_only: bool = False,
-    excluded_user_ids: Iterable[UUID | None] = (),
+    club_ids: Sequence[UUID] | None = None,
+    roles: Container[ClubRole] = tuple(ClubRole),
+    excluded_user_ids: Container[UUID | None] = (),
     now: datetime,
 ) -> None:
-    """Notify both clubs. A member of both gets one notification."""
-    list_recipient_ids = list_captain_ids if captains_only else list_member_ids
-    skipped_user_ids = set(excluded_user_ids)
-    for club_id in match.club_ids:
-        recipient_ids = set(await list_recipient_ids(session, club_id)) - skipped_user_ids
+    """Notify the selected members, by default all, once each. The rest get only the event."""
+    statement = select(Membership.user_id, Membership.club_id, col(Membership.role)).where(
+        col(Membership.club_id).in_(match.club_ids), IS_ACTIVE_MEMBER
+    )
+    members = (await session.exec(statement)).all()
+    remaining_ids = {user_id for user_id, _, _ in members}
+    for club_id in club_ids or match.club_ids:
+        recipient_ids = remaining_ids & {
+            user_id
+            for user_id, member_club_id, role in members
+            if member_club_id == club_id and role in roles and user_id not in excluded_user_ids
+        }
         await notify_side(
             session, match, notification_type, club_id=club_id, recipient_ids=recipient_ids, now=now
         )
-        skipped_user_ids |= recipient_ids
-    await publish_match_change(session, match)
+        remaining_ids -= recipient_ids
+    await publish_event(session, EventType.MATCH_CHANGED, user_ids=remaining_ids, ref_id=match.id)
 
 
 async def notify_opposing_captains(
@@ -70,9 +80,7 @@ async def notify_opposing_captains(
     acting_club_id: UUID,
     now: datetime,
 ) -> None:
-    club_id = match.get_opponent_id(acting_club_id)
-    captain_ids = await list_captain_ids(session, club_id)
-    await notify_side(
-        session, match, notification_type, club_id=club_id, recipient_ids=captain_ids, now=now
+    opponent_id = match.get_opponent_id(acting_club_id)
+    await notify_members(
+        session, match, notification_type, club_ids=[opponent_id], roles=CAPTAIN_ROLES, now=now
     )
-    await publish_match_change(session, match)

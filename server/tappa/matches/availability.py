@@ -7,7 +7,7 @@ from tappa.matches.access import MatchActor, load_as_captain, load_as_member, re
 from tappa.matches.actions import MatchAction
 from tappa.matches.announcements import notify_side
 from tappa.matches.models import AvailabilityReminder
-from tappa.matches.squads import Squad, get_squad, save_appearance
+from tappa.matches.squads import Squad, get_or_create_appearance, get_squad
 from tappa.notifications.models import NotificationType
 from tappa.realtime.publishing import publish_event
 from tappa.realtime.schemas import EventType
@@ -43,9 +43,7 @@ async def remind_squad(session: AsyncSession, *, actor: MatchActor, now: datetim
         return
 
     squad = await get_squad(session, state.match, actor.club_id)
-    unanswered_ids = {
-        player.id for player in squad.players if squad.get_appearance(player.id).available is None
-    }
+    unanswered_ids = {player.id for player in squad.players if not squad.has_answered(player.id)}
     await notify_side(
         session,
         state.match,
@@ -73,10 +71,9 @@ async def _set_availability(
     session: AsyncSession, squad: Squad, player_id: UUID, *, available: bool, is_final: bool
 ) -> None:
     squad.require_players([player_id])
-    appearance = squad.get_appearance(player_id)
+    appearance = get_or_create_appearance(session, squad, player_id)
     appearance.available = available
     appearance.is_marked_by_captain = is_final
-    save_appearance(session, squad, appearance)
 
     user_ids = [player.id for player in squad.players]
     await publish_event(session, EventType.MATCH_CHANGED, user_ids=user_ids, ref_id=squad.match_id)

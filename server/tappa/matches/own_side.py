@@ -8,12 +8,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.matches.actions import is_phone_sharing_open
 from tappa.matches.availability import find_next_reminder_time
-from tappa.matches.models import Match
+from tappa.matches.models import Appearance, Match
 from tappa.matches.participants import Participant
 from tappa.matches.phone_sharing import list_sharing_captains
 from tappa.matches.schemas import CaptainContact, OwnSide, SquadPlayer
 from tappa.matches.squads import get_squad
 from tappa.matches.state import MatchState
+from tappa.users.schemas import PlayerSummary
 from tappa.users.summaries import build_player_summary
 
 
@@ -48,12 +49,19 @@ async def _list_squad_players(
 ) -> list[SquadPlayer]:
     squad = await get_squad(session, match, club_id)
     return [
-        SquadPlayer(
-            **squad.get_appearance(player.id).model_dump(),
-            player=build_player_summary(player, blocked_user_ids),
+        _build_squad_player(
+            build_player_summary(player, blocked_user_ids), squad.find_appearance(player.id)
         )
         for player in squad.players
     ]
+
+
+def _build_squad_player(player: PlayerSummary, appearance: Appearance | None) -> SquadPlayer:
+    if appearance is None:
+        return SquadPlayer(
+            player=player, available=None, is_marked_by_captain=False, attended=False
+        )
+    return SquadPlayer(player=player, **appearance.model_dump())
 
 
 async def _list_opponent_contacts(

@@ -34,6 +34,7 @@ async def set_phone_sharing(
     await publish_match_change(session, state.match)
     if is_shared:
         opponent_id = state.match.get_opponent_id(actor.club_id)
+        # actor_id excludes blocked captains, who cannot see the number.
         await create_notifications(
             session,
             NotificationType.MATCH_PHONE_SHARED,

@@ -2,48 +2,32 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Float, Integer, ScalarSelect, SQLColumnExpression, cast
+from sqlalchemy import Float, ScalarSelect, SQLColumnExpression, Subquery, cast
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
-from tappa.leaderboards.models import LeaderboardPeriod, PlayerRanking
-from tappa.leaderboards.player_rankings import replace_player_rankings
+from tappa.leaderboards.models import LeaderboardPeriod
+from tappa.leaderboards.player_rankings import delete_player_rankings, insert_player_rankings
 from tappa.matches.filters import IS_COMPLETED, build_club_filter
 from tappa.matches.models import Appearance, Match
-from tappa.places.models import Place
-from tappa.users.models import User
 
 
 async def refresh_player_standings(
     session: AsyncSession, club_ids: Sequence[UUID], now: datetime
 ) -> None:
-    """Rank again everyone who has played for `club_ids`, because a club's win share is theirs."""
+    """Recompute all who have played for `club_ids`: a club's win share is part of their score."""
     statement = select(Appearance.user_id).where(
         col(Appearance.club_id).in_(club_ids), col(Appearance.attended)
     )
     user_ids = (await session.exec(statement.distinct())).all()
-    rankings = []
+    await delete_player_rankings(session, user_ids)
     for period in LeaderboardPeriod:
-        totals = await session.exec(_select_player_totals(user_ids, period.get_cutoff(now)))
-        rankings += [
-            PlayerRanking(
-                user_id=user_id,
-                period=period,
-                match_count=match_count,
-                win_share=win_share,
-                locality_id=locality_id,
-                city_key=city_key,
-            )
-            for user_id, locality_id, city_key, match_count, win_share in totals
-        ]
-    await replace_player_rankings(session, user_ids, rankings)
+        totals = _select_player_totals(user_ids, period.get_cutoff(now))
+        await insert_player_rankings(session, period, totals)
 
 
-def _select_player_totals(
-    user_ids: Sequence[UUID], cutoff: datetime
-) -> Select[UUID, int, str, int, float]:
-    club_totals = (
+def _select_player_totals(user_ids: Sequence[UUID], cutoff: datetime) -> Subquery:
+    totals_by_club = (
         select(Appearance.user_id, Appearance.club_id, func.count().label("match_count"))
         .join(Match)
         .where(col(Appearance.user_id).in_(user_ids), col(Appearance.attended))
@@ -51,16 +35,13 @@ def _select_player_totals(
         .group_by(col(Appearance.user_id), col(Appearance.club_id))
         .subquery()
     )
-    player_columns = (club_totals.c.user_id, col(User.locality_id), col(Place.city_key))
-    match_count = cast(func.sum(club_totals.c.match_count), Integer)
-    win_share = func.max(_select_win_share(club_totals.c.club_id, cutoff))
-    return (
-        Select[UUID, int, str, int, float](*player_columns, match_count, win_share)
-        .join(User, col(User.id) == club_totals.c.user_id)
-        # A deleted user has no locality, and therefore no row.
-        .join(Place, col(Place.id) == User.locality_id)
-        .group_by(*player_columns)
+    user_id, club_id, match_count = totals_by_club.c
+    statement = select(
+        user_id,
+        func.sum(match_count).label("match_count"),
+        func.max(_select_win_share(club_id, cutoff)).label("win_share"),
     )
+    return statement.group_by(user_id).subquery()
 
 
 def _select_win_share(club_id: SQLColumnExpression[UUID], cutoff: datetime) -> ScalarSelect[float]:

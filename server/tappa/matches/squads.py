@@ -25,12 +25,13 @@ class Squad:
     players: list[User]
     appearances: dict[UUID, Appearance]
 
-    def get_appearance(self, user_id: UUID) -> Appearance:
-        """Return the player's row for this side, or a blank row that is not yet stored."""
+    def find_appearance(self, user_id: UUID) -> Appearance | None:
         appearance = self.appearances.get(user_id)
-        if appearance and appearance.club_id == self.club_id:
-            return appearance
-        return Appearance(match_id=self.match_id, user_id=user_id, club_id=self.club_id)
+        return appearance if appearance and appearance.club_id == self.club_id else None
+
+    def has_answered(self, user_id: UUID) -> bool:
+        appearance = self.find_appearance(user_id)
+        return appearance is not None and appearance.available is not None
 
     def require_players(self, user_ids: Iterable[UUID]) -> None:
         unknown_ids = set(user_ids) - {player.id for player in self.players}
@@ -67,10 +68,16 @@ async def get_squad(session: AsyncSession, match: Match, club_id: UUID) -> Squad
     )
 
 
-def save_appearance(session: AsyncSession, squad: Squad, appearance: Appearance) -> None:
-    """Store `appearance`. It replaces a row that the other side no longer needs."""
-    stored_appearance = squad.appearances.setdefault(appearance.user_id, appearance)
-    session.add(stored_appearance.sqlmodel_update(appearance))
+def get_or_create_appearance(session: AsyncSession, squad: Squad, user_id: UUID) -> Appearance:
+    """A row for the other side, for which the player is unavailable, is reset for this side."""
+    if appearance := squad.find_appearance(user_id):
+        return appearance
+
+    appearance = Appearance(match_id=squad.match_id, user_id=user_id, club_id=squad.club_id)
+    if opposing_appearance := squad.appearances.get(user_id):
+        return opposing_appearance.sqlmodel_update(appearance)
+    session.add(appearance)
+    return appearance
 
 
 def _select_member_ids(club_id: UUID) -> SelectOfScalar[UUID]:

@@ -13,7 +13,7 @@ from tappa.matches.finalization import complete_match
 from tappa.matches.models import Appearance, Match, MatchSubmission
 from tappa.matches.results import MatchResult
 from tappa.matches.schemas import SubmissionRequest
-from tappa.matches.squads import get_squad, save_appearance
+from tappa.matches.squads import get_or_create_appearance, get_squad
 from tappa.matches.state import MatchState
 from tappa.matches.statuses import MatchEndReason, MatchStatus
 from tappa.matches.transitions import open_dispute, schedule_next_transition
@@ -52,12 +52,10 @@ async def _record_attendance(
 ) -> None:
     squad = await get_squad(session, match, club_id)
     squad.require_players(attended_user_ids)
-    for player in squad.players:
-        appearance = squad.get_appearance(player.id)
-        attended = player.id in attended_user_ids
-        if appearance.attended != attended:
-            appearance.attended = attended
-            save_appearance(session, squad, appearance)
+    for appearance in squad.appearances.values():
+        appearance.attended = False
+    for user_id in set(attended_user_ids):
+        get_or_create_appearance(session, squad, user_id).attended = True
 
     # A player who was available and then left the club must not count as absent.
     await session.exec(

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tappa.clubs.models import CAPTAIN_ROLES
 from tappa.matches.announcements import notify_members
 from tappa.matches.finalization import finalize_match
 from tappa.matches.models import Match
@@ -55,7 +56,7 @@ async def open_dispute(
         session,
         state.match,
         NotificationType.MATCH_DISPUTED,
-        captains_only=True,
+        roles=CAPTAIN_ROLES,
         excluded_user_ids=[actor_id],
         now=now,
     )
@@ -93,5 +94,5 @@ async def _request_result(session: AsyncSession, state: MatchState, now: datetim
     state.match.status = MatchStatus.AWAITING_RESULT
     schedule_next_transition(state)
     await notify_members(
-        session, state.match, NotificationType.MATCH_RESULT_DUE, captains_only=True, now=now
+        session, state.match, NotificationType.MATCH_RESULT_DUE, roles=CAPTAIN_ROLES, now=now
     )

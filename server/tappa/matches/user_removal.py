@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.leaderboards.player_rankings import replace_player_rankings
+from tappa.leaderboards.player_rankings import delete_player_rankings
 from tappa.matches.models import Appearance, MatchCaptain
 
 
@@ -13,4 +13,4 @@ async def remove_user_from_matches(session: AsyncSession, user_id: UUID) -> None
     await session.exec(
         delete(Appearance).where(col(Appearance.user_id) == user_id, ~col(Appearance.attended))
     )
-    await replace_player_rankings(session, [user_id], rankings=[])
+    await delete_player_rankings(session, [user_id])
