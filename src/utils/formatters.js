@@ -33,6 +33,11 @@ export function formatTrustScore(club) {
   return club.isNew ? i18n.t('cricket.newClub') : String(Math.round(club.trustScore));
 }
 
+/** "67%" from a `ratio` of 0 to 1, or a dash when it is null. */
+export function formatPercentage(ratio) {
+  return ratio === null ? '–' : `${Math.round(ratio * 100)}%`;
+}
+
 /** "+91 90000 00001" from an E.164 or ten-digit `phone`. */
 export function formatPhone(phone) {
   return phone.replace(/^(?:\+91)?(\d{5})(\d{5})$/, '+91 $1 $2');

@@ -10,3 +10,8 @@ export function getPlayerName(player) {
     ? player.displayName
     : i18n.t(`cricket.unnamedPlayers.${player.visibility}`);
 }
+
+/** `bowlingStyle` is null for a player who does not bowl. */
+export function formatBowlingStyle(bowlingStyle) {
+  return i18n.t(`cricket.bowlingStyles.${bowlingStyle ?? 'none'}`);
+}

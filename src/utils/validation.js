@@ -1,8 +1,15 @@
 const WHOLE_NUMBER_PATTERN = /^₹?\s*\d+((,\d{2,3})*,\d{3})?$/;
+// Zero-width spaces and direction marks, which arrive with pasted text.
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
-/** Counts as the server does: in code points, after trimming. */
-function countCharacters(text) {
-  return [...text.trim()].length;
+/** Counts code points as the server does in a name: without invisible or surplus spacing. */
+export function countCharacters(text) {
+  return [
+    ...text
+      .replace(INVISIBLE_CHARACTERS, '')
+      .replace(/[^\S\n]+/g, ' ')
+      .trim(),
+  ].length;
 }
 
 /** Parses "20", "1,500" or "₹1500". Any other text, such as "500.50" or "1e3", gives NaN. */

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { SubmitButton } from '../../components/form';
+import { FormLayout, NavigationHeader } from '../../components/ui';
+import { ProfileFields } from './form/ProfileFields';
+import { ProfilePhotoField } from './form/ProfilePhotoField';
+import { useProfileForm } from './form/useProfileForm';
+
+export function EditProfileScreen({ navigation }) {
+  const { t } = useTranslation();
+  const form = useProfileForm({
+    successMessage: t('players.form.saved'),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormLayout
+      header={<NavigationHeader variant="close" title={t('players.editProfile')} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={t('common.save')}
+          retryMessage={t('players.form.saveFailed')}
+        />
+      }
+    >
+      <ProfilePhotoField control={form.control} size="hero" />
+      <ProfileFields control={form.control} />
+    </FormLayout>
+  );
+}

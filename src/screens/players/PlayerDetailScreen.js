@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { QueryView } from '../../components/query';
+import { HeroLayout, NavigationHeader, Screen } from '../../components/ui';
+import { useQueryRefresh } from '../../hooks/useQueryRefresh';
+import { useGetPlayerQuery } from '../../services/api';
+import { AchievementsSection } from './detail/AchievementsSection';
+import { ClubsSection } from './detail/ClubsSection';
+import { InviteToClubButton } from './detail/InviteToClubButton';
+import { MatchHistorySection } from './detail/MatchHistorySection';
+import { PlayerHeader } from './detail/PlayerHeader';
+import { PlayerHero } from './detail/PlayerHero';
+import { StyleCards } from './detail/StyleCards';
+
+export function PlayerDetailScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useGetPlayerQuery({ playerId: route.params.playerId });
+
+  return (
+    <Screen>
+      <QueryView
+        query={query}
+        fallbackHeader={<NavigationHeader />}
+        notFoundTitle={t('players.detail.notFound')}
+      >
+        {player => <PlayerOverview player={player} query={query} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** @param {{ player: import('../../services/api/generated/types').PlayerResponse }} props */
+function PlayerOverview({ player, query }) {
+  const refreshProps = useQueryRefresh(query);
+
+  return (
+    <HeroLayout
+      header={<PlayerHeader player={player} />}
+      hero={<PlayerHero player={player} />}
+      footer={player.inviteOptions.length > 0 && <InviteToClubButton player={player} />}
+      {...refreshProps}
+    >
+      <StyleCards player={player} />
+      {player.achievements.length > 0 && <AchievementsSection achievements={player.achievements} />}
+      <ClubsSection memberships={player.clubs} />
+      <MatchHistorySection player={player} />
+    </HeroLayout>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { PagedList } from '../../components/query';
+import { EmptyView, NavigationHeader, Screen } from '../../components/ui';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { api } from '../../services/api';
+import { PlayerMatchListItem } from './PlayerMatchListItem';
+
+export function PlayerMatchesScreen({ route }) {
+  const { t } = useTranslation();
+  const query = usePagedQuery(api.endpoints.listPlayerMatches, { playerId: route.params.playerId });
+
+  return (
+    <Screen>
+      <NavigationHeader title={t('players.matches.title')} />
+      <PagedList
+        query={query}
+        keyExtractor={item => item.match.id}
+        renderItem={({ item }) => <PlayerMatchListItem match={item.match} clubId={item.clubId} />}
+        emptyView={
+          <EmptyView
+            title={t('players.matches.emptyTitle')}
+            message={t('players.matches.emptyMessage')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { RecentForm } from '../../../components/RecentForm';
+import { Button, IconTile, ListItem, SectionHeader } from '../../../components/ui';
+import { Routes } from '../../../navigation/routes';
+import { PlayerMatchListItem } from '../PlayerMatchListItem';
+
+export function MatchHistorySection({ player }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { recentMatches, stats } = player;
+
+  return (
+    <View>
+      <SectionHeader
+        title={t('players.matches.title')}
+        trailing={<RecentForm outcomes={stats.recentForm} />}
+      />
+      {recentMatches.map(({ match, clubId }) => (
+        <PlayerMatchListItem key={match.id} match={match} clubId={clubId} />
+      ))}
+      {recentMatches.length === 0 && (
+        <ListItem
+          leading={<IconTile icon="cricket" tone="neutral" />}
+          title={t('players.matches.emptyTitle')}
+          subtitle={t('players.matches.emptyMessage')}
+        />
+      )}
+      {stats.matchCount > recentMatches.length && (
+        <Button
+          variant="text"
+          size="small"
+          label={t('players.matches.seeAll')}
+          onPress={() => navigation.navigate(Routes.PLAYER_MATCHES, { playerId: player.id })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Field, Icon, ScalingPressable, ThemedText } from '../../../components/ui';
+import { useSelectionHandler } from '../../../components/ui/useSelectionHandler';
+import { PlayerRole } from '../../../services/api';
+import { useStyles } from '../../../theme';
+
+const ROLE_ICONS = {
+  [PlayerRole.BATTER]: 'cricket',
+  [PlayerRole.BOWLER]: 'baseball',
+  [PlayerRole.ALL_ROUNDER]: 'star-four-points',
+  [PlayerRole.WICKETKEEPER]: 'hand-back-right',
+};
+
+export function RoleField({ value, onChange, error }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const selectRole = useSelectionHandler(onChange);
+  const label = t('players.form.role');
+
+  return (
+    <Field label={label} error={error}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        {Object.values(PlayerRole).map(playerRole => (
+          <RoleOption
+            key={playerRole}
+            playerRole={playerRole}
+            isSelected={playerRole === value}
+            onPress={() => selectRole(playerRole)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+function RoleOption({ playerRole, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const label = t(`cricket.roles.${playerRole}`);
+  const color = isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant';
+
+  return (
+    <ScalingPressable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <Icon name={ROLE_ICONS[playerRole]} color={color} />
+      <ThemedText
+        variant="bodySmall"
+        weight={isSelected ? 'bold' : 'semiBold'}
+        color={color}
+        style={styles.label}
+      >
+        {label}
+      </ThemedText>
+    </ScalingPressable>
+  );
+}
+
+const createStyles = ({ colors, radii, sizes, spacing }) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    option: {
+      flexGrow: 1,
+      flexBasis: '40%',
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      minHeight: sizes.control,
+      paddingHorizontal: spacing.cardPadding - sizes.border,
+      borderWidth: sizes.border,
+      borderColor: colors.outline,
+      borderRadius: radii.field,
+      backgroundColor: colors.surface,
+    },
+    selected: {
+      paddingHorizontal: spacing.cardPadding - sizes.activeBorder,
+      borderWidth: sizes.activeBorder,
+      borderColor: colors.primary,
+      backgroundColor: colors.primaryContainer,
+    },
+    label: { flexShrink: 1 },
+  });
