@@ -1,5 +1,6 @@
 import { Routes } from '../../navigation/routes';
+import { LeaderboardsScreen } from './LeaderboardsScreen';
 
 export const leaderboardScreens = {
-  [Routes.LEADERBOARDS]: () => null,
+  [Routes.LEADERBOARDS]: LeaderboardsScreen,
 };

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ScalingPressable, ThemedText } from '../../components/ui';
+import { useStyles } from '../../theme';
+import { MedalStep } from './MedalStep';
+import { useEntryButtonProps } from './useEntryButtonProps';
+
+/** Up to three `entries` in rank order, drawn with the first in the middle. */
+export function TopThreeRanks({ entries }) {
+  const styles = useStyles(createStyles);
+  const [first, second, third] = entries;
+
+  return (
+    <View style={styles.row}>
+      {[second, first, third].filter(Boolean).map(entry => (
+        <TopRank key={entry.id} entry={entry} />
+      ))}
+    </View>
+  );
+}
+
+function TopRank({ entry }) {
+  const styles = useStyles(createStyles);
+  const buttonProps = useEntryButtonProps(entry);
+
+  return (
+    <ScalingPressable style={styles.column} {...buttonProps}>
+      <View style={styles.avatar}>{entry.renderAvatar(entry.rank === 1 ? 'xxl' : 'xl')}</View>
+      <ThemedText variant="label" align="center" numberOfLines={2}>
+        {entry.name}
+      </ThemedText>
+      <MedalStep entry={entry} />
+    </ScalingPressable>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'flex-end',
+      justifyContent: 'center',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.screenMargin,
+    },
+    column: { flex: 1, maxWidth: '40%', gap: spacing.iconGap },
+    avatar: { alignItems: 'center', marginTop: spacing.xs },
+  });
