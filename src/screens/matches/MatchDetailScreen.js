@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { HeroLayout } from '../../components/ui';
+import { VenueMapCard } from '../../components/VenueMapCard';
+import { useQueryRefresh } from '../../hooks/useQueryRefresh';
+import { Routes } from '../../navigation/routes';
+import { MatchAction, MatchStatus } from '../../services/api';
+import { buildVenueValue } from '../../utils/terms';
+import { AttendeesPreview } from './detail/AttendeesPreview';
+import { ContactSheet } from './detail/ContactSheet';
+import { FixtureHero } from './detail/FixtureHero';
+import { HeadToHeadSection } from './detail/HeadToHeadSection';
+import { MatchCelebration } from './detail/MatchCelebration';
+import { MatchFooter } from './detail/MatchFooter';
+import { MatchHeader } from './detail/MatchHeader';
+import { ResultHero } from './detail/ResultHero';
+import { SquadSection } from './detail/SquadSection';
+import { TrustChangesSection } from './detail/TrustChangesSection';
+import { MatchLoader } from './MatchLoader';
+import { isActionAllowed } from './matchSelectors';
+import { MatchNotices } from './notices/MatchNotices';
+
+export function MatchDetailScreen({ route }) {
+  const { matchId, isNewlyAccepted = false } = route.params;
+
+  return (
+    <MatchLoader matchId={matchId}>
+      {(match, query) => (
+        <MatchOverview
+          match={match}
+          query={query}
+          isNewlyAccepted={isNewlyAccepted && match.status === MatchStatus.SCHEDULED}
+        />
+      )}
+    </MatchLoader>
+  );
+}
+
+/** @param {{ match: import('../../services/api/generated/types').MatchResponse }} props */
+function MatchOverview({ match, query, isNewlyAccepted }) {
+  const navigation = useNavigation();
+  const refreshProps = useQueryRefresh(query);
+  const [isContactVisible, setIsContactVisible] = useState(false);
+  const Hero = match.result ? ResultHero : FixtureHero;
+
+  function openContactSheet() {
+    setIsContactVisible(true);
+  }
+
+  function openClub(club) {
+    navigation.push(Routes.CLUB_DETAIL, { clubId: club.id });
+  }
+
+  return (
+    <>
+      <HeroLayout
+        header={<MatchHeader match={match} onContactPress={openContactSheet} />}
+        hero={<Hero match={match} onClubPress={openClub} />}
+        footer={<MatchFooter match={match} onContactPress={openContactSheet} />}
+        {...refreshProps}
+      >
+        <MatchNotices match={match} isNewlyAccepted={isNewlyAccepted} />
+        <MatchSections match={match} />
+      </HeroLayout>
+      {isActionAllowed(match, MatchAction.SHARE_PHONE) && (
+        <ContactSheet match={match} isVisible={isContactVisible} onClose={() => setIsContactVisible(false)} />
+      )}
+      <MatchCelebration match={match} isNewlyAccepted={isNewlyAccepted} />
+    </>
+  );
+}
+
+function MatchSections({ match }) {
+  const venueCard = <VenueMapCard venue={buildVenueValue(match)} />;
+
+  return (
+    <>
+      {match.trustScoreChanges.length > 0 && <TrustChangesSection match={match} />}
+      {!match.result && venueCard}
+      {match.ownSide && match.status === MatchStatus.SCHEDULED && <SquadSection match={match} />}
+      <HeadToHeadSection match={match} />
+      {match.attendees.length > 0 && <AttendeesPreview match={match} />}
+      {match.result && venueCard}
+    </>
+  );
+}

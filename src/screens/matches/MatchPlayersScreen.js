@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ClubCardHeader } from '../../components/ClubCardHeader';
+import { PlayerListItem } from '../../components/PlayerListItem';
+import { QueryRefreshControl } from '../../components/query';
+import { Card, InlineNote, ListPlaceholder, NavigationHeader } from '../../components/ui';
+import { Routes } from '../../navigation/routes';
+import { useStyles } from '../../theme';
+import { MatchLoader } from './MatchLoader';
+import { OutcomeBadge } from './OutcomeBadge';
+
+export function MatchPlayersScreen({ route }) {
+  const { t } = useTranslation();
+
+  return (
+    <MatchLoader matchId={route.params.matchId} placeholder={<ListPlaceholder />}>
+      {(match, query) => (
+        <>
+          <NavigationHeader title={t('matches.players.title')} />
+          <AttendeeList match={match} query={query} />
+        </>
+      )}
+    </MatchLoader>
+  );
+}
+
+function AttendeeList({ match, query }) {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const styles = useStyles(createStyles);
+  const sections = [match.homeClub, match.awayClub].map(club => ({
+    key: club.id,
+    club,
+    data: match.attendees.filter(({ clubId }) => clubId === club.id).map(({ player }) => player),
+  }));
+
+  return (
+    <SectionList
+      sections={sections}
+      renderSectionHeader={({ section }) => (
+        <ClubHeader club={section.club} playerCount={section.data.length} result={match.result} />
+      )}
+      renderItem={({ item: player }) => (
+        <PlayerListItem player={player} onOpenProfile={() => navigation.push(Routes.PLAYER_PROFILE, { playerId: player.id })} />
+      )}
+      stickySectionHeadersEnabled
+      refreshControl={<QueryRefreshControl query={query} />}
+      contentContainerStyle={[styles.list, { paddingBottom: insets.bottom }]}
+    />
+  );
+}
+
+function ClubHeader({ club, playerCount, result }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.header}>
+      <Card>
+        <ClubCardHeader
+          club={club}
+          subtitle={t('cricket.playerCount', { count: playerCount })}
+          badge={result && <OutcomeBadge result={result} clubId={club.id} />}
+        />
+      </Card>
+      {playerCount === 0 && <InlineNote icon="information-outline">{t('matches.players.empty')}</InlineNote>}
+    </View>
+  );
+}
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    list: { paddingHorizontal: spacing.screenMargin },
+    header: { gap: spacing.md, paddingVertical: spacing.sm, backgroundColor: colors.background },
+  });

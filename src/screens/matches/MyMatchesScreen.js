@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { MatchListItem } from '../../components/MatchListItem';
+import { PagedList } from '../../components/query';
+import { Button, EmptyView, NavigationHeader, Screen, SegmentedTabs, StatusBadge } from '../../components/ui';
+import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useSignedInUser } from '../../hooks/useSignedInUser';
+import { Routes } from '../../navigation/routes';
+import { api, MatchPeriod, MatchStatus } from '../../services/api';
+import { useStyles } from '../../theme';
+import { getAvailabilityState } from './availabilityStates';
+import { OutcomeBadge } from './OutcomeBadge';
+
+export function MyMatchesScreen() {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const [period, setPeriod] = useState(MatchPeriod.UPCOMING);
+  const query = usePagedQuery(api.endpoints.listUserMatches, { period });
+  const periodOptions = Object.values(MatchPeriod).map(value => ({
+    value,
+    label: t(`matches.list.periods.${value}`),
+  }));
+
+  return (
+    <Screen>
+      <NavigationHeader title={t('matches.list.title')} />
+      <SegmentedTabs options={periodOptions} value={period} onChange={setPeriod} style={styles.tabs} />
+      <PagedList
+        query={query}
+        keyExtractor={({ match }) => match.id}
+        renderItem={({ item }) => <UserMatchItem userMatch={item} />}
+        emptyView={<EmptyPeriodView period={period} />}
+      />
+    </Screen>
+  );
+}
+
+function UserMatchItem({ userMatch }) {
+  const navigation = useNavigation();
+  const { clubs } = useSignedInUser();
+  const { match, clubId } = userMatch;
+
+  return (
+    <MatchListItem
+      match={match}
+      clubId={clubId}
+      isClubNamed={clubs.length > 1}
+      trailing={<UserMatchBadge userMatch={userMatch} />}
+      hasChevron
+      onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId: match.id })}
+    />
+  );
+}
+
+function UserMatchBadge({ userMatch: { match, clubId, available } }) {
+  const { t } = useTranslation();
+
+  if (match.result) {
+    return <OutcomeBadge result={match.result} clubId={clubId} />;
+  }
+  if (match.status !== MatchStatus.SCHEDULED || available === null) {
+    return null;
+  }
+
+  const { key, tone } = getAvailabilityState(available);
+  return <StatusBadge label={t(`matches.squad.states.${key}`)} tone={tone} />;
+}
+
+function EmptyPeriodView({ period }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const segment = useCaptainedClubs().length > 0 ? 'challenges' : 'clubs';
+
+  return (
+    <EmptyView
+      illustration="stumps"
+      title={t(`matches.list.emptyTitles.${period}`)}
+      message={t(`matches.list.emptyMessages.${period}`)}
+    >
+      <Button
+        label={t(`matches.list.discover.${segment}`)}
+        icon="compass-outline"
+        onPress={() => navigation.popTo(Routes.MAIN_TABS, { screen: Routes.DISCOVER, params: { segment } })}
+      />
+    </EmptyView>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    tabs: { marginBottom: spacing.sm, marginHorizontal: spacing.screenMargin },
+  });

@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { ClubVenueField } from '../../components/ClubVenueField';
+import { FormField, FormPlaceholder, SubmitButton } from '../../components/form';
+import { StartTimeField } from '../../components/StartTimeField';
+import { Banner, FormLayout, InlineNote, NavigationHeader } from '../../components/ui';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import { Routes } from '../../navigation/routes';
+import { MatchAction, useProposeRescheduleMutation } from '../../services/api';
+import { formatDateTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/formatters';
+import { START_TIME_RULES } from '../../utils/startTimes';
+import { buildVenueRequest, buildVenueValue } from '../../utils/terms';
+import { FormUnavailableView } from './FormUnavailableView';
+import { MatchLoader } from './MatchLoader';
+import { getOpponent, getWriteArgs, isActionAllowed } from './matchSelectors';
+
+export function RescheduleMatchScreen({ route }) {
+  const { t } = useTranslation();
+  const { matchId } = route.params;
+
+  return (
+    <MatchLoader matchId={matchId} placeholder={<FormPlaceholder />}>
+      {match =>
+        isActionAllowed(match, MatchAction.PROPOSE_RESCHEDULE) ? (
+          <RescheduleForm match={match} />
+        ) : (
+          <FormUnavailableView
+            matchId={matchId}
+            title={t('matches.reschedule.unavailableTitle')}
+            message={t('matches.reschedule.unavailableMessage')}
+          />
+        )
+      }
+    </MatchLoader>
+  );
+}
+
+function useRescheduleForm(match) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [proposeReschedule] = useProposeRescheduleMutation();
+
+  return useSubmitForm({
+    defaultValues: { startAt: match.startAt, venue: buildVenueValue(match) },
+    draftKey: `rescheduleMatch:${match.id}`,
+    onSubmit: ({ startAt, venue }) =>
+      proposeReschedule({ ...getWriteArgs(match), body: { startAt, ...buildVenueRequest(venue) } }).unwrap(),
+    onSuccess: () => navigation.popTo(Routes.MATCH_DETAIL, { matchId: match.id }),
+    successMessage: t('matches.reschedule.sent'),
+  });
+}
+
+function RescheduleForm({ match }) {
+  const { t } = useTranslation();
+  const form = useRescheduleForm(match);
+  // A change of venue alone is valid however close the start is.
+  const startTimeRules = {
+    validate: startAt => Date.parse(startAt) === Date.parse(match.startAt) || START_TIME_RULES.validate(startAt),
+  };
+
+  return (
+    <FormLayout
+      header={<NavigationHeader title={t('matches.reschedule.title')} variant="close" />}
+      footer={<SubmitButton form={form} label={t('matches.reschedule.submit')} />}
+    >
+      <Banner
+        icon="calendar-clock"
+        title={t('matches.reschedule.current')}
+        message={joinDetails(formatDateTime(match.startAt), match.venueName)}
+      />
+      <FormField as={StartTimeField} control={form.control} name="startAt" rules={startTimeRules} />
+      <ClubVenueField control={form.control} clubId={match.ownSide.clubId} />
+      <InlineNote icon="information-outline">
+        {t('matches.reschedule.hint', { opponent: getOpponent(match).name })}
+      </InlineNote>
+    </FormLayout>
+  );
+}

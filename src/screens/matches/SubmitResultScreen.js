@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormPlaceholder } from '../../components/form';
+import { MatchAction } from '../../services/api';
+import { formatDateTime } from '../../utils/dates';
+import { FormUnavailableView } from './FormUnavailableView';
+import { MatchLoader } from './MatchLoader';
+import { isActionAllowed } from './matchSelectors';
+import { ResultForm } from './result/ResultForm';
+import { buildDefaultValues } from './result/resultValues';
+
+function getUnavailableReason({ ownSide, endReason }) {
+  if (endReason) {
+    return 'final';
+  }
+  return ownSide?.isCaptain ? 'notDue' : 'notCaptain';
+}
+
+export function SubmitResultScreen({ route }) {
+  return (
+    <MatchLoader matchId={route.params.matchId} placeholder={<FormPlaceholder />}>
+      {match =>
+        isActionAllowed(match, MatchAction.SUBMIT_RESULT) ? (
+          // The key reinitializes the form when a newer result arrives; the draft keeps any edits.
+          <ResultForm key={JSON.stringify(buildDefaultValues(match))} match={match} />
+        ) : (
+          <ResultUnavailableView match={match} />
+        )
+      }
+    </MatchLoader>
+  );
+}
+
+function ResultUnavailableView({ match }) {
+  const { t } = useTranslation();
+  const reason = getUnavailableReason(match);
+
+  return (
+    <FormUnavailableView
+      matchId={match.id}
+      title={t(`matches.result.unavailableTitles.${reason}`)}
+      message={t(`matches.result.unavailableMessages.${reason}`, { time: formatDateTime(match.resultDueAt) })}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { RestrictionNote } from '../../../components/form';
+import { Button, ButtonRow } from '../../../components/ui';
+import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
+import { Routes } from '../../../navigation/routes';
+import { MatchAction, MatchStatus } from '../../../services/api';
+import { pickTerms } from '../../../utils/terms';
+import { getOpponent, getResultFormMode, isActionAllowed } from '../matchSelectors';
+import { useMatchSharing } from '../useMatchSharing';
+import { ShareResultButton } from './ShareResultButton';
+
+export function MatchFooter({ match, onContactPress }) {
+  const { t } = useTranslation();
+  const restriction = useWriteRestriction();
+  const canRematch = isActionAllowed(match, MatchAction.REMATCH);
+  const canContact = isActionAllowed(match, MatchAction.SHARE_PHONE);
+  const canSubmitResult = isActionAllowed(match, MatchAction.SUBMIT_RESULT);
+
+  return (
+    <>
+      <ButtonRow>
+        {canRematch && <RematchButton match={match} disabled={restriction !== null} />}
+        {canContact && !canRematch && (
+          <Button label={t('matches.contact.open')} icon="phone-outline" variant="tonal" onPress={onContactPress} />
+        )}
+        {canSubmitResult ? (
+          <ResultFormButton match={match} disabled={restriction !== null} />
+        ) : (
+          <ShareButton match={match} />
+        )}
+      </ButtonRow>
+      {(canRematch || canSubmitResult) && <RestrictionNote restriction={restriction} />}
+    </>
+  );
+}
+
+function RematchButton({ match, disabled }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      label={t('matches.detail.rematch')}
+      icon="repeat"
+      variant={match.result ? 'tonal' : 'primary'}
+      disabled={disabled}
+      onPress={() =>
+        navigation.navigate(Routes.POST_CHALLENGE, {
+          fromClubId: match.ownSide.clubId,
+          toClub: getOpponent(match),
+          terms: pickTerms(match),
+        })
+      }
+    />
+  );
+}
+
+function ResultFormButton({ match, disabled }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      label={t(`matches.result.modes.${getResultFormMode(match)}`)}
+      disabled={disabled}
+      onPress={() => navigation.navigate(Routes.SUBMIT_RESULT, { matchId: match.id })}
+    />
+  );
+}
+
+function ShareButton({ match }) {
+  const { t } = useTranslation();
+  const { shareMatch } = useMatchSharing(match);
+
+  if (match.result) {
+    return <ShareResultButton match={match} />;
+  }
+
+  return (
+    <Button
+      label={t('matches.share.match')}
+      icon="share-variant-outline"
+      variant={match.status === MatchStatus.SCHEDULED ? 'primary' : 'tonal'}
+      onPress={shareMatch}
+    />
+  );
+}

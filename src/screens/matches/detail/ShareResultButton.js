@@ -1,0 +1,48 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TappaWordmark } from '../../../components/TappaWordmark';
+import { Button, Card, HeroSurface, Sheet } from '../../../components/ui';
+import { useStyles } from '../../../theme';
+import { useMatchSharing } from '../useMatchSharing';
+import { ResultHero } from './ResultHero';
+
+/** Previews the result's image in a sheet, from which it is captured and shared. */
+export function ShareResultButton({ match }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const { shareResult } = useMatchSharing(match);
+  const imageRef = useRef(null);
+  const [isPreviewVisible, setIsPreviewVisible] = useState(false);
+
+  async function shareImage() {
+    await shareResult(imageRef);
+    setIsPreviewVisible(false);
+  }
+
+  return (
+    <>
+      <Button label={t('matches.share.result')} icon="share-variant-outline" onPress={() => setIsPreviewVisible(true)} />
+      <Sheet isVisible={isPreviewVisible} title={t('matches.share.result')} onClose={() => setIsPreviewVisible(false)}>
+        {/* The card rounds only the preview: the captured view keeps square, opaque corners. */}
+        <Card variant="filled" isPadded={false} style={styles.preview}>
+          <HeroSurface ref={imageRef} collapsable={false} style={styles.image}>
+            <ResultHero match={match} />
+            <View style={styles.wordmark}>
+              <TappaWordmark />
+            </View>
+          </HeroSurface>
+        </Card>
+        <Button label={t('matches.share.image')} icon="image-outline" onPress={shareImage} />
+      </Sheet>
+    </>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    preview: { marginBottom: spacing.lg },
+    image: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xxl },
+    wordmark: { alignItems: 'center' },
+  });

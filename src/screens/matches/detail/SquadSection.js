@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { InlineNote, SectionHeader, StatusBadge } from '../../../components/ui';
+import { useSignedInUser } from '../../../hooks/useSignedInUser';
+import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
+import { MatchAction } from '../../../services/api';
+import { useStyles } from '../../../theme';
+import { AVAILABILITY_STATES } from '../availabilityStates';
+import { MatchActionButton } from '../MatchActionButton';
+import { isActionAllowed } from '../matchSelectors';
+import { MarkableSquadItem, SquadItem } from './squadItems';
+
+export function SquadSection({ match }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const restriction = useWriteRestriction();
+  const { squad } = match.ownSide;
+  const canMark = isActionAllowed(match, MatchAction.MARK_AVAILABILITY);
+
+  return (
+    <View>
+      <SectionHeader
+        title={t('matches.squad.title')}
+        trailing={isActionAllowed(match, MatchAction.REMIND_SQUAD) && <Reminder match={match} />}
+      />
+      <View style={styles.counts}>
+        {AVAILABILITY_STATES.map(({ key, value, tone }) => (
+          <StatusBadge
+            key={key}
+            tone={tone}
+            label={t(`matches.squad.counts.${key}`, {
+              playerCount: squad.filter(({ available }) => available === value).length,
+            })}
+          />
+        ))}
+      </View>
+      {canMark && <InlineNote>{restriction ?? t('matches.squad.markHint')}</InlineNote>}
+      {squad.map(squadPlayer => canMark ? <MarkableSquadItem key={squadPlayer.player.id} match={match} squadPlayer={squadPlayer} /> : <SquadItem key={squadPlayer.player.id} squadPlayer={squadPlayer} />)}
+    </View>
+  );
+}
+
+function Reminder({ match }) {
+  const { t } = useTranslation();
+  const user = useSignedInUser();
+  const { squad, nextReminderAt } = match.ownSide;
+  const hasRecipients = squad.some(({ player, available }) => available === null && player.id !== user.id);
+
+  if (!hasRecipients) {
+    return null;
+  }
+  if (nextReminderAt) {
+    return <InlineNote icon="bell-check-outline">{t('matches.squad.reminded')}</InlineNote>;
+  }
+  return <MatchActionButton match={match} action={MatchAction.REMIND_SQUAD} variant="text" />;
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.iconGap, marginBottom: spacing.sm },
+  });

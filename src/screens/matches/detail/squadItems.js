@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { PlayerListItem } from '../../../components/PlayerListItem';
+import { Icon, Spinner } from '../../../components/ui';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { Routes } from '../../../navigation/routes';
+import { api } from '../../../services/api';
+import { getAvailabilityState } from '../availabilityStates';
+import { getWriteArgs } from '../matchSelectors';
+
+/** A squad player and their availability. Remaining props go to `PlayerListItem`. */
+export function SquadItem({ squadPlayer: { player, available }, isBusy, ...itemProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { key, icon, color } = getAvailabilityState(available);
+
+  return (
+    <PlayerListItem
+      player={player}
+      detail={t(`matches.squad.states.${key}`)}
+      trailing={isBusy ? <Spinner /> : <Icon name={icon} size="lg" color={color} />}
+      onOpenProfile={() => navigation.push(Routes.PLAYER_PROFILE, { playerId: player.id })}
+      {...itemProps}
+    />
+  );
+}
+
+/** A `SquadItem` that a captain presses to mark the player in or out. */
+export function MarkableSquadItem({ match, squadPlayer }) {
+  const mark = useWriteAction(api.endpoints.markAvailability);
+  const { player, available } = squadPlayer;
+
+  return (
+    <SquadItem
+      squadPlayer={squadPlayer}
+      role="checkbox"
+      aria-checked={available === true}
+      isBusy={mark.isBusy}
+      disabled={mark.isDisabled || mark.isBusy}
+      onPress={() => mark.run({ ...getWriteArgs(match), playerId: player.id, body: { available: !available } })}
+    />
+  );
+}

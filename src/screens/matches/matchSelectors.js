@@ -1,0 +1,35 @@
+import { getMatchSides } from '../../utils/matches';
+
+export function isActionAllowed(match, action) {
+  return match.allowedActions.includes(action);
+}
+
+export function getClub(match, clubId) {
+  return getMatchSides(match, clubId).club;
+}
+
+/** Requires `match.ownSide`. */
+export function getOpponent(match) {
+  return getMatchSides(match, match.ownSide.clubId).opponent;
+}
+
+/** Returns the path parameters of every write to `match`. Requires `match.ownSide`. */
+export function getWriteArgs(match) {
+  return { matchId: match.id, clubId: match.ownSide.clubId };
+}
+
+export function findOwnSubmission({ ownSide }) {
+  return ownSide.submissions.find(({ clubId }) => clubId === ownSide.clubId);
+}
+
+export function findOpponentSubmission({ ownSide }) {
+  return ownSide.submissions.find(({ clubId }) => clubId !== ownSide.clubId);
+}
+
+/** @returns {'submit' | 'confirm' | 'correct'} The purpose of the result form for the viewer. */
+export function getResultFormMode(match) {
+  if (findOwnSubmission(match)) {
+    return 'correct';
+  }
+  return findOpponentSubmission(match) ? 'confirm' : 'submit';
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { AvailabilityButtons } from '../../../components/AvailabilityButtons';
+import { Field } from '../../../components/ui';
+import { useSignedInUser } from '../../../hooks/useSignedInUser';
+import { MatchAction } from '../../../services/api';
+import { getWriteArgs, isActionAllowed } from '../matchSelectors';
+
+/** A player's own answer. A captain marks their own row in the squad instead. */
+export function AvailabilityNotice({ match }) {
+  const { t } = useTranslation();
+  const user = useSignedInUser();
+  const { available, isCaptain, squad } = match.ownSide;
+  const canAnswer = isActionAllowed(match, MatchAction.ANSWER_AVAILABILITY);
+  const isMarked = squad.some(({ player, isMarkedByCaptain }) => player.id === user.id && isMarkedByCaptain);
+
+  if (isCaptain || (!canAnswer && available === null)) {
+    return null;
+  }
+
+  return (
+    <Field
+      label={available === null ? t('matches.squad.question') : undefined}
+      hint={isMarked ? t('matches.squad.markedByCaptain') : undefined}
+      hintIcon="lock-outline"
+    >
+      <AvailabilityButtons {...getWriteArgs(match)} available={available} canAnswer={canAnswer} />
+    </Field>
+  );
+}

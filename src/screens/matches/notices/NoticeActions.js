@@ -1,0 +1,26 @@
+import { RestrictionNote } from '../../../components/form';
+import { ButtonRow } from '../../../components/ui';
+import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
+import { MatchActionButton } from '../MatchActionButton';
+import { isActionAllowed } from '../matchSelectors';
+
+/** Shows those `buttons`, each the props of a `MatchActionButton`, that the server allows. */
+export function NoticeActions({ match, buttons }) {
+  const restriction = useWriteRestriction();
+  const allowedButtons = buttons.filter(({ action }) => isActionAllowed(match, action));
+
+  if (allowedButtons.length === 0) {
+    return null;
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        {allowedButtons.map(buttonProps => (
+          <MatchActionButton key={buttonProps.action} match={match} {...buttonProps} />
+        ))}
+      </ButtonRow>
+      <RestrictionNote restriction={restriction} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { AvatarStack } from '../../../components/AvatarStack';
+import { Card, Field, IconTile, ThemedText } from '../../../components/ui';
+import { useStyles } from '../../../theme';
+import { AttendanceSheet } from './AttendanceSheet';
+import { listSelectedPlayers } from './resultValues';
+
+/** `value` holds the ids of the players of `squad` who played. */
+export function AttendanceField({ squad, value, onChange, error }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const attendees = listSelectedPlayers(squad, value);
+  const isEmpty = attendees.length === 0;
+  const label = t('matches.attendance.label');
+  const summary = isEmpty ? t('matches.attendance.empty') : t('cricket.playerCount', { count: attendees.length });
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <Field label={label} error={error} hint={isEmpty ? t('matches.attendance.emptyHint') : undefined}>
+      <Card aria-label={label} aria-valuetext={summary} onPress={openSheet} style={styles.card}>
+        {isEmpty ? <IconTile icon="account-group-outline" tone="neutral" /> : <AvatarStack players={attendees} />}
+        <ThemedText variant="rowTitle" style={styles.summary}>
+          {summary}
+        </ThemedText>
+        <ThemedText variant="bodySmall" weight="bold" color="primary">
+          {t('common.edit')}
+        </ThemedText>
+      </Card>
+      <AttendanceSheet
+        isVisible={isSheetVisible}
+        players={squad.map(({ player }) => player)}
+        selectedIds={attendees.map(({ id }) => id)}
+        onChange={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </Field>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+    summary: { flex: 1 },
+  });

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PlayerListItem } from '../../../components/PlayerListItem';
+import { Button, CheckMark, Sheet, StatusBadge } from '../../../components/ui';
+import { useStyles } from '../../../theme';
+
+export function AttendanceSheet({ isVisible, players, selectedIds, onChange, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+  const areAllSelected = selectedIds.length === players.length;
+
+  function togglePlayer(playerId) {
+    onChange(selectedIds.includes(playerId) ? selectedIds.filter(id => id !== playerId) : [...selectedIds, playerId]);
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title={t('matches.attendance.label')} onClose={onClose}>
+      <View style={styles.toolbar}>
+        <StatusBadge label={t('matches.attendance.selected', { selectedCount: selectedIds.length, totalCount: players.length })} />
+        <Button
+          label={areAllSelected ? t('matches.attendance.clear') : t('matches.attendance.selectAll')}
+          variant="text"
+          size="small"
+          onPress={() => onChange(areAllSelected ? [] : players.map(({ id }) => id))}
+        />
+      </View>
+      {players.map(player => (
+        <PlayerListItem
+          key={player.id}
+          player={player}
+          role="checkbox"
+          aria-checked={selectedIds.includes(player.id)}
+          trailing={<CheckMark isChecked={selectedIds.includes(player.id)} />}
+          onPress={() => togglePlayer(player.id)}
+        />
+      ))}
+      <Button label={t('common.done')} onPress={onClose} style={styles.doneButton} />
+    </Sheet>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    doneButton: { marginTop: spacing.md },
+  });
