@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage, getFieldErrorMessage } from '../services/api';
+import { useConfirmation } from './useConfirmation';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFeedback } from './useFeedback';
 import { useFormDraft } from './useFormDraft';
@@ -28,14 +29,24 @@ function setServerErrors(form, error) {
  * @param {object} options.defaultValues
  * @param {(values: object, idempotencyHeader: object) => Promise<object>} options.onSubmit
  *   Sends the request and rejects with an `ApiError`, as a mutation's `unwrap()` does.
+ * @param {(values: object) => object | null} [options.getConfirmation] Returns the dialog to show
+ *   before valid `values` are sent, if any; see `useConfirmation`.
  * @param {(response: object, values: object) => void} [options.onSuccess]
  * @param {string} [options.successMessage]
  * @param {string} [options.draftKey] Stores the values, which must be JSON, until they are saved,
  *   and asks before discarding them.
  */
-export function useSubmitForm({ defaultValues, onSubmit, onSuccess, successMessage, draftKey }) {
+export function useSubmitForm({
+  defaultValues,
+  onSubmit,
+  getConfirmation,
+  onSuccess,
+  successMessage,
+  draftKey,
+}) {
   const form = useForm({ defaultValues, mode: 'onTouched' });
   const { isDirty, isSubmitting } = form.formState;
+  const requestConfirmation = useConfirmation();
   const sendIdempotently = useIdempotentRequest();
   const { showSuccess, showError } = useFeedback();
   const { discardDraft } = useFormDraft(form, draftKey);
@@ -61,8 +72,13 @@ export function useSubmitForm({ defaultValues, onSubmit, onSuccess, successMessa
     showError();
   }
 
-  function sendValues(values) {
-    return sendIdempotently(values, header => onSubmit(values, header)).then(
+  async function sendValues(values) {
+    const confirmation = getConfirmation?.(values);
+    if (confirmation && !(await requestConfirmation(confirmation))) {
+      return;
+    }
+
+    await sendIdempotently(values, header => onSubmit(values, header)).then(
       response => handleSuccess(response, values),
       handleFailure,
     );

@@ -1,4 +1,5 @@
 export { FormField } from './FormField';
+export { FormPlaceholder } from './FormPlaceholder';
 export { FormTextField } from './FormTextField';
 export { RestrictionNote } from './RestrictionNote';
 export { SubmitButton } from './SubmitButton';

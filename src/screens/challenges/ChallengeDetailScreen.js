@@ -7,6 +7,7 @@ import { NavigationHeader, Screen } from '../../components/ui';
 import { VenueMapCard } from '../../components/VenueMapCard';
 import { useGetChallengeQuery } from '../../services/api';
 import { useStyles } from '../../theme';
+import { buildVenueValue } from '../../utils/terms';
 import { AuthorNote } from './detail/AuthorNote';
 import { ChallengeActionBar } from './detail/ChallengeActionBar';
 import { ChallengeBanner } from './detail/ChallengeBanner';
@@ -14,7 +15,6 @@ import { ChallengeHeader } from './detail/ChallengeHeader';
 import { ChallengeHero } from './detail/ChallengeHero';
 import { RelatedLinks } from './detail/RelatedLinks';
 import { TermsCard } from './detail/TermsCard';
-import { buildVenueValue } from './termValues';
 
 export function ChallengeDetailScreen({ route }) {
   const { t } = useTranslation();

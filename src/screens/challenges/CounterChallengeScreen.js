@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitButton } from '../../components/form';
+import { FormPlaceholder, SubmitButton } from '../../components/form';
 import { QueryView } from '../../components/query';
 import { Banner, FormLayout, NavigationHeader, Screen } from '../../components/ui';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { Routes } from '../../navigation/routes';
 import { useCounterChallengeMutation, useGetChallengeQuery } from '../../services/api';
-import { FormPlaceholder } from './form/FormPlaceholder';
 import { TermFields } from './form/TermFields';
 import { buildTermsRequest, buildTermValues } from './termValues';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { FormPlaceholder } from '../../components/form';
 import { NavigationHeader, Screen } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
 import { useGetChallengeDefaultsQuery } from '../../services/api';
 import { CaptainsOnlyView } from './CaptainsOnlyView';
-import { FormPlaceholder } from './form/FormPlaceholder';
 import { PostChallengeForm } from './form/PostChallengeForm';
 
 export function PostChallengeScreen({ route }) {

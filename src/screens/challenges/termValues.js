@@ -1,8 +1,5 @@
+import { buildVenueRequest, buildVenueValue } from '../../utils/terms';
 import { parseWholeNumber } from '../../utils/validation';
-
-export function buildVenueValue({ venueName, venueLat, venueLng }) {
-  return { name: venueName, lat: venueLat, lng: venueLng };
-}
 
 /** Converts the API's terms to the values of the form's fields. */
 export function buildTermValues(terms) {
@@ -24,9 +21,7 @@ export function buildTermsRequest({ startAt, overs, venue, entryFeeInr, note }) 
   return {
     startAt,
     overs: parseWholeNumber(overs),
-    venueName: venue.name,
-    venueLat: venue.lat,
-    venueLng: venue.lng,
+    ...buildVenueRequest(venue),
     entryFeeInr: parseWholeNumber(normalizeEntryFee(entryFeeInr)),
     note,
   };

@@ -5,5 +5,7 @@ import { useMatchWriteAction } from './useMatchWriteAction';
 export function MatchActionButton({ match, action, textKey, ...buttonProps }) {
   const writeAction = useMatchWriteAction(match, action, textKey);
 
-  return <WriteButton action={writeAction} label={writeAction.label} size="small" {...buttonProps} />;
+  return (
+    <WriteButton action={writeAction} label={writeAction.label} size="small" {...buttonProps} />
+  );
 }

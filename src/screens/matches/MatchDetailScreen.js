@@ -64,7 +64,11 @@ function MatchOverview({ match, query, isNewlyAccepted }) {
         <MatchSections match={match} />
       </HeroLayout>
       {isActionAllowed(match, MatchAction.SHARE_PHONE) && (
-        <ContactSheet match={match} isVisible={isContactVisible} onClose={() => setIsContactVisible(false)} />
+        <ContactSheet
+          match={match}
+          isVisible={isContactVisible}
+          onClose={() => setIsContactVisible(false)}
+        />
       )}
       <MatchCelebration match={match} isNewlyAccepted={isNewlyAccepted} />
     </>

@@ -44,7 +44,10 @@ function AttendeeList({ match, query }) {
         <ClubHeader club={section.club} playerCount={section.data.length} result={match.result} />
       )}
       renderItem={({ item: player }) => (
-        <PlayerListItem player={player} onOpenProfile={() => navigation.push(Routes.PLAYER_PROFILE, { playerId: player.id })} />
+        <PlayerListItem
+          player={player}
+          onOpenProfile={() => navigation.push(Routes.PLAYER_PROFILE, { playerId: player.id })}
+        />
       )}
       stickySectionHeadersEnabled
       refreshControl={<QueryRefreshControl query={query} />}
@@ -66,7 +69,9 @@ function ClubHeader({ club, playerCount, result }) {
           badge={result && <OutcomeBadge result={result} clubId={club.id} />}
         />
       </Card>
-      {playerCount === 0 && <InlineNote icon="information-outline">{t('matches.players.empty')}</InlineNote>}
+      {playerCount === 0 && (
+        <InlineNote icon="information-outline">{t('matches.players.empty')}</InlineNote>
+      )}
     </View>
   );
 }

@@ -5,7 +5,14 @@ import { StyleSheet } from 'react-native';
 
 import { MatchListItem } from '../../components/MatchListItem';
 import { PagedList } from '../../components/query';
-import { Button, EmptyView, NavigationHeader, Screen, SegmentedTabs, StatusBadge } from '../../components/ui';
+import {
+  Button,
+  EmptyView,
+  NavigationHeader,
+  Screen,
+  SegmentedTabs,
+  StatusBadge,
+} from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
@@ -28,7 +35,12 @@ export function MyMatchesScreen() {
   return (
     <Screen>
       <NavigationHeader title={t('matches.list.title')} />
-      <SegmentedTabs options={periodOptions} value={period} onChange={setPeriod} style={styles.tabs} />
+      <SegmentedTabs
+        options={periodOptions}
+        value={period}
+        onChange={setPeriod}
+        style={styles.tabs}
+      />
       <PagedList
         query={query}
         keyExtractor={({ match }) => match.id}
@@ -84,7 +96,9 @@ function EmptyPeriodView({ period }) {
       <Button
         label={t(`matches.list.discover.${segment}`)}
         icon="compass-outline"
-        onPress={() => navigation.popTo(Routes.MAIN_TABS, { screen: Routes.DISCOVER, params: { segment } })}
+        onPress={() =>
+          navigation.popTo(Routes.MAIN_TABS, { screen: Routes.DISCOVER, params: { segment } })
+        }
       />
     </EmptyView>
   );

@@ -46,7 +46,10 @@ function useRescheduleForm(match) {
     defaultValues: { startAt: match.startAt, venue: buildVenueValue(match) },
     draftKey: `rescheduleMatch:${match.id}`,
     onSubmit: ({ startAt, venue }) =>
-      proposeReschedule({ ...getWriteArgs(match), body: { startAt, ...buildVenueRequest(venue) } }).unwrap(),
+      proposeReschedule({
+        ...getWriteArgs(match),
+        body: { startAt, ...buildVenueRequest(venue) },
+      }).unwrap(),
     onSuccess: () => navigation.popTo(Routes.MATCH_DETAIL, { matchId: match.id }),
     successMessage: t('matches.reschedule.sent'),
   });
@@ -57,7 +60,8 @@ function RescheduleForm({ match }) {
   const form = useRescheduleForm(match);
   // A change of venue alone is valid however close the start is.
   const startTimeRules = {
-    validate: startAt => Date.parse(startAt) === Date.parse(match.startAt) || START_TIME_RULES.validate(startAt),
+    validate: startAt =>
+      Date.parse(startAt) === Date.parse(match.startAt) || START_TIME_RULES.validate(startAt),
   };
 
   return (

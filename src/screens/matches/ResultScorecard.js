@@ -18,7 +18,13 @@ export function ResultScorecard({ match, result, onClubPress }) {
 
   return (
     <View style={styles.scorecard}>
-      <ThemedText role="heading" variant="headline" color="primary" align="center" style={styles.headline}>
+      <ThemedText
+        role="heading"
+        variant="headline"
+        color="primary"
+        align="center"
+        style={styles.headline}
+      >
         {result.winnerClubId ? (
           <Trans
             i18nKey="matches.scorecard.winHeadline"
@@ -69,7 +75,11 @@ function ScoreRow({ club, runs, wickets, isMuted, onPress }) {
         <ThemedText variant="score" color={isMuted ? 'onSurfaceMuted' : 'onSurface'} isTabular>
           {runs}
         </ThemedText>
-        <ThemedText variant="sectionTitle" color={isMuted ? 'onSurfaceVariant' : 'primary'} isTabular>
+        <ThemedText
+          variant="sectionTitle"
+          color={isMuted ? 'onSurfaceVariant' : 'primary'}
+          isTabular
+        >
           {`/${wickets}`}
         </ThemedText>
       </View>
@@ -81,7 +91,12 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     scorecard: { gap: spacing.sm },
     headline: { marginBottom: spacing.xs },
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingVertical: spacing.md,
+    },
     name: { flex: 1 },
     score: { flexDirection: 'row', alignItems: 'baseline' },
   });

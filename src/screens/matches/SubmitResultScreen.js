@@ -39,7 +39,9 @@ function ResultUnavailableView({ match }) {
     <FormUnavailableView
       matchId={match.id}
       title={t(`matches.result.unavailableTitles.${reason}`)}
-      message={t(`matches.result.unavailableMessages.${reason}`, { time: formatDateTime(match.resultDueAt) })}
+      message={t(`matches.result.unavailableMessages.${reason}`, {
+        time: formatDateTime(match.resultDueAt),
+      })}
     />
   );
 }

@@ -2,7 +2,13 @@
 export const AVAILABILITY_STATES = [
   { value: true, key: 'available', tone: 'primary', icon: 'check-circle', color: 'primary' },
   { value: false, key: 'unavailable', tone: 'error', icon: 'close-circle', color: 'error' },
-  { value: null, key: 'unanswered', tone: 'neutral', icon: 'circle-outline', color: 'onSurfaceMuted' },
+  {
+    value: null,
+    key: 'unanswered',
+    tone: 'neutral',
+    icon: 'circle-outline',
+    color: 'onSurfaceMuted',
+  },
 ];
 
 export function getAvailabilityState(available) {

@@ -31,7 +31,10 @@ export function useMatchSharing(match) {
   function shareMatch() {
     return match.result
       ? shareResult()
-      : shareLines([t(`matches.share.headlines.${match.status}`, values), formatTermsMessage(match)]);
+      : shareLines([
+          t(`matches.share.headlines.${match.status}`, values),
+          formatTermsMessage(match),
+        ]);
   }
 
   function shareAcceptance() {

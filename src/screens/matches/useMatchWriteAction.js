@@ -13,7 +13,11 @@ const ACTION_OPTIONS = {
   [MatchAction.CANCEL]: { endpoint: endpoints.cancelMatch, hasDialog: true, isDestructive: true },
   [MatchAction.CLAIM_NO_SHOW]: { endpoint: endpoints.claimNoShow, hasDialog: true },
   [MatchAction.WITHDRAW_NO_SHOW_CLAIM]: { endpoint: endpoints.withdrawNoShowClaim },
-  [MatchAction.ADMIT_NO_SHOW]: { endpoint: endpoints.admitNoShow, hasDialog: true, isDestructive: true },
+  [MatchAction.ADMIT_NO_SHOW]: {
+    endpoint: endpoints.admitNoShow,
+    hasDialog: true,
+    isDestructive: true,
+  },
   [MatchAction.DENY_NO_SHOW]: { endpoint: endpoints.denyNoShow, hasDialog: true },
   [MatchAction.PROPOSE_CALL_OFF]: { endpoint: endpoints.proposeCallOff, hasDialog: true },
   [MatchAction.ACCEPT_PROPOSAL]: { endpoint: endpoints.acceptProposal, hasDialog: true },

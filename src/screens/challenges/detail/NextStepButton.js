@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
 import { ChallengeStatus } from '../../../services/api';
+import { pickTerms } from '../../../utils/terms';
 import { PostChallengeButton } from '../PostChallengeButton';
 import { useChallengeSharing } from './useChallengeSharing';
-
-function pickTerms({ startAt, overs, ballType, venueName, venueLat, venueLng, entryFeeInr }) {
-  return { startAt, overs, ballType, venueName, venueLat, venueLng, entryFeeInr };
-}
 
 /** The way forward from a challenge on which the viewer cannot act. */
 export function NextStepButton({ challenge, actingClub }) {

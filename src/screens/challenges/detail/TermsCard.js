@@ -1,15 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { TermRow } from '../../../components/TermRow';
 import { Card, SectionHeader } from '../../../components/ui';
 import { useStyles } from '../../../theme';
 import { formatDistance, joinDetails } from '../../../utils/formatters';
-import { formatTerms } from './formatTerms';
-import { TermRow } from './TermRow';
-
-function isVenueMoved({ parent, venueLat, venueLng }) {
-  return parent !== null && (parent.venueLat !== venueLat || parent.venueLng !== venueLng);
-}
+import { formatTerms, isVenueMoved } from '../../../utils/terms';
 
 export function TermsCard({ challenge }) {
   const { t } = useTranslation();
@@ -49,7 +45,7 @@ export function TermsCard({ challenge }) {
           )}
           value={terms.venue}
           previousValue={previousTerms.venue}
-          isChanged={isVenueMoved(challenge)}
+          isChanged={isVenueMoved(challenge.parent ?? challenge, challenge)}
         />
         <TermRow
           icon="currency-inr"

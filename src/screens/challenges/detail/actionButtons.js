@@ -7,7 +7,7 @@ import { useWriteAction } from '../../../hooks/useWriteAction';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { Routes } from '../../../navigation/routes';
 import { api } from '../../../services/api';
-import { formatTerms } from './formatTerms';
+import { formatTerms } from '../../../utils/terms';
 import { getChallengeKind } from './getChallengeKind';
 
 export function AcceptButton({ challenge, actingClub: { club, acceptWarnings } }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useShareLink } from '../../../hooks/useShareLink';
 import { buildChallengeLink } from '../../../utils/links';
-import { formatTerms } from './formatTerms';
+import { formatTerms, formatTermsMessage } from '../../../utils/terms';
 import { getChallengeKind } from './getChallengeKind';
 
 export function useChallengeSharing(challenge) {
@@ -11,14 +11,13 @@ export function useChallengeSharing(challenge) {
   const link = buildChallengeLink(challenge.id);
   const values = {
     ...formatTerms(challenge),
-    ball: t(`challenges.terms.balls.${challenge.ballType}`),
     club: challenge.fromClub.name,
     opponent: challenge.toClub?.name,
   };
 
   function shareTerms() {
     const headline = t(`challenges.share.headlines.${getChallengeKind(challenge)}`, values);
-    shareLink({ text: `${headline}\n${t('challenges.share.terms', values)}`, link });
+    shareLink({ text: `${headline}\n${formatTermsMessage(challenge)}`, link });
   }
 
   function shareCancellation() {

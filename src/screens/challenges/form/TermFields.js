@@ -1,16 +1,16 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ClubVenueField } from '../../../components/ClubVenueField';
 import { FormField, FormTextField } from '../../../components/form';
-import { VenueField } from '../../../components/places';
 import { StartTimeField } from '../../../components/StartTimeField';
 import { Banner } from '../../../components/ui';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { limits, useGetChallengeDefaultsQuery } from '../../../services/api';
+import { limits } from '../../../services/api';
 import { formatEntryFee } from '../../../utils/formatters';
 import { isExpiringSoon, isStartTooSoon, START_TIME_RULES } from '../../../utils/startTimes';
 import { createTextRules, createWholeNumberRules } from '../../../utils/validation';
-import { buildVenueValue, normalizeEntryFee } from '../termValues';
+import { normalizeEntryFee } from '../termValues';
 import { OversField } from './OversField';
 
 const { entryFeeInr: ENTRY_FEE_LIMIT, note: NOTE_LIMIT } = limits.ChallengeRequest;
@@ -18,7 +18,6 @@ const { entryFeeInr: ENTRY_FEE_LIMIT, note: NOTE_LIMIT } = limits.ChallengeReque
 /** The fields that a challenge and a counter share. `clubId` selects the recent venues. */
 export function TermFields({ control, clubId, ballField }) {
   const { t } = useTranslation();
-  const { currentData: defaults } = useGetChallengeDefaultsQuery({ clubId });
 
   return (
     <>
@@ -26,14 +25,7 @@ export function TermFields({ control, clubId, ballField }) {
       <ExpiryWarning control={control} />
       <OversField control={control} />
       {ballField}
-      <FormField
-        as={VenueField}
-        control={control}
-        name="venue"
-        label={t('challenges.terms.venue')}
-        recentVenues={defaults?.recentVenues.map(buildVenueValue)}
-        rules={{ required: t('places.venueRequired') }}
-      />
+      <ClubVenueField control={control} clubId={clubId} />
       <EntryFeeField control={control} />
       <FormTextField
         control={control}

@@ -26,7 +26,12 @@ export function ContactCard({ contact: { player, phone }, onOpenUrl }) {
           size="small"
           onPress={() => onOpenUrl(buildWhatsAppUrl(phone))}
         />
-        <Button label={t('matches.contact.call')} icon="phone" size="small" onPress={() => onOpenUrl(`tel:${phone}`)} />
+        <Button
+          label={t('matches.contact.call')}
+          icon="phone"
+          size="small"
+          onPress={() => onOpenUrl(`tel:${phone}`)}
+        />
       </ButtonRow>
     </Card>
   );

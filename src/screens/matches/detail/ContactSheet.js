@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { RestrictionNote, WriteButton } from '../../../components/form';
 import { Banner, Sheet, ThemedText } from '../../../components/ui';
-import { useFeedback } from '../../../hooks/useFeedback';
-import { useServices } from '../../../hooks/useServices';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { api } from '../../../services/api';
@@ -17,8 +16,7 @@ import { ContactCard } from './ContactCard';
 export function ContactSheet({ match, isVisible, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { links } = useServices();
-  const { showError } = useFeedback();
+  const openUrl = useOpenUrl(t('matches.contact.openFailed'));
   const { phone } = useSignedInUser();
   const { isPhoneShared, opponentContacts } = match.ownSide;
   const hasContacts = opponentContacts.length > 0;
@@ -33,19 +31,23 @@ export function ContactSheet({ match, isVisible, onClose }) {
     setSharing.run({ ...getWriteArgs(match), body: { isShared: !isPhoneShared } });
   }
 
-  function openUrl(url) {
+  function openContactApp(url) {
     onClose();
-    links.openUrl(url).catch(() => showError(t('matches.contact.openFailed')));
+    openUrl(url);
   }
 
   return (
     <Sheet isVisible={isVisible} title={t('matches.contact.title')} onClose={onClose}>
       <View style={styles.content}>
         {opponentContacts.map(contact => (
-          <ContactCard key={contact.player.id} contact={contact} onOpenUrl={openUrl} />
+          <ContactCard key={contact.player.id} contact={contact} onOpenUrl={openContactApp} />
         ))}
         {!hasContacts && (
-          <Banner tone="neutral" icon="phone-off-outline" message={t('matches.contact.empty', values)} />
+          <Banner
+            tone="neutral"
+            icon="phone-off-outline"
+            message={t('matches.contact.empty', values)}
+          />
         )}
         <View style={styles.consent}>
           <ThemedText weight="bold">{t(`matches.contact.consentTitles.${visibility}`)}</ThemedText>

@@ -54,7 +54,12 @@ function WinCount({ club, count, isMirrored = false }) {
       aria-label={t('matches.headToHead.winCount', { club: club.name, count })}
       style={[styles.side, isMirrored && styles.mirrored]}
     >
-      <ThemedText variant="rowTitle" align={isMirrored ? 'right' : 'left'} numberOfLines={2} style={styles.name}>
+      <ThemedText
+        variant="rowTitle"
+        align={isMirrored ? 'right' : 'left'}
+        numberOfLines={2}
+        style={styles.name}
+      >
         {club.name}
       </ThemedText>
       <ThemedText variant="sectionTitle" isTabular>

@@ -23,7 +23,12 @@ export function MatchFooter({ match, onContactPress }) {
       <ButtonRow>
         {canRematch && <RematchButton match={match} disabled={restriction !== null} />}
         {canContact && !canRematch && (
-          <Button label={t('matches.contact.open')} icon="phone-outline" variant="tonal" onPress={onContactPress} />
+          <Button
+            label={t('matches.contact.open')}
+            icon="phone-outline"
+            variant="tonal"
+            onPress={onContactPress}
+          />
         )}
         {canSubmitResult ? (
           <ResultFormButton match={match} disabled={restriction !== null} />

@@ -15,7 +15,9 @@ export function MatchHeader({ match, onContactPress }) {
       actions={
         <>
           <IconButton icon="share-variant-outline" label={t('common.share')} onPress={shareMatch} />
-          {match.ownSide?.isCaptain && <CaptainMenu match={match} onContactPress={onContactPress} />}
+          {match.ownSide?.isCaptain && (
+            <CaptainMenu match={match} onContactPress={onContactPress} />
+          )}
         </>
       }
     />
@@ -33,7 +35,11 @@ function CaptainMenu({ match, onContactPress }) {
 
   return (
     <>
-      <IconButton icon="dots-vertical" label={t('common.moreOptions')} onPress={() => setIsVisible(true)} />
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.moreOptions')}
+        onPress={() => setIsVisible(true)}
+      />
       <ActionMenuSheet
         isVisible={isVisible}
         title={t('matches.menu.title')}

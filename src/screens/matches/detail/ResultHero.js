@@ -24,7 +24,11 @@ export function ResultHero({ match, onClubPress }) {
           {joinDetails(formatDate(match.startAt), venue)}
         </ThemedText>
         <ThemedText variant="subtitle" color="onSurfaceMuted" align="center">
-          {joinDetails(overs, t(`challenges.terms.balls.${match.ballType}`), t('matches.scorecard.entryFee', { fee }))}
+          {joinDetails(
+            overs,
+            t(`challenges.terms.balls.${match.ballType}`),
+            t('matches.scorecard.entryFee', { fee }),
+          )}
         </ThemedText>
       </View>
     </>

@@ -23,8 +23,16 @@ export function ShareResultButton({ match }) {
 
   return (
     <>
-      <Button label={t('matches.share.result')} icon="share-variant-outline" onPress={() => setIsPreviewVisible(true)} />
-      <Sheet isVisible={isPreviewVisible} title={t('matches.share.result')} onClose={() => setIsPreviewVisible(false)}>
+      <Button
+        label={t('matches.share.result')}
+        icon="share-variant-outline"
+        onPress={() => setIsPreviewVisible(true)}
+      />
+      <Sheet
+        isVisible={isPreviewVisible}
+        title={t('matches.share.result')}
+        onClose={() => setIsPreviewVisible(false)}
+      >
         {/* The card rounds only the preview: the captured view keeps square, opaque corners. */}
         <Card variant="filled" isPadded={false} style={styles.preview}>
           <HeroSurface ref={imageRef} collapsable={false} style={styles.image}>

@@ -36,7 +36,13 @@ export function SquadSection({ match }) {
         ))}
       </View>
       {canMark && <InlineNote>{restriction ?? t('matches.squad.markHint')}</InlineNote>}
-      {squad.map(squadPlayer => canMark ? <MarkableSquadItem key={squadPlayer.player.id} match={match} squadPlayer={squadPlayer} /> : <SquadItem key={squadPlayer.player.id} squadPlayer={squadPlayer} />)}
+      {squad.map(squadPlayer =>
+        canMark ? (
+          <MarkableSquadItem key={squadPlayer.player.id} match={match} squadPlayer={squadPlayer} />
+        ) : (
+          <SquadItem key={squadPlayer.player.id} squadPlayer={squadPlayer} />
+        ),
+      )}
     </View>
   );
 }
@@ -45,7 +51,9 @@ function Reminder({ match }) {
   const { t } = useTranslation();
   const user = useSignedInUser();
   const { squad, nextReminderAt } = match.ownSide;
-  const hasRecipients = squad.some(({ player, available }) => available === null && player.id !== user.id);
+  const hasRecipients = squad.some(
+    ({ player, available }) => available === null && player.id !== user.id,
+  );
 
   if (!hasRecipients) {
     return null;
@@ -58,5 +66,10 @@ function Reminder({ match }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.iconGap, marginBottom: spacing.sm },
+    counts: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: spacing.iconGap,
+      marginBottom: spacing.sm,
+    },
   });

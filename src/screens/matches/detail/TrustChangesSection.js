@@ -19,7 +19,10 @@ export function TrustChangesSection({ match }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const clubChanges = [match.homeClub, match.awayClub]
-    .map(club => ({ club, change: match.trustScoreChanges.find(({ clubId }) => clubId === club.id) }))
+    .map(club => ({
+      club,
+      change: match.trustScoreChanges.find(({ clubId }) => clubId === club.id),
+    }))
     .filter(({ change }) => change);
 
   return (
@@ -58,7 +61,13 @@ function TrustChangeCard({ club, change }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     cards: { flexDirection: 'row', gap: spacing.sm },
-    card: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.iconGap },
+    card: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: spacing.iconGap,
+    },
     score: { flexGrow: 1 },
     note: { marginTop: spacing.sm },
   });

@@ -38,7 +38,9 @@ export function MarkableSquadItem({ match, squadPlayer }) {
       aria-checked={available === true}
       isBusy={mark.isBusy}
       disabled={mark.isDisabled || mark.isBusy}
-      onPress={() => mark.run({ ...getWriteArgs(match), playerId: player.id, body: { available: !available } })}
+      onPress={() =>
+        mark.run({ ...getWriteArgs(match), playerId: player.id, body: { available: !available } })
+      }
     />
   );
 }

@@ -12,7 +12,9 @@ export function AvailabilityNotice({ match }) {
   const user = useSignedInUser();
   const { available, isCaptain, squad } = match.ownSide;
   const canAnswer = isActionAllowed(match, MatchAction.ANSWER_AVAILABILITY);
-  const isMarked = squad.some(({ player, isMarkedByCaptain }) => player.id === user.id && isMarkedByCaptain);
+  const isMarked = squad.some(
+    ({ player, isMarkedByCaptain }) => player.id === user.id && isMarkedByCaptain,
+  );
 
   if (isCaptain || (!canAnswer && available === null)) {
     return null;

@@ -8,7 +8,9 @@ export function DisputeDeadlineNote({ match }) {
 
   return (
     <InlineNote icon="clock-outline">
-      {t('matches.resultStatus.disputeDeadline', { deadline: formatDateTime(match.nextTransitionAt) })}
+      {t('matches.resultStatus.disputeDeadline', {
+        deadline: formatDateTime(match.nextTransitionAt),
+      })}
     </InlineNote>
   );
 }

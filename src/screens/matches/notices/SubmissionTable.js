@@ -41,8 +41,16 @@ export function SubmissionTable({ match }) {
       <View style={styles.row}>
         <View style={styles.cell} />
         {submissions.map(submission => (
-          <ThemedText key={submission.clubId} variant="overline" color="onSurfaceMuted" align="right" style={styles.cell}>
-            {submission.clubId === clubId ? t('matches.submissions.own') : t('matches.submissions.opponent')}
+          <ThemedText
+            key={submission.clubId}
+            variant="overline"
+            color="onSurfaceMuted"
+            align="right"
+            style={styles.cell}
+          >
+            {submission.clubId === clubId
+              ? t('matches.submissions.own')
+              : t('matches.submissions.opponent')}
           </ThemedText>
         ))}
       </View>
@@ -70,7 +78,12 @@ function SubmissionRow({ label, values, isDifferent }) {
     >
       <View style={[styles.cell, styles.labelCell]}>
         {isDifferent && <Icon name="alert-circle" size="xs" color="warning" />}
-        <ThemedText variant="subtitle" color="onSurfaceVariant" numberOfLines={2} style={styles.cell}>
+        <ThemedText
+          variant="subtitle"
+          color="onSurfaceVariant"
+          numberOfLines={2}
+          style={styles.cell}
+        >
           {label}
         </ThemedText>
       </View>
@@ -94,7 +107,12 @@ function SubmissionRow({ label, values, isDifferent }) {
 const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     table: { gap: spacing.xs },
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.md },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.md,
+    },
     valueRow: {
       minHeight: sizes.smallButton,
       paddingVertical: spacing.xs,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AvatarStack } from '../../../components/AvatarStack';
 import { Card, Field, IconTile, ThemedText } from '../../../components/ui';
@@ -16,17 +16,27 @@ export function AttendanceField({ squad, value, onChange, error }) {
   const attendees = listSelectedPlayers(squad, value);
   const isEmpty = attendees.length === 0;
   const label = t('matches.attendance.label');
-  const summary = isEmpty ? t('matches.attendance.empty') : t('cricket.playerCount', { count: attendees.length });
-
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
+  const summary = isEmpty
+    ? t('matches.attendance.empty')
+    : t('cricket.playerCount', { count: attendees.length });
 
   return (
-    <Field label={label} error={error} hint={isEmpty ? t('matches.attendance.emptyHint') : undefined}>
-      <Card aria-label={label} aria-valuetext={summary} onPress={openSheet} style={styles.card}>
-        {isEmpty ? <IconTile icon="account-group-outline" tone="neutral" /> : <AvatarStack players={attendees} />}
+    <Field
+      label={label}
+      error={error}
+      hint={isEmpty ? t('matches.attendance.emptyHint') : undefined}
+    >
+      <Card
+        aria-label={label}
+        aria-valuetext={summary}
+        onPress={() => setIsSheetVisible(true)}
+        style={styles.card}
+      >
+        {isEmpty ? (
+          <IconTile icon="account-group-outline" tone="neutral" />
+        ) : (
+          <AvatarStack players={attendees} />
+        )}
         <ThemedText variant="rowTitle" style={styles.summary}>
           {summary}
         </ThemedText>
@@ -47,6 +57,11 @@ export function AttendanceField({ squad, value, onChange, error }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+    card: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingVertical: spacing.md,
+    },
     summary: { flex: 1 },
   });

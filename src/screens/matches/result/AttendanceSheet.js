@@ -11,13 +11,22 @@ export function AttendanceSheet({ isVisible, players, selectedIds, onChange, onC
   const areAllSelected = selectedIds.length === players.length;
 
   function togglePlayer(playerId) {
-    onChange(selectedIds.includes(playerId) ? selectedIds.filter(id => id !== playerId) : [...selectedIds, playerId]);
+    onChange(
+      selectedIds.includes(playerId)
+        ? selectedIds.filter(id => id !== playerId)
+        : [...selectedIds, playerId],
+    );
   }
 
   return (
     <Sheet isVisible={isVisible} title={t('matches.attendance.label')} onClose={onClose}>
       <View style={styles.toolbar}>
-        <StatusBadge label={t('matches.attendance.selected', { selectedCount: selectedIds.length, totalCount: players.length })} />
+        <StatusBadge
+          label={t('matches.attendance.selected', {
+            selectedCount: selectedIds.length,
+            totalCount: players.length,
+          })}
+        />
         <Button
           label={areAllSelected ? t('matches.attendance.clear') : t('matches.attendance.selectAll')}
           variant="text"

@@ -16,7 +16,13 @@ export function OpponentResultCard({ match, submission, onEdit }) {
         {t('matches.result.sentBy', { opponent: getOpponent(match).name })}
       </ThemedText>
       <ResultScorecard match={match} result={submission} />
-      <Button label={t('matches.result.change')} icon="pencil-outline" variant="text" size="small" onPress={onEdit} />
+      <Button
+        label={t('matches.result.change')}
+        icon="pencil-outline"
+        variant="text"
+        size="small"
+        onPress={onEdit}
+      />
     </HeroCard>
   );
 }

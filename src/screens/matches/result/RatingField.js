@@ -6,7 +6,10 @@ import { useServices } from '../../../hooks/useServices';
 import { limits } from '../../../services/api';
 import { useStyles } from '../../../theme';
 
-const RATINGS = Array.from({ length: limits.SubmissionRequest.opponentSportsmanship.maximum }, (_, index) => index + 1);
+const RATINGS = Array.from(
+  { length: limits.SubmissionRequest.opponentSportsmanship.maximum },
+  (_, index) => index + 1,
+);
 
 /** A row of stars. `value` is null until one is chosen. */
 export function RatingField({ label, value, onChange, error }) {
@@ -57,6 +60,16 @@ function Star({ isFilled }) {
 
 const createStyles = ({ sizes, spacing }) =>
   StyleSheet.create({
-    stars: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs, marginBottom: spacing.xs },
-    star: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+    stars: {
+      flexDirection: 'row',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      marginBottom: spacing.xs,
+    },
+    star: {
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
   });

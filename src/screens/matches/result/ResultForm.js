@@ -35,7 +35,12 @@ export function ResultForm({ match }) {
     >
       {match.ownSide.noShowClaim && <NoShowClaimWarning ownSide={match.ownSide} />}
       <ResultFields match={match} form={form} isAgreed={isAgreed} />
-      <FormField as={AttendanceField} control={form.control} name="attendedUserIds" squad={match.ownSide.squad} />
+      <FormField
+        as={AttendanceField}
+        control={form.control}
+        name="attendedUserIds"
+        squad={match.ownSide.squad}
+      />
       <FormField
         as={RatingField}
         control={form.control}
@@ -53,7 +58,9 @@ export function ResultForm({ match }) {
 function NoShowClaimWarning({ ownSide: { noShowClaim, clubId } }) {
   const { t } = useTranslation();
   const message =
-    noShowClaim.clubId === clubId ? t('matches.result.withdrawsClaim') : t('matches.result.deniesClaim');
+    noShowClaim.clubId === clubId
+      ? t('matches.result.withdrawsClaim')
+      : t('matches.result.deniesClaim');
 
   return <Banner tone="warning" message={message} />;
 }
@@ -65,7 +72,9 @@ function ResultFields({ match, form, isAgreed }) {
   const submission = findOpponentSubmission(match);
 
   if (isAgreed && !isEditing) {
-    return <OpponentResultCard match={match} submission={submission} onEdit={() => setIsEditing(true)} />;
+    return (
+      <OpponentResultCard match={match} submission={submission} onEdit={() => setIsEditing(true)} />
+    );
   }
 
   return (
@@ -78,7 +87,9 @@ function ResultFields({ match, form, isAgreed }) {
         match={match}
         rules={{ required: t('matches.result.winnerRequired') }}
       />
-      {submission && !isAgreed && <DifferenceBanner match={match} submission={submission} form={form} />}
+      {submission && !isAgreed && (
+        <DifferenceBanner match={match} submission={submission} form={form} />
+      )}
     </>
   );
 }

@@ -27,8 +27,19 @@ export function ScoreFields({ match, form }) {
         </ThemedText>
       </View>
       <Card style={styles.card}>
-        <ClubScore form={form} club={match.homeClub} runsName="homeRuns" wicketsName="homeWickets" nextName="awayRuns" />
-        <ClubScore form={form} club={match.awayClub} runsName="awayRuns" wicketsName="awayWickets" />
+        <ClubScore
+          form={form}
+          club={match.homeClub}
+          runsName="homeRuns"
+          wicketsName="homeWickets"
+          nextName="awayRuns"
+        />
+        <ClubScore
+          form={form}
+          club={match.awayClub}
+          runsName="awayRuns"
+          wicketsName="awayWickets"
+        />
       </Card>
     </Field>
   );

@@ -21,7 +21,9 @@ export function buildResultValues(result) {
 export function buildDefaultValues(match) {
   const { squad, ownRating } = match.ownSide;
   const ownSubmission = findOwnSubmission(match);
-  const attendees = squad.filter(({ attended, available }) => (ownSubmission ? attended : available));
+  const attendees = squad.filter(({ attended, available }) =>
+    ownSubmission ? attended : available,
+  );
 
   return {
     ...buildResultValues(ownSubmission ?? findOpponentSubmission(match)),

@@ -36,7 +36,10 @@ export function useResultForm(match) {
     draftKey: `submitResult:${match.id}`,
     getConfirmation: values => buildWinnerConfirmation(t, match, parseResult(values)),
     onSubmit: values =>
-      submitResult({ ...getWriteArgs(match), body: buildSubmissionRequest(values, match.ownSide.squad) }).unwrap(),
+      submitResult({
+        ...getWriteArgs(match),
+        body: buildSubmissionRequest(values, match.ownSide.squad),
+      }).unwrap(),
     onSuccess: () => navigation.popTo(Routes.MATCH_DETAIL, { matchId: match.id }),
     successMessage: t('matches.result.sent'),
   });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Placeholder, PlaceholderBlock } from '../../../components/ui';
-import { useStyles, useTheme } from '../../../theme';
+import { useStyles, useTheme } from '../../theme';
+import { Placeholder, PlaceholderBlock } from '../ui';
 
 const FIELD_COUNT = 5;
 

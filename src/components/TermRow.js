@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, StatusBadge, ThemedText } from '../../../components/ui';
-import { useStyles } from '../../../theme';
+import { useStyles } from '../theme';
+import { IconTile, StatusBadge, ThemedText } from './ui';
 
 /**
- * One term of a challenge. `previousValue` is the text of that term before a counter.
+ * One term of an offer. `previousValue` is the text of the term that the offer replaces.
  * `isChanged` marks a change that the text does not show.
  */
 export function TermRow({ icon, label, value, previousValue = value, isChanged = false }) {
