@@ -1,7 +1,7 @@
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.core.geography import Point, build_distance_meters, calculate_distance_km
+from tappa.core.geography import Point, build_distance_meters, build_radius_filter
 from tappa.places.errors import LocationOutsideIndiaError
 from tappa.places.models import Place
 
@@ -19,14 +19,11 @@ async def list_nearest_localities(
     statement = (
         select(Place)
         .where(col(Place.is_locality))
+        .where(build_radius_filter(col(Place.location), point, MAX_LOCALITY_DISTANCE_KM))
         .order_by(build_distance_meters(col(Place.location), point))
         .limit(limit)
     )
-    return [
-        locality
-        for locality in await session.exec(statement)
-        if calculate_distance_km(point, locality.point) <= MAX_LOCALITY_DISTANCE_KM
-    ]
+    return list(await session.exec(statement))
 
 
 async def get_nearest_locality(session: AsyncSession, point: Point) -> Place:
