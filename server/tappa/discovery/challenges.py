@@ -18,7 +18,7 @@ from tappa.core.clock import IST
 from tappa.core.geography import build_radius_filter
 from tappa.core.pagination import Page, build_page
 from tappa.discovery.grid import build_cell_filter
-from tappa.discovery.markers import get_map
+from tappa.discovery.markers import MapPoints, get_map
 from tappa.discovery.name_search import build_name_filter
 from tappa.discovery.nearest import DistanceCursor, select_nearest_ids
 from tappa.discovery.schemas import ChallengeSearchQuery, MapResponse, NearbyChallengesQuery
@@ -56,7 +56,7 @@ async def list_nearby_challenges(
 async def get_challenge_map(
     session: AsyncSession, *, query: ChallengeSearchQuery, viewer_id: UUID, now: datetime
 ) -> MapResponse:
-    points = _select_matching_challenges(query, viewer_id, now).with_only_columns(
+    points: MapPoints = _select_matching_challenges(query, viewer_id, now).with_only_columns(
         col(Challenge.venue_lat).label("lat"),
         col(Challenge.venue_lng).label("lng"),
         col(Challenge.venue_name).label("place_name"),

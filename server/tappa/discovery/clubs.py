@@ -12,7 +12,7 @@ from tappa.clubs.visibility import IS_LISTED_CLUB, build_club_visibility_filter
 from tappa.core.geography import METERS_PER_KM, build_radius_filter, round_distance_km
 from tappa.core.pagination import Page, build_page
 from tappa.discovery.grid import build_cell_filter
-from tappa.discovery.markers import get_map
+from tappa.discovery.markers import MapPoints, get_map
 from tappa.discovery.name_search import build_name_filter
 from tappa.discovery.nearest import DistanceCursor, select_nearest_ids
 from tappa.discovery.schemas import (
@@ -50,7 +50,7 @@ async def list_nearby_clubs(
 async def get_club_map(
     session: AsyncSession, *, query: ClubSearchQuery, viewer_id: UUID
 ) -> MapResponse:
-    points = select_columns(
+    points: MapPoints = select_columns(
         col(Club.lat),
         col(Club.lng),
         col(Club.locality).label("place_name"),

@@ -18,11 +18,11 @@ FINE_CELLS_PER_DEGREE = 10_000
 # A circle covers fewer than 200 coarse cells anywhere in India.
 COARSE_CELLS_PER_RADIUS = 6
 
+# Selects columns with the names lat, lng, place_name, item_count and club_id.
+MapPoints = Select[float, float, str, int, Any]
 
-async def get_map(
-    session: AsyncSession, points: Select[*tuple[Any, ...]], radius_km: int
-) -> MapResponse:
-    """`points` selects the columns lat, lng, place_name, item_count and club_id."""
+
+async def get_map(session: AsyncSession, points: MapPoints, radius_km: int) -> MapResponse:
     ranked_points = _rank_points_by_cell(points.cte(), radius_km)
     is_only_club = and_(ranked_points.c.cell_item_count == 1, Club.id == ranked_points.c.club_id)
     statement = (

@@ -16,7 +16,7 @@ from tappa.core.geography import (
 )
 from tappa.core.pagination import Page, build_page
 from tappa.discovery.grid import build_cell_filter
-from tappa.discovery.markers import get_map
+from tappa.discovery.markers import MapPoints, get_map
 from tappa.discovery.name_search import build_name_filter
 from tappa.discovery.nearest import DistanceCursor
 from tappa.discovery.schemas import MapResponse, NearbyPlayer, NearbyPlayersQuery, PlayerSearchQuery
@@ -56,7 +56,7 @@ async def get_player_map(
         .correlate(Place)
         .lateral()
     )
-    points = (
+    points: MapPoints = (
         select_columns(
             col(Place.lat),
             col(Place.lng),
@@ -94,13 +94,14 @@ def _select_page_ids(query: NearbyPlayersQuery, viewer_id: UUID) -> Subquery:
 
 def _select_localities(query: PlayerSearchQuery, cursor: PlayerCursor | None) -> Subquery:
     distance = build_distance_meters(col(Place.location), query.center).label("distance_meters")
-    locality_id = col(Place.id).label("locality_id")
-    statement = select(distance, locality_id).where(_build_locality_filter(query))
+    statement = select(distance, col(Place.id).label("locality_id")).where(
+        _build_locality_filter(query)
+    )
     if cursor:
         statement = statement.where(
-            tuple_(distance, locality_id) >= (cursor.distance_meters, cursor.locality_id)
+            tuple_(distance, Place.id) >= (cursor.distance_meters, cursor.locality_id)
         )
-    return statement.order_by(distance, locality_id).subquery()
+    return statement.order_by(distance, col(Place.id)).subquery()
 
 
 def _build_locality_filter(query: PlayerSearchQuery) -> ColumnElement[bool]:

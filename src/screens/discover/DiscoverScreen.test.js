@@ -1,0 +1,181 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../dev/fakes';
+import {
+  createChallengeSummary,
+  createClubSummary,
+  createCurrentUser,
+  createErrorResponse,
+  createPage,
+  createPlace,
+  getCurrentRoute,
+  mockRoute,
+  renderScreen,
+} from '../../../dev/testing';
+import { createNearbyClub, createNearbyPlayer } from '../../../dev/testing/discoverFactories';
+import { Routes } from '../../navigation/routes';
+import { selectPreferences } from '../../store/preferencesSlice';
+import { DiscoverScreen } from './DiscoverScreen';
+
+const ownClub = createClubSummary();
+const captain = createCurrentUser({ clubs: [{ club: ownClub, role: 'captain' }] });
+
+async function renderSegment(segment, items, options) {
+  const requests = mockRoute(`GET /discover/${segment}`, createPage(items));
+  const testContext = await renderScreen(DiscoverScreen, { params: { segment }, ...options });
+  return { ...testContext, requests };
+}
+
+function expectLastQuery(requests, expectedQuery) {
+  return waitFor(() => expect(requests.at(-1).query).toMatchObject(expectedQuery));
+}
+
+describe('results', () => {
+  it.each([
+    ['players', createNearbyPlayer(), 'Imran Shaikh', Routes.PLAYER_PROFILE, 'playerId'],
+    ['clubs', createNearbyClub(), 'Riverside XI', Routes.CLUB_DETAIL, 'clubId'],
+    ['challenges', createChallengeSummary(), 'Baner Blasters', Routes.CHALLENGE_DETAIL, 'challengeId'],
+  ])('opens the detail of one of the %s', async (segment, item, title, name, paramName) => {
+    const { user } = await renderSegment(segment, [item]);
+
+    await user.press(await screen.findByText(title));
+
+    expect(getCurrentRoute()).toEqual({ name, params: { [paramName]: item.id } });
+  });
+
+  it('shows a club’s distance, squad size, form and needed role', async () => {
+    await renderSegment('clubs', [
+      createNearbyClub({ recruiting: true, recruitingRoles: ['wicketkeeper'], recentForm: ['win', 'loss'] }),
+    ]);
+
+    expect(await screen.findByText('Karve Nagar · 1.8 km · 18 players')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Recent form: Won, Lost')).toBeOnTheScreen();
+    expect(screen.getByText('Recruiting · Needs a keeper')).toBeOnTheScreen();
+  });
+
+  it('marks a challenge from the user’s own club', async () => {
+    await renderSegment('challenges', [createChallengeSummary({ fromClub: ownClub })], { currentUser: captain });
+
+    expect(await screen.findByText('Yours')).toBeOnTheScreen();
+  });
+
+  it('replaces the list when another segment is chosen', async () => {
+    mockRoute('GET /discover/players', createPage([createNearbyPlayer()]));
+    const { user } = await renderSegment('clubs', [createNearbyClub()]);
+    await screen.findByText('Riverside XI');
+
+    await user.press(screen.getByRole('tab', { name: 'Players' }));
+
+    expect(await screen.findByText('Imran Shaikh')).toBeOnTheScreen();
+    expect(screen.queryByText('Riverside XI')).not.toBeOnTheScreen();
+  });
+
+  it('offers Retry after a failed load', async () => {
+    await renderScreen(DiscoverScreen, { api: { 'GET /discover/clubs': createErrorResponse(500, 'internal_error') } });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+});
+
+describe('search area', () => {
+  const currentUser = createCurrentUser({ homePlace: createPlace({ name: 'Baner', lat: 18.559, lng: 73.7868 }) });
+
+  it('centres on the device position', async () => {
+    const { requests } = await renderSegment('clubs', [], { currentUser });
+
+    await expectLastQuery(requests, { lat: '18.507', lng: '73.808' });
+  });
+
+  it('centres on the home locality and says so when permission is denied', async () => {
+    const services = createFakeServices();
+    services.location.setPermissionStatus('denied');
+
+    const { requests } = await renderSegment('clubs', [], { currentUser, services });
+
+    expect(await screen.findByText(/Baner, your home locality/)).toBeOnTheScreen();
+    await expectLastQuery(requests, { lat: '18.559', lng: '73.7868' });
+  });
+
+  it('applies and saves the chosen radius', async () => {
+    const { user, requests, store } = await renderSegment('clubs', []);
+    await user.press(screen.getByRole('button', { name: '25 km' }));
+
+    await user.press(await screen.findByRole('radio', { name: '10 km' }));
+
+    await expectLastQuery(requests, { radiusKm: '10' });
+    expect(selectPreferences(store.getState()).discoverRadiusKm).toBe(10);
+  });
+});
+
+describe('filters', () => {
+  it.each([
+    ['clubs', 'Recruiting', { recruiting: 'true' }],
+    ['challenges', 'This weekend', { thisWeekend: 'true' }],
+    ['challenges', 'Free', { free: 'true' }],
+  ])('narrows the %s by "%s"', async (segment, name, expectedQuery) => {
+    const { user, requests } = await renderSegment(segment, []);
+
+    await user.press(screen.getByRole('checkbox', { name }));
+
+    await expectLastQuery(requests, expectedQuery);
+  });
+
+  it.each([
+    ['players', 'Role', 'Wicketkeeper', { role: 'wicketkeeper' }],
+    ['challenges', 'Ball', 'Leather', { ballType: 'leather' }],
+  ])('narrows the %s by a chosen "%s"', async (segment, chipName, optionName, expectedQuery) => {
+    const { user, requests } = await renderSegment(segment, []);
+    await user.press(screen.getByRole('button', { name: chipName }));
+
+    await user.press(await screen.findByRole('radio', { name: optionName }));
+
+    await expectLastQuery(requests, expectedQuery);
+  });
+
+  it('searches for the typed name', async () => {
+    const { user, requests } = await renderSegment('clubs', []);
+    await user.press(screen.getByRole('button', { name: 'Search' }));
+
+    await user.paste(screen.getByLabelText('Search clubs by name'), ' 100% ');
+
+    await expectLastQuery(requests, { q: '100%' });
+  });
+
+  it('drops the name when the search is cancelled', async () => {
+    const { user } = await renderSegment('clubs', []);
+    await user.press(screen.getByRole('button', { name: 'Search' }));
+    await user.paste(screen.getByLabelText('Search clubs by name'), 'Kings');
+    await screen.findByText('No matching clubs within 25 km');
+
+    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+
+    expect(await screen.findByText('No clubs within 25 km')).toBeOnTheScreen();
+  });
+});
+
+describe('without results', () => {
+  it('offers the next wider radius', async () => {
+    const { user, requests } = await renderSegment('players', []);
+
+    await user.press(await screen.findByRole('button', { name: 'Look within 50 km' }));
+
+    await expectLastQuery(requests, { radiusKm: '50' });
+  });
+
+  it('offers to clear the filters', async () => {
+    const { user } = await renderSegment('clubs', []);
+    await user.press(screen.getByRole('checkbox', { name: 'Recruiting' }));
+
+    await user.press(await screen.findByRole('button', { name: 'Clear filters' }));
+
+    expect(screen.getByRole('checkbox', { name: 'Recruiting' })).not.toBeChecked();
+  });
+
+  it('offers a captain to post a challenge', async () => {
+    const { user } = await renderSegment('challenges', [], { currentUser: captain });
+
+    await user.press(await screen.findByRole('button', { name: 'Post challenge' }));
+
+    expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
+  });
+});

@@ -1,0 +1,107 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../../dev/fakes';
+import { UnavailableMapView } from '../../../../dev/fakes/FakeMapView';
+import { createErrorResponse, createPage, mockRoute, renderScreen } from '../../../../dev/testing';
+import { createMapMarker, createNearbyClub, createNearbyPlayer } from '../../../../dev/testing/discoverFactories';
+import { DiscoverScreen } from '../DiscoverScreen';
+
+const club = createNearbyClub();
+const banerMarker = createMapMarker({ itemCount: 12 });
+const balewadiMarker = createMapMarker({ placeName: 'Balewadi', lat: 18.5761, itemCount: 30 });
+
+async function openMap(segment, mapResponse, options) {
+  mockRoute(`GET /discover/${segment}`, createPage([]));
+  mockRoute(`GET /discover/${segment}/map`, mapResponse);
+  const { user } = await renderScreen(DiscoverScreen, { params: { segment }, ...options });
+  await user.press(screen.getByRole('button', { name: 'Map' }));
+  return user;
+}
+
+describe('with two localities close together', () => {
+  const markers = [banerMarker, balewadiMarker];
+  const clusterName = 'Zoom in · 42 players';
+
+  it('totals the players of all markers', async () => {
+    await openMap('players', { markers });
+
+    expect(await screen.findByText('42 players within 25 km')).toBeOnTheScreen();
+  });
+
+  it('splits their cluster when it is pressed', async () => {
+    const user = await openMap('players', { markers });
+
+    await user.press(await screen.findByRole('button', { name: clusterName }));
+
+    expect(await screen.findByRole('button', { name: 'Baner · 12 players' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Balewadi · 30 players' })).toBeOnTheScreen();
+  });
+
+  it('joins them again after recentring', async () => {
+    const user = await openMap('players', { markers });
+    await user.press(await screen.findByRole('button', { name: clusterName }));
+
+    await user.press(screen.getByRole('button', { name: 'Recentre the map' }));
+
+    expect(await screen.findByRole('button', { name: clusterName })).toBeOnTheScreen();
+  });
+});
+
+it('shows the card of a selected club', async () => {
+  const marker = createMapMarker({ club });
+  const user = await openMap('clubs', { markers: [marker] });
+  const requests = mockRoute('GET /discover/clubs', createPage([club]));
+
+  await user.press(await screen.findByRole('button', { name: 'Riverside XI' }));
+
+  expect(await screen.findByText('Karve Nagar · 1.8 km · 18 players')).toBeOnTheScreen();
+  expect(requests.at(-1).query.cell).toBe(marker.cell);
+});
+
+it('closes the card when the map is pressed', async () => {
+  const user = await openMap('players', { markers: [banerMarker] });
+  await user.press(await screen.findByRole('button', { name: 'Baner · 12 players' }));
+
+  await fireEvent.press(screen.getByTestId('map'), { nativeEvent: { locationX: 0, locationY: 0 } });
+
+  expect(screen.getByText('12 players within 25 km')).toBeOnTheScreen();
+});
+
+it('leads from a locality’s marker to the list of its players', async () => {
+  const user = await openMap('players', { markers: [banerMarker] });
+  await user.press(await screen.findByRole('button', { name: 'Baner · 12 players' }));
+  const requests = mockRoute('GET /discover/players', createPage([createNearbyPlayer()]));
+
+  await user.press(screen.getByRole('button', { name: 'See players' }));
+
+  expect(await screen.findByText('Imran Shaikh')).toBeOnTheScreen();
+  expect(requests.at(-1).query.cell).toBe(banerMarker.cell);
+});
+
+it('offers a wider radius on an empty map', async () => {
+  const user = await openMap('clubs', { markers: [] });
+
+  await user.press(await screen.findByRole('button', { name: 'Look within 50 km' }));
+
+  expect(await screen.findByText('No clubs within 50 km')).toBeOnTheScreen();
+});
+
+it('loads the markers on Retry after a failure', async () => {
+  const user = await openMap('clubs', createErrorResponse(500, 'internal_error'));
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  mockRoute('GET /discover/clubs/map', { markers: [createMapMarker({ club })] });
+
+  await user.press(retryButton);
+
+  expect(await screen.findByRole('button', { name: 'Riverside XI' })).toBeOnTheScreen();
+});
+
+it('leads back to the list when the map cannot load', async () => {
+  const services = createFakeServices({ MapView: UnavailableMapView });
+  const api = { 'GET /discover/clubs': createPage([club]) };
+  const user = await openMap('clubs', { markers: [] }, { services, api });
+
+  await user.press(screen.getByRole('button', { name: 'Show the list' }));
+
+  expect(await screen.findByText('Riverside XI')).toBeOnTheScreen();
+});

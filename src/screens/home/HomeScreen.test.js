@@ -1,0 +1,156 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  createChallengeSummary,
+  createClubSummary,
+  createCurrentUser,
+  createErrorResponse,
+  createMatchSummary,
+  createNetworkError,
+  getCurrentRoute,
+  mockRoute,
+  renderScreen,
+} from '../../../dev/testing';
+import { createHomeResponse, createUpcomingMatch } from '../../../dev/testing/discoverFactories';
+import { Routes } from '../../navigation/routes';
+import { HomeScreen } from './HomeScreen';
+
+const EMPTY_MESSAGE = 'No matches yet – find a club or post a challenge.';
+
+const club = createClubSummary({ name: 'Deccan CC' });
+const captain = createCurrentUser({ clubs: [{ club, role: 'owner' }] });
+
+function renderHome(home, options) {
+  return renderScreen(HomeScreen, { api: { 'GET /home': createHomeResponse(home) }, ...options });
+}
+
+describe('without matches', () => {
+  it('shows the empty message even when there are challenges nearby', async () => {
+    await renderHome({ nearbyChallenges: [createChallengeSummary()] });
+
+    expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
+    expect(screen.getByText('Baner Blasters')).toBeOnTheScreen();
+  });
+
+  it('counts the recruiting clubs in the saved radius', async () => {
+    await renderHome({ recruitingClubCount: 6 });
+
+    expect(await screen.findByText('6 clubs within 25 km are looking for players.')).toBeOnTheScreen();
+  });
+
+  it('leads a player to the clubs nearby', async () => {
+    const { user } = await renderHome();
+
+    await user.press(await screen.findByRole('button', { name: 'Find a club' }));
+
+    expect(getCurrentRoute()).toEqual({ name: Routes.DISCOVER, params: { segment: 'clubs' } });
+  });
+
+  it('leads a captain to Post challenge', async () => {
+    const { user } = await renderHome({}, { currentUser: captain });
+
+    await user.press(await screen.findByRole('button', { name: 'Post challenge' }));
+
+    expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
+  });
+
+  it('offers Retry in place of the empty message after a failed load', async () => {
+    await renderScreen(HomeScreen, { api: { 'GET /home': createErrorResponse(500, 'internal_error') } });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY_MESSAGE)).not.toBeOnTheScreen();
+  });
+});
+
+describe('with matches', () => {
+  it.each([
+    ['I’m in', true, 'You’re playing'],
+    ['Can’t play', false, 'You’re not playing'],
+  ])('answers "%s" for the next match in one tap', async (name, available, expectedStatus) => {
+    const nextMatch = createUpcomingMatch();
+    const requests = mockRoute('PUT /matches/:matchId/clubs/:clubId/availability', {});
+    const { user } = await renderHome({ upcomingMatches: [nextMatch] });
+    const button = await screen.findByRole('button', { name });
+    mockRoute('GET /home', () =>
+      createHomeResponse({ upcomingMatches: [{ ...nextMatch, ...requests[0]?.body }] }),
+    );
+
+    await user.press(button);
+
+    expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+    expect(requests).toMatchObject([
+      { params: { matchId: nextMatch.match.id, clubId: nextMatch.clubId }, body: { available } },
+    ]);
+  });
+
+  it('offers both answers again after Change', async () => {
+    const { user } = await renderHome({ upcomingMatches: [createUpcomingMatch({ available: true })] });
+
+    await user.press(await screen.findByRole('button', { name: 'Change' }));
+
+    expect(screen.getByRole('button', { name: 'I’m in' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Can’t play' })).toBeEnabled();
+  });
+
+  it('offers no change of a final answer', async () => {
+    await renderHome({
+      upcomingMatches: [createUpcomingMatch({ available: true, canAnswerAvailability: false })],
+    });
+
+    expect(await screen.findByText('You’re playing')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Change' })).not.toBeOnTheScreen();
+  });
+
+  it('opens a later match', async () => {
+    const match = createMatchSummary({ awayClub: createClubSummary({ name: 'Warje Warriors' }) });
+    const { user } = await renderHome({ upcomingMatches: [createUpcomingMatch(), createUpcomingMatch({ match })] });
+
+    await user.press(await screen.findByText('vs Warje Warriors'));
+
+    expect(getCurrentRoute()).toEqual({ name: Routes.MATCH_DETAIL, params: { matchId: match.id } });
+  });
+
+  it('keeps the matches and disables Post challenge when offline', async () => {
+    const { services } = await renderHome(
+      { upcomingMatches: [createUpcomingMatch({ available: true })] },
+      { currentUser: captain },
+    );
+    await screen.findByText('Kothrud Kings');
+    mockRoute('GET /home', createNetworkError());
+
+    await act(() => services.connectivity.setOnline(false));
+
+    expect(await screen.findByText('Connect to post')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Post challenge' })).toBeDisabled();
+    expect(screen.getByText('Kothrud Kings')).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ['Settings', { name: Routes.SETTINGS }],
+  ['Deccan CC', { name: Routes.CLUB_DETAIL, params: { clubId: club.id } }],
+  ['Matches', { name: Routes.MY_MATCHES }],
+  ['Challenges', { name: Routes.MY_CHALLENGES }],
+])('has a shortcut to %s', async (name, expectedRoute) => {
+  const { user } = await renderHome({}, { currentUser: captain });
+  await screen.findByText(EMPTY_MESSAGE);
+
+  await user.press(screen.getByRole('button', { name }));
+
+  expect(getCurrentRoute()).toEqual(expectedRoute);
+});
+
+it('tells a suspended user why and until when', async () => {
+  const suspension = { until: '2027-01-16T09:30:00Z', reason: 'spam' };
+
+  await renderHome({}, { currentUser: createCurrentUser({ suspension }) });
+
+  expect(await screen.findByText('You’re suspended until Sat 16 Jan, 3:00 pm')).toBeOnTheScreen();
+  expect(screen.getByText(/suspended you for spam/)).toBeOnTheScreen();
+});
+
+it('tells a hidden user why', async () => {
+  await renderHome({}, { currentUser: createCurrentUser({ hiddenReason: 'fake' }) });
+
+  expect(await screen.findByText(/reported as fake/)).toBeOnTheScreen();
+});
