@@ -14,8 +14,9 @@ MAX_RETRY_WAIT_SECONDS = 1
 CONNECTION_TIMEOUT_SECONDS = 10
 
 # random_page_cost favours index scans: under SERIALIZABLE, a sequential scan conflicts with every
-# writer of its table. JIT compilation takes longer than any query of this server.
-CONNECTION_OPTIONS = "-c random_page_cost=1.1 -c jit=off"
+# writer of its table. JIT compilation and parallel workers, which the high estimated cost of
+# PostGIS functions triggers, take longer to start than any query of this server runs.
+CONNECTION_OPTIONS = "-c random_page_cost=1.1 -c jit=off -c max_parallel_workers_per_gather=0"
 
 ResultT = TypeVar("ResultT")
 Operation = Callable[[AsyncSession], Awaitable[ResultT]]

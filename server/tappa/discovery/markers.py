@@ -55,15 +55,15 @@ def _rank_points_by_cell(points: CTE, radius_km: int) -> Subquery:
     )
 
 
-def _select_grid_resolution(points: CTE, radius_km: int) -> Subquery:
+def _select_grid_resolution(points: CTE, radius_km: int) -> CTE:
     distinct_points = select(points.c.lat, points.c.lng).distinct().subquery()
     cells_per_degree = case(
         (func.count() <= MAX_FINE_POINT_COUNT, FINE_CELLS_PER_DEGREE),
         else_=KM_PER_DEGREE * COARSE_CELLS_PER_RADIUS // radius_km,
     )
-    return (
-        select(cells_per_degree.label("cells_per_degree")).select_from(distinct_points).subquery()
-    )
+    statement = select(cells_per_degree.label("cells_per_degree")).select_from(distinct_points)
+    # The planner underestimates the points in a radius, and would count them again for each one.
+    return statement.cte().prefix_with("MATERIALIZED")
 
 
 def _build_marker(row: Row[*tuple[Any, ...]]) -> MapMarker:

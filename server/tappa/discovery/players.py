@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, Uuid, cast, null, true
+from sqlalchemy import ColumnElement, Subquery, TableValuedAlias, Uuid, cast, null, true
 from sqlalchemy import select as select_columns
 from sqlmodel import and_, col, func, or_, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -38,9 +38,10 @@ async def list_nearby_players(
 ) -> Page[NearbyPlayer]:
     page = _select_page_ids(query, viewer_id)
     statement = (
-        select(User, page.c.locality_id, page.c.distance_meters)
+        select(User, col(Place.id), build_distance_meters(col(Place.location), query.center))
         .join(page, page.c.id == User.id)
-        .order_by(page.c.distance_meters, page.c.locality_id, page.c.id)
+        .join(Place, col(Place.id) == User.locality_id)
+        .order_by(page.c.locality_rank, page.c.id)
     )
     rows = (await session.exec(statement)).all()
     return build_page(rows, limit=query.limit, build_item=_build_player, build_cursor=_build_cursor)
@@ -73,35 +74,34 @@ async def get_player_map(
 def _select_page_ids(query: NearbyPlayersQuery, viewer_id: UUID) -> Subquery:
     """Read one locality at a time, nearest first, so that a full page ends the scan."""
     cursor = PlayerCursor.decode(query.cursor) if query.cursor else None
-    localities = _select_localities(query, cursor)
+    localities = _rank_localities(query, cursor)
     resident_ids = select(User.id).where(
-        User.locality_id == localities.c.locality_id, _build_player_filter(query, viewer_id)
+        User.locality_id == localities.c.id, _build_player_filter(query, viewer_id)
     )
     if cursor:
         resident_ids = resident_ids.where(
             or_(User.locality_id != cursor.locality_id, User.id > cursor.id)
         )
     residents = resident_ids.order_by(col(User.id)).limit(query.limit + 1).lateral()
-    sort_key = (localities.c.distance_meters, localities.c.locality_id, residents.c.id)
     return (
-        select(*sort_key)
+        select(localities.c.locality_rank, residents.c.id)
         .join_from(localities, residents, true())
-        .order_by(*sort_key)
+        .order_by(localities.c.locality_rank, residents.c.id)
         .limit(query.limit + 1)
         .subquery()
     )
 
 
-def _select_localities(query: PlayerSearchQuery, cursor: PlayerCursor | None) -> Subquery:
-    distance = build_distance_meters(col(Place.location), query.center).label("distance_meters")
-    statement = select(distance, col(Place.id).label("locality_id")).where(
-        _build_locality_filter(query)
-    )
+def _rank_localities(query: PlayerSearchQuery, cursor: PlayerCursor | None) -> TableValuedAlias:
+    sort_key = (build_distance_meters(col(Place.location), query.center), col(Place.id))
+    locality_ids = select(Place.id).where(_build_locality_filter(query)).order_by(*sort_key)
     if cursor:
-        statement = statement.where(
-            tuple_(distance, Place.id) >= (cursor.distance_meters, cursor.locality_id)
+        locality_ids = locality_ids.where(
+            tuple_(*sort_key) >= (cursor.distance_meters, cursor.locality_id)
         )
-    return statement.order_by(distance, col(Place.id)).subquery()
+    # With a plain subquery in place of the array, PostgreSQL reads all localities before sorting.
+    localities = func.unnest(func.array(locality_ids.scalar_subquery()))
+    return localities.table_valued("id", with_ordinality="locality_rank").render_derived()
 
 
 def _build_locality_filter(query: PlayerSearchQuery) -> ColumnElement[bool]:

@@ -10,7 +10,7 @@ from tappa.clubs.access import ClubAccess, get_club_access
 from tappa.clubs.actions import ClubAction, list_club_actions, list_member_actions
 from tappa.clubs.membership_queries import list_squad
 from tappa.clubs.models import MAX_MEMBER_COUNT, Club
-from tappa.core.geography import calculate_distance_km
+from tappa.core.geography import calculate_distance_km, round_distance_km
 from tappa.core.pagination import PageQuery
 from tappa.matches.club_records import get_trust_breakdown
 from tappa.matches.history import list_club_matches
@@ -52,7 +52,7 @@ async def _calculate_home_distance_km(
     if not viewer.has_profile:
         return None
     home_locality = await get_home_locality(session, viewer)
-    return round(calculate_distance_km(home_locality.point, club.point), 1)
+    return round_distance_km(calculate_distance_km(home_locality.point, club.point))
 
 
 async def _list_members(
