@@ -13,7 +13,7 @@ from tappa.matches.tasks import list_match_tasks
 from tappa.matches.user_matches import UserMatchesQuery, list_user_matches
 
 UPCOMING_MATCH_COUNT = 5
-NEARBY_CHALLENGE_COUNT = 3
+NEARBY_CHALLENGE_COUNT = 5
 
 
 async def get_home(

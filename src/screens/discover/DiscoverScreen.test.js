@@ -50,7 +50,7 @@ describe('results', () => {
 
     expect(await screen.findByText('Karve Nagar · 1.8 km · 18 players')).toBeOnTheScreen();
     expect(screen.getByLabelText('Recent form: Won, Lost')).toBeOnTheScreen();
-    expect(screen.getByText('Recruiting · Needs a keeper')).toBeOnTheScreen();
+    expect(screen.getByText('Needs a keeper')).toBeOnTheScreen();
   });
 
   it('marks a challenge from the user’s own club', async () => {

@@ -26,10 +26,10 @@ export function HomeFeed({ home }) {
           <NoMatchesView isCaptain={isCaptain} recruitingClubCount={home.recruitingClubCount} />
         )}
         {laterMatches.length > 0 && <LaterMatches userMatches={laterMatches} />}
+        {nextMatch && isCaptain && <PostChallengeButton variant="tonal" />}
         {home.nearbyChallenges.length > 0 && (
           <NearbyChallenges challenges={home.nearbyChallenges} />
         )}
-        {nextMatch && isCaptain && <PostChallengeButton variant="tonal" />}
       </View>
     </View>
   );

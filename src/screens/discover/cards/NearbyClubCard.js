@@ -8,7 +8,6 @@ import { Card, StatusBadge, ThemedText } from '../../../components/ui';
 import { useIsOwnClub } from '../../../hooks/useIsOwnClub';
 import { Routes } from '../../../navigation/routes';
 import { useStyles } from '../../../theme';
-import { joinDetails } from '../../../utils/formatters';
 import { formatNearbyPlace } from './formatNearbyPlace';
 
 /** @param {{ club: import('../../../services/api/generated/types').NearbyClub }} props */
@@ -16,8 +15,7 @@ export function NearbyClubCard({ club }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const subtitle = joinDetails(
-    formatNearbyPlace(club.locality, club.distanceKm),
+  const subtitle = formatNearbyPlace(club.locality, club.distanceKm,
     t('cricket.playerCount', { count: club.memberCount }),
   );
 
@@ -44,7 +42,6 @@ export function NearbyClubCard({ club }) {
 function SquadBadge({ club: { id, recruiting, recruitingRoles } }) {
   const { t } = useTranslation();
   const isOwnClub = useIsOwnClub(id);
-  const roleCount = recruitingRoles.length;
 
   if (isOwnClub) {
     return <StatusBadge tone="solid" label={t('discover.cards.ownClub')} />;
@@ -53,15 +50,9 @@ function SquadBadge({ club: { id, recruiting, recruitingRoles } }) {
     return null;
   }
 
-  return (
-    <StatusBadge
-      label={joinDetails(
-        t('clubs.detail.recruiting'),
-        roleCount === 1 && t(`clubs.detail.neededRoles.${recruitingRoles[0]}`),
-        roleCount > 1 && t('discover.cards.neededRoleCount', { roleCount }),
-      )}
-    />
-  );
+  const label = recruitingRoles.length === 1 ? t(`clubs.detail.neededRoles.${recruitingRoles[0]}`) : t('clubs.detail.recruiting');
+
+  return <StatusBadge icon="account-plus" label={label} />;
 }
 
 const createStyles = ({ sizes, spacing }) =>

@@ -69,6 +69,7 @@ export function NearbyMap({ search, onShowList, onShowLocality }) {
       onPress={() => selectCell(null)}
       fallback={<MapUnavailableView onShowList={onShowList} />}
       accessibilityLabel={t('discover.map.label')}
+      cameraBottomPadding={tabBarInset}
       bottomInset={tabBarInset + panelHeight}
       style={styles.map}
     >

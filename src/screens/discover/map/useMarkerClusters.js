@@ -4,8 +4,8 @@ import Supercluster from 'supercluster';
 const WORLD_BOUNDS = [-180, -90, 180, 90];
 
 const CLUSTER_OPTIONS = {
-  // In pixels. It exceeds a touch target, so that no marker covers another.
-  radius: 50,
+  // The width of a marker in pixels.
+  radius: 36,
   // Separates markers that are 10 m apart, the width of the server's smallest cell.
   maxZoom: 19,
   map: ({ itemCount }) => ({ itemCount }),
