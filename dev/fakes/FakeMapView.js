@@ -2,7 +2,12 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { getKmPerPixel, getZoomToFit, offsetPosition } from '../../src/services/map/geometry';
+import {
+  getKmPerPixel,
+  getZoomToFit,
+  offsetPosition,
+  subtractBottomPadding,
+} from '../../src/services/map/geometry';
 import { MarkerContent } from '../../src/services/map/MarkerContent';
 import { ViewerDot } from '../../src/services/map/ViewerDot';
 import { useTheme } from '../../src/theme';
@@ -22,13 +27,15 @@ export function FakeMapView({
   isInteractive = true,
   viewerPosition,
   markers = [],
+  cameraBottomPadding = 0,
   onPress,
   onZoomChange,
   accessibilityLabel,
   style,
   children,
 }) {
-  const [size, setSize] = useState(INITIAL_SIZE);
+  const [layoutSize, setLayoutSize] = useState(INITIAL_SIZE);
+  const size = subtractBottomPadding(layoutSize, cameraBottomPadding);
   const camera = useCamera({ ref, center, radiusKm, size, onZoomChange });
   const { toPoint, toPosition } = createProjection(camera, size);
 
@@ -41,7 +48,7 @@ export function FakeMapView({
   return (
     <View
       style={[styles.map, !isInteractive && styles.inert, style]}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setLayoutSize(layout)}
     >
       <Backdrop />
       {isRadiusVisible && (

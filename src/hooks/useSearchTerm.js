@@ -1,10 +1,11 @@
 import { useDebouncedValue } from './useDebouncedValue';
 
 const MIN_SEARCH_LENGTH = 2;
+const MAX_SEARCH_LENGTH = 120;
 
 /** Returns `searchText` trimmed once typing pauses, or undefined while it is too short to search. */
 export function useSearchTerm(searchText) {
-  const searchTerm = useDebouncedValue(searchText.trim());
+  const characters = [...useDebouncedValue(searchText.trim())].slice(0, MAX_SEARCH_LENGTH);
 
-  return [...searchTerm].length >= MIN_SEARCH_LENGTH ? searchTerm : undefined;
+  return characters.length >= MIN_SEARCH_LENGTH ? characters.join('') : undefined;
 }

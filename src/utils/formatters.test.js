@@ -20,11 +20,11 @@ describe('formatEntryFee', () => {
 
 describe('formatDistance', () => {
   it.each([
-    [0, '0.1 km'],
-    [3.24, '3.2 km'],
-    [5, '5 km'],
-    [9.96, '10 km'],
-    [24.6, '25 km'],
+    [0, '0.1\u00a0km'],
+    [3.24, '3.2\u00a0km'],
+    [5, '5\u00a0km'],
+    [9.96, '10\u00a0km'],
+    [24.6, '25\u00a0km'],
     [null, null],
   ])('formats %s as %s', (distanceKm, expected) => {
     expect(formatDistance(distanceKm)).toBe(expected);

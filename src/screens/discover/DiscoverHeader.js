@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Chip, IconButton, SearchField, TabHeader } from '../../components/ui';
 import { useStyles } from '../../theme';
@@ -27,6 +28,7 @@ export function DiscoverHeader({ search, isMapVisible, onToggleMap }) {
 
 function SearchHeader({ search, onClose }) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
 
   function cancelSearch() {
@@ -35,23 +37,27 @@ function SearchHeader({ search, onClose }) {
   }
 
   return (
-    <TabHeader
-      leading={
-        <SearchField
-          autoFocus
-          value={search.text}
-          placeholder={t(`discover.searchPlaceholders.${search.segment}`)}
-          onChangeText={search.setText}
-          style={styles.searchField}
-        />
-      }
-    >
+    <View style={[styles.searchHeader, { marginTop: insets.top }]}>
+      <SearchField
+        autoFocus
+        value={search.text}
+        placeholder={t(`discover.searchPlaceholders.${search.segment}`)}
+        onChangeText={search.setText}
+        style={styles.searchField}
+      />
       <Button label={t('common.cancel')} variant="text" size="small" onPress={cancelSearch} />
-    </TabHeader>
+    </View>
   );
 }
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    searchField: { marginVertical: spacing.iconGap, marginRight: spacing.xs },
+    searchHeader: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingVertical: spacing.sm,
+      paddingHorizontal: spacing.screenMargin,
+    },
+    searchField: { flex: 1 },
   });

@@ -34,7 +34,13 @@ describe('results', () => {
   it.each([
     ['players', createNearbyPlayer(), 'Imran Shaikh', Routes.PLAYER_PROFILE, 'playerId'],
     ['clubs', createNearbyClub(), 'Riverside XI', Routes.CLUB_DETAIL, 'clubId'],
-    ['challenges', createChallengeSummary(), 'Baner Blasters', Routes.CHALLENGE_DETAIL, 'challengeId'],
+    [
+      'challenges',
+      createChallengeSummary(),
+      'Baner Blasters',
+      Routes.CHALLENGE_DETAIL,
+      'challengeId',
+    ],
   ])('opens the detail of one of the %s', async (segment, item, title, name, paramName) => {
     const { user } = await renderSegment(segment, [item]);
 
@@ -45,7 +51,11 @@ describe('results', () => {
 
   it('shows a club’s distance, squad size, form and needed role', async () => {
     await renderSegment('clubs', [
-      createNearbyClub({ recruiting: true, recruitingRoles: ['wicketkeeper'], recentForm: ['win', 'loss'] }),
+      createNearbyClub({
+        recruiting: true,
+        recruitingRoles: ['wicketkeeper'],
+        recentForm: ['win', 'loss'],
+      }),
     ]);
 
     expect(await screen.findByText('Karve Nagar · 1.8 km · 18 players')).toBeOnTheScreen();
@@ -54,7 +64,9 @@ describe('results', () => {
   });
 
   it('marks a challenge from the user’s own club', async () => {
-    await renderSegment('challenges', [createChallengeSummary({ fromClub: ownClub })], { currentUser: captain });
+    await renderSegment('challenges', [createChallengeSummary({ fromClub: ownClub })], {
+      currentUser: captain,
+    });
 
     expect(await screen.findByText('Yours')).toBeOnTheScreen();
   });
@@ -71,14 +83,18 @@ describe('results', () => {
   });
 
   it('offers Retry after a failed load', async () => {
-    await renderScreen(DiscoverScreen, { api: { 'GET /discover/clubs': createErrorResponse(500, 'internal_error') } });
+    await renderScreen(DiscoverScreen, {
+      api: { 'GET /discover/clubs': createErrorResponse(500, 'internal_error') },
+    });
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 });
 
 describe('search area', () => {
-  const currentUser = createCurrentUser({ homePlace: createPlace({ name: 'Baner', lat: 18.559, lng: 73.7868 }) });
+  const currentUser = createCurrentUser({
+    homePlace: createPlace({ name: 'Baner', lat: 18.559, lng: 73.7868 }),
+  });
 
   it('centres on the device position', async () => {
     const { requests } = await renderSegment('clubs', [], { currentUser });
@@ -132,13 +148,16 @@ describe('filters', () => {
     await expectLastQuery(requests, expectedQuery);
   });
 
-  it('searches for the typed name', async () => {
+  it.each([
+    ['trims', ' 100% ', '100%'],
+    ['shortens', 'a'.repeat(500), 'a'.repeat(120)],
+  ])('%s a pasted name and searches for it', async (_, text, expectedTerm) => {
     const { user, requests } = await renderSegment('clubs', []);
     await user.press(screen.getByRole('button', { name: 'Search' }));
 
-    await user.paste(screen.getByLabelText('Search clubs by name'), ' 100% ');
+    await user.paste(screen.getByLabelText('Search clubs by name'), text);
 
-    await expectLastQuery(requests, { q: '100%' });
+    await expectLastQuery(requests, { q: expectedTerm });
   });
 
   it('drops the name when the search is cancelled', async () => {

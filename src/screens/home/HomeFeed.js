@@ -23,7 +23,9 @@ export function HomeFeed({ home }) {
       <View style={styles.sections}>
         <PendingAnswers home={home} />
         {!nextMatch && (
-          <NoMatchesView isCaptain={isCaptain} recruitingClubCount={home.recruitingClubCount} />
+          <View style={styles.fullWidth}>
+            <NoMatchesView isCaptain={isCaptain} recruitingClubCount={home.recruitingClubCount} />
+          </View>
         )}
         {laterMatches.length > 0 && <LaterMatches userMatches={laterMatches} />}
         {nextMatch && isCaptain && <PostChallengeButton variant="tonal" />}
@@ -39,4 +41,5 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     feed: { gap: spacing.sm, paddingBottom: spacing.md },
     sections: { gap: spacing.md, paddingHorizontal: spacing.screenMargin },
+    fullWidth: { marginHorizontal: -spacing.screenMargin },
   });

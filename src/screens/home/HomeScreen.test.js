@@ -35,7 +35,9 @@ describe('without matches', () => {
   it('counts the recruiting clubs in the saved radius', async () => {
     await renderHome({ recruitingClubCount: 6 });
 
-    expect(await screen.findByText('6 clubs within 25 km are looking for players.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('6 clubs within 25 km are looking for players.'),
+    ).toBeOnTheScreen();
   });
 
   it('leads a player to the clubs nearby', async () => {
@@ -55,7 +57,9 @@ describe('without matches', () => {
   });
 
   it('offers Retry in place of the empty message after a failed load', async () => {
-    await renderScreen(HomeScreen, { api: { 'GET /home': createErrorResponse(500, 'internal_error') } });
+    await renderScreen(HomeScreen, {
+      api: { 'GET /home': createErrorResponse(500, 'internal_error') },
+    });
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     expect(screen.queryByText(EMPTY_MESSAGE)).not.toBeOnTheScreen();
@@ -84,7 +88,9 @@ describe('with matches', () => {
   });
 
   it('offers both answers again after Change', async () => {
-    const { user } = await renderHome({ upcomingMatches: [createUpcomingMatch({ available: true })] });
+    const { user } = await renderHome({
+      upcomingMatches: [createUpcomingMatch({ available: true })],
+    });
 
     await user.press(await screen.findByRole('button', { name: 'Change' }));
 
@@ -103,7 +109,9 @@ describe('with matches', () => {
 
   it('opens a later match', async () => {
     const match = createMatchSummary({ awayClub: createClubSummary({ name: 'Warje Warriors' }) });
-    const { user } = await renderHome({ upcomingMatches: [createUpcomingMatch(), createUpcomingMatch({ match })] });
+    const { user } = await renderHome({
+      upcomingMatches: [createUpcomingMatch(), createUpcomingMatch({ match })],
+    });
 
     await user.press(await screen.findByText('vs Warje Warriors'));
 

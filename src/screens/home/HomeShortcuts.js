@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../components/ClubLogo';
 import { Chip, ChipRow } from '../../components/ui';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { Routes } from '../../navigation/routes';
+
+const MAX_CLUB_CHIP_WIDTH = 200;
 
 export function HomeShortcuts({ isCaptain }) {
   const { t } = useTranslation();
@@ -18,12 +21,13 @@ export function HomeShortcuts({ isCaptain }) {
   return (
     <ChipRow isScrollable>
       {clubs.map(({ club }) => (
-        <Chip
-          key={club.id}
-          label={club.name}
-          leading={<ClubLogo club={club} size="xs" />}
-          onPress={() => navigation.navigate(Routes.CLUB_DETAIL, { clubId: club.id })}
-        />
+        <View key={club.id} style={styles.clubChip}>
+          <Chip
+            label={club.name}
+            leading={<ClubLogo club={club} size="xs" />}
+            onPress={() => navigation.navigate(Routes.CLUB_DETAIL, { clubId: club.id })}
+          />
+        </View>
       ))}
       <Chip
         label={t('home.shortcuts.matches')}
@@ -40,3 +44,7 @@ export function HomeShortcuts({ isCaptain }) {
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  clubChip: { maxWidth: MAX_CLUB_CHIP_WIDTH },
+});

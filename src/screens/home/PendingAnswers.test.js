@@ -27,7 +27,9 @@ it('approves a join request in one tap', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Approve' }));
 
-  await waitFor(() => expect(requests).toMatchObject([{ params: { clubId: club.id, playerId: player.id } }]));
+  await waitFor(() =>
+    expect(requests).toMatchObject([{ params: { clubId: club.id, playerId: player.id } }]),
+  );
 });
 
 it('accepts an invite in one tap', async () => {
@@ -45,7 +47,10 @@ it('opens a counter', async () => {
 
   await user.press(screen.getByText('Baner Blasters sent a counter'));
 
-  expect(getCurrentRoute()).toEqual({ name: Routes.CHALLENGE_DETAIL, params: { challengeId: counter.id } });
+  expect(getCurrentRoute()).toEqual({
+    name: Routes.CHALLENGE_DETAIL,
+    params: { challengeId: counter.id },
+  });
 });
 
 it.each([

@@ -15,8 +15,6 @@ import { PickerShortcuts } from './PickerShortcuts';
 import { PickerSuggestions } from './PickerSuggestions';
 import { PlaceSearchResults } from './PlaceSearchResults';
 
-const MAX_QUERY_LENGTH = 120;
-
 export function PlacePickerScreen({ navigation, route }) {
   const { kind, returnRouteName, currentPlace, recentVenues = [] } = route.params;
   const { t } = useTranslation();
@@ -42,7 +40,6 @@ export function PlacePickerScreen({ navigation, route }) {
         value={text}
         placeholder={t('places.picker.searchPlaceholder')}
         onChangeText={setText}
-        maxLength={MAX_QUERY_LENGTH}
         autoFocus={recentVenues.length === 0}
         style={styles.searchField}
       />

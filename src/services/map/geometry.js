@@ -20,6 +20,11 @@ export function getKmPerPixel({ center, zoom }) {
   return (getKmPerLongitudeDegree(center.lat) * DEGREES_PER_TURN) / (TILE_SIZE_PX * 2 ** zoom);
 }
 
+/** The padding takes at most half of the height, so that a circle still fits a short map. */
+export function subtractBottomPadding({ width, height }, bottomPadding) {
+  return { width, height: Math.max(height - bottomPadding, height / 2) };
+}
+
 /** Returns the zoom level at which the circle fits the viewport's shorter side. */
 export function getZoomToFit({ center, radiusKm }, { width, height }) {
   const diameterPx = Math.min(width, height) * CIRCLE_TO_VIEWPORT_RATIO;

@@ -8,6 +8,7 @@ import { Card, StatusBadge, ThemedText } from '../../../components/ui';
 import { useIsOwnClub } from '../../../hooks/useIsOwnClub';
 import { Routes } from '../../../navigation/routes';
 import { useStyles } from '../../../theme';
+import { joinDetails } from '../../../utils/formatters';
 import { formatNearbyPlace } from './formatNearbyPlace';
 
 /** @param {{ club: import('../../../services/api/generated/types').NearbyClub }} props */
@@ -15,7 +16,8 @@ export function NearbyClubCard({ club }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const subtitle = formatNearbyPlace(club.locality, club.distanceKm,
+  const subtitle = joinDetails(
+    formatNearbyPlace(club.locality, club.distanceKm),
     t('cricket.playerCount', { count: club.memberCount }),
   );
 
@@ -50,7 +52,10 @@ function SquadBadge({ club: { id, recruiting, recruitingRoles } }) {
     return null;
   }
 
-  const label = recruitingRoles.length === 1 ? t(`clubs.detail.neededRoles.${recruitingRoles[0]}`) : t('clubs.detail.recruiting');
+  const label =
+    recruitingRoles.length === 1
+      ? t(`clubs.detail.neededRoles.${recruitingRoles[0]}`)
+      : t('clubs.detail.recruiting');
 
   return <StatusBadge icon="account-plus" label={label} />;
 }

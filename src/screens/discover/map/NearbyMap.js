@@ -13,6 +13,9 @@ import { MapPanel } from './MapPanel';
 import { MapUnavailableView } from './MapUnavailableView';
 import { useMarkerClusters } from './useMarkerClusters';
 
+// A fixed value keeps the camera still when a selection changes the panel's height.
+const MIN_PANEL_HEIGHT = 72;
+
 export function NearbyMap({ search, onShowList, onShowLocality }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
@@ -36,7 +39,8 @@ export function NearbyMap({ search, onShowList, onShowLocality }) {
     if (marker) {
       selectCell(marker.cell);
     } else {
-      mapRef.current.moveCamera({ center: position, zoom: expansionZoom });
+      // The camera can already be a fraction of a level short of expansionZoom.
+      mapRef.current.moveCamera({ center: position, zoom: expansionZoom + 1 });
     }
   }
 
@@ -69,7 +73,7 @@ export function NearbyMap({ search, onShowList, onShowLocality }) {
       onPress={() => selectCell(null)}
       fallback={<MapUnavailableView onShowList={onShowList} />}
       accessibilityLabel={t('discover.map.label')}
-      cameraBottomPadding={tabBarInset}
+      cameraBottomPadding={tabBarInset + MIN_PANEL_HEIGHT}
       bottomInset={tabBarInset + panelHeight}
       style={styles.map}
     >

@@ -3,7 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../../dev/fakes';
 import { UnavailableMapView } from '../../../../dev/fakes/FakeMapView';
 import { createErrorResponse, createPage, mockRoute, renderScreen } from '../../../../dev/testing';
-import { createMapMarker, createNearbyClub, createNearbyPlayer } from '../../../../dev/testing/discoverFactories';
+import {
+  createMapMarker,
+  createNearbyClub,
+  createNearbyPlayer,
+} from '../../../../dev/testing/discoverFactories';
 import { DiscoverScreen } from '../DiscoverScreen';
 
 const club = createNearbyClub();

@@ -2,18 +2,30 @@ import { Camera } from '@rnmapbox/maps';
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getZoomToFit } from '../../map/geometry';
+import { getZoomToFit, subtractBottomPadding } from '../../map/geometry';
 import { toCoordinate } from './coordinates';
 
 const ANIMATION_DURATION_MS = 320;
 
-export function AreaCamera({ ref, center: { lat, lng }, radiusKm, viewportSize, onZoomChange }) {
+export function AreaCamera({
+  ref,
+  center: { lat, lng },
+  radiusKm,
+  viewportSize,
+  bottomPadding,
+  onZoomChange,
+}) {
   const cameraRef = useRef(null);
   const animationDuration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
   const fittedStop = useMemo(() => {
     const center = { lat, lng };
-    return createCameraStop({ center, zoom: getZoomToFit({ center, radiusKm }, viewportSize) });
-  }, [lat, lng, radiusKm, viewportSize]);
+    const fittedSize = subtractBottomPadding(viewportSize, bottomPadding);
+    const paddingBottom = viewportSize.height - fittedSize.height;
+    return {
+      ...createCameraStop({ center, zoom: getZoomToFit({ center, radiusKm }, fittedSize) }),
+      padding: { paddingTop: 0, paddingRight: 0, paddingBottom, paddingLeft: 0 },
+    };
+  }, [bottomPadding, lat, lng, radiusKm, viewportSize]);
 
   // Mapbox subscribes to camera events asynchronously, so it can miss the initial camera.
   const reportInitialZoom = useEffectEvent(() => onZoomChange(fittedStop.zoomLevel));
@@ -26,7 +38,7 @@ export function AreaCamera({ ref, center: { lat, lng }, radiusKm, viewportSize, 
   }
 
   useImperativeHandle(ref, () => ({
-    moveCamera: camera => animateCamera(createCameraStop(camera)),
+    moveCamera: camera => animateCamera({ ...fittedStop, ...createCameraStop(camera) }),
     resetCamera: () => animateCamera(fittedStop),
   }));
 

@@ -16,9 +16,9 @@ const ORNAMENT_MARGIN = 8;
 const LOGO_WIDTH = 88;
 
 /**
- * The camera fits the circle of `radiusKm` around `center`. A marker is
- * `{ id, position, element, anchor?, accessibilityLabel?, onPress? }`. `fallback` replaces the map
- * when its style cannot load. After that, a failed tile leaves the markers usable.
+ * The camera fits the circle of `radiusKm` around `center`, above `cameraBottomPadding`. A marker
+ * is `{ id, position, element, anchor?, accessibilityLabel?, onPress? }`. `fallback` replaces the
+ * map when its style cannot load. After that, a failed tile leaves the markers usable.
  */
 export function MapboxMapView({
   ref,
@@ -29,6 +29,7 @@ export function MapboxMapView({
   viewerPosition,
   markers = [],
   bottomInset = 0,
+  cameraBottomPadding = 0,
   onPress,
   onZoomChange,
   fallback = null,
@@ -85,6 +86,7 @@ export function MapboxMapView({
             center={center}
             radiusKm={radiusKm}
             viewportSize={initialSize}
+            bottomPadding={cameraBottomPadding}
             onZoomChange={reportZoom}
           />
           <IndiaWorldview />

@@ -25,7 +25,11 @@ jest.mock('@rnmapbox/maps', () => {
 });
 
 const CENTER = { lat: 18.5, lng: 73.8 };
-const FITTED_STOP = { centerCoordinate: [73.8, 18.5], zoomLevel: expect.closeTo(10.3, 1) };
+const FITTED_STOP = {
+  centerCoordinate: [73.8, 18.5],
+  zoomLevel: expect.closeTo(10.3, 1),
+  padding: expect.objectContaining({ paddingBottom: 0 }),
+};
 
 async function renderMap({ appearance = 'light', ...props } = {}) {
   await render(
@@ -51,6 +55,15 @@ it('starts with the camera fitted to the radius', async () => {
   await renderMap();
 
   expect(getByType('Camera')).toHaveProp('defaultSettings', FITTED_STOP);
+});
+
+it('fits the radius above the bottom padding', async () => {
+  await renderMap({ cameraBottomPadding: 260 });
+
+  expect(getByType('Camera').props.defaultSettings).toMatchObject({
+    zoomLevel: expect.closeTo(9.9, 1),
+    padding: { paddingBottom: 260 },
+  });
 });
 
 it('moves the camera to a cluster', async () => {
