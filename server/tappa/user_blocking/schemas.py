@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from tappa.core.schemas import Schema
 
 
@@ -9,4 +11,4 @@ class BlockedUser(Schema):
 
     id: UUID
     display_name: str
-    blocked_at: datetime
+    created_at: datetime = Field(description="The time of the block.")

@@ -51,7 +51,7 @@ async def list_blocked_users(
     session: AsyncSession, *, blocker_id: UUID, query: PageQuery
 ) -> Page[BlockedUser]:
     statement = paginate_by_timestamp(
-        select(User.id, User.display_name, col(Block.created_at).label("blocked_at"))
+        select(User.id, User.display_name, Block.created_at)
         .join(Block, col(Block.blocked_id) == User.id)
         .where(Block.blocker_id == blocker_id),
         query,
@@ -63,5 +63,5 @@ async def list_blocked_users(
         [BlockedUser.model_validate(row) for row in await session.exec(statement)],
         limit=query.limit,
         build_item=lambda user: user,
-        build_cursor=lambda user: TimestampCursor(timestamp=user.blocked_at, id=user.id),
+        build_cursor=lambda user: TimestampCursor(timestamp=user.created_at, id=user.id),
     )

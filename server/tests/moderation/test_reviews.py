@@ -1,0 +1,132 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.challenges.factories import create_challenge
+from tests.factories import create_block, create_membership
+from tests.moderation.requests import list_items, rule_on_review, undo_ruling
+from tests.reports.requests import create_reports, is_visible, post_report
+
+
+async def test_queue_shows_the_reported_content(client, database, moderator, captain):
+    challenge = await create_challenge(database, captain=captain, note="Sure-win tips")
+    await create_reports(client, database, challenge.id, target_type="challenge")
+
+    [review] = await list_items(client, moderator, "reviews")
+
+    assert review["content"]["texts"] == ["Pandit Farms Ground", "Sure-win tips"]
+    assert review["content"]["author"]["id"] == str(captain.id)
+
+
+async def test_queue_groups_the_reports_on_one_item(client, database, moderator, player):
+    await create_reports(client, database, player.id, report_count=2, text="Betting advert")
+
+    [review] = await list_items(client, moderator, "reviews")
+
+    assert [report["text"] for report in review["reports"]] == ["Betting advert"] * 2
+
+
+async def test_blocking_a_moderator_does_not_hide_the_content(client, database, moderator, player):
+    await create_block(database, blocker=player, blocked=moderator)
+    await create_reports(client, database, player.id)
+
+    [review] = await list_items(client, moderator, "reviews")
+
+    assert review["content"]["author"]["displayName"] == "Arjun Kale"
+
+
+async def test_counts_count_items_and_not_reports(client, database, moderator, player):
+    await create_reports(client, database, player.id, report_count=2)
+
+    response = await client.get("/moderation/counts", headers=moderator.headers)
+
+    assert response.json() == {"reviewCount": 1, "disputeCount": 0}
+
+
+@pytest.mark.parametrize("action", ["dismiss", "hide", "suspend"])
+async def test_ruling_removes_the_item_from_the_queue(client, database, moderator, player, action):
+    await create_reports(client, database, player.id)
+
+    await rule_on_review(client, moderator, player.id, action, isPermanent=False)
+
+    assert await list_items(client, moderator, "reviews") == []
+
+
+async def test_second_ruling_on_an_item_returns_409(client, database, moderator, player):
+    await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "dismiss")
+
+    response = await rule_on_review(client, moderator, player.id, "hide")
+
+    assert response.json()["code"] == "already_reviewed"
+
+
+async def test_dismissal_ends_an_auto_hide(client, database, moderator, player, captain):
+    await create_reports(client, database, player.id, report_count=3)
+
+    await rule_on_review(client, moderator, player.id, "dismiss")
+
+    assert await is_visible(client, f"/players/{player.id}", captain)
+
+
+async def test_dismissal_keeps_a_hide_by_a_moderator(client, database, moderator, player, captain):
+    await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "hide")
+    await create_reports(client, database, player.id)
+
+    await rule_on_review(client, moderator, player.id, "dismiss")
+
+    assert not await is_visible(client, f"/players/{player.id}", captain)
+
+
+@pytest.mark.parametrize(("day_count", "expected_status"), [(29, 409), (30, 201)])
+async def test_reporter_waits_30_days_after_a_dismissal(
+    client, database, clock, moderator, player, day_count, expected_status
+):
+    [reporter] = await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "dismiss")
+    clock.advance_time(timedelta(days=day_count))
+
+    response = await post_report(client, reporter, player.id)
+
+    assert response.status_code == expected_status
+
+
+async def test_moderator_cannot_rule_on_their_own_club(client, database, moderator, captain):
+    await create_membership(database, club_id=captain.club_id, user_id=moderator.id)
+    await create_reports(client, database, captain.club_id, target_type="club")
+
+    response = await rule_on_review(client, moderator, captain.club_id, "dismiss")
+
+    assert response.json()["code"] == "conflict_of_interest"
+
+
+async def test_reported_moderator_is_offered_no_action(client, database, moderator):
+    await create_reports(client, database, moderator.id)
+
+    [review] = await list_items(client, moderator, "reviews")
+
+    assert review["allowedActions"] == []
+
+
+async def test_undoing_a_hide_shows_the_item_again(client, database, moderator, player, captain):
+    await create_reports(client, database, captain.club_id, target_type="club")
+    await rule_on_review(client, moderator, captain.club_id, "hide")
+    [ruling] = await list_items(client, moderator, "rulings")
+
+    await undo_ruling(client, moderator, ruling)
+
+    assert await is_visible(client, f"/clubs/{captain.club_id}", player)
+
+
+async def test_repeated_undo_is_logged_once(client, database, clock, moderator, player):
+    await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "hide")
+    [ruling] = await list_items(client, moderator, "rulings")
+    clock.advance_time(timedelta(minutes=1))
+    await undo_ruling(client, moderator, ruling)
+
+    await undo_ruling(client, moderator, ruling)
+
+    rulings = await list_items(client, moderator, "rulings")
+    assert [ruling["type"] for ruling in rulings] == ["undo_hide", "hide"]

@@ -1,0 +1,108 @@
+from datetime import datetime, timedelta
+
+from tappa.clubs.models import Club, ClubRole
+from tests.auth.requests import sign_in
+from tests.clock import START_TIME
+from tests.clubs.requests import post_club
+from tests.factories import create_member
+from tests.moderation.requests import list_items, rule_on_review, suspend_player, undo_ruling
+from tests.reports.requests import create_reports, is_visible
+from tests.rows import get_row
+
+
+async def get_suspension(client, player):
+    return (await client.get("/me", headers=player.headers)).json()["suspension"]
+
+
+async def test_suspended_user_sees_the_reason_and_the_end(client, database, moderator, player):
+    await suspend_player(client, database, moderator, player)
+
+    suspension = await get_suspension(client, player)
+
+    assert suspension["reason"] == "abuse"
+    assert datetime.fromisoformat(suspension["until"]) == START_TIME + timedelta(days=7)
+
+
+async def test_posting_resumes_after_7_days(client, database, clock, moderator, player):
+    await suspend_player(client, database, moderator, player)
+    clock.advance_time(timedelta(days=7))
+
+    response = await post_club(client, player)
+
+    assert response.status_code == 201
+
+
+async def test_permanent_suspension_does_not_end(client, database, clock, moderator, player):
+    await suspend_player(client, database, moderator, player, is_permanent=True)
+    clock.advance_time(timedelta(days=300))
+
+    response = await post_club(client, player)
+
+    assert response.json()["code"] == "account_suspended"
+
+
+async def test_permanent_suspension_passes_on_ownership(client, database, moderator, captain):
+    successor = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
+
+    await suspend_player(client, database, moderator, captain, is_permanent=True)
+
+    club = await get_row(database, Club, captain.club_id)
+    assert club.owner_id == successor.id
+
+
+async def test_7_days_cannot_replace_a_permanent_suspension(client, database, moderator, player):
+    await suspend_player(client, database, moderator, player, is_permanent=True)
+    await create_reports(client, database, player.id)
+
+    response = await rule_on_review(client, moderator, player.id, "suspend", isPermanent=False)
+
+    assert response.json()["code"] == "suspension_unavailable"
+
+
+async def test_suspension_for_a_club_applies_to_its_owner(client, database, moderator, captain):
+    await create_reports(client, database, captain.club_id, target_type="club")
+
+    await rule_on_review(client, moderator, captain.club_id, "suspend", isPermanent=False)
+
+    assert await get_suspension(client, captain) is not None
+
+
+async def test_suspension_hides_the_content_by_default(client, database, moderator, player):
+    [reporter] = await create_reports(client, database, player.id)
+
+    await rule_on_review(client, moderator, player.id, "suspend", isPermanent=False)
+
+    assert not await is_visible(client, f"/players/{player.id}", reporter)
+
+
+async def test_undo_ends_a_suspension(client, database, moderator, player):
+    await suspend_player(client, database, moderator, player)
+    [ruling] = await list_items(client, moderator, "rulings")
+
+    await undo_ruling(client, moderator, ruling)
+
+    assert await get_suspension(client, player) is None
+
+
+async def test_suspension_survives_registering_again(
+    client, database, sms_gateway, moderator, player
+):
+    await suspend_player(client, database, moderator, player, is_permanent=True)
+    await client.delete("/me", headers=player.headers)
+
+    response = await sign_in(client, sms_gateway, player.phone)
+
+    assert response.json()["user"]["suspension"] == {"until": None, "reason": "abuse"}
+
+
+async def test_undo_ends_the_suspension_of_a_deleted_account(
+    client, database, sms_gateway, moderator, player
+):
+    await suspend_player(client, database, moderator, player, is_permanent=True)
+    await client.delete("/me", headers=player.headers)
+    [ruling] = await list_items(client, moderator, "rulings")
+
+    await undo_ruling(client, moderator, ruling)
+
+    response = await sign_in(client, sms_gateway, player.phone)
+    assert response.json()["user"]["suspension"] is None
