@@ -18,6 +18,7 @@ from tappa.challenges.models import (
 )
 from tappa.challenges.notifications import notify_clubs
 from tappa.challenges.reposting import is_repost_due, repost_original
+from tappa.clubs.models import Club
 from tappa.matches.terms import MIN_LEAD_TIME
 from tappa.notifications.models import NotificationType
 
@@ -70,7 +71,7 @@ async def expire_challenge(session: AsyncSession, challenge_id: UUID, now: datet
 
 
 async def close_club_challenges(session: AsyncSession, *, club_id: UUID, now: datetime) -> None:
-    """Cancel the open challenges of a club being archived, and decline those directed at it."""
+    """Cancel the open challenges of an archived club, and decline those directed at it."""
     statement = select(Challenge).where(
         or_(Challenge.from_club_id == club_id, Challenge.to_club_id == club_id),
         Challenge.status == ChallengeStatus.OPEN,
@@ -78,7 +79,7 @@ async def close_club_challenges(session: AsyncSession, *, club_id: UUID, now: da
     for challenge in (await session.exec(statement)).all():
         is_sender = challenge.from_club_id == club_id
         status = ChallengeStatus.CANCELLED if is_sender else ChallengeStatus.DECLINED
-        await _end_chain(session, challenge, status, archived_club_id=club_id, now=now)
+        await _end_chain(session, challenge, status, now=now)
 
 
 async def erase_challenge_notes(session: AsyncSession, *, user_id: UUID) -> None:
@@ -93,13 +94,12 @@ async def _end_chain(
     status: ChallengeStatus,
     *,
     actor_id: UUID | None = None,
-    archived_club_id: UUID | None = None,
     now: datetime,
 ) -> None:
     challenge.close(status, now)
     await notify_clubs(session, NOTIFICATION_TYPES[status], challenge, actor_id=actor_id, now=now)
 
     chain = await load_chain(session, challenge)
-    is_home_club_archived = chain.original.from_club_id == archived_club_id
-    if is_repost_due(challenge, chain, status, now) and not is_home_club_archived:
+    home_club = await session.get_one(Club, chain.original.from_club_id)
+    if is_repost_due(challenge, chain, status, now) and not home_club.is_archived:
         await repost_original(session, chain, last_counter=challenge, now=now)

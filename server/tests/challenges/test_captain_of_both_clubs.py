@@ -3,6 +3,7 @@ from dataclasses import replace
 import pytest
 
 from tappa.clubs.models import ClubRole
+from tappa.matches.models import MatchCaptain
 from tests.challenges.factories import create_challenge
 from tests.challenges.requests import (
     accept_challenge,
@@ -12,6 +13,7 @@ from tests.challenges.requests import (
     get_challenge,
 )
 from tests.factories import create_membership
+from tests.rows import list_rows
 
 
 @pytest.fixture
@@ -56,3 +58,14 @@ async def test_detail_lists_actions_for_each_club(client, dual_captain, open_cha
 
     actions = {item["club"]["name"]: item["allowedActions"] for item in challenge["actingClubs"]}
     assert actions == {"Riverside XI": ["cancel"], "Baner Blasters": []}
+
+
+async def test_match_keeps_the_side_of_every_captain_in_the_chain(
+    client, database, captain, co_captain, opponent, open_challenge
+):
+    counter_id = await create_counter(client, open_challenge.id, opponent)
+
+    await accept_challenge(client, counter_id, co_captain)
+
+    sides = {(row.user_id, row.club_id) for row in await list_rows(database, MatchCaptain)}
+    assert sides == {(user.id, user.club_id) for user in (captain, co_captain, opponent)}

@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 
-from tappa.challenges.closing import close_club_challenges
 from tappa.challenges.models import IS_OPEN_CHALLENGE, Challenge
 from tappa.jobs.challenges import expire_challenges
 from tappa.users.models import ViolationReason
@@ -16,7 +15,7 @@ from tests.challenges.requests import (
     get_acting_club,
     get_challenge,
 )
-from tests.clock import START_TIME
+from tests.clubs.requests import archive_club
 from tests.rows import list_rows, update_row
 
 
@@ -118,20 +117,16 @@ async def test_no_repost_of_hidden_original(client, database, captain, open_chal
 
 
 @pytest.mark.usefixtures("counter_id")
-async def test_archiving_the_countering_club_reposts(database, captain, opponent):
-    await database.run_write(
-        lambda session: close_club_challenges(session, club_id=opponent.club_id, now=START_TIME)
-    )
+async def test_archiving_the_countering_club_reposts(client, database, captain, opponent):
+    await archive_club(client, opponent)
 
     [repost] = await list_rows(database, Challenge, IS_OPEN_CHALLENGE)
     assert repost.from_club_id == captain.club_id
 
 
 @pytest.mark.usefixtures("counter_id", "directed_challenge")
-async def test_archiving_the_home_club_leaves_nothing_open(database, captain):
-    await database.run_write(
-        lambda session: close_club_challenges(session, club_id=captain.club_id, now=START_TIME)
-    )
+async def test_archiving_the_home_club_leaves_nothing_open(client, database, captain):
+    await archive_club(client, captain)
 
     assert await count_open_challenges(database) == 0
 
