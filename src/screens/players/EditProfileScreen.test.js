@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createCurrentUser,
+  createErrorResponse,
+  createNetworkError,
+  mockRoute,
+  renderScreen,
+} from '../../../dev/testing';
+import { EditProfileScreen } from './EditProfileScreen';
+
+const PROFILE_ROUTE = 'PUT /me/profile';
+
+const findButton = name => screen.findByRole('button', { name });
+
+async function renderEditProfile(userOverrides) {
+  const currentUser = createCurrentUser(userOverrides);
+  const requests = mockRoute(PROFILE_ROUTE, currentUser);
+  return { requests, ...(await renderScreen(EditProfileScreen, { currentUser })) };
+}
+
+async function submitName(user, name) {
+  await user.paste(screen.getByLabelText('Name'), name);
+  await user.press(await findButton('Save'));
+}
+
+it.each(['प्रिया', 'K. Ravi', "Joel D'Souza", `\u202a${'a'.repeat(39)}🏏\u202c`])(
+  'saves the name %j',
+  async name => {
+    const { user, requests } = await renderEditProfile();
+
+    await submitName(user, name);
+
+    await screen.findByText('Profile saved');
+    expect(requests[0].body).toMatchObject({
+      displayName: name,
+      role: 'all_rounder',
+      localityId: 1,
+    });
+  },
+);
+
+it.each(['    ', 'a'.repeat(41)])('refuses the name %j', async name => {
+  const { user, requests } = await renderEditProfile();
+
+  await submitName(user, name);
+
+  expect(await screen.findByText('Name must be 2–40 characters.')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+it.each(['displayName', 'achievements.0'])('shows a server error for %s', async fieldName => {
+  const { user } = await renderEditProfile({ achievements: ['Hat-trick'] });
+  const fieldErrors = { [fieldName]: 'invalid_characters' };
+  mockRoute(PROFILE_ROUTE, createErrorResponse(422, 'invalid_input', { fieldErrors }));
+
+  await user.press(await findButton('Save'));
+
+  expect(await screen.findByText(/a character we can’t save/)).toBeOnTheScreen();
+});
+
+it('keeps the name after a failed save', async () => {
+  const { user } = await renderEditProfile();
+  mockRoute(PROFILE_ROUTE, createNetworkError());
+
+  await submitName(user, 'K. Ravi');
+
+  expect(await findButton('Retry')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('K. Ravi');
+});
+
+it('clears the bowling style', async () => {
+  const { user, requests } = await renderEditProfile({ bowlingStyle: 'left_arm_fast' });
+  await user.press(await findButton('Bowling'));
+  await user.press(await screen.findByRole('radio', { name: 'Doesn’t bowl' }));
+
+  await user.press(await findButton('Save'));
+
+  await screen.findByText('Profile saved');
+  expect(requests[0].body.bowlingStyle).toBeNull();
+});
+
+it('saves the achievements without removed and blank ones', async () => {
+  const { user, requests } = await renderEditProfile({ achievements: ['Hat-trick', 'Century'] });
+  await user.press(await findButton('Remove achievement 1'));
+  await user.press(await findButton('Add an achievement'));
+  await user.press(await findButton('Add an achievement'));
+  await user.paste(screen.getByLabelText('Achievement 3'), 'Best fielder');
+
+  await user.press(await findButton('Save'));
+
+  await screen.findByText('Profile saved');
+  expect(requests[0].body.achievements).toEqual(['Century', 'Best fielder']);
+});
+
+it('stops at ten achievements', async () => {
+  const { user } = await renderEditProfile({ achievements: Array(9).fill('Century') });
+
+  await user.press(await findButton('Add an achievement'));
+
+  expect(screen.getByText('You can list up to 10 achievements.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Add an achievement' })).not.toBeOnTheScreen();
+});
+
+it('refuses an achievement that is too long', async () => {
+  const { user, requests } = await renderEditProfile({ achievements: ['Century'] });
+  await user.paste(screen.getByLabelText('Achievement 1'), 'a'.repeat(121));
+
+  await user.press(await findButton('Save'));
+
+  expect(await screen.findByText('Keep it to 120 characters.')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+it('retries a failed photo upload', async () => {
+  const { user } = await renderEditProfile();
+  mockRoute('PUT /me/photo', createNetworkError());
+  await user.press(await findButton('Add photo'));
+  await user.press(await findButton('Take a photo'));
+  await user.press(await findButton('Save'));
+  await screen.findByText('Couldn’t save your photo');
+  const uploads = mockRoute('PUT /me/photo', { photoUrl: '/media/photo.webp' });
+
+  await user.press(await findButton('Retry'));
+
+  await screen.findByText('Profile saved');
+  expect(uploads).toHaveLength(1);
+});

@@ -1,0 +1,75 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createCurrentUser,
+  createNetworkError,
+  createPlace,
+  getCurrentRoute,
+  mockRoute,
+} from '../../../dev/testing';
+import { pickLocality } from '../../../dev/testing/placePicker';
+import { createUserWithoutProfile } from '../../../dev/testing/playerFactories';
+import { renderApp } from '../../../dev/testing/renderApp';
+import { Routes } from '../../navigation/routes';
+
+const currentUser = createUserWithoutProfile();
+const savedUser = createCurrentUser({ id: currentUser.id });
+
+const findButton = name => screen.findByRole('button', { name });
+
+async function fillRequiredFields(user) {
+  await user.paste(screen.getByLabelText('Name'), 'K. Ravi');
+  await user.press(screen.getByRole('radio', { name: 'Wicketkeeper' }));
+  await pickLocality(user, 'Home locality', createPlace({ id: 7, lat: 18.5, lng: 73.8 }));
+}
+
+it('saves the profile and opens Home', async () => {
+  const requests = mockRoute('PUT /me/profile', savedUser);
+  const { user } = await renderApp({ currentUser });
+  await fillRequiredFields(user);
+
+  await user.press(await findButton('Save and continue'));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe(Routes.HOME));
+  expect(requests[0].body).toEqual({
+    displayName: 'K. Ravi',
+    role: 'wicketkeeper',
+    battingStyle: 'right',
+    bowlingStyle: null,
+    achievements: [],
+    homeLat: 18.5,
+    homeLng: 73.8,
+    localityId: 7,
+  });
+});
+
+it('saves the profile without a photo whose upload failed', async () => {
+  const api = { 'PUT /me/profile': savedUser, 'PUT /me/photo': createNetworkError() };
+  const { user } = await renderApp({ currentUser, api });
+  await fillRequiredFields(user);
+  await user.press(await findButton('Add photo'));
+  await user.press(await findButton('Choose from gallery'));
+  await user.press(await findButton('Save and continue'));
+
+  await user.press(await findButton('Not now'));
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe(Routes.HOME));
+});
+
+it('marks each missing field', async () => {
+  const { user } = await renderApp({ currentUser });
+
+  await user.press(await findButton('Save and continue'));
+
+  expect(await screen.findByText('Name must be 2–40 characters.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose your role.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a locality.')).toBeOnTheScreen();
+});
+
+it('signs out', async () => {
+  const { user } = await renderApp({ currentUser, api: { 'POST /auth/sign-out': null } });
+
+  await user.press(await findButton('Sign out'));
+
+  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
+});
