@@ -50,9 +50,10 @@ export function RootNavigator() {
   useLinkListener();
 
   // The key unmounts all screens at once on sign-out, so none of them renders without a user.
+  // It is unchanged by Profile setup, whose photo upload can still open a dialog over Home.
   return (
     <ScreenStack
-      key={sessionStatus}
+      key={user?.id}
       screens={SCREENS_BY_SESSION_STATUS[sessionStatus]}
       onReady={launchScreen.hide}
     />

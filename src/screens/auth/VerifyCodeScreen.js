@@ -53,7 +53,14 @@ export function VerifyCodeScreen({ navigation, route }) {
   );
 }
 
-function CodeField({ code, error, remainingAttemptCount, remainingLockoutTime, changeCode }) {
+function CodeField({
+  inputRef,
+  code,
+  error,
+  remainingAttemptCount,
+  remainingLockoutTime,
+  changeCode,
+}) {
   const { t } = useTranslation();
 
   function formatAttemptLimit() {
@@ -67,7 +74,12 @@ function CodeField({ code, error, remainingAttemptCount, remainingLockoutTime, c
 
   return (
     <Field error={error} counter={formatAttemptLimit()}>
-      <VerificationCodeInput value={code} isInvalid={Boolean(error)} onChange={changeCode} />
+      <VerificationCodeInput
+        ref={inputRef}
+        value={code}
+        isInvalid={Boolean(error)}
+        onChange={changeCode}
+      />
     </Field>
   );
 }

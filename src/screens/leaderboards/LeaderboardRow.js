@@ -5,7 +5,7 @@ import { useStyles } from '../../theme';
 import { joinDetails } from '../../utils/formatters';
 import { useEntryButtonProps } from './useEntryButtonProps';
 
-/** @param {{ entry: import('./entries').LeaderboardEntry, detail?: string, rankColor?: string }} props */
+/** The row of a `LeaderboardEntry`. `detail` starts the subtitle. */
 export function LeaderboardRow({ entry, detail = entry.locality, rankColor = 'onSurfaceMuted' }) {
   const styles = useStyles(createStyles);
   const buttonProps = useEntryButtonProps(entry);

@@ -118,7 +118,7 @@ it('retries a failed photo upload', async () => {
   await user.press(await findButton('Add photo'));
   await user.press(await findButton('Take a photo'));
   await user.press(await findButton('Save'));
-  await screen.findByText('Couldn’t save your photo');
+  await screen.findByText('Your profile is saved, but not your photo');
   const uploads = mockRoute('PUT /me/photo', { photoUrl: '/media/photo.webp' });
 
   await user.press(await findButton('Retry'));

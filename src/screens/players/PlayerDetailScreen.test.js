@@ -123,6 +123,15 @@ it('invites the player to the chosen one of several clubs', async () => {
   expect(requests[0].params.clubId).toBe(inviteOptions[1].club.id);
 });
 
+it('says when an invite met the player’s join request', async () => {
+  mockRoute(INVITE_ROUTE, { status: 'active' });
+  const { user } = await renderPlayer({ inviteOptions: [createInviteOption('Riverside XI')] });
+
+  await user.press(await findButton('Invite to club'));
+
+  expect(await screen.findByText(/is now in your squad/)).toBeOnTheScreen();
+});
+
 it('offers no second invite', async () => {
   await renderPlayer({ inviteOptions: [createInviteOption('Riverside XI', true)] });
 

@@ -4,6 +4,7 @@ import {
   createCurrentUser,
   createNetworkError,
   createPlace,
+  delayForever,
   getCurrentRoute,
   mockRoute,
 } from '../../../dev/testing';
@@ -43,17 +44,24 @@ it('saves the profile and opens Home', async () => {
   });
 });
 
-it('saves the profile without a photo whose upload failed', async () => {
-  const api = { 'PUT /me/profile': savedUser, 'PUT /me/photo': createNetworkError() };
+it('retries a failed photo upload from Home', async () => {
+  const api = {
+    'PUT /me/profile': savedUser,
+    'PUT /me/photo': createNetworkError(),
+    'GET /home': delayForever,
+  };
   const { user } = await renderApp({ currentUser, api });
   await fillRequiredFields(user);
   await user.press(await findButton('Add photo'));
   await user.press(await findButton('Choose from gallery'));
   await user.press(await findButton('Save and continue'));
+  await screen.findByText('Your profile is saved, but not your photo');
+  const uploads = mockRoute('PUT /me/photo', { photoUrl: '/media/photo.webp' });
 
-  await user.press(await findButton('Not now'));
+  await user.press(await findButton('Retry'));
 
-  await waitFor(() => expect(getCurrentRoute().name).toBe(Routes.HOME));
+  await waitFor(() => expect(uploads).toHaveLength(1));
+  expect(getCurrentRoute().name).toBe(Routes.HOME);
 });
 
 it('marks each missing field', async () => {

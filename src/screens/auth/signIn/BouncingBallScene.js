@@ -6,6 +6,8 @@ import { useTheme } from '../../../theme';
 
 const MIN_HEIGHT = 64;
 const MAX_HEIGHT = 210;
+// The scene's share of the hero's free height, against the headline's share of 1.
+const FLEX_GROW = 5;
 
 /** The ground and the trajectory extend left of the view box, to fill a short, wide frame. */
 export function BouncingBallScene() {
@@ -50,5 +52,5 @@ export function BouncingBallScene() {
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 5, minHeight: MIN_HEIGHT, maxHeight: MAX_HEIGHT },
+  frame: { flexGrow: FLEX_GROW, minHeight: MIN_HEIGHT, maxHeight: MAX_HEIGHT },
 });

@@ -14,7 +14,7 @@ const INPUT_FONT_SIZE = 1;
 const SMS_AUTOFILL_HINT = Platform.select({ android: 'sms-otp', default: 'one-time-code' });
 
 /** One invisible text input covers the digit boxes, so that paste and SMS autofill work. */
-export function VerificationCodeInput({ value, isInvalid, onChange }) {
+export function VerificationCodeInput({ ref, value, isInvalid, onChange }) {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const styles = useStyles(createStyles);
@@ -31,6 +31,7 @@ export function VerificationCodeInput({ value, isInvalid, onChange }) {
     <View>
       <DigitBoxes code={value} isFocused={isFocused} isInvalid={isInvalid} />
       <TextInput
+        ref={ref}
         aria-label={t('auth.code.label')}
         autoFocus
         autoComplete={SMS_AUTOFILL_HINT}

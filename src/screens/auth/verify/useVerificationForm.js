@@ -44,6 +44,7 @@ export function useVerificationForm(phone) {
 
   return {
     form,
+    inputRef: field.ref,
     code: field.value,
     error: fieldState.error?.message,
     canSubmit: canSubmitCode(field.value),

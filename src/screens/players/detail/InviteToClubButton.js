@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { ClubListItem } from '../../../components/ClubListItem';
 import { RestrictionNote, WriteButton } from '../../../components/form';
 import { Button, Sheet } from '../../../components/ui';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
-import { api } from '../../../services/api';
+import { api, MembershipStatus } from '../../../services/api';
 
 /** Invites `player` to the viewer's only eligible club, or offers a choice among several. */
 export function InviteToClubButton({ player }) {
@@ -62,8 +63,15 @@ function ClubChoiceButton({ player, ...buttonProps }) {
 
 function InviteButton({ player, option: { club, isInvited }, ...buttonProps }) {
   const { t } = useTranslation();
+  const { showInfo } = useFeedback();
+  const name = player.displayName;
   const invitePlayer = useWriteAction(api.endpoints.invitePlayer, {
-    successMessage: t('players.invite.success', { name: player.displayName, club: club.name }),
+    successMessage: t('players.invite.success', { name, club: club.name }),
+    onSuccess: membership => {
+      if (membership.status === MembershipStatus.ACTIVE) {
+        showInfo(t('players.invite.joined', { name }));
+      }
+    },
   });
 
   return (

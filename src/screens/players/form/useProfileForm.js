@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { useSavePhoto } from '../../../hooks/useSavePhoto';
 import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import {
-  api,
   BattingStyle,
   useDeleteProfilePhotoMutation,
   useUpdateProfileMutation,
@@ -35,10 +33,9 @@ function buildProfileRequest({ locality, achievements, ...fields }) {
   };
 }
 
-/** A `useSubmitForm`, with `formOptions`, that saves the signed-in user's photo and profile. */
+/** A `useSubmitForm`, with `formOptions`, that saves the user's profile, then their photo. */
 export function useProfileForm(formOptions) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const user = useSignedInUser();
   const [updateProfile] = useUpdateProfileMutation();
   const [uploadProfilePhoto] = useUploadProfilePhotoMutation();
@@ -46,14 +43,11 @@ export function useProfileForm(formOptions) {
   const savePhoto = useSavePhoto(t('players.form.photoFailed'));
 
   async function submitProfile({ photoChange, ...values }) {
-    // The photo goes first: saving a first profile unmounts the stack that hosts the retry dialog.
+    await updateProfile({ body: buildProfileRequest(values) }).unwrap();
     await savePhoto(photoChange, {
       upload: body => uploadProfilePhoto({ body }),
       remove: () => deleteProfilePhoto(),
     });
-    // A photo change refetches GET /me, whose late response would overwrite the saved profile.
-    await dispatch(api.util.getRunningQueryThunk(api.endpoints.getCurrentUser.name));
-    return updateProfile({ body: buildProfileRequest(values) }).unwrap();
   }
 
   return useSubmitForm({
