@@ -53,7 +53,7 @@ async def update_club(
 
 @router.post("/clubs/{club_id}/archive", status_code=HTTPStatus.NO_CONTENT)
 async def archive_club(
-    club_id: UUID, session: Session, current_user: PostingUser, now: Now
+    club_id: UUID, session: Session, current_user: CurrentUser, now: Now
 ) -> None:
     await archive_own_club(session, club_id=club_id, current_user=current_user, now=now)
 

@@ -48,7 +48,7 @@ async def transfer_ownership(
     club_id: UUID,
     body: TransferOwnershipRequest,
     session: Session,
-    current_user: PostingUser,
+    current_user: CurrentUser,
     now: Now,
 ) -> None:
     await squad.transfer_ownership(
