@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useFeedback } from '../hooks/useFeedback';
 import { useNearestLocalities } from '../hooks/useNearestLocalities';
+import { useOpenUrl } from '../hooks/useOpenUrl';
 import { useServices } from '../hooks/useServices';
 import { useStyles } from '../theme';
 import { createPinMarker } from './places';
@@ -20,13 +20,9 @@ function buildDirectionsUrl({ lat, lng }) {
 export function VenueMapCard({ venue }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { links, MapView } = useServices();
-  const { showError } = useFeedback();
+  const { MapView } = useServices();
+  const openUrl = useOpenUrl(t('venueMap.directionsFailed'));
   const { nearestLocality } = useNearestLocalities(venue);
-
-  function openDirections() {
-    links.openUrl(buildDirectionsUrl(venue)).catch(() => showError(t('venueMap.directionsFailed')));
-  }
 
   return (
     <Card isPadded={false}>
@@ -47,7 +43,7 @@ export function VenueMapCard({ venue }) {
             icon="directions"
             variant="tonal"
             size="small"
-            onPress={openDirections}
+            onPress={() => openUrl(buildDirectionsUrl(venue))}
           />
         }
         style={styles.row}

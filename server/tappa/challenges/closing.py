@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, or_, select, update
+from sqlmodel import or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.challenges.actions import ChallengeAction, require_challenge_action
@@ -80,12 +80,6 @@ async def close_club_challenges(session: AsyncSession, *, club_id: UUID, now: da
         is_sender = challenge.from_club_id == club_id
         status = ChallengeStatus.CANCELLED if is_sender else ChallengeStatus.DECLINED
         await _end_chain(session, challenge, status, now=now)
-
-
-async def erase_challenge_notes(session: AsyncSession, *, user_id: UUID) -> None:
-    """A note can hold its author's name or phone number, so it does not outlive the account."""
-    statement = update(Challenge).where(col(Challenge.created_by) == user_id).values(note="")
-    await session.exec(statement)
 
 
 async def _end_chain(

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenuSheet, IconButton, NavigationHeader } from '../../../components/ui';
+import { IconButton, MoreOptionsButton, NavigationHeader } from '../../../components/ui';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { Routes } from '../../../navigation/routes';
-import { ChallengeStatus } from '../../../services/api';
+import { ChallengeStatus, TargetType } from '../../../services/api';
 import { useChallengeSharing } from './useChallengeSharing';
 
 export function ChallengeHeader({ challenge }) {
@@ -39,7 +38,6 @@ function ReportMenu({ challenge }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const restriction = useWriteRestriction();
-  const [isVisible, setIsVisible] = useState(false);
   const name = t('challenges.detail.name', { club: challenge.fromClub.name });
   const reportAction = {
     label: t('common.report'),
@@ -48,25 +46,11 @@ function ReportMenu({ challenge }) {
     disabled: restriction !== null,
     onPress: () =>
       navigation.navigate(Routes.REPORT, {
-        targetType: 'challenge',
+        targetType: TargetType.CHALLENGE,
         targetId: challenge.id,
         targetName: name,
       }),
   };
 
-  return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.moreOptions')}
-        onPress={() => setIsVisible(true)}
-      />
-      <ActionMenuSheet
-        isVisible={isVisible}
-        title={name}
-        actions={[reportAction]}
-        onClose={() => setIsVisible(false)}
-      />
-    </>
-  );
+  return <MoreOptionsButton title={name} actions={[reportAction]} />;
 }
