@@ -39,7 +39,7 @@ export function Celebration() {
   }
 
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View aria-hidden testID="celebration" style={[StyleSheet.absoluteFill, styles.overlay]}>
       {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
         <Particle key={index} index={index} progress={progress} />
       ))}

@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenuSheet, IconButton, NavigationHeader } from '../../../components/ui';
+import { IconButton, MoreOptionsButton, NavigationHeader } from '../../../components/ui';
 import { useMatchSharing } from '../useMatchSharing';
 import { useMatchMenuActions } from './useMatchMenuActions';
 
@@ -26,26 +25,11 @@ export function MatchHeader({ match, onContactPress }) {
 
 function CaptainMenu({ match, onContactPress }) {
   const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
   const actions = useMatchMenuActions(match, onContactPress);
 
   if (actions.length === 0) {
     return null;
   }
 
-  return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.moreOptions')}
-        onPress={() => setIsVisible(true)}
-      />
-      <ActionMenuSheet
-        isVisible={isVisible}
-        title={t('matches.menu.title')}
-        actions={actions}
-        onClose={() => setIsVisible(false)}
-      />
-    </>
-  );
+  return <MoreOptionsButton title={t('matches.menu.title')} actions={actions} />;
 }
