@@ -5,15 +5,15 @@ from tests.challenges.requests import counter_challenge
 from tests.notifications.requests import list_notifications
 from tests.realtime.listeners import wait_for_listeners
 from tests.realtime.sockets import open_authenticated_socket, wait_for_event
-from tests.realtime.workers import run_worker
+from tests.workers import run_worker
 
 
 @pytest.fixture
 async def worker_clients(database, settings):
-    async with run_worker(settings) as first_client, run_worker(settings) as second_client:
+    async with run_worker(settings) as first_worker, run_worker(settings) as second_worker:
         # The test process listens too.
         await wait_for_listeners(database, expected_count=3)
-        yield first_client, second_client
+        yield first_worker.client, second_worker.client
 
 
 async def test_counter_reaches_a_socket_on_another_process(

@@ -4,6 +4,7 @@ import multiprocessing
 import socket
 from contextlib import asynccontextmanager
 from functools import partial
+from typing import NamedTuple
 
 import httpx2
 import uvicorn
@@ -16,6 +17,11 @@ from tests.clock import START_TIME
 REQUEST_TIMEOUT_SECONDS = 60
 
 
+class Worker(NamedTuple):
+    process: multiprocessing.Process
+    client: httpx2.AsyncClient
+
+
 def create_server(settings):
     clock = AdjustableClock()
     clock.advance_time(START_TIME - clock.get_time())
@@ -26,7 +32,6 @@ def create_server(settings):
 
 @asynccontextmanager
 async def run_worker(settings):
-    """Yield a client of a new server process."""
     with socket.create_server(("127.0.0.1", 0)) as server_socket:
         host, port = server_socket.getsockname()
         process = multiprocessing.get_context("spawn").Process(
@@ -37,7 +42,7 @@ async def run_worker(settings):
         async with httpx2.AsyncClient(
             base_url=f"http://{host}:{port}", timeout=REQUEST_TIMEOUT_SECONDS, trust_env=False
         ) as client:
-            yield client
+            yield Worker(process, client)
     finally:
         process.terminate()
         process.join()
