@@ -2,12 +2,13 @@ import pytest
 
 from tappa.challenges.models import Challenge
 from tappa.matches.models import Match
+from tappa.users.models import User, UserStatus
 from tests.challenges.factories import create_challenge
 from tests.clubs.queries import get_membership, list_notification_types
 from tests.clubs.requests import archive_club, get_club, update_club
 from tests.matches.factories import create_match
 from tests.matches.scenarios import play_match
-from tests.rows import get_row
+from tests.rows import get_row, update_row
 
 
 async def test_archived_club_leaves_the_owners_clubs(client, captain):
@@ -30,6 +31,14 @@ async def test_owner_who_is_not_alone_cannot_archive(client, captain):
     response = await archive_club(client, captain)
 
     assert response.status_code == 403
+
+
+async def test_suspended_owner_can_archive(client, database, captain):
+    await update_row(database, User, captain.id, status=UserStatus.SUSPENDED)
+
+    response = await archive_club(client, captain)
+
+    assert response.status_code == 204
 
 
 async def test_archiving_ends_pending_invites(client, database, captain, invitee):

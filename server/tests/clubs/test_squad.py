@@ -137,6 +137,14 @@ async def test_transfer_makes_the_member_the_owner(client, database, captain, me
     assert (await get_membership(database, member)).role == "owner"
 
 
+async def test_suspended_owner_can_transfer(client, database, captain, member):
+    await update_row(database, User, captain.id, status=UserStatus.SUSPENDED)
+
+    response = await transfer_ownership(client, captain, member)
+
+    assert response.status_code == 204
+
+
 async def test_previous_owner_stays_a_captain(client, database, clock, captain, member):
     clock.advance_time(timedelta(days=2))
 

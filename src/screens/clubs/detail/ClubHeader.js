@@ -1,19 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionMenuSheet, IconButton, NavigationHeader } from '../../../components/ui';
+import { IconButton, MoreOptionsButton, NavigationHeader } from '../../../components/ui';
 import { useShareLink } from '../../../hooks/useShareLink';
 import { ClubAction } from '../../../services/api';
 import { buildClubLink } from '../../../utils/links';
 import { useClubMenuActions } from './useClubMenuActions';
 
 export function ClubHeader({ club }) {
+  const menuActions = useClubMenuActions(club);
+
   return (
     <NavigationHeader
       actions={
         <>
           {club.allowedActions.includes(ClubAction.SHARE) && <ShareClubButton club={club} />}
-          <ClubMenuButton club={club} />
+          <MoreOptionsButton title={club.name} actions={menuActions} />
         </>
       }
     />
@@ -33,27 +34,5 @@ function ShareClubButton({ club }) {
       label={t('common.share')}
       onPress={() => shareLink({ text, link: buildClubLink(club.id) })}
     />
-  );
-}
-
-function ClubMenuButton({ club }) {
-  const { t } = useTranslation();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const actions = useClubMenuActions(club);
-
-  return (
-    <>
-      <IconButton
-        icon="dots-vertical"
-        label={t('common.moreOptions')}
-        onPress={() => setIsMenuVisible(true)}
-      />
-      <ActionMenuSheet
-        isVisible={isMenuVisible}
-        title={club.name}
-        actions={actions}
-        onClose={() => setIsMenuVisible(false)}
-      />
-    </>
   );
 }

@@ -1,65 +1,59 @@
 import { useTranslation } from 'react-i18next';
 
 import { WriteButton } from '../../../components/form';
+import { useInviteAnswers } from '../../../hooks/useMembershipAnswers';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { api } from '../../../services/api';
 
-export function RequestToJoinButton(props) {
+export function RequestToJoinButton({ club, variant }) {
   const { t } = useTranslation();
+  const requestToJoin = useWriteAction(api.endpoints.requestToJoin, {
+    successMessage: t('clubs.membership.requestSent'),
+  });
 
   return (
-    <MembershipButton
-      {...props}
-      endpoint={api.endpoints.requestToJoin}
+    <WriteButton
+      variant={variant}
+      action={requestToJoin}
+      args={{ clubId: club.id }}
       label={t('clubs.membership.request')}
-      successMessage={t('clubs.membership.requestSent')}
     />
   );
 }
 
-export function WithdrawRequestButton(props) {
+export function WithdrawRequestButton({ club }) {
   const { t } = useTranslation();
+  const withdrawRequest = useWriteAction(api.endpoints.withdrawJoinRequest, {
+    successMessage: t('clubs.membership.requestWithdrawn'),
+  });
 
   return (
-    <MembershipButton
-      {...props}
+    <WriteButton
       variant="outline"
-      endpoint={api.endpoints.withdrawJoinRequest}
+      action={withdrawRequest}
+      args={{ clubId: club.id }}
       label={t('clubs.membership.withdraw')}
-      successMessage={t('clubs.membership.requestWithdrawn')}
     />
   );
 }
 
-export function AcceptInviteButton(props) {
+export function AcceptInviteButton({ club }) {
   const { t } = useTranslation();
+  const { accept, args } = useInviteAnswers(club);
 
-  return (
-    <MembershipButton
-      {...props}
-      endpoint={api.endpoints.acceptInvite}
-      label={t('clubs.membership.acceptInvite')}
-      successMessage={t('clubs.membership.joined', { name: props.club.name })}
-    />
-  );
+  return <WriteButton action={accept} args={args} label={t('clubs.membership.acceptInvite')} />;
 }
 
-export function DeclineInviteButton(props) {
+export function DeclineInviteButton({ club }) {
   const { t } = useTranslation();
+  const { decline, args } = useInviteAnswers(club);
 
   return (
-    <MembershipButton
-      {...props}
+    <WriteButton
       variant="outline"
-      endpoint={api.endpoints.declineInvite}
+      action={decline}
+      args={args}
       label={t('clubs.membership.declineInvite')}
-      successMessage={t('clubs.membership.inviteDeclined')}
     />
   );
-}
-
-function MembershipButton({ club, endpoint, successMessage, ...buttonProps }) {
-  const action = useWriteAction(endpoint, { successMessage });
-
-  return <WriteButton action={action} args={{ clubId: club.id }} {...buttonProps} />;
 }

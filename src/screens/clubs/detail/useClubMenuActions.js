@@ -41,12 +41,16 @@ export function useClubMenuActions(club) {
 /** A member leaves. An owner archives the club when alone, and otherwise must transfer it first. */
 function useDepartureAction(club) {
   const { t } = useTranslation();
-  const target = { name: club.name, args: { clubId: club.id }, isDestructive: true };
+  const target = {
+    name: club.name,
+    args: { clubId: club.id },
+    isDestructive: true,
+    isAllowedWhenSuspended: true,
+  };
   const leaveAction = useMenuAction(ClubAction.LEAVE, {
     ...target,
     endpoint: api.endpoints.leaveClub,
     icon: 'exit-to-app',
-    isAllowedWhenSuspended: true,
   });
   const archiveAction = useMenuAction(ClubAction.ARCHIVE, {
     ...target,

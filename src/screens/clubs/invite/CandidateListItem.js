@@ -37,7 +37,7 @@ function InviteButton({ club, player }) {
   const hasRequested = club.management.requestingPlayers.some(({ id }) => id === player.id);
   const invitePlayer = useWriteAction(api.endpoints.invitePlayer, {
     successMessage: hasRequested
-      ? t('clubs.members.approved', { name })
+      ? t('membershipAnswers.requestApproved', { player: name })
       : t('clubs.invite.sent', { name }),
   });
 

@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { WriteButton } from '../../../components/form';
 import { ButtonRow, Card } from '../../../components/ui';
-import { useWriteAction } from '../../../hooks/useWriteAction';
-import { api } from '../../../services/api';
+import { useJoinRequestAnswers } from '../../../hooks/useMembershipAnswers';
 import { useStyles } from '../../../theme';
 import { joinDetails } from '../../../utils/formatters';
 import { ClubPlayerListItem } from '../ClubPlayerListItem';
@@ -13,15 +12,9 @@ import { isClubFull } from '../isClubFull';
 export function JoinRequestCard({ club, player }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const args = { clubId: club.id, playerId: player.id };
+  const { accept, decline, args } = useJoinRequestAnswers(club, player);
   const experience =
     player.matchCount > 0 && t('clubs.members.matchCount', { count: player.matchCount });
-  const approve = useWriteAction(api.endpoints.approveJoinRequest, {
-    successMessage: t('clubs.members.approved', { name: player.displayName }),
-  });
-  const decline = useWriteAction(api.endpoints.declineJoinRequest, {
-    successMessage: t('clubs.members.declined'),
-  });
 
   return (
     <Card style={styles.card}>
@@ -33,10 +26,10 @@ export function JoinRequestCard({ club, player }) {
           label={t('common.decline')}
           variant="outline"
           size="small"
-          disabled={approve.isBusy}
+          disabled={accept.isBusy}
         />
         <WriteButton
-          action={approve}
+          action={accept}
           args={args}
           label={t('common.approve')}
           size="small"

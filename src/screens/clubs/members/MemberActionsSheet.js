@@ -24,6 +24,7 @@ export function MemberActionsSheet({ clubId, member, isVisible, onClose }) {
       args: { clubId, body: { playerId } },
       endpoint: api.endpoints.transferOwnership,
       icon: 'crown-outline',
+      isAllowedWhenSuspended: true,
     }),
     [MemberAction.REMOVE]: useMenuAction(MemberAction.REMOVE, {
       ...target,
