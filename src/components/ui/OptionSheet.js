@@ -1,5 +1,4 @@
-import { CheckMark } from './CheckMark';
-import { ListItem } from './ListItem';
+import { RadioListItem } from './RadioList';
 import { Sheet } from './Sheet';
 import { useSelectionHandler } from './useSelectionHandler';
 
@@ -13,16 +12,10 @@ export function OptionSheet({ isVisible, title, options, value, onChange, onClos
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
       {options.map(option => (
-        <ListItem
+        <RadioListItem
           key={String(option.value)}
-          role="radio"
-          aria-label={option.label}
-          aria-checked={option.value === value}
-          title={option.label}
-          subtitle={option.description}
-          icon={option.icon}
-          leading={option.leading}
-          trailing={<CheckMark isChecked={option.value === value} />}
+          option={option}
+          isChecked={option.value === value}
           onPress={() => selectValue(option.value)}
         />
       ))}

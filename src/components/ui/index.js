@@ -30,6 +30,7 @@ export { NavigationHeader } from './NavigationHeader';
 export { OptionSheet } from './OptionSheet';
 export { Placeholder, PlaceholderBlock } from './Placeholder';
 export { ProgressBar } from './ProgressBar';
+export { RadioList } from './RadioList';
 export { RemoteImage } from './RemoteImage';
 export { ScalingPressable } from './ScalingPressable';
 export { Screen } from './Screen';

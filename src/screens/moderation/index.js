@@ -1,1 +1,8 @@
-export const moderationScreens = {};
+import { Routes } from '../../navigation/routes';
+import { ModerationLogScreen } from './ModerationLogScreen';
+import { ModerationQueueScreen } from './ModerationQueueScreen';
+
+export const moderationScreens = {
+  [Routes.MODERATION_QUEUE]: ModerationQueueScreen,
+  [Routes.MODERATION_LOG]: ModerationLogScreen,
+};

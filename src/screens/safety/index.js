@@ -1,1 +1,8 @@
-export const safetyScreens = {};
+import { Routes } from '../../navigation/routes';
+import { BlockedUsersScreen } from './BlockedUsersScreen';
+import { ReportScreen } from './ReportScreen';
+
+export const safetyScreens = {
+  [Routes.REPORT]: ReportScreen,
+  [Routes.BLOCKED_USERS]: BlockedUsersScreen,
+};

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import { CheckMark } from './CheckMark';
+import { Field } from './Field';
+import { ListCard } from './ListCard';
+import { ListItem } from './ListItem';
+import { useSelectionHandler } from './useSelectionHandler';
+
+/** `option` is `{ label, description?, icon?, leading? }`. */
+export function RadioListItem({ option, isChecked, onPress }) {
+  return (
+    <ListItem
+      role="radio"
+      aria-label={option.label}
+      aria-checked={isChecked}
+      accessibilityHint={option.description}
+      title={option.label}
+      subtitle={option.description}
+      icon={option.icon}
+      leading={option.leading}
+      trailing={<CheckMark isChecked={isChecked} />}
+      onPress={onPress}
+    />
+  );
+}
+
+/** A form field with a single choice among `options`, which have the shape of `OptionSheet`'s. */
+export function RadioList({ label, options, value, error, onChange }) {
+  const selectValue = useSelectionHandler(onChange);
+
+  return (
+    <Field label={label} error={error}>
+      <View role="radiogroup" aria-label={label}>
+        <ListCard>
+          {options.map(option => (
+            <RadioListItem
+              key={option.value}
+              option={option}
+              isChecked={option.value === value}
+              onPress={() => selectValue(option.value)}
+            />
+          ))}
+        </ListCard>
+      </View>
+    </Field>
+  );
+}

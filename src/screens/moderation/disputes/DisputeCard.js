@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+
+import { ClubMatchup } from '../../../components/ClubMatchup';
+import { SubmissionTable } from '../../../components/SubmissionTable';
+import { Banner, InlineNote, StatusBadge, ThemedText } from '../../../components/ui';
+import { formatDateTime } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/formatters';
+import { getMatchSides } from '../../../utils/matches';
+import { ModerationCard } from '../ModerationCard';
+import { DisputeControls } from './DisputeControls';
+
+/** @param {{ dispute: import('../../../services/api/generated/types').DisputeItem }} props */
+export function DisputeCard({ dispute }) {
+  const { t } = useTranslation();
+  const { match, reason, submissions, noShowClaim } = dispute;
+
+  function getColumnTitle(clubId) {
+    return t('moderation.disputes.sentBy', { club: getMatchSides(match, clubId).club.name });
+  }
+
+  return (
+    <ModerationCard
+      badges={<StatusBadge tone="warning" label={t(`moderation.disputes.reasons.${reason}`)} />}
+      createdAt={dispute.disputedAt}
+    >
+      <ClubMatchup
+        homeClub={match.homeClub}
+        awayClub={match.awayClub}
+        startAt={match.startAt}
+        logoSize="lg"
+      />
+      <ThemedText variant="subtitle" color="onSurfaceMuted" align="center">
+        {joinDetails(t('cricket.overCount', { count: match.overs }), match.venueName)}
+      </ThemedText>
+      {noShowClaim && <NoShowClaimBanner match={match} claim={noShowClaim} />}
+      {submissions.length > 0 && (
+        <SubmissionTable
+          match={match}
+          submissions={submissions}
+          differingFields={dispute.differingFields}
+          getColumnTitle={getColumnTitle}
+        />
+      )}
+      <InlineNote icon="timer-sand">
+        {t('moderation.disputes.deadline', { time: formatDateTime(dispute.abandonsAt) })}
+      </InlineNote>
+      <DisputeControls dispute={dispute} />
+    </ModerationCard>
+  );
+}
+
+function NoShowClaimBanner({ match, claim }) {
+  const { t } = useTranslation();
+  const { club, opponent } = getMatchSides(match, claim.clubId);
+  const names = { club: club.name, opponent: opponent.name };
+  const message = claim.isDenied
+    ? t('moderation.disputes.claimDenied', names)
+    : t('moderation.disputes.claimUnanswered', names);
+
+  return <Banner tone="neutral" icon="account-off-outline" message={message} />;
+}

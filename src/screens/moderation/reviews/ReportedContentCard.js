@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ClubLogo } from '../../../components/ClubLogo';
+import { PlayerListItem } from '../../../components/PlayerListItem';
+import { Card, ListItem, RemoteImage, ThemedText } from '../../../components/ui';
+import { TargetType } from '../../../services/api';
+import { useStyles } from '../../../theme';
+import { formatMonthYear } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/formatters';
+import { getPlayerName } from '../../../utils/players';
+import { formatContentTitle } from '../titles';
+
+const PHOTO_SIZE = 160;
+
+export function ReportedContentCard({ content }) {
+  const styles = useStyles(createStyles);
+
+  return (
+    <Card variant="filled" isPadded={false} style={styles.card}>
+      <ContentHeader content={content} />
+      {content.photoUrl && <RemoteImage url={content.photoUrl} style={styles.photo} />}
+      {content.texts.length > 0 && (
+        <ThemedText variant="bodySmall" selectable style={styles.text}>
+          {content.texts.join('\n')}
+        </ThemedText>
+      )}
+    </Card>
+  );
+}
+
+function ContentHeader({ content }) {
+  const { t } = useTranslation();
+  const { targetType, author, club, createdAt } = content;
+
+  if (targetType === TargetType.USER) {
+    const joinDate = t('moderation.content.joined', { date: formatMonthYear(createdAt) });
+    return <PlayerListItem player={author} detail={joinDetails(author.homeLocality, joinDate)} />;
+  }
+  return (
+    <ListItem
+      leading={<ClubLogo club={club} />}
+      title={formatContentTitle(content)}
+      subtitle={t(`moderation.content.authors.${targetType}`, { name: getPlayerName(author) })}
+    />
+  );
+}
+
+const createStyles = ({ radii, spacing }) =>
+  StyleSheet.create({
+    card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md, borderRadius: radii.field },
+    photo: {
+      width: PHOTO_SIZE,
+      height: PHOTO_SIZE,
+      marginBottom: spacing.sm,
+      borderRadius: radii.field,
+    },
+    text: { marginBottom: spacing.sm },
+  });

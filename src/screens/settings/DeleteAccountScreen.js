@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormPlaceholder } from '../../components/form';
+import { QueryView } from '../../components/query';
+import { NavigationHeader, Screen } from '../../components/ui';
+import { useGetDeletionPreviewQuery } from '../../services/api';
+import { DeletionForm } from './deletion/DeletionForm';
+
+export function DeleteAccountScreen() {
+  const { t } = useTranslation();
+  const query = useGetDeletionPreviewQuery();
+  const header = <NavigationHeader title={t('settings.deletion.title')} />;
+
+  return (
+    <Screen>
+      <QueryView query={query} fallbackHeader={header} placeholder={<FormPlaceholder />}>
+        {({ ownershipChanges }) => (
+          <DeletionForm header={header} ownershipChanges={ownershipChanges} />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

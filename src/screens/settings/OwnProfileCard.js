@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ProfileAvatar } from '../../components/ProfileAvatar';
+import { Button, ListCard, ListItem } from '../../components/ui';
+import { useSignedInUser } from '../../hooks/useSignedInUser';
+import { Routes } from '../../navigation/routes';
+import { useStyles } from '../../theme';
+import { formatPhone } from '../../utils/formatters';
+
+export function OwnProfileCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  const user = useSignedInUser();
+
+  return (
+    <ListCard style={styles.card}>
+      <ListItem
+        leading={<ProfileAvatar player={user} size="lg" />}
+        title={user.displayName}
+        subtitle={formatPhone(user.phone)}
+        onPress={() => navigation.navigate(Routes.PLAYER_PROFILE, { playerId: user.id })}
+        action={
+          <Button
+            label={t('common.edit')}
+            aria-label={t('settings.editProfile')}
+            variant="text"
+            size="small"
+            onPress={() => navigation.navigate(Routes.EDIT_PROFILE)}
+          />
+        }
+      />
+    </ListCard>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    card: { paddingVertical: spacing.sm },
+  });

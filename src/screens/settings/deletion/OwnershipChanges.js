@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { ClubLogo } from '../../../components/ClubLogo';
+import { Field, ListCard, ListItem } from '../../../components/ui';
+import { getPlayerName } from '../../../utils/players';
+
+/** Lists the user's clubs with their next owner. A club without a successor is archived. */
+export function OwnershipChanges({ changes }) {
+  const { t } = useTranslation();
+  const hasArchivedClub = changes.some(({ successor }) => !successor);
+
+  return (
+    <Field
+      label={t('settings.deletion.clubsTitle')}
+      hint={hasArchivedClub && t('settings.deletion.archiveHint')}
+      hintIcon="lightbulb-outline"
+    >
+      <ListCard>
+        {changes.map(({ club, successor }) => (
+          <ListItem
+            key={club.id}
+            leading={<ClubLogo club={club} />}
+            title={club.name}
+            subtitle={
+              successor
+                ? t('settings.deletion.newOwner', { name: getPlayerName(successor) })
+                : t('settings.deletion.archived')
+            }
+          />
+        ))}
+      </ListCard>
+    </Field>
+  );
+}
