@@ -16,8 +16,10 @@ from dev.database import (
 )
 from dev.logins import DEV_LOGINS
 from dev.routes import create_dev_router
+from dev.seed.loading import load_seed_if_empty
 from dev.settings import build_development_settings
 from dev.sms import ConsoleSmsGateway
+from tappa.core.clock import SystemClock
 from tappa.core.database import Database
 from tappa.core.logging import configure_logging
 from tappa.main import UVICORN_OPTIONS, create_app
@@ -50,6 +52,8 @@ async def load_initial_data(database_url: str) -> None:
         if not await database.run_read(has_places):
             typer.echo("Loading the gazetteer (first start only)")
             typer.echo(f"Loaded {await load_places(database)} places")
+        now = SystemClock().get_time()
+        await database.run_write(lambda session: load_seed_if_empty(session, now))
 
 
 @cli.command("serve")
