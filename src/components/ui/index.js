@@ -15,6 +15,7 @@ export { DropdownChip } from './DropdownChip';
 export { EmptyView } from './EmptyView';
 export { Field } from './Field';
 export { FormLayout } from './FormLayout';
+export { HeroIdentity } from './HeroIdentity';
 export { HeroLayout } from './HeroLayout';
 export { HeroCard, HeroSurface } from './HeroSurface';
 export { Icon } from './Icon';

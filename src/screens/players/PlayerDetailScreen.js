@@ -42,7 +42,7 @@ function PlayerOverview({ player, query }) {
     >
       <StyleCards player={player} />
       {player.achievements.length > 0 && <AchievementsSection achievements={player.achievements} />}
-      <ClubsSection memberships={player.clubs} />
+      <ClubsSection player={player} />
       <MatchHistorySection player={player} />
     </HeroLayout>
   );

@@ -88,6 +88,17 @@ it('opens Edit profile from the user’s own profile', async () => {
   expect(getCurrentRoute().name).toBe(Routes.EDIT_PROFILE);
 });
 
+it('leads a user without a club to the clubs nearby', async () => {
+  const { user } = await renderPlayer({ allowedActions: ['edit'], clubs: [] });
+
+  await user.press(await findButton('Find a club'));
+
+  expect(getCurrentRoute().params).toEqual({
+    screen: Routes.DISCOVER,
+    params: { segment: 'clubs' },
+  });
+});
+
 it('opens the report form', async () => {
   const { user, player } = await renderPlayer();
   await user.press(await findButton('More options'));

@@ -32,7 +32,8 @@ export function VerificationCodeInput({ ref, value, isInvalid, onChange }) {
       <DigitBoxes code={value} isFocused={isFocused} isInvalid={isInvalid} />
       <TextInput
         ref={ref}
-        aria-label={t('auth.code.label')}
+        accessibilityLabel={t('auth.code.label')}
+        accessibilityHint={t('auth.code.hint')}
         autoFocus
         autoComplete={SMS_AUTOFILL_HINT}
         caretHidden

@@ -5,15 +5,26 @@ import { View } from 'react-native';
 import { ClubListItem } from '../../../components/ClubListItem';
 import { IconTile, ListItem, SectionHeader } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
+import { PlayerAction } from '../../../services/api';
 import { formatMonthYear } from '../../../utils/dates';
 
-export function ClubsSection({ memberships }) {
+export function ClubsSection({ player: { clubs: memberships, allowedActions } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOwnProfile = allowedActions.includes(PlayerAction.EDIT);
+  const hasNoClub = memberships.length === 0;
+
+  function openNearbyClubs() {
+    navigation.popTo(Routes.MAIN_TABS, { screen: Routes.DISCOVER, params: { segment: 'clubs' } });
+  }
 
   return (
     <View>
-      <SectionHeader title={t('players.detail.clubs')} />
+      <SectionHeader
+        title={t('players.detail.clubs')}
+        actionLabel={isOwnProfile && hasNoClub && t('players.detail.findClub')}
+        onAction={openNearbyClubs}
+      />
       {memberships.map(({ club, role, joinedAt }) => (
         <ClubListItem
           key={club.id}
@@ -22,7 +33,7 @@ export function ClubsSection({ memberships }) {
           onPress={() => navigation.navigate(Routes.CLUB_DETAIL, { clubId: club.id })}
         />
       ))}
-      {memberships.length === 0 && (
+      {hasNoClub && (
         <ListItem
           leading={<IconTile icon="account-group-outline" tone="neutral" />}
           title={t('players.detail.noClubs')}
