@@ -1,6 +1,4 @@
-import { useState } from 'react';
-
-import { Chip, OptionSheet } from '../../components/ui';
+import { Chip, DropdownChip } from '../../components/ui';
 
 export function ToggleFilterChip({ search, name, label }) {
   const isSelected = Boolean(search.filters[name]);
@@ -27,23 +25,5 @@ export function OptionFilterChip({ search, name, title, anyLabel, options }) {
       value={value}
       onChange={nextValue => search.setFilter(name, nextValue)}
     />
-  );
-}
-
-/** A chip that opens an `OptionSheet`, which gets the remaining props. */
-export function DropdownChip({ label, icon, isSelected, ...sheetProps }) {
-  const [isOpen, setIsOpen] = useState(false);
-
-  return (
-    <>
-      <Chip
-        isDropdown
-        label={label}
-        icon={icon}
-        isSelected={isSelected}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet isVisible={isOpen} onClose={() => setIsOpen(false)} {...sheetProps} />
-    </>
   );
 }

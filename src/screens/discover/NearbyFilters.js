@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow } from '../../components/ui';
+import { ChipRow, DropdownChip } from '../../components/ui';
 import { BallType, PlayerRole, RadiusKm } from '../../services/api';
 import { useStyles } from '../../theme';
 import { formatDistance } from '../../utils/formatters';
-import { DropdownChip, OptionFilterChip, ToggleFilterChip } from './FilterChips';
+import { OptionFilterChip, ToggleFilterChip } from './FilterChips';
 import { DiscoverSegment } from './segments';
 
 const FILTERS_BY_SEGMENT = {
