@@ -91,6 +91,31 @@ def upgrade() -> None:
         sa.Column("population", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("key", "state", name=op.f("pk_place_search_areas")),
     )
+    op.create_table(
+        "place_search_names",
+        sa.Column("key", sa.String(collation="C"), nullable=False),
+        sa.Column("place_id", sa.Integer(), nullable=False),
+        sa.Column("phonetic_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("is_alias", sa.Boolean(), nullable=False),
+        sa.Column("weight", sa.Float(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.PrimaryKeyConstraint("key", "place_id", name=op.f("pk_place_search_names")),
+    )
+    op.create_index(
+        op.f("ix_place_search_names_key"),
+        "place_search_names",
+        ["key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"key": "gin_trgm_ops"},
+    )
+    op.create_index(
+        op.f("ix_place_search_names_phonetic_key"),
+        "place_search_names",
+        ["phonetic_key"],
+        unique=False,
+    )
     op.create_geospatial_table(
         "places",
         sa.Column("id", sa.Integer(), nullable=False),
@@ -203,34 +228,6 @@ def upgrade() -> None:
         op.f("ix_suspended_phones_suspension_id"),
         "suspended_phones",
         ["suspension_id"],
-        unique=False,
-    )
-    op.create_table(
-        "place_search_names",
-        sa.Column("key", sa.String(collation="C"), nullable=False),
-        sa.Column("place_id", sa.Integer(), nullable=False),
-        sa.Column("phonetic_key", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("is_alias", sa.Boolean(), nullable=False),
-        sa.Column("weight", sa.Float(), nullable=False),
-        sa.Column("lat", sa.Float(), nullable=False),
-        sa.Column("lng", sa.Float(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["place_id"], ["places.id"], name=op.f("fk_place_search_names_place_id")
-        ),
-        sa.PrimaryKeyConstraint("key", "place_id", name=op.f("pk_place_search_names")),
-    )
-    op.create_index(
-        op.f("ix_place_search_names_key"),
-        "place_search_names",
-        ["key"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"key": "gin_trgm_ops"},
-    )
-    op.create_index(
-        op.f("ix_place_search_names_phonetic_key"),
-        "place_search_names",
-        ["phonetic_key"],
         unique=False,
     )
     op.create_table(
@@ -1276,14 +1273,6 @@ def downgrade() -> None:
         postgresql_include=["hidden_reason", "role", "name_key"],
     )
     op.drop_table("users")
-    op.drop_index(op.f("ix_place_search_names_phonetic_key"), table_name="place_search_names")
-    op.drop_index(
-        op.f("ix_place_search_names_key"),
-        table_name="place_search_names",
-        postgresql_using="gin",
-        postgresql_ops={"key": "gin_trgm_ops"},
-    )
-    op.drop_table("place_search_names")
     op.drop_index(op.f("ix_suspended_phones_suspension_id"), table_name="suspended_phones")
     op.drop_index(op.f("ix_suspended_phones_suspended_until"), table_name="suspended_phones")
     op.drop_table("suspended_phones")
@@ -1303,6 +1292,14 @@ def downgrade() -> None:
         column_name="location",
     )
     op.drop_geospatial_table("places")
+    op.drop_index(op.f("ix_place_search_names_phonetic_key"), table_name="place_search_names")
+    op.drop_index(
+        op.f("ix_place_search_names_key"),
+        table_name="place_search_names",
+        postgresql_using="gin",
+        postgresql_ops={"key": "gin_trgm_ops"},
+    )
+    op.drop_table("place_search_names")
     op.drop_table("place_search_areas")
     op.drop_index(op.f("ix_phone_verifications_expires_at"), table_name="phone_verifications")
     op.drop_table("phone_verifications")

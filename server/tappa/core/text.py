@@ -33,6 +33,8 @@ def clean_single_line_text(text: object) -> str:
 def build_name_key(name: str) -> str:
     """Return `name` without case, spaces, punctuation, symbols or joiners, for comparison."""
     folded_name = unicodedata.normalize("NFKC", name).casefold()
+    if folded_name.isalpha():
+        return folded_name
     return "".join(
         character
         for character in folded_name

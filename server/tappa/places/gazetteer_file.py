@@ -4,15 +4,16 @@ import csv
 import lzma
 from collections.abc import Iterable
 from pathlib import Path
+from typing import NamedTuple
 
-from pydantic import BaseModel, ConfigDict, field_serializer, field_validator
+from pydantic import TypeAdapter
 
 GAZETTEER_PATH = Path(__file__).with_name("gazetteer.csv.xz")
 ALIAS_SEPARATOR = "|"
 
 
-class GazetteerEntry(BaseModel):
-    model_config = ConfigDict(frozen=True)
+class GazetteerEntry(NamedTuple):
+    """The fields are in the order of the file's columns."""
 
     source_key: str
     name: str
@@ -27,25 +28,19 @@ class GazetteerEntry(BaseModel):
     is_locality: bool
     aliases: tuple[str, ...]
 
-    @field_validator("aliases", mode="before")
-    @classmethod
-    def parse_aliases(cls, value: object) -> object:
-        if isinstance(value, str):
-            return value.split(ALIAS_SEPARATOR) if value else ()
-        return value
-
-    @field_serializer("aliases")
-    def serialize_aliases(self, aliases: tuple[str, ...]) -> str:
-        return ALIAS_SEPARATOR.join(aliases)
-
 
 def read_gazetteer(path: Path) -> list[GazetteerEntry]:
     with lzma.open(path, "rt", encoding="utf-8", newline="") as file:
-        return [GazetteerEntry.model_validate(row) for row in csv.DictReader(file)]
+        rows = csv.reader(file)
+        _header = next(rows)
+        return TypeAdapter(list[GazetteerEntry]).validate_python(
+            (*values, aliases.split(ALIAS_SEPARATOR) if aliases else ())
+            for *values, aliases in rows
+        )
 
 
 def write_gazetteer(path: Path, entries: Iterable[GazetteerEntry]) -> None:
     with lzma.open(path, "wt", encoding="utf-8", newline="") as file:
-        writer = csv.DictWriter(file, GazetteerEntry.model_fields, lineterminator="\n")
-        writer.writeheader()
-        writer.writerows(entry.model_dump() for entry in entries)
+        writer = csv.writer(file, lineterminator="\n")
+        writer.writerow(GazetteerEntry._fields)
+        writer.writerows((*values, ALIAS_SEPARATOR.join(aliases)) for *values, aliases in entries)

@@ -49,7 +49,8 @@ class PlaceSearchName(Table, table=True):
 
     # The C collation lets the primary key serve prefix ranges.
     key: str = Field(sa_column=Column(String(collation="C"), primary_key=True))
-    place_id: int = Field(foreign_key="places.id", primary_key=True)
+    # Places are never deleted, and a foreign key would double the time to load this table.
+    place_id: int = Field(primary_key=True)
     phonetic_key: str = Field(index=True)
     is_alias: bool
     weight: float

@@ -60,7 +60,11 @@ async def list_places_by_name(session: AsyncSession, query: NameQuery) -> list[P
         .limit(MAX_MATCHED_NAME_COUNT)
         .subquery()
     )
-    statement = select(Place).join(names).order_by(names.c.score.desc(), col(Place.id))
+    statement = (
+        select(Place)
+        .join(names, names.c.place_id == Place.id)
+        .order_by(names.c.score.desc(), col(Place.id))
+    )
     return list((await session.exec(statement)).unique())[:MAX_RESULT_COUNT]
 
 

@@ -19,8 +19,8 @@ EntryGroups = dict[tuple[str, str], list[GazetteerEntry]]
 
 
 class SearchNameRow(NamedTuple):
+    source_key: str
     key: str
-    place_id: int
     phonetic_key: str
     is_alias: bool
     weight: float
@@ -40,23 +40,21 @@ class SearchAreaRow(NamedTuple):
     population: int
 
 
-def build_search_name_rows(
-    entries: list[GazetteerEntry], place_ids: dict[str, int]
-) -> list[SearchNameRow]:
-    """Return one row per search key and place. `place_ids` is keyed by source_key."""
-    rows: dict[tuple[str, int], SearchNameRow] = {}
+def build_search_name_rows(entries: list[GazetteerEntry]) -> list[SearchNameRow]:
+    """Return one row per search key and place."""
+    rows: dict[tuple[str, str], SearchNameRow] = {}
     for entry, name, weight in _generate_weighted_names(entries):
         key = build_search_key(name)
         row = SearchNameRow(
+            source_key=entry.source_key,
             key=key,
-            place_id=place_ids[entry.source_key],
             phonetic_key=build_phonetic_key(key),
             is_alias=name != entry.name,
             weight=weight,
             lat=entry.lat,
             lng=entry.lng,
         )
-        rows.setdefault((row.key, row.place_id), row)
+        rows.setdefault((row.key, row.source_key), row)
     return list(rows.values())
 
 

@@ -20,7 +20,7 @@ PHONETIC_RULES = [
     (re.compile("q|c(?!c?h)"), "k"),
     (re.compile("ga(?:on|n?va?)$"), "gv"),
     (re.compile("(?<=[^aeiou])h"), ""),
-    (re.compile(r"(.)\1+"), r"\1"),
+    (re.compile(r"(.)(?=\1)"), ""),
     (re.compile("(?<=.)a"), ""),
 ]
 
@@ -33,8 +33,10 @@ def remove_latin_accents(text: str) -> str:
 
 def build_search_key(text: str) -> str:
     """Return the name key of `text` without Latin accents, and with digits as 0 to 9."""
-    name_key = remove_latin_accents(build_name_key(text))
-    return DIGIT_PATTERN.sub(lambda match: str(int(match[0])), name_key)
+    name_key = build_name_key(text)
+    if name_key.isascii():
+        return name_key
+    return DIGIT_PATTERN.sub(lambda match: str(int(match[0])), remove_latin_accents(name_key))
 
 
 def romanize_search_key(search_key: str) -> str:

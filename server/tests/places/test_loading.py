@@ -20,9 +20,7 @@ KOTHRUD_ENTRY = GazetteerEntry(
     is_locality=True,
     aliases=("कोथरूड",),
 )
-BANER_ENTRY = KOTHRUD_ENTRY.model_copy(
-    update={"source_key": "411045:baner", "name": "Baner", "aliases": ()}
-)
+BANER_ENTRY = KOTHRUD_ENTRY._replace(source_key="411045:baner", name="Baner", aliases=())
 
 
 @pytest.fixture
@@ -47,7 +45,7 @@ async def test_load_indexes_name_aliases_and_regions(database):
 
 async def test_reload_updates_a_place_and_keeps_its_id(database, gazetteer_path):
     [original_place] = await list_rows(database, Place)
-    write_gazetteer(gazetteer_path, [KOTHRUD_ENTRY.model_copy(update={"lat": 18.6})])
+    write_gazetteer(gazetteer_path, [KOTHRUD_ENTRY._replace(lat=18.6)])
 
     await load_places(database, gazetteer_path)
 
