@@ -2,16 +2,18 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { AccountBanners } from '../../components/AccountBanners';
 import { QueryRefreshControl, QueryView } from '../../components/query';
 import { Screen, useTabBarInset } from '../../components/ui';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSearchCenter } from '../../hooks/useSearchCenter';
 import { useGetHomeQuery } from '../../services/api';
-import { AccountBanners } from './AccountBanners';
+import { useStyles } from '../../theme';
 import { HomeFeed } from './HomeFeed';
 import { HomeHeader } from './HomeHeader';
 
 export function HomeScreen() {
+  const styles = useStyles(createStyles);
   const scrollViewRef = useRef(null);
   const tabBarInset = useTabBarInset();
   const { center, label } = useSearchCenter();
@@ -28,13 +30,15 @@ export function HomeScreen() {
         refreshControl={<QueryRefreshControl query={query} />}
         contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}
       >
-        <AccountBanners />
+        <AccountBanners style={styles.banner} />
         <QueryView query={query}>{home => <HomeFeed home={home} />}</QueryView>
       </ScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    content: { flexGrow: 1 },
+    banner: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.md },
+  });
