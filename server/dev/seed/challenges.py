@@ -45,7 +45,7 @@ async def post_usual_challenge(
         venue_lng=club.venue_point.lng,
         note=note,
     )
-    return await post_challenge(context.session, request=request, user_id=club.owner.id, now=now)
+    return await post_challenge(context.session, request=request, current_user=club.owner, now=now)
 
 
 async def seed_challenges(context: SeedContext) -> None:
@@ -72,7 +72,7 @@ async def _seed_declined_challenge(context: SeedContext) -> None:
         context.session,
         challenge_id=challenge.id,
         club_id=opponent.id,
-        user_id=opponent.owner.id,
+        current_user=opponent.owner,
         now=context.get_past_time(days=4),
     )
 
@@ -96,7 +96,7 @@ async def _seed_countered_challenge(context: SeedContext) -> None:
         context.session,
         challenge_id=challenge.id,
         request=request,
-        user_id=opponent.owner.id,
+        current_user=opponent.owner,
         now=context.get_past_time(minutes=40),
     )
 

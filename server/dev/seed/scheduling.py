@@ -35,7 +35,7 @@ async def schedule_match(
         context.session,
         challenge_id=challenge.id,
         club_id=away_club.id,
-        user_id=away_club.owner.id,
+        current_user=away_club.owner,
         now=posted_at + ACCEPTANCE_DELAY,
     )
     return MatchSide(match, home_club, away_club), MatchSide(match, away_club, home_club)

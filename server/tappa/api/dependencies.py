@@ -74,6 +74,13 @@ async def get_detached_user(context: Context, token: BearerToken, now: Now) -> U
 DetachedUser = Annotated[User, Depends(get_detached_user)]
 
 
+async def get_detached_posting_user(current_user: DetachedUser, now: Now) -> User:
+    return await get_posting_user(current_user, now)
+
+
+DetachedPostingUser = Annotated[User, Depends(get_detached_posting_user)]
+
+
 async def get_client_address(request: Request) -> str:
     return request.client.host if request.client else "unknown"
 

@@ -25,4 +25,6 @@ Actor = Annotated[MatchActor, Depends(get_match_actor)]
 async def get_updated_match(
     session: AsyncSession, actor: MatchActor, now: datetime
 ) -> MatchResponse:
-    return await get_match_detail(session, match_id=actor.match_id, user_id=actor.user_id, now=now)
+    return await get_match_detail(
+        session, match_id=actor.match_id, viewer_id=actor.user_id, now=now
+    )

@@ -1,7 +1,7 @@
 import time
 from datetime import timedelta
 
-from limits import RateLimitItem, RateLimitItemPerMinute
+from limits import RateLimitItem, RateLimitItemPerHour, RateLimitItemPerMinute
 from limits.storage import MemoryStorage
 from limits.strategies import FixedWindowRateLimiter
 
@@ -10,6 +10,7 @@ from tappa.core.errors import RateLimitedError
 USER_RATE_LIMIT = RateLimitItemPerMinute(1200, namespace="user")
 # Applies to routes without a session. Carriers put many phones behind one IP address.
 ADDRESS_RATE_LIMIT = RateLimitItemPerMinute(6000, namespace="address")
+INVITE_CODE_RATE_LIMIT = RateLimitItemPerHour(60, namespace="invite_code")
 
 
 class RateLimiter:

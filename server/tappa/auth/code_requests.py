@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlmodel import col, func, select, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.auth.errors import CodeLimitReachedError, ResendTooSoonError, SmsDeliveryError
@@ -14,13 +14,16 @@ from tappa.auth.models import CodeRequest, PhoneVerification
 from tappa.auth.schemas import CODE_LENGTH
 from tappa.auth.sms import SmsGateway
 from tappa.core.database import Database
+from tappa.core.quotas import Quota, enforce_quota
 
 CODE_LIFETIME = timedelta(minutes=10)
 RESEND_DELAY = timedelta(seconds=30)
 CODE_LIMIT_WINDOW = timedelta(hours=1)
-MAX_CODES_PER_PHONE = 5
+
+RESEND_QUOTA = Quota(max_count=1, window=RESEND_DELAY, error_class=ResendTooSoonError)
+PHONE_QUOTA = Quota(max_count=5, window=CODE_LIMIT_WINDOW, error_class=CodeLimitReachedError)
 # Carriers put many phones behind one IP address.
-MAX_CODES_PER_ADDRESS = 1000
+ADDRESS_QUOTA = Quota(max_count=1000, window=CODE_LIMIT_WINDOW, error_class=CodeLimitReachedError)
 
 
 async def send_sign_in_code(
@@ -36,7 +39,7 @@ async def send_sign_in_code(
     address_hash = compute_keyed_hash(client_address, secret_key)
 
     # Counted outside the write transaction, where all requests from one address would conflict.
-    await database.run_read(lambda session: _enforce_address_limit(session, address_hash, now))
+    await database.run_read(lambda session: _enforce_address_quota(session, address_hash, now))
     request_id = await database.run_write(
         lambda session: _store_code(
             session,
@@ -53,40 +56,21 @@ async def send_sign_in_code(
         raise
 
 
-async def _enforce_address_limit(session: AsyncSession, address_hash: str, now: datetime) -> None:
-    statement = select(func.count()).where(
-        CodeRequest.address_hash == address_hash, CodeRequest.created_at > now - CODE_LIMIT_WINDOW
-    )
-    if (await session.exec(statement)).one() >= MAX_CODES_PER_ADDRESS:
-        raise CodeLimitReachedError(
-            f"Client address requested {MAX_CODES_PER_ADDRESS} codes in {CODE_LIMIT_WINDOW}",
-            retry_after=CODE_LIMIT_WINDOW,
-        )
+async def _enforce_address_quota(session: AsyncSession, address_hash: str, now: datetime) -> None:
+    request_times = select(CodeRequest.created_at).where(CodeRequest.address_hash == address_hash)
+    await enforce_quota(session, ADDRESS_QUOTA, request_times, now)
 
 
-async def _enforce_phone_limits(session: AsyncSession, phone_hash: str, now: datetime) -> None:
-    statement = (
-        select(CodeRequest.created_at)
-        .where(CodeRequest.phone_hash == phone_hash)
-        .where(CodeRequest.created_at > now - CODE_LIMIT_WINDOW)
-    )
-    request_times = (await session.exec(statement)).all()
-    if len(request_times) >= MAX_CODES_PER_PHONE:
-        raise CodeLimitReachedError(
-            f"phone received {MAX_CODES_PER_PHONE} codes in {CODE_LIMIT_WINDOW}",
-            retry_after=min(request_times) + CODE_LIMIT_WINDOW - now,
-        )
-    if request_times and now < max(request_times) + RESEND_DELAY:
-        raise ResendTooSoonError(
-            f"phone received a code less than {RESEND_DELAY} ago",
-            retry_after=max(request_times) + RESEND_DELAY - now,
-        )
+async def _enforce_phone_quotas(session: AsyncSession, phone_hash: str, now: datetime) -> None:
+    request_times = select(CodeRequest.created_at).where(CodeRequest.phone_hash == phone_hash)
+    await enforce_quota(session, PHONE_QUOTA, request_times, now)
+    await enforce_quota(session, RESEND_QUOTA, request_times, now)
 
 
 async def _store_code(
     session: AsyncSession, *, phone_hash: str, code_hash: str, address_hash: str, now: datetime
 ) -> UUID:
-    await _enforce_phone_limits(session, phone_hash, now)
+    await _enforce_phone_quotas(session, phone_hash, now)
 
     expires_at = now + CODE_LIFETIME
     verification = await session.get(PhoneVerification, phone_hash)

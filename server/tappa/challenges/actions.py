@@ -1,4 +1,4 @@
-"""What a captain may do with a challenge. The detail response and the services both ask here."""
+"""What a captain may do with a challenge. Services and responses share these rules."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -25,7 +25,7 @@ class ChallengeAction(StrEnum):
 
 
 @dataclass(frozen=True)
-class Actor:
+class ChallengeActor:
     """A captain who acts for `club` on one challenge."""
 
     club: Club
@@ -37,20 +37,13 @@ class Actor:
 
 
 def list_challenge_actions(
-    challenge: Challenge, actor: Actor, now: datetime
+    challenge: Challenge, actor: ChallengeActor, now: datetime
 ) -> list[ChallengeAction]:
     return [action for action in ChallengeAction if not find_refusal(action, challenge, actor, now)]
 
 
-def require_challenge_action(
-    action: ChallengeAction, challenge: Challenge, actor: Actor, now: datetime
-) -> None:
-    if refusal := find_refusal(action, challenge, actor, now):
-        raise refusal
-
-
 def find_refusal(
-    action: ChallengeAction, challenge: Challenge, actor: Actor, now: datetime
+    action: ChallengeAction, challenge: Challenge, actor: ChallengeActor, now: datetime
 ) -> DomainError | None:
     """Return the error that `action` would raise, or None if it is allowed."""
     return (
@@ -70,7 +63,7 @@ def find_pairing_refusal(club: Club, *, is_opponent_available: bool) -> DomainEr
 
 
 def _find_role_refusal(
-    action: ChallengeAction, challenge: Challenge, actor: Actor
+    action: ChallengeAction, challenge: Challenge, actor: ChallengeActor
 ) -> DomainError | None:
     if action == ChallengeAction.CANCEL and not actor.has_creator_rights:
         return ForbiddenError(f"Only its creator can cancel challenge_id={challenge.id}")
@@ -93,7 +86,7 @@ def _find_status_refusal(challenge: Challenge, now: datetime) -> DomainError | N
 
 
 def _find_answer_refusal(
-    action: ChallengeAction, challenge: Challenge, actor: Actor
+    action: ChallengeAction, challenge: Challenge, actor: ChallengeActor
 ) -> DomainError | None:
     club = actor.club
     if action == ChallengeAction.DECLINE and actor.has_declined:

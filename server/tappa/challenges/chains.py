@@ -34,6 +34,6 @@ class Chain:
         return successor_ids
 
 
-async def load_chain(session: AsyncSession, challenge: Challenge) -> Chain:
+async def get_chain(session: AsyncSession, challenge: Challenge) -> Chain:
     rows = await session.exec(select(Challenge).where(Challenge.chain_id == challenge.chain_id))
     return Chain({row.id: row for row in rows})

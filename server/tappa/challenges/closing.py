@@ -7,9 +7,9 @@ from uuid import UUID
 from sqlmodel import or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.challenges.actions import ChallengeAction, require_challenge_action
-from tappa.challenges.chains import load_chain
-from tappa.challenges.context import load_challenge_context
+from tappa.challenges.access import get_challenge_access
+from tappa.challenges.actions import ChallengeAction
+from tappa.challenges.chains import get_chain
 from tappa.challenges.models import (
     IS_OPEN_CHALLENGE,
     Challenge,
@@ -21,6 +21,7 @@ from tappa.challenges.reposting import is_repost_due, repost_original
 from tappa.clubs.models import Club
 from tappa.matches.terms import MIN_LEAD_TIME
 from tappa.notifications.models import NotificationType
+from tappa.users.models import User
 
 NOTIFICATION_TYPES = {
     ChallengeStatus.DECLINED: NotificationType.CHALLENGE_DECLINED,
@@ -30,31 +31,35 @@ NOTIFICATION_TYPES = {
 
 
 async def decline_challenge(
-    session: AsyncSession, *, challenge_id: UUID, club_id: UUID, user_id: UUID, now: datetime
+    session: AsyncSession, *, challenge_id: UUID, club_id: UUID, current_user: User, now: datetime
 ) -> None:
     """A challenge that is open to all stays open to the other clubs."""
-    context = await load_challenge_context(session, challenge_id=challenge_id, user_id=user_id)
-    challenge, actor = context.challenge, context.get_actor(club_id)
-    if actor.has_declined:
+    access = await get_challenge_access(session, challenge_id, current_user)
+    challenge = access.challenge
+    if access.get_actor(club_id).has_declined:
         return
-    require_challenge_action(ChallengeAction.DECLINE, challenge, actor, now)
+    access.require_action(ChallengeAction.DECLINE, club_id, now)
 
     session.add(ChallengeDecline(challenge_id=challenge_id, club_id=club_id))
     if challenge.to_club_id is not None:
-        await _end_chain(session, challenge, ChallengeStatus.DECLINED, actor_id=user_id, now=now)
+        await _end_chain(
+            session, challenge, ChallengeStatus.DECLINED, actor_id=current_user.id, now=now
+        )
 
 
 async def cancel_challenge(
-    session: AsyncSession, *, challenge_id: UUID, user_id: UUID, now: datetime
+    session: AsyncSession, *, challenge_id: UUID, current_user: User, now: datetime
 ) -> None:
-    context = await load_challenge_context(session, challenge_id=challenge_id, user_id=user_id)
-    challenge = context.challenge
-    actor = context.get_actor(challenge.from_club_id)
-    if challenge.status == ChallengeStatus.CANCELLED:
+    access = await get_challenge_access(session, challenge_id, current_user)
+    challenge = access.challenge
+    actor = access.get_actor(challenge.from_club_id)
+    if actor.has_creator_rights and challenge.status == ChallengeStatus.CANCELLED:
         return
-    require_challenge_action(ChallengeAction.CANCEL, challenge, actor, now)
+    access.require_action(ChallengeAction.CANCEL, challenge.from_club_id, now)
 
-    await _end_chain(session, challenge, ChallengeStatus.CANCELLED, actor_id=user_id, now=now)
+    await _end_chain(
+        session, challenge, ChallengeStatus.CANCELLED, actor_id=current_user.id, now=now
+    )
 
 
 async def list_overdue_challenge_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:
@@ -93,7 +98,7 @@ async def _end_chain(
     challenge.close(status, now)
     await notify_clubs(session, NOTIFICATION_TYPES[status], challenge, actor_id=actor_id, now=now)
 
-    chain = await load_chain(session, challenge)
+    chain = await get_chain(session, challenge)
     home_club = await session.get_one(Club, chain.original.from_club_id)
     if is_repost_due(challenge, chain, status, now) and not home_club.is_archived:
         await repost_original(session, chain, last_counter=challenge, now=now)

@@ -1,13 +1,18 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, or_, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_blocked_user_ids
 from tappa.challenges.acceptance import list_accept_warnings
-from tappa.challenges.actions import Actor, ChallengeAction, find_refusal, list_challenge_actions
-from tappa.challenges.context import ChallengeContext, load_challenge_context
+from tappa.challenges.access import ChallengeAccess, get_challenge_access
+from tappa.challenges.actions import (
+    ChallengeAction,
+    ChallengeActor,
+    find_refusal,
+    list_challenge_actions,
+)
 from tappa.challenges.models import Challenge, ChallengeStatus
 from tappa.challenges.reposting import is_repost_due
 from tappa.challenges.schemas import ActingClub, ChallengeResponse, ParentChallenge
@@ -15,6 +20,7 @@ from tappa.challenges.summaries import build_challenge_summary
 from tappa.challenges.visibility import select_visible_challenges
 from tappa.clubs.membership_queries import select_user_club_ids
 from tappa.clubs.schemas import ClubSummary
+from tappa.matches.filters import build_club_filter
 from tappa.matches.models import Match
 from tappa.matches.summaries import MatchSummary, load_match_summaries
 from tappa.users.models import User
@@ -25,13 +31,13 @@ from tappa.users.summaries import build_player_summary
 async def get_challenge_detail(
     session: AsyncSession, *, challenge_id: UUID, viewer: User, now: datetime
 ) -> ChallengeResponse:
-    context = await load_challenge_context(session, challenge_id=challenge_id, user_id=viewer.id)
-    challenge, chain = context.challenge, context.chain
+    access = await get_challenge_access(session, challenge_id, viewer)
+    challenge, chain = access.challenge, access.chain
     author = await session.get_one(User, challenge.created_by)
     parent_id = challenge.parent_challenge_id
     home_point = (await get_home_locality(session, viewer)).point if viewer.has_profile else None
     return ChallengeResponse(
-        **dict(build_challenge_summary(context.row, now, home_point)),
+        **dict(build_challenge_summary(access.row, now, home_point)),
         from_club_id=challenge.from_club_id,
         to_club_id=challenge.to_club_id,
         home_club_id=chain.original.from_club_id,
@@ -43,18 +49,18 @@ async def get_challenge_detail(
         hidden_reason=challenge.hidden_reason,
         is_repost=challenge.is_repost,
         parent=parent_id and ParentChallenge.model_validate(chain.challenges_by_id[parent_id]),
-        successor_id=await _find_successor_id(session, context, viewer.id),
+        successor_id=await _find_successor_id(session, access, viewer.id),
         match=await _find_own_match(session, challenge, viewer.id),
         acting_clubs=[
-            await _build_acting_club(session, context, actor, now) for actor in context.actors
+            await _build_acting_club(session, access, actor, now) for actor in access.actors
         ],
     )
 
 
 async def _find_successor_id(
-    session: AsyncSession, context: ChallengeContext, viewer_id: UUID
+    session: AsyncSession, access: ChallengeAccess, viewer_id: UUID
 ) -> UUID | None:
-    successor_ids = context.chain.list_successor_ids(context.challenge)
+    successor_ids = access.chain.list_successor_ids(access.challenge)
     if not successor_ids:
         return None
     statement = select_visible_challenges(viewer_id).where(col(Challenge.id).in_(successor_ids))
@@ -67,19 +73,17 @@ async def _find_own_match(
 ) -> MatchSummary | None:
     if challenge.status != ChallengeStatus.ACCEPTED:
         return None
-    own_club_ids = select_user_club_ids(viewer_id)
     statement = select(Match).where(
-        Match.challenge_id == challenge.id,
-        or_(col(Match.home_club_id).in_(own_club_ids), col(Match.away_club_id).in_(own_club_ids)),
+        Match.challenge_id == challenge.id, build_club_filter(select_user_club_ids(viewer_id))
     )
     match = (await session.exec(statement)).first()
     return (await load_match_summaries(session, [match]))[match.id] if match else None
 
 
 async def _build_acting_club(
-    session: AsyncSession, context: ChallengeContext, actor: Actor, now: datetime
+    session: AsyncSession, access: ChallengeAccess, actor: ChallengeActor, now: datetime
 ) -> ActingClub:
-    challenge, club = context.challenge, actor.club
+    challenge, club = access.challenge, actor.club
     accept_refusal = find_refusal(ChallengeAction.ACCEPT, challenge, actor, now)
     accept_warnings = []
     if accept_refusal is None:
@@ -93,5 +97,5 @@ async def _build_acting_club(
         accept_warnings=accept_warnings,
         accept_error_code=accept_refusal.code if accept_refusal else None,
         has_declined=actor.has_declined,
-        reposts_on_close=is_repost_due(challenge, context.chain, final_status, now),
+        reposts_on_close=is_repost_due(challenge, access.chain, final_status, now),
     )

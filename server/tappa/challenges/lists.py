@@ -3,10 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, not_, or_, tuple_
+from sqlmodel import col, not_, or_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.challenges.captains import list_captained_clubs
 from tappa.challenges.models import Challenge
 from tappa.challenges.schemas import ChallengeState, ChallengeSummary, UserChallengesQuery
 from tappa.challenges.summaries import build_challenge_summary
@@ -15,29 +14,32 @@ from tappa.challenges.visibility import (
     build_unexpired_filter,
     select_visible_challenges,
 )
-from tappa.core.pagination import DEFAULT_PAGE_SIZE, Page, TimestampCursor, build_page
+from tappa.clubs.membership_queries import list_captained_club_ids
+from tappa.core.pagination import (
+    DEFAULT_PAGE_SIZE,
+    Page,
+    TimestampCursor,
+    build_page,
+    paginate_by_timestamp,
+)
 
 
 async def list_user_challenges(
     session: AsyncSession, *, user_id: UUID, query: UserChallengesQuery, now: datetime
 ) -> Page[ChallengeSummary]:
     """List the challenges sent and received, newest first."""
-    club_ids = [club.id for club in await list_captained_clubs(session, user_id)]
+    club_ids = await list_captained_club_ids(session, user_id)
     is_open = build_unexpired_filter(now)
-    statement = (
-        select_visible_challenges(user_id)
-        .where(
+    statement = paginate_by_timestamp(
+        select_visible_challenges(user_id).where(
             or_(col(Challenge.from_club_id).in_(club_ids), col(Challenge.to_club_id).in_(club_ids)),
             is_open if query.state == ChallengeState.OPEN else not_(is_open),
-        )
-        .order_by(col(Challenge.created_at).desc(), col(Challenge.id).desc())
-        .limit(query.limit + 1)
+        ),
+        query,
+        timestamp_column=col(Challenge.created_at),
+        id_column=col(Challenge.id),
+        newest_first=True,
     )
-    if query.cursor:
-        cursor = TimestampCursor.decode(query.cursor)
-        statement = statement.where(
-            tuple_(Challenge.created_at, Challenge.id) < (cursor.timestamp, cursor.id)
-        )
     return build_page(
         (await session.exec(statement)).all(),
         limit=query.limit,
@@ -50,7 +52,7 @@ async def list_challenges_awaiting_answer(
     session: AsyncSession, *, user_id: UUID, now: datetime
 ) -> list[ChallengeSummary]:
     """List the open challenges received, those that expire soonest first."""
-    club_ids = [club.id for club in await list_captained_clubs(session, user_id)]
+    club_ids = await list_captained_club_ids(session, user_id)
     if not club_ids:
         return []
 

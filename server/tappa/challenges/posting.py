@@ -3,33 +3,37 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.challenges.actions import ChallengeAction, find_pairing_refusal, require_challenge_action
-from tappa.challenges.captains import get_blocked_club_ids, get_captained_club
-from tappa.challenges.context import load_challenge_context
+from tappa.challenges.access import get_challenge_access
+from tappa.challenges.actions import ChallengeAction, find_pairing_refusal
+from tappa.challenges.captains import get_captained_club
 from tappa.challenges.errors import SelfChallengeError, TermsUnchangedError
 from tappa.challenges.models import Challenge, ChallengeStatus
 from tappa.challenges.notifications import notify_clubs, publish_challenge_change
 from tappa.challenges.schemas import ChallengeRequest, CounterRequest
+from tappa.clubs.opponents import can_arrange_match
 from tappa.clubs.visibility import get_visible_club
 from tappa.matches.terms import NegotiableTerms, require_valid_start_time
 from tappa.notifications.models import NotificationType
+from tappa.users.models import User
 
 
 async def post_challenge(
-    session: AsyncSession, *, request: ChallengeRequest, user_id: UUID, now: datetime
+    session: AsyncSession, *, request: ChallengeRequest, current_user: User, now: datetime
 ) -> Challenge:
-    club = await get_captained_club(session, club_id=request.from_club_id, user_id=user_id)
+    club = await get_captained_club(session, club_id=request.from_club_id, user_id=current_user.id)
     if request.to_club_id == club.id:
         raise SelfChallengeError("to_club_id equals from_club_id")
     require_valid_start_time(request.start_at, now)
-    is_opponent_available = await _is_opponent_available(session, request, user_id)
+    is_opponent_available = await _is_opponent_available(session, request, current_user)
     if refusal := find_pairing_refusal(club, is_opponent_available=is_opponent_available):
         raise refusal
 
-    challenge = Challenge(**request.model_dump(by_alias=False), created_by=user_id, created_at=now)
+    challenge = Challenge(
+        **request.model_dump(by_alias=False), created_by=current_user.id, created_at=now
+    )
     session.add(challenge)
     await notify_clubs(
-        session, NotificationType.CHALLENGE_RECEIVED, challenge, actor_id=user_id, now=now
+        session, NotificationType.CHALLENGE_RECEIVED, challenge, actor_id=current_user.id, now=now
     )
     return challenge
 
@@ -39,12 +43,12 @@ async def counter_challenge(
     *,
     challenge_id: UUID,
     request: CounterRequest,
-    user_id: UUID,
+    current_user: User,
     now: datetime,
 ) -> Challenge:
-    context = await load_challenge_context(session, challenge_id=challenge_id, user_id=user_id)
-    parent, actor = context.challenge, context.get_actor(request.club_id)
-    require_challenge_action(ChallengeAction.COUNTER, parent, actor, now)
+    access = await get_challenge_access(session, challenge_id, current_user)
+    parent = access.challenge
+    access.require_action(ChallengeAction.COUNTER, request.club_id, now)
     require_valid_start_time(request.start_at, now)
     terms = request.model_dump(include=set(NegotiableTerms.model_fields), by_alias=False)
     if terms == NegotiableTerms.model_validate(parent).model_dump(by_alias=False):
@@ -58,7 +62,7 @@ async def counter_challenge(
         note=request.note,
         chain_id=parent.chain_id,
         parent_challenge_id=parent.id,
-        created_by=user_id,
+        created_by=current_user.id,
         created_at=now,
     )
     session.add(counter)
@@ -68,16 +72,17 @@ async def counter_challenge(
 
     await publish_challenge_change(session, parent)
     await notify_clubs(
-        session, NotificationType.CHALLENGE_COUNTERED, counter, actor_id=user_id, now=now
+        session, NotificationType.CHALLENGE_COUNTERED, counter, actor_id=current_user.id, now=now
     )
     return counter
 
 
 async def _is_opponent_available(
-    session: AsyncSession, request: ChallengeRequest, user_id: UUID
+    session: AsyncSession, request: ChallengeRequest, current_user: User
 ) -> bool:
     if request.to_club_id is None:
         return True
-    opponent = await get_visible_club(session, club_id=request.to_club_id, viewer_id=user_id)
-    blocked_club_ids = await get_blocked_club_ids(session, request.from_club_id)
-    return not opponent.is_archived and opponent.id not in blocked_club_ids
+    opponent = await get_visible_club(
+        session, club_id=request.to_club_id, viewer_id=current_user.id
+    )
+    return await can_arrange_match(session, request.from_club_id, opponent.id)

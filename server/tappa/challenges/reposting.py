@@ -4,8 +4,8 @@ from datetime import datetime
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tappa.challenges.access import get_declining_club_ids
 from tappa.challenges.chains import Chain
-from tappa.challenges.context import get_declining_club_ids
 from tappa.challenges.models import Challenge, ChallengeDecline, ChallengeStatus
 from tappa.challenges.notifications import notify_clubs
 from tappa.matches.terms import MatchTerms

@@ -21,6 +21,19 @@ def select_captained_club_ids(user_id: UUID) -> SelectOfScalar[UUID]:
     return statement.correlate(None)
 
 
+def select_member_ids(*club_ids: UUID) -> SelectOfScalar[UUID]:
+    return select(Membership.user_id).where(col(Membership.club_id).in_(club_ids), IS_ACTIVE_MEMBER)
+
+
+def select_captain_ids(club_id: UUID) -> SelectOfScalar[UUID]:
+    statement = select(Membership.user_id).where(Membership.club_id == club_id, IS_CAPTAIN)
+    return statement.correlate(None)
+
+
+async def list_captained_club_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
+    return (await session.exec(select_captained_club_ids(user_id))).all()
+
+
 async def get_roles_by_club_id(session: AsyncSession, user_id: UUID) -> dict[UUID, ClubRole]:
     statement = select(Membership.club_id, col(Membership.role)).where(
         Membership.user_id == user_id, IS_ACTIVE_MEMBER
@@ -41,15 +54,11 @@ async def list_user_clubs(
 
 
 async def list_member_ids(session: AsyncSession, *club_ids: UUID) -> Sequence[UUID]:
-    statement = select(Membership.user_id).where(
-        col(Membership.club_id).in_(club_ids), IS_ACTIVE_MEMBER
-    )
-    return (await session.exec(statement)).all()
+    return (await session.exec(select_member_ids(*club_ids))).all()
 
 
-async def list_captain_ids(session: AsyncSession, *club_ids: UUID) -> Sequence[UUID]:
-    statement = select(Membership.user_id).where(col(Membership.club_id).in_(club_ids), IS_CAPTAIN)
-    return (await session.exec(statement)).all()
+async def list_captain_ids(session: AsyncSession, club_id: UUID) -> Sequence[UUID]:
+    return (await session.exec(select_captain_ids(club_id))).all()
 
 
 async def find_membership(

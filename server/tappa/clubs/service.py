@@ -14,19 +14,20 @@ from tappa.clubs.models import Club, ClubRole, Membership, MembershipStatus
 from tappa.clubs.notifications import publish_club_change
 from tappa.clubs.schemas import ClubRequest
 from tappa.core.geography import Point, build_radius_filter
+from tappa.core.quotas import Quota, enforce_quota
 from tappa.core.text import build_name_key
 from tappa.places.service import resolve_locality
 from tappa.users.models import PlayerRole, User
 
 UNIQUE_NAME_RADIUS_KM = 10
-MAX_CLUBS_PER_WINDOW = 3
-CLUB_LIMIT_WINDOW = timedelta(days=1)
+CLUB_QUOTA = Quota(max_count=3, window=timedelta(days=1), error_class=ClubLimitReachedError)
 
 
 async def create_club(
     session: AsyncSession, *, request: ClubRequest, current_user: User, now: datetime
 ) -> Club:
-    await _enforce_club_limit(session, current_user.id, now)
+    creation_times = select(Club.created_at).where(Club.created_by == current_user.id)
+    await enforce_quota(session, CLUB_QUOTA, creation_times, now)
     await _require_available_name(session, request)
 
     club = Club(
@@ -70,18 +71,6 @@ async def replace_logo(
     previous_logo_id, access.club.logo_id = access.club.logo_id, logo_id
     await publish_club_change(session, club_id)
     return previous_logo_id
-
-
-async def _enforce_club_limit(session: AsyncSession, user_id: UUID, now: datetime) -> None:
-    statement = select(Club.created_at).where(
-        Club.created_by == user_id, Club.created_at > now - CLUB_LIMIT_WINDOW
-    )
-    creation_times = (await session.exec(statement)).all()
-    if len(creation_times) >= MAX_CLUBS_PER_WINDOW:
-        raise ClubLimitReachedError(
-            f"user_id={user_id} created {MAX_CLUBS_PER_WINDOW} clubs in {CLUB_LIMIT_WINDOW}",
-            retry_after=min(creation_times) + CLUB_LIMIT_WINDOW - now,
-        )
 
 
 async def _require_available_name(

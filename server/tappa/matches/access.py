@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.core.errors import ForbiddenError
 from tappa.matches.actions import MatchAction, list_match_actions
 from tappa.matches.errors import ActingForBothClubsError, MatchActionUnavailableError
-from tappa.matches.models import MatchCaptain
+from tappa.matches.models import Match, MatchCaptain
 from tappa.matches.participants import Participant, list_participants
 from tappa.matches.state import MatchState, get_match_state
 from tappa.matches.transitions import apply_due_transitions
@@ -24,42 +24,49 @@ class MatchActor:
     user_id: UUID
 
 
-async def load_as_member(
-    session: AsyncSession, actor: MatchActor, now: datetime
-) -> tuple[MatchState, Participant]:
+@dataclass(frozen=True)
+class MatchAccess:
+    state: MatchState
+    participant: Participant
+
+    @property
+    def match(self) -> Match:
+        return self.state.match
+
+    def require_action(self, action: MatchAction, now: datetime) -> None:
+        if action not in list_match_actions(self.state, self.participant, now):
+            raise MatchActionUnavailableError(
+                f"action={action} is unavailable for match_id={self.match.id}, "
+                f"status={self.match.status}"
+            )
+
+
+async def get_member_access(session: AsyncSession, actor: MatchActor, now: datetime) -> MatchAccess:
+    """Also applies the match's due transitions."""
     state = await get_match_state(session, actor.match_id)
     await apply_due_transitions(session, state, now)
+
     participants = await list_participants(
         session, user_id=actor.user_id, match_ids=[actor.match_id]
     )
     for participant in participants:
         if participant.club_id == actor.club_id:
-            return state, participant
+            return MatchAccess(state, participant)
     raise ForbiddenError(f"club_id={actor.club_id} is not the user's club in this match")
 
 
-async def load_as_captain(
+async def get_captain_access(
     session: AsyncSession, actor: MatchActor, now: datetime
-) -> tuple[MatchState, Participant]:
+) -> MatchAccess:
     """Also binds the user to `actor.club_id` for the rest of the match."""
-    state, participant = await load_as_member(session, actor, now)
-    if participant.has_acted_for_opponent:
+    access = await get_member_access(session, actor, now)
+    if access.participant.has_acted_for_opponent:
         raise ActingForBothClubsError(f"user_id={actor.user_id} has acted for the other club")
-    if not participant.is_captain:
+    if not access.participant.is_captain:
         raise ForbiddenError(f"user_id={actor.user_id} is not a captain of club_id={actor.club_id}")
 
-    if participant.captaincy is None:
+    if access.participant.captaincy is None:
         session.add(
             MatchCaptain(match_id=actor.match_id, user_id=actor.user_id, club_id=actor.club_id)
         )
-    return state, participant
-
-
-def require_match_action(
-    state: MatchState, participant: Participant, action: MatchAction, now: datetime
-) -> None:
-    if action not in list_match_actions(state, participant, now):
-        raise MatchActionUnavailableError(
-            f"action={action} is unavailable for match_id={state.match.id}, "
-            f"status={state.match.status}"
-        )
+    return access

@@ -1,4 +1,4 @@
-"""What a participant may do in a match. The response and the services use the same rules."""
+"""What a participant may do in a match. Services and responses share these rules."""
 
 from datetime import datetime, timedelta
 from enum import StrEnum
@@ -33,22 +33,22 @@ class MatchAction(StrEnum):
     REMATCH = "rematch"
 
 
-Rules = dict[MatchAction, bool]
+Conditions = dict[MatchAction, bool]
 
 
 def list_match_actions(
     state: MatchState, participant: Participant, now: datetime
 ) -> list[MatchAction]:
     match, club_id = state.match, participant.club_id
-    rules = {MatchAction.ANSWER_AVAILABILITY: can_answer_availability(match, participant, now)}
+    conditions = {MatchAction.ANSWER_AVAILABILITY: can_answer_availability(match, participant, now)}
     if participant.is_captain:
-        rules[MatchAction.SHARE_PHONE] = is_phone_sharing_open(match, now)
-        rules[MatchAction.REMATCH] = match.is_final
+        conditions[MatchAction.SHARE_PHONE] = is_phone_sharing_open(match, now)
+        conditions[MatchAction.REMATCH] = match.is_final
     if participant.is_captain and not match.is_final:
-        rules |= _evaluate_timed_rules(match, now)
-        rules |= _evaluate_no_show_rules(state, club_id, now)
-        rules |= _evaluate_proposal_rules(state, club_id, now)
-    return [action for action in MatchAction if rules.get(action)]
+        conditions |= _evaluate_timed_conditions(match, now)
+        conditions |= _evaluate_no_show_conditions(state, club_id, now)
+        conditions |= _evaluate_proposal_conditions(state, club_id, now)
+    return [action for action in MatchAction if conditions.get(action)]
 
 
 def can_answer_availability(
@@ -66,7 +66,7 @@ def is_phone_sharing_open(match: Match, now: datetime) -> bool:
     return match.finalized_at is None or now < match.finalized_at + PHONE_SHARING_RETENTION
 
 
-def _evaluate_timed_rules(match: Match, now: datetime) -> Rules:
+def _evaluate_timed_conditions(match: Match, now: datetime) -> Conditions:
     is_before_start = now < match.start_at
     return {
         MatchAction.MARK_AVAILABILITY: is_before_start,
@@ -76,7 +76,7 @@ def _evaluate_timed_rules(match: Match, now: datetime) -> Rules:
     }
 
 
-def _evaluate_no_show_rules(state: MatchState, club_id: UUID, now: datetime) -> Rules:
+def _evaluate_no_show_conditions(state: MatchState, club_id: UUID, now: datetime) -> Conditions:
     claim = state.no_show_claim
     if claim is None:
         is_opponent_overdue = now >= state.match.start_at + NO_SHOW_GRACE_PERIOD
@@ -86,7 +86,7 @@ def _evaluate_no_show_rules(state: MatchState, club_id: UUID, now: datetime) -> 
     return {MatchAction.ADMIT_NO_SHOW: True, MatchAction.DENY_NO_SHOW: not claim.is_denied}
 
 
-def _evaluate_proposal_rules(state: MatchState, club_id: UUID, now: datetime) -> Rules:
+def _evaluate_proposal_conditions(state: MatchState, club_id: UUID, now: datetime) -> Conditions:
     proposal = state.pending_proposal
     if proposal is None:
         return {

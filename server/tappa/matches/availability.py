@@ -3,10 +3,14 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.matches.access import MatchActor, load_as_captain, load_as_member, require_match_action
+from tappa.matches.access import (
+    MatchActor,
+    get_captain_access,
+    get_member_access,
+)
 from tappa.matches.actions import MatchAction
-from tappa.matches.announcements import notify_side
 from tappa.matches.models import AvailabilityReminder
+from tappa.matches.notifications import notify_side
 from tappa.matches.squads import Squad, get_or_create_appearance, get_squad
 from tappa.notifications.models import NotificationType
 from tappa.realtime.publishing import publish_event
@@ -18,35 +22,35 @@ REMINDER_INTERVAL = timedelta(days=1)
 async def answer_availability(
     session: AsyncSession, *, actor: MatchActor, available: bool, now: datetime
 ) -> None:
-    state, participant = await load_as_member(session, actor, now)
-    require_match_action(state, participant, MatchAction.ANSWER_AVAILABILITY, now)
+    access = await get_member_access(session, actor, now)
+    access.require_action(MatchAction.ANSWER_AVAILABILITY, now)
 
-    squad = await get_squad(session, state.match, actor.club_id)
+    squad = await get_squad(session, access.match, actor.club_id)
     await _set_availability(session, squad, actor.user_id, available=available, is_final=False)
 
 
 async def mark_availability(
     session: AsyncSession, *, actor: MatchActor, player_id: UUID, available: bool, now: datetime
 ) -> None:
-    state, participant = await load_as_captain(session, actor, now)
-    require_match_action(state, participant, MatchAction.MARK_AVAILABILITY, now)
+    access = await get_captain_access(session, actor, now)
+    access.require_action(MatchAction.MARK_AVAILABILITY, now)
 
-    squad = await get_squad(session, state.match, actor.club_id)
+    squad = await get_squad(session, access.match, actor.club_id)
     await _set_availability(session, squad, player_id, available=available, is_final=True)
 
 
 async def remind_squad(session: AsyncSession, *, actor: MatchActor, now: datetime) -> None:
     """Ask those who have not answered. A repeat within REMINDER_INTERVAL sends nothing."""
-    state, participant = await load_as_captain(session, actor, now)
-    require_match_action(state, participant, MatchAction.REMIND_SQUAD, now)
+    access = await get_captain_access(session, actor, now)
+    access.require_action(MatchAction.REMIND_SQUAD, now)
     if await find_next_reminder_time(session, actor.match_id, actor.club_id, now):
         return
 
-    squad = await get_squad(session, state.match, actor.club_id)
+    squad = await get_squad(session, access.match, actor.club_id)
     unanswered_ids = {player.id for player in squad.players if not squad.has_answered(player.id)}
     await notify_side(
         session,
-        state.match,
+        access.match,
         NotificationType.MATCH_AVAILABILITY_REQUESTED,
         club_id=actor.club_id,
         recipient_ids=unanswered_ids - {actor.user_id},

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.matches.access import MatchActor, load_as_captain, require_match_action
+from tappa.matches.access import MatchActor, get_captain_access
 from tappa.matches.actions import MatchAction
 from tappa.matches.filters import IS_SCHEDULED, build_club_filter
 from tappa.matches.finalization import finalize_match
@@ -13,15 +13,20 @@ from tappa.matches.terms import is_cancellation_free
 
 
 async def cancel_match(session: AsyncSession, *, actor: MatchActor, now: datetime) -> None:
-    state, participant = await load_as_captain(session, actor, now)
-    if state.match.cancelled_by_club_id == actor.club_id:
+    access = await get_captain_access(session, actor, now)
+    if access.match.cancelled_by_club_id == actor.club_id:
         return
-    require_match_action(state, participant, MatchAction.CANCEL, now)
+    access.require_action(MatchAction.CANCEL, now)
 
-    is_free = is_cancellation_free(state.match.start_at, now)
+    is_free = is_cancellation_free(access.match.start_at, now)
     reason = MatchEndReason.EARLY_CANCELLATION if is_free else MatchEndReason.LATE_CANCELLATION
     await finalize_match(
-        session, state, reason, cancelled_by_club_id=actor.club_id, actor_id=actor.user_id, now=now
+        session,
+        access.state,
+        reason,
+        cancelled_by_club_id=actor.club_id,
+        actor_id=actor.user_id,
+        now=now,
     )
 
 

@@ -25,16 +25,16 @@ from tappa.users.summaries import build_player_summary
 
 
 async def get_match_detail(
-    session: AsyncSession, *, match_id: UUID, user_id: UUID, now: datetime
+    session: AsyncSession, *, match_id: UUID, viewer_id: UUID, now: datetime
 ) -> MatchResponse:
     state = await get_match_state(session, match_id)
     match = state.match
     summaries = await load_match_summaries(session, [match])
     participants = await get_participants_by_match_id(
-        session, user_id=user_id, match_ids=[match_id]
+        session, user_id=viewer_id, match_ids=[match_id]
     )
     participant = participants.get(match_id)
-    blocked_user_ids = await get_blocked_user_ids(session, user_id)
+    blocked_user_ids = await get_blocked_user_ids(session, viewer_id)
     own_side = None
     if participant:
         own_side = await build_own_side(session, state, participant, blocked_user_ids, now)

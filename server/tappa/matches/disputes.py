@@ -3,12 +3,17 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import tuple_
 from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.core.errors import InvalidInputError
-from tappa.core.pagination import Page, PageQuery, TimestampCursor, build_page
+from tappa.core.pagination import (
+    Page,
+    PageQuery,
+    TimestampCursor,
+    build_page,
+    paginate_by_timestamp,
+)
 from tappa.core.schemas import Schema
 from tappa.matches.errors import MatchActionUnavailableError
 from tappa.matches.filters import IS_NOT_FINAL
@@ -23,7 +28,6 @@ from tappa.matches.transitions import apply_due_transitions
 
 # Equivalent to `status == DISPUTED`, in a form that the partial index serves.
 IS_DISPUTED = and_(col(Match.disputed_at).is_not(None), IS_NOT_FINAL)
-SORT_COLUMNS = (col(Match.disputed_at), col(Match.id))
 
 
 class Dispute(Schema):
@@ -38,12 +42,14 @@ class Dispute(Schema):
 
 async def list_disputes(session: AsyncSession, query: PageQuery) -> Page[Dispute]:
     """List the disputes oldest first, which is also the order of their deadlines."""
-    statement = select_match_states().where(IS_DISPUTED).order_by(*SORT_COLUMNS)
-    if query.cursor:
-        cursor = TimestampCursor.decode(query.cursor)
-        statement = statement.where(tuple_(*SORT_COLUMNS) > (cursor.timestamp, cursor.id))
-
-    states = await list_match_states(session, statement.limit(query.limit + 1))
+    statement = paginate_by_timestamp(
+        select_match_states().where(IS_DISPUTED),
+        query,
+        timestamp_column=col(Match.disputed_at),
+        id_column=col(Match.id),
+        newest_first=False,
+    )
+    states = await list_match_states(session, statement)
     summaries = await load_match_summaries(session, [state.match for state in states])
     return build_page(
         states,

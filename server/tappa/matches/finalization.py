@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import Club
-from tappa.matches.announcements import notify_members
 from tappa.matches.models import Match, MatchSubmission, ProposalStatus, TrustScoreChange
+from tappa.matches.notifications import notify_members
 from tappa.matches.results import MatchResult
 from tappa.matches.standings import refresh_standings
 from tappa.matches.state import MatchState

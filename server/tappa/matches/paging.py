@@ -1,9 +1,14 @@
-from sqlalchemy import tuple_
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-from tappa.core.pagination import Page, PageQuery, TimestampCursor, build_page
-from tappa.matches.filters import NEWEST_FIRST, OLDEST_FIRST
+from tappa.core.pagination import (
+    Page,
+    PageQuery,
+    TimestampCursor,
+    build_page,
+    paginate_by_timestamp,
+)
 from tappa.matches.models import Match
 from tappa.matches.summaries import MatchSummary, load_match_summaries
 
@@ -11,15 +16,14 @@ from tappa.matches.summaries import MatchSummary, load_match_summaries
 async def get_match_page(
     session: AsyncSession, statement: SelectOfScalar[Match], query: PageQuery, *, newest_first: bool
 ) -> Page[MatchSummary]:
-    if query.cursor:
-        cursor = TimestampCursor.decode(query.cursor)
-        sort_key, cursor_key = tuple_(*OLDEST_FIRST), (cursor.timestamp, cursor.id)
-        statement = statement.where(
-            sort_key < cursor_key if newest_first else sort_key > cursor_key
-        )
-
-    statement = statement.order_by(*(NEWEST_FIRST if newest_first else OLDEST_FIRST))
-    matches = (await session.exec(statement.limit(query.limit + 1))).all()
+    page_statement = paginate_by_timestamp(
+        statement,
+        query,
+        timestamp_column=col(Match.start_at),
+        id_column=col(Match.id),
+        newest_first=newest_first,
+    )
+    matches = (await session.exec(page_statement)).all()
     summaries = await load_match_summaries(session, matches)
     return build_page(
         matches,

@@ -11,11 +11,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.blocks.visibility import select_blocked_user_ids
 from tappa.clubs.membership_queries import IS_CAPTAIN, list_captain_ids
 from tappa.clubs.models import Membership
-from tappa.matches.access import MatchActor, load_as_captain, require_match_action
+from tappa.matches.access import MatchActor, get_captain_access
 from tappa.matches.actions import MatchAction
-from tappa.matches.announcements import publish_match_change
 from tappa.matches.filters import build_club_filter
 from tappa.matches.models import Match, MatchCaptain
+from tappa.matches.notifications import publish_match_change
 from tappa.notifications.models import NotificationType
 from tappa.notifications.service import create_notifications
 from tappa.users.models import User
@@ -24,16 +24,16 @@ from tappa.users.models import User
 async def set_phone_sharing(
     session: AsyncSession, *, actor: MatchActor, is_shared: bool, now: datetime
 ) -> None:
-    state, participant = await load_as_captain(session, actor, now)
-    if participant.is_phone_shared == is_shared:
+    access = await get_captain_access(session, actor, now)
+    if access.participant.is_phone_shared == is_shared:
         return
-    require_match_action(state, participant, MatchAction.SHARE_PHONE, now)
+    access.require_action(MatchAction.SHARE_PHONE, now)
 
     captaincy = await session.get_one(MatchCaptain, (actor.match_id, actor.user_id))
     captaincy.is_phone_shared = is_shared
-    await publish_match_change(session, state.match)
+    await publish_match_change(session, access.match)
     if is_shared:
-        opponent_id = state.match.get_opponent_id(actor.club_id)
+        opponent_id = access.match.get_opponent_id(actor.club_id)
         # actor_id excludes blocked captains, who cannot see the number.
         await create_notifications(
             session,

@@ -8,16 +8,16 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.core.clock import IST
 from tappa.core.errors import NotFoundError
-from tappa.matches.access import MatchActor, load_as_captain, require_match_action
+from tappa.matches.access import MatchActor, get_captain_access
 from tappa.matches.actions import MatchAction
-from tappa.matches.announcements import (
+from tappa.matches.errors import MatchActionUnavailableError
+from tappa.matches.finalization import finalize_match
+from tappa.matches.models import Appearance, MatchProposal, ProposalKind, ProposalStatus
+from tappa.matches.notifications import (
     notify_members,
     notify_opposing_captains,
     publish_match_change,
 )
-from tappa.matches.errors import MatchActionUnavailableError
-from tappa.matches.finalization import finalize_match
-from tappa.matches.models import Appearance, MatchProposal, ProposalKind, ProposalStatus
 from tappa.matches.state import MatchState
 from tappa.matches.statuses import MatchEndReason, MatchStatus
 from tappa.matches.terms import MatchSchedule
@@ -43,7 +43,7 @@ async def close_proposal(
     status: ProposalStatus,
     now: datetime,
 ) -> None:
-    state, participant = await load_as_captain(session, actor, now)
+    access = await get_captain_access(session, actor, now)
     proposal = await session.get(MatchProposal, proposal_id)
     if proposal is None or proposal.match_id != actor.match_id:
         raise NotFoundError("proposal_id does not exist")
@@ -51,11 +51,11 @@ async def close_proposal(
         return
     if proposal.status != ProposalStatus.PENDING:
         raise MatchActionUnavailableError(f"proposal_id={proposal_id} is {proposal.status}")
-    require_match_action(state, participant, REQUIRED_ACTIONS[status], now)
+    access.require_action(REQUIRED_ACTIONS[status], now)
 
     proposal.status = status
-    state.pending_proposal = None
-    await _apply_answer(session, state, proposal, actor, now)
+    access.state.pending_proposal = None
+    await _apply_answer(session, access.state, proposal, actor, now)
 
 
 async def _apply_answer(

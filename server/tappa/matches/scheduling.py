@@ -6,9 +6,9 @@ from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.membership_queries import list_captain_ids
-from tappa.matches.announcements import notify_members, notify_side
 from tappa.matches.filters import IS_SCHEDULED, build_club_filter
 from tappa.matches.models import Match, MatchCaptain
+from tappa.matches.notifications import notify_members, notify_side
 from tappa.matches.terms import MatchTerms, calculate_end_time
 from tappa.notifications.models import NotificationType
 
@@ -41,7 +41,7 @@ async def create_match(
     )
 
     challenging_club_id = match.get_opponent_id(club_ids_by_captain_id[accepting_captain_id])
-    await _announce_match(session, match, challenging_club_id, accepting_captain_id, now)
+    await _notify_both_clubs(session, match, challenging_club_id, accepting_captain_id, now)
     return match
 
 
@@ -56,7 +56,7 @@ async def has_overlapping_match(
     return any(match.result_due_at > start_at for match in await session.exec(statement))
 
 
-async def _announce_match(
+async def _notify_both_clubs(
     session: AsyncSession,
     match: Match,
     challenging_club_id: UUID,

@@ -9,8 +9,7 @@ from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
-from tappa.clubs.membership_queries import IS_ACTIVE_MEMBER
-from tappa.clubs.models import Membership
+from tappa.clubs.membership_queries import select_member_ids
 from tappa.matches.errors import PlayerNotInSquadError
 from tappa.matches.models import Appearance, Match
 from tappa.users.models import User
@@ -47,12 +46,12 @@ async def get_squad(session: AsyncSession, match: Match, club_id: UUID) -> Squad
     opponent_id = match.get_opponent_id(club_id)
     attendee_ids = _select_player_ids(match, club_id).where(col(Appearance.attended))
     is_available_to_opponent = and_(
-        Appearance.available == true(), col(Appearance.user_id).in_(_select_member_ids(opponent_id))
+        Appearance.available == true(), col(Appearance.user_id).in_(select_member_ids(opponent_id))
     )
     opposing_player_ids = _select_player_ids(match, opponent_id).where(
         or_(col(Appearance.attended), is_available_to_opponent)
     )
-    user_ids = except_(union(_select_member_ids(club_id), attendee_ids), opposing_player_ids)
+    user_ids = except_(union(select_member_ids(club_id), attendee_ids), opposing_player_ids)
     statement = (
         select(User, Appearance)
         .outerjoin(Appearance, and_(Appearance.match_id == match.id, Appearance.user_id == User.id))
@@ -78,10 +77,6 @@ def get_or_create_appearance(session: AsyncSession, squad: Squad, user_id: UUID)
         return opposing_appearance.sqlmodel_update(appearance)
     session.add(appearance)
     return appearance
-
-
-def _select_member_ids(club_id: UUID) -> SelectOfScalar[UUID]:
-    return select(Membership.user_id).where(Membership.club_id == club_id, IS_ACTIVE_MEMBER)
 
 
 def _select_player_ids(match: Match, club_id: UUID) -> SelectOfScalar[UUID]:

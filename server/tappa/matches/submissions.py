@@ -5,12 +5,12 @@ from uuid import UUID
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.matches.access import MatchActor, load_as_captain, require_match_action
+from tappa.matches.access import MatchActor, get_captain_access
 from tappa.matches.actions import MatchAction
-from tappa.matches.announcements import notify_opposing_captains, publish_match_change
 from tappa.matches.errors import WinnerNotInMatchError
 from tappa.matches.finalization import complete_match
 from tappa.matches.models import Appearance, Match, MatchSubmission
+from tappa.matches.notifications import notify_opposing_captains, publish_match_change
 from tappa.matches.results import MatchResult
 from tappa.matches.schemas import SubmissionRequest
 from tappa.matches.squads import get_or_create_appearance, get_squad
@@ -24,21 +24,21 @@ async def submit_result(
     session: AsyncSession, *, actor: MatchActor, request: SubmissionRequest, now: datetime
 ) -> None:
     """Store or correct a club's submission. Repeating it after completion changes nothing."""
-    state, participant = await load_as_captain(session, actor, now)
-    is_same_result = _is_same_result(state.submissions.get(actor.club_id), request)
-    if is_same_result and state.match.status == MatchStatus.COMPLETED:
+    access = await get_captain_access(session, actor, now)
+    is_same_result = _is_same_result(access.state.submissions.get(actor.club_id), request)
+    if is_same_result and access.match.status == MatchStatus.COMPLETED:
         return
-    require_match_action(state, participant, MatchAction.SUBMIT_RESULT, now)
-    if request.winner_club_id not in (None, *state.match.club_ids):
+    access.require_action(MatchAction.SUBMIT_RESULT, now)
+    if request.winner_club_id not in (None, *access.match.club_ids):
         raise WinnerNotInMatchError(f"winner_club_id={request.winner_club_id} is not in the match")
 
-    await _record_attendance(session, state.match, actor.club_id, request.attended_user_ids)
-    await _save_submission(session, state, actor, request, now)
+    await _record_attendance(session, access.match, actor.club_id, request.attended_user_ids)
+    await _save_submission(session, access.state, actor, request, now)
     if is_same_result:
-        await publish_match_change(session, state.match)
+        await publish_match_change(session, access.match)
     else:
-        await _contradict_no_show_claim(session, state, actor.club_id)
-        await _reconcile_submissions(session, state, actor, now)
+        await _contradict_no_show_claim(session, access.state, actor.club_id)
+        await _reconcile_submissions(session, access.state, actor, now)
 
 
 def _is_same_result(submission: MatchSubmission | None, result: MatchResult) -> bool:

@@ -7,7 +7,7 @@ from uuid import UUID
 from pydantic import Field
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.membership_queries import select_captained_club_ids
+from tappa.clubs.membership_queries import list_captained_club_ids
 from tappa.core.pagination import MAX_PAGE_SIZE
 from tappa.core.schemas import Schema
 from tappa.matches.actions import MatchAction, list_match_actions
@@ -42,7 +42,7 @@ class MatchTask(Schema):
 async def list_match_tasks(
     session: AsyncSession, *, user_id: UUID, now: datetime
 ) -> list[MatchTask]:
-    club_ids = (await session.exec(select_captained_club_ids(user_id))).all()
+    club_ids = await list_captained_club_ids(session, user_id)
     if not club_ids:
         return []
 

@@ -8,9 +8,9 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import CAPTAIN_ROLES
-from tappa.matches.announcements import notify_members
 from tappa.matches.finalization import finalize_match
 from tappa.matches.models import Match
+from tappa.matches.notifications import notify_members
 from tappa.matches.state import MatchState, get_match_state
 from tappa.matches.statuses import MatchEndReason, MatchStatus
 from tappa.notifications.models import NotificationType

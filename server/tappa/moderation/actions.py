@@ -1,4 +1,4 @@
-"""What a moderator may do with a reported item. The queue and the services both ask here."""
+"""What a moderator may do with a reported item. Services and responses share these rules."""
 
 from enum import StrEnum
 
@@ -26,7 +26,7 @@ def list_review_actions(target: Target, author: User, moderator: Moderator) -> l
 def require_review_action(
     action: ReviewAction, target: Target, author: User, moderator: Moderator
 ) -> None:
-    reject_conflict_of_interest(target, moderator)
+    require_no_conflict_of_interest(target, moderator)
     if action not in list_review_actions(target, author, moderator):
         raise SuspensionUnavailableError(f"user_id={author.id} is deleted or permanently suspended")
 
@@ -37,7 +37,7 @@ def has_conflict_of_interest(target: Target, moderator: Moderator) -> bool:
     return is_author or moderator.belongs_to_any_club(get_club_id(target), opponent_club_id)
 
 
-def reject_conflict_of_interest(target: Target, moderator: Moderator) -> None:
+def require_no_conflict_of_interest(target: Target, moderator: Moderator) -> None:
     if has_conflict_of_interest(target, moderator):
         raise ConflictOfInterestError(
             f"target_id={target.id} concerns the moderator or the moderator's club"

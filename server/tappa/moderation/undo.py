@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.core.errors import NotFoundError
-from tappa.moderation.actions import reject_conflict_of_interest
+from tappa.moderation.actions import require_no_conflict_of_interest
 from tappa.moderation.models import Ruling, RulingType
 from tappa.moderation.roles import Moderator
 from tappa.moderation.suspensions import end_suspension
@@ -19,7 +19,7 @@ async def undo_ruling(
     if ruling is None or ruling.target_type is None:
         raise NotFoundError("ruling_id does not exist or has no target")
     target: Target = await session.get_one(TARGET_MODELS[ruling.target_type], ruling.target_id)
-    reject_conflict_of_interest(target, moderator)
+    require_no_conflict_of_interest(target, moderator)
     if not ruling.is_undoable:
         return
 

@@ -6,7 +6,9 @@ from uuid import UUID
 from sqlmodel import and_, case, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.membership_queries import IS_CAPTAIN, select_user_club_ids
+from tappa.clubs.membership_queries import (
+    select_captained_club_ids,
+)
 from tappa.clubs.models import Membership, MembershipStatus
 from tappa.notification_feed.schemas import AnswerStatus
 from tappa.notifications.models import Notification, NotificationType
@@ -37,7 +39,7 @@ async def get_answer_statuses(
     if not answerable_ids:
         return {}
 
-    captained_club_ids = select_user_club_ids(viewer_id).where(IS_CAPTAIN).correlate(None)
+    captained_club_ids = select_captained_club_ids(viewer_id)
     rows = await session.exec(
         select(Notification.id, col(Membership.status))
         .join(Membership, IS_ANNOUNCED_MEMBERSHIP)

@@ -3,13 +3,13 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy.orm import aliased
-from sqlmodel import col, or_, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.membership_queries import get_roles_by_club_id
 from tappa.clubs.models import CAPTAIN_ROLES, Club
+from tappa.matches.filters import IS_SCHEDULED, build_club_filter
 from tappa.matches.models import Match
-from tappa.matches.statuses import MatchStatus
 from tappa.notification_feed.schemas import Reminder, ReminderType
 
 # Two hours before free cancellation ends.
@@ -65,8 +65,7 @@ async def _list_scheduled_matches(
         select(Match, HomeClub.name, AwayClub.name)
         .join(HomeClub, col(HomeClub.id) == Match.home_club_id)
         .join(AwayClub, col(AwayClub.id) == Match.away_club_id)
-        .where(or_(col(Match.home_club_id).in_(club_ids), col(Match.away_club_id).in_(club_ids)))
-        .where(Match.status == MatchStatus.SCHEDULED, Match.start_at > now - MATCH_LOOKBACK)
+        .where(build_club_filter(club_ids), IS_SCHEDULED, Match.start_at > now - MATCH_LOOKBACK)
         .order_by(col(Match.start_at), col(Match.id))
         .limit(MAX_MATCH_COUNT)
     )

@@ -3,14 +3,20 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, func, select, tuple_
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from tappa.clubs.models import Club
 from tappa.clubs.schemas import ClubSummary
 from tappa.core.errors import NotFoundError
-from tappa.core.pagination import Page, PageQuery, TimestampCursor, build_page
+from tappa.core.pagination import (
+    Page,
+    PageQuery,
+    TimestampCursor,
+    build_page,
+    paginate_by_timestamp,
+)
 from tappa.notification_feed.answers import get_answer_statuses
 from tappa.notification_feed.schemas import AnswerStatus, NotificationResponse
 from tappa.notification_feed.terms import SubjectTerms, get_terms_by_ref_id
@@ -31,16 +37,13 @@ NotificationRow = tuple[Notification, Club | None, User | None]
 async def list_notifications(
     session: AsyncSession, *, viewer_id: UUID, query: PageQuery
 ) -> Page[NotificationResponse]:
-    statement = (
-        _select_visible_notifications(viewer_id)
-        .order_by(col(Notification.created_at).desc(), col(Notification.id).desc())
-        .limit(query.limit + 1)
+    statement = paginate_by_timestamp(
+        _select_visible_notifications(viewer_id),
+        query,
+        timestamp_column=col(Notification.created_at),
+        id_column=col(Notification.id),
+        newest_first=True,
     )
-    if query.cursor:
-        cursor = TimestampCursor.decode(query.cursor)
-        statement = statement.where(
-            tuple_(Notification.created_at, Notification.id) < (cursor.timestamp, cursor.id)
-        )
     return build_page(
         await _build_responses(session, (await session.exec(statement)).all(), viewer_id),
         limit=query.limit,

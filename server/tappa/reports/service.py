@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tappa.core.quotas import Quota, enforce_quota
 from tappa.reports.errors import (
     AlreadyReportedError,
     OwnContentReportError,
@@ -15,8 +16,7 @@ from tappa.reports.reviews import queue_review
 from tappa.reports.schemas import ReportRequest
 from tappa.reports.targets import get_author_id, get_target
 
-MAX_REPORTS_PER_DAY = 10
-REPORT_LIMIT_WINDOW = timedelta(days=1)
+REPORT_QUOTA = Quota(max_count=10, window=timedelta(days=1), error_class=ReportLimitReachedError)
 DELAY_AFTER_DISMISSAL = timedelta(days=30)
 
 
@@ -26,8 +26,9 @@ async def create_report(
     target = await get_target(session, request.target_type, request.target_id)
     if get_author_id(target) == reporter_id:
         raise OwnContentReportError(f"target_id={target.id} belongs to the reporter")
-    await _reject_repeated_report(session, reporter_id, target.id, now)
-    await _enforce_daily_limit(session, reporter_id, now)
+    await _require_no_recent_report(session, reporter_id, target.id, now)
+    creation_times = select(Report.created_at).where(Report.reporter_id == reporter_id)
+    await enforce_quota(session, REPORT_QUOTA, creation_times, now)
 
     report = Report(**dict(request), reporter_id=reporter_id, created_at=now)
     session.add(report)
@@ -35,7 +36,7 @@ async def create_report(
     return report
 
 
-async def _reject_repeated_report(
+async def _require_no_recent_report(
     session: AsyncSession, reporter_id: UUID, target_id: UUID, now: datetime
 ) -> None:
     statement = select(Report).where(
@@ -49,15 +50,3 @@ async def _reject_repeated_report(
             raise ReportRecentlyDismissedError(
                 f"The user's report on target_id={target_id} was dismissed at {report.closed_at}"
             )
-
-
-async def _enforce_daily_limit(session: AsyncSession, reporter_id: UUID, now: datetime) -> None:
-    statement = select(Report.created_at).where(
-        Report.reporter_id == reporter_id, Report.created_at > now - REPORT_LIMIT_WINDOW
-    )
-    report_times = (await session.exec(statement)).all()
-    if len(report_times) >= MAX_REPORTS_PER_DAY:
-        raise ReportLimitReachedError(
-            f"The user made {MAX_REPORTS_PER_DAY} reports in {REPORT_LIMIT_WINDOW}",
-            retry_after=min(report_times) + REPORT_LIMIT_WINDOW - now,
-        )

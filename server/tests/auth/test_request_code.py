@@ -1,8 +1,10 @@
+from dataclasses import replace
 from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
 
+from tappa.auth import code_requests
 from tappa.auth.errors import SmsDeliveryError
 from tappa.auth.models import PhoneVerification
 from tests.auth.requests import PHONE, receive_code, request_code
@@ -87,7 +89,9 @@ async def test_sixth_code_in_an_hour_is_refused_until_the_first_is_an_hour_old(c
 
 
 async def test_address_limit_counts_codes_for_different_phones(client, monkeypatch):
-    monkeypatch.setattr("tappa.auth.code_requests.MAX_CODES_PER_ADDRESS", 1)
+    monkeypatch.setattr(
+        code_requests, "ADDRESS_QUOTA", replace(code_requests.ADDRESS_QUOTA, max_count=1)
+    )
     await request_code(client, "9800000013")
 
     response = await request_code(client)

@@ -26,19 +26,27 @@ router = APIRouter(tags=["challenges"], route_class=TransactionalRoute)
 
 @router.post("/challenges", status_code=HTTPStatus.CREATED)
 async def post_challenge(
-    body: ChallengeRequest, session: Session, user: PostingUser, idempotency: Idempotency, now: Now
+    body: ChallengeRequest,
+    session: Session,
+    current_user: PostingUser,
+    idempotency: Idempotency,
+    now: Now,
 ) -> ChallengeResponse:
     challenge_id = await idempotency.create_once(
-        lambda: posting.post_challenge(session, request=body, user_id=user.id, now=now)
+        lambda: posting.post_challenge(session, request=body, current_user=current_user, now=now)
     )
-    return await get_challenge_detail(session, challenge_id=challenge_id, viewer=user, now=now)
+    return await get_challenge_detail(
+        session, challenge_id=challenge_id, viewer=current_user, now=now
+    )
 
 
 @router.get("/challenges/{challenge_id}")
 async def get_challenge(
-    challenge_id: UUID, session: Session, user: CurrentUser, now: Now
+    challenge_id: UUID, session: Session, current_user: CurrentUser, now: Now
 ) -> ChallengeResponse:
-    return await get_challenge_detail(session, challenge_id=challenge_id, viewer=user, now=now)
+    return await get_challenge_detail(
+        session, challenge_id=challenge_id, viewer=current_user, now=now
+    )
 
 
 @router.post("/challenges/{challenge_id}/counter", status_code=HTTPStatus.CREATED)
@@ -46,16 +54,18 @@ async def counter_challenge(
     challenge_id: UUID,
     body: CounterRequest,
     session: Session,
-    user: PostingUser,
+    current_user: PostingUser,
     idempotency: Idempotency,
     now: Now,
 ) -> ChallengeResponse:
     counter_id = await idempotency.create_once(
         lambda: posting.counter_challenge(
-            session, challenge_id=challenge_id, request=body, user_id=user.id, now=now
+            session, challenge_id=challenge_id, request=body, current_user=current_user, now=now
         )
     )
-    return await get_challenge_detail(session, challenge_id=counter_id, viewer=user, now=now)
+    return await get_challenge_detail(
+        session, challenge_id=counter_id, viewer=current_user, now=now
+    )
 
 
 @router.post("/challenges/{challenge_id}/accept", status_code=HTTPStatus.CREATED)
@@ -63,45 +73,62 @@ async def accept_challenge(
     challenge_id: UUID,
     body: ChallengeAnswerRequest,
     session: Session,
-    user: PostingUser,
+    current_user: PostingUser,
     idempotency: Idempotency,
     now: Now,
 ) -> MatchResponse:
     match_id = await idempotency.create_once(
         lambda: acceptance.accept_challenge(
-            session, challenge_id=challenge_id, club_id=body.club_id, user_id=user.id, now=now
+            session,
+            challenge_id=challenge_id,
+            club_id=body.club_id,
+            current_user=current_user,
+            now=now,
         )
     )
-    return await get_match_detail(session, match_id=match_id, user_id=user.id, now=now)
+    return await get_match_detail(session, match_id=match_id, viewer_id=current_user.id, now=now)
 
 
 @router.post("/challenges/{challenge_id}/decline")
 async def decline_challenge(
-    challenge_id: UUID, body: ChallengeAnswerRequest, session: Session, user: PostingUser, now: Now
+    challenge_id: UUID,
+    body: ChallengeAnswerRequest,
+    session: Session,
+    current_user: PostingUser,
+    now: Now,
 ) -> ChallengeResponse:
     await closing.decline_challenge(
-        session, challenge_id=challenge_id, club_id=body.club_id, user_id=user.id, now=now
+        session, challenge_id=challenge_id, club_id=body.club_id, current_user=current_user, now=now
     )
-    return await get_challenge_detail(session, challenge_id=challenge_id, viewer=user, now=now)
+    return await get_challenge_detail(
+        session, challenge_id=challenge_id, viewer=current_user, now=now
+    )
 
 
 @router.post("/challenges/{challenge_id}/cancel")
 async def cancel_challenge(
-    challenge_id: UUID, session: Session, user: PostingUser, now: Now
+    challenge_id: UUID, session: Session, current_user: PostingUser, now: Now
 ) -> ChallengeResponse:
-    await closing.cancel_challenge(session, challenge_id=challenge_id, user_id=user.id, now=now)
-    return await get_challenge_detail(session, challenge_id=challenge_id, viewer=user, now=now)
+    await closing.cancel_challenge(
+        session, challenge_id=challenge_id, current_user=current_user, now=now
+    )
+    return await get_challenge_detail(
+        session, challenge_id=challenge_id, viewer=current_user, now=now
+    )
 
 
 @router.get("/me/challenges")
 async def list_user_challenges(
-    query: Annotated[UserChallengesQuery, Query()], session: Session, user: CurrentUser, now: Now
+    query: Annotated[UserChallengesQuery, Query()],
+    session: Session,
+    current_user: CurrentUser,
+    now: Now,
 ) -> Page[ChallengeSummary]:
-    return await lists.list_user_challenges(session, user_id=user.id, query=query, now=now)
+    return await lists.list_user_challenges(session, user_id=current_user.id, query=query, now=now)
 
 
 @router.get("/clubs/{club_id}/challenge-defaults")
 async def get_challenge_defaults(
-    club_id: UUID, session: Session, user: CurrentUser
+    club_id: UUID, session: Session, current_user: CurrentUser
 ) -> ChallengeDefaultsResponse:
-    return await defaults.get_challenge_defaults(session, club_id=club_id, user_id=user.id)
+    return await defaults.get_challenge_defaults(session, club_id=club_id, user_id=current_user.id)

@@ -3,9 +3,9 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from limits import RateLimitItemPerHour
 
 from tappa.api.dependencies import Context, CurrentUser, Idempotency, Now, PostingUser, Session
+from tappa.api.rate_limits import INVITE_CODE_RATE_LIMIT
 from tappa.api.transactions import TransactionalRoute
 from tappa.club_archival.service import archive_own_club
 from tappa.clubs import invite_links, service
@@ -13,8 +13,6 @@ from tappa.clubs.schemas import ClubRequest, InviteCodeQuery
 from tappa.leaderboards.club_rankings import move_club_rankings
 from tappa.profiles.club_detail import get_club_detail
 from tappa.profiles.club_schemas import ClubResponse
-
-INVITE_CODE_RATE_LIMIT = RateLimitItemPerHour(60, namespace="invite_code")
 
 router = APIRouter(tags=["clubs"], route_class=TransactionalRoute)
 

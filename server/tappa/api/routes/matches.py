@@ -23,7 +23,7 @@ router = APIRouter(tags=["matches"], route_class=TransactionalRoute)
 async def get_match(
     match_id: UUID, session: Session, current_user: CurrentUser, now: Now
 ) -> MatchResponse:
-    return await get_match_detail(session, match_id=match_id, user_id=current_user.id, now=now)
+    return await get_match_detail(session, match_id=match_id, viewer_id=current_user.id, now=now)
 
 
 @router.put("/matches/{match_id}/submissions/{club_id}")

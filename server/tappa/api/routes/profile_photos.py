@@ -2,19 +2,18 @@ from http import HTTPStatus
 
 from fastapi import UploadFile
 
-from tappa.api.dependencies import Context, DetachedUser, Now
+from tappa.api.dependencies import Context, DetachedPostingUser, DetachedUser
 from tappa.api.uploads import create_upload_router
 from tappa.media.schemas import PhotoResponse, build_photo_response
-from tappa.users.service import replace_photo, require_posting_permission
+from tappa.users.service import replace_photo
 
 router = create_upload_router("me")
 
 
 @router.put("/me/photo")
 async def upload_profile_photo(
-    file: UploadFile, context: Context, current_user: DetachedUser, now: Now
+    file: UploadFile, context: Context, current_user: DetachedPostingUser
 ) -> PhotoResponse:
-    require_posting_permission(current_user, now)
     async with context.photo_storage.store_photo(await file.read()) as photo_id:
         previous_photo_id = await context.database.run_write(
             lambda session: replace_photo(session, user_id=current_user.id, photo_id=photo_id)
