@@ -31,6 +31,7 @@ function buildRows(t, match, submissions) {
 
 /** The submitted results side by side, with the rows that differ highlighted. */
 export function SubmissionTable({ match, submissions, differingFields, getColumnTitle }) {
+  const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
   return (

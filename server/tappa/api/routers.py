@@ -5,6 +5,7 @@ from tappa.api.routes import (
     challenges,
     club_logos,
     clubs,
+    deletion_pages,
     discover,
     health,
     home,
@@ -26,6 +27,7 @@ from tappa.api.routes import (
     profile_photos,
     realtime,
     reports,
+    share_pages,
 )
 
 ROUTERS = [
@@ -35,6 +37,7 @@ ROUTERS = [
     challenges.router,
     club_logos.router,
     clubs.router,
+    deletion_pages.router,
     discover.router,
     health.router,
     home.router,
@@ -56,4 +59,5 @@ ROUTERS = [
     profile_photos.router,
     realtime.router,
     reports.router,
+    share_pages.router,
 ]

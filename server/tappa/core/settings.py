@@ -14,4 +14,9 @@ class Settings(BaseSettings):
     public_url: HttpUrl
     operator_name: str
     operator_email: str
+    play_store_url: HttpUrl | None = None
+    app_store_url: HttpUrl | None = None
+    # A JSON array of the SHA-256 fingerprints of the certificates that sign the Android app.
+    android_certificate_fingerprints: list[str] = []
+    apple_team_id: str | None = None
     scheduler_enabled: bool = True

@@ -8,13 +8,12 @@ export function SignOutItem() {
   const { t } = useTranslation();
   const requestConfirmation = useConfirmation();
   const { signOut, isBusy } = useSignOut();
-  const label = t('settings.signOut.label');
 
   async function confirmSignOut() {
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
       message: t('settings.signOut.message'),
-      confirmLabel: label,
+      confirmLabel: t('settings.signOut.confirm'),
     });
     if (isConfirmed) {
       await signOut();
@@ -24,7 +23,7 @@ export function SignOutItem() {
   return (
     <ListItem
       icon="logout"
-      title={label}
+      title={t('settings.signOut.label')}
       trailing={isBusy && <Spinner />}
       disabled={isBusy}
       onPress={confirmSignOut}
