@@ -4,6 +4,8 @@ import 'moment/locale/hi';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
+import hi from './hi.json';
+import { HINDI_DATE_OVERRIDES } from './hindiDateOverrides';
 
 // Each label is in its own language, so that a reader of any language can find theirs.
 export const LANGUAGE_OPTIONS = [
@@ -13,15 +15,14 @@ export const LANGUAGE_OPTIONS = [
 export const LANGUAGES = LANGUAGE_OPTIONS.map(option => option.value);
 export const DEFAULT_LANGUAGE = 'en';
 
-// The Hindi locale of moment converts digits to Devanagari; players read scores and times in 0-9.
-moment.updateLocale('hi', { postformat: text => text });
+moment.updateLocale('hi', HINDI_DATE_OVERRIDES);
 
 export const i18n = createInstance();
 
 i18n.on('languageChanged', language => moment.locale(language));
 
 i18n.use(initReactI18next).init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, hi: { translation: hi } },
   lng: DEFAULT_LANGUAGE,
   fallbackLng: DEFAULT_LANGUAGE,
   supportedLngs: LANGUAGES,
