@@ -3,6 +3,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from starlette.types import Lifespan
 
+from tappa.api.cache_control import NoStoreMiddleware
 from tappa.api.errors import ERROR_RESPONSES, add_error_handlers
 from tappa.api.request_log import RequestLogMiddleware
 from tappa.api.routers import ROUTERS
@@ -28,6 +29,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         telemetry={"tracing": False, "logs": False, "auto_configure": False},
     )
     app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     app.add_middleware(CorrelationIdMiddleware)
     add_error_handlers(app)

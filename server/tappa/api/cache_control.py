@@ -1,0 +1,21 @@
+from starlette.datastructures import MutableHeaders
+from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+
+class NoStoreMiddleware:
+    """Sets `Cache-Control: no-store` on each response that has no `Cache-Control` header.
+
+    Android and iOS otherwise keep responses in an HTTP disk cache that outlasts sign-out, under
+    URLs that hold the device location.
+    """
+
+    def __init__(self, app: ASGIApp) -> None:
+        self._app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_header(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self._app(scope, receive, send_with_header)
