@@ -15,7 +15,7 @@ const NODE_GLOBALS = [
 const HERMES_GLOBALS = ['atob', 'btoa', 'TextEncoder'];
 const DOM_GLOBALS = ['window', 'document', 'navigator', 'alert'];
 
-// Highest layer first. A layer imports only from the layers after it.
+// Highest layer first. A layer imports only from the layers after it, plus route names and limits.
 const LAYERS = [
   ['navigation'],
   ['screens'],
@@ -33,7 +33,7 @@ const layerZones = LAYERS.flatMap((target, index) =>
     .map(from => ({
       target,
       from,
-      except: ['./routes.js'],
+      except: ['./routes.js', './api/generated/limits.js'],
       message: 'A layer must not import from a higher layer.',
     })),
 );

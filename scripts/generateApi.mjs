@@ -32,7 +32,7 @@ const { schemas } = openApi.components;
 const sources = {
   'endpoints.js': await renderEndpoints(openApi),
   'enums.js': renderEnums(schemas),
-  'limits.js': renderLimits(schemas),
+  'limits.js': renderLimits(openApi),
   'schemaHash.js': renderSchemaHash(schemas),
   'types.d.ts': astToString(
     await openapiTypeScript(openApi, { rootTypes: true, rootTypesNoSchemaPrefix: true }),

@@ -1,6 +1,14 @@
 import { createHash } from 'node:crypto';
 
-const LIMIT_KEYWORDS = ['minimum', 'maximum', 'minLength', 'maxLength', 'minItems', 'maxItems'];
+const LIMIT_KEYWORDS = [
+  'minimum',
+  'maximum',
+  'minLength',
+  'maxLength',
+  'minItems',
+  'maxItems',
+  'minLeadMinutes',
+];
 const SCHEMA_HASH_LENGTH = 12;
 
 function omitEmptyValues(entries) {
@@ -28,9 +36,24 @@ function extractEnumMembers(schema) {
   return Object.fromEntries(schema.enum.map(value => [value.toUpperCase(), value]));
 }
 
-export function renderLimits(schemas) {
+function convertToCamelCase(name) {
+  return name.replace(/_(.)/g, (match, letter) => letter.toUpperCase());
+}
+
+// Describes each operation's parameters as one object schema, under the endpoint's name.
+function listParameterSchemas(paths) {
+  return Object.values(paths)
+    .flatMap(Object.values)
+    .map(({ operationId, parameters = [] }) => [
+      convertToCamelCase(operationId),
+      { properties: Object.fromEntries(parameters.map(({ name, schema }) => [name, schema])) },
+    ]);
+}
+
+export function renderLimits({ components, paths }) {
+  const schemas = [...Object.entries(components.schemas), ...listParameterSchemas(paths)];
   const limits = omitEmptyValues(
-    Object.entries(schemas).map(([name, schema]) => [name, extractSchemaLimits(schema)]),
+    schemas.map(([name, schema]) => [name, extractSchemaLimits(schema)]),
   );
   return `export const limits = ${JSON.stringify(limits)};`;
 }

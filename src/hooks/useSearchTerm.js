@@ -1,7 +1,7 @@
+import { limits } from '../services/api';
 import { useDebouncedValue } from './useDebouncedValue';
 
-const MIN_SEARCH_LENGTH = 2;
-const MAX_SEARCH_LENGTH = 120;
+const { minLength: MIN_SEARCH_LENGTH, maxLength: MAX_SEARCH_LENGTH } = limits.searchPlaces.q;
 
 /** Returns `searchText` trimmed once typing pauses, or undefined while it is too short to search. */
 export function useSearchTerm(searchText) {

@@ -1,9 +1,10 @@
 import moment from 'moment';
 
 import { i18n } from '../locales';
+import { limits } from '../services/api/generated/limits';
 import { convertToIst } from './dates';
 
-const MIN_LEAD_HOURS = 2;
+const MIN_LEAD_MINUTES = limits.MatchSchedule.startAt.minLeadMinutes;
 const EXPIRY_WARNING_MINUTES = 30;
 const SATURDAY = 6;
 const SUNDAY = 7;
@@ -13,7 +14,7 @@ const PRESET_TIMES = [
 ];
 
 function calculateMinutesUntilExpiry(startAt, now) {
-  return moment(startAt).subtract(MIN_LEAD_HOURS, 'hours').diff(now, 'minutes', true);
+  return moment(startAt).diff(now, 'minutes', true) - MIN_LEAD_MINUTES;
 }
 
 export function isStartTooSoon(startAt, now) {

@@ -16,6 +16,10 @@ MAX_LEAD_TIME = timedelta(days=365)
 DURATION_PER_OVER = timedelta(minutes=6)
 FREE_CANCELLATION_NOTICE = timedelta(hours=24)
 
+StartTime = Annotated[
+    AwareDatetime,
+    Field(json_schema_extra={"minLeadMinutes": MIN_LEAD_TIME // timedelta(minutes=1)}),
+]
 Overs = Annotated[int, Field(ge=5, le=50)]
 VenueName = Annotated[Name, Field(min_length=2, max_length=120)]
 EntryFeeInr = Annotated[int, Field(ge=0, le=50_000)]
@@ -30,7 +34,7 @@ class BallType(StrEnum):
 class MatchSchedule(Schema):
     """The terms that a reschedule can change."""
 
-    start_at: AwareDatetime
+    start_at: StartTime
     venue_name: VenueName
     venue_lat: Latitude
     venue_lng: Longitude
