@@ -7,5 +7,8 @@ export function Spinner({ size = 'small', color = 'primary' }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
-  return <ActivityIndicator aria-label={t('common.loading')} size={size} color={colors[color]} />;
+  // Unlike View, ActivityIndicator does not translate aria-label on a phone.
+  return (
+    <ActivityIndicator accessibilityLabel={t('common.loading')} size={size} color={colors[color]} />
+  );
 }

@@ -1,4 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 
 import { useStyles } from '../../theme';
@@ -23,8 +25,13 @@ const TONE_ICONS = {
 export function Toast({ message, tone = 'success', onDismiss }) {
   const styles = useStyles(createStyles);
 
+  // iOS has no live regions, so VoiceOver reads only an explicit announcement.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
-    <View style={styles.overlay}>
+    <KeyboardStickyView style={styles.overlay}>
       <Snackbar visible duration={TOAST_DURATION_MS} onDismiss={onDismiss} style={styles.toast}>
         <View accessible role="alert" style={styles.content}>
           <Icon {...TONE_ICONS[tone]} />
@@ -38,7 +45,7 @@ export function Toast({ message, tone = 'success', onDismiss }) {
           </ThemedText>
         </View>
       </Snackbar>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
