@@ -1,25 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { createFakeServices } from '../dev/fakes';
-import { createErrorResponse, getCurrentRoute, mockRoute } from '../dev/testing';
+import { createErrorResponse, enterForeground, getCurrentRoute, mockRoute } from '../dev/testing';
 import { receiveEvent, waitForSocket } from '../dev/testing/realtimeEvents';
 import { renderApp } from '../dev/testing/renderApp';
 import { Routes } from './navigation/routes';
 import { endSession, selectSignOutReason } from './store/sessionSlice';
 
 async function renderConnectedApp() {
-  AppState.addEventListener.mockClear();
   const requests = mockRoute('GET /notifications/unread-count', { unreadCount: 0 });
   const result = await renderApp();
   await waitFor(() => expect(requests).toHaveLength(1));
   return { ...result, socket: await waitForSocket(result.services) };
-}
-
-function enterForeground() {
-  return act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-  );
 }
 
 it('sends the session token as the first message', async () => {

@@ -13,9 +13,9 @@ export function useFormDraft({ getValues, reset, subscribe }, draftKey) {
     }
 
     const initialJson = JSON.stringify(getValues());
-    const draftJson = selectDraft(store.getState(), draftKey);
-    if (draftJson) {
-      reset({ ...getValues(), ...JSON.parse(draftJson) }, { keepDefaultValues: true });
+    const draft = selectDraft(store.getState(), draftKey);
+    if (draft) {
+      reset({ ...getValues(), ...JSON.parse(draft.json) }, { keepDefaultValues: true });
     }
 
     return subscribe({
@@ -29,5 +29,8 @@ export function useFormDraft({ getValues, reset, subscribe }, draftKey) {
     });
   }, [draftKey, getValues, reset, store, subscribe]);
 
-  return { discardDraft: () => store.dispatch(removeDraft(draftKey)) };
+  return {
+    getDraft: () => selectDraft(store.getState(), draftKey),
+    discardDraft: () => store.dispatch(removeDraft(draftKey)),
+  };
 }

@@ -3,15 +3,15 @@ import { useRef } from 'react';
 
 /**
  * Returns `sendIdempotently(payload, sendRequest)`, which passes an Idempotency-Key header to
- * `sendRequest`. The key is reused until the request succeeds or `payload` changes.
+ * `sendRequest`. A key from `createKey` is reused until the request succeeds or `payload` changes.
  */
-export function useIdempotentRequest() {
+export function useIdempotentRequest(createKey = nanoid) {
   const attemptRef = useRef(null);
 
   return async function sendIdempotently(payload, sendRequest) {
     const fingerprint = JSON.stringify([payload]);
     if (attemptRef.current?.fingerprint !== fingerprint) {
-      attemptRef.current = { fingerprint, key: nanoid() };
+      attemptRef.current = { fingerprint, key: createKey() };
     }
     const response = await sendRequest({ 'Idempotency-Key': attemptRef.current.key });
     attemptRef.current = null;

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
-import { api } from '../services/api';
 import { PermissionStatus } from '../services/statuses';
+import { markTagsStale } from '../store/staleTagsSlice';
 import { useServices } from './useServices';
 
 /**
@@ -29,7 +29,7 @@ export function useNotificationPermission() {
     }
     setStatus(await localNotifications.requestPermission());
     // Reminders are scheduled when their query responds.
-    dispatch(api.util.invalidateTags(['notifications']));
+    dispatch(markTagsStale(['notifications']));
   }
 
   return { status, requestPermission };

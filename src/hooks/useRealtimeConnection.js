@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { API_URL } from '../config';
-import { api } from '../services/api';
-import { createRealtimeClient, createTagBatcher, listEventTags } from '../services/realtime';
+import { createRealtimeClient, listEventTags } from '../services/realtime';
 import { selectToken } from '../store/sessionSlice';
+import { markTagsStale } from '../store/staleTagsSlice';
 import { useServices } from './useServices';
 
 const REALTIME_URL = `${API_URL.replace(/^http/, 'ws')}/realtime`;
@@ -39,24 +39,22 @@ export function useRealtimeConnection(onEvent) {
   const forwardEvent = useEffectEvent(onEvent);
 
   useEffect(() => {
-    const batcher = createTagBatcher(tags => dispatch(api.util.invalidateTags(tags)));
     const client = createRealtimeClient({
       url: REALTIME_URL,
       WebSocket,
       token,
       onEvent(event) {
-        batcher.addTags(listEventTags(event));
+        dispatch(markTagsStale(listEventTags(event)));
         forwardEvent(event);
       },
       // The refetch receives a 401, which ends the session.
-      onTokenRejected: () => batcher.addTags(['me']),
+      onTokenRejected: () => dispatch(markTagsStale(['me'])),
     });
     const unsubscribeFromResumption = subscribeToResumption(connectivity, client.reconnect);
 
     return () => {
       unsubscribeFromResumption();
       client.close();
-      batcher.cancelBatch();
     };
   }, [connectivity, dispatch, token, WebSocket]);
 }

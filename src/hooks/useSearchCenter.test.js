@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState, Text } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
 
 import { createFakeServices } from '../../dev/fakes';
-import { createPlace, renderScreen } from '../../dev/testing';
+import { createPlace, enterForeground, renderScreen } from '../../dev/testing';
 import { createNearestPage } from '../../dev/testing/placePicker';
 import { LocationStatus, PermissionStatus } from '../services/statuses';
 import { useSearchCenter } from './useSearchCenter';
@@ -16,7 +16,6 @@ let services;
 beforeEach(() => {
   services = createFakeServices();
   services.location.setPosition(DEVICE_POSITION);
-  AppState.addEventListener.mockClear();
 });
 
 function SearchCenterScreen() {
@@ -27,11 +26,6 @@ function SearchCenterScreen() {
 function renderSearchCenter(nearestPlaces = [createPlace({ label: 'Baner, Pune' })]) {
   const api = { 'GET /places/nearest': createNearestPage(nearestPlaces) };
   return renderScreen(SearchCenterScreen, { services, api });
-}
-
-function returnToForeground() {
-  const { calls } = AppState.addEventListener.mock;
-  return act(async () => calls.forEach(([, listener]) => listener('active')));
 }
 
 it('uses the rounded device position', async () => {
@@ -68,7 +62,7 @@ it('reads the location again on foreground', async () => {
   await screen.findByText(`${HOME_CENTER_TEXT}, cause switched_off`);
   services.location.setPosition(DEVICE_POSITION);
 
-  await returnToForeground();
+  await enterForeground();
 
   expect(await screen.findByText(DEVICE_CENTER_TEXT)).toBeOnTheScreen();
 });

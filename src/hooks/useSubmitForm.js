@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage, getFieldErrorMessage } from '../services/api';
@@ -47,9 +48,10 @@ export function useSubmitForm({
   const form = useForm({ defaultValues, mode: 'onTouched' });
   const { isDirty, isSubmitting } = form.formState;
   const requestConfirmation = useConfirmation();
-  const sendIdempotently = useIdempotentRequest();
   const { showSuccess, showError } = useFeedback();
-  const { discardDraft } = useFormDraft(form, draftKey);
+  const { getDraft, discardDraft } = useFormDraft(form, draftKey);
+  // The draft's key survives a restart, so sending a restored draft again creates no duplicate.
+  const sendIdempotently = useIdempotentRequest(() => getDraft()?.idempotencyKey ?? nanoid());
   const { allowRemoval } = useDiscardConfirmation({
     hasUnsavedChanges: Boolean(draftKey) && isDirty,
     onDiscard: discardDraft,

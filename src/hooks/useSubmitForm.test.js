@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createCurrentUser,
@@ -8,6 +8,7 @@ import {
   getCurrentRoute,
   mockRoute,
   renderScreen,
+  waitForStoredText,
 } from '../../dev/testing';
 import { FormTextField, SubmitButton } from '../components/form';
 import { FormLayout, NavigationHeader } from '../components/ui';
@@ -44,12 +45,6 @@ async function renderFilledForm(options) {
 
 function getButton(name) {
   return screen.getByRole('button', { name });
-}
-
-function waitForStoredDrafts(services, expected) {
-  return waitFor(async () => {
-    expect(JSON.parse(await services.keyValueStorage.getItem('drafts'))).toEqual(expected);
-  });
 }
 
 describe('submitting', () => {
@@ -135,7 +130,7 @@ describe('submitting', () => {
 describe('drafts', () => {
   it('restores the contents after the app restarts', async () => {
     const { services } = await renderFilledForm();
-    await waitForStoredDrafts(services, { name: '{"displayName":"Ravi"}' });
+    await waitForStoredText(services, 'drafts', 'Ravi');
 
     await renderScreen(NameFormScreen, { services });
 
@@ -144,7 +139,7 @@ describe('drafts', () => {
 
   it('asks before discarding restored contents', async () => {
     const { services } = await renderFilledForm();
-    await waitForStoredDrafts(services, { name: '{"displayName":"Ravi"}' });
+    await waitForStoredText(services, 'drafts', 'Ravi');
     const { user } = await renderScreen(NameFormScreen, { services });
 
     await user.press(getButton('Back'));

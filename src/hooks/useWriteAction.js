@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { api, getErrorMessage } from '../services/api';
+import { getErrorMessage } from '../services/api';
+import { waitForRefetches } from '../store/refetchMiddleware';
 import { useConfirmation } from './useConfirmation';
 import { useFeedback } from './useFeedback';
 import { useIdempotentRequest } from './useIdempotentRequest';
@@ -35,8 +36,8 @@ export function useWriteAction(endpoint, options = {}) {
   async function handleSuccess(response, args) {
     showSuccess(successMessage);
     onSuccess?.(response, args);
-    // Stays busy until the invalidated queries have refetched, so the old action is not offered again.
-    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    // Stays busy until the screen has the new data, so that the action is not offered again.
+    await dispatch(waitForRefetches());
   }
 
   async function run(args) {

@@ -8,10 +8,16 @@ import { draftsSlice } from './draftsSlice';
 import { offlineCacheMiddleware } from './offlineCacheMiddleware';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { pendingRouteSlice } from './pendingRouteSlice';
-import { createPersistenceEnhancer, isRehydratedReducer } from './persistence';
+import {
+  createPersistenceEnhancer,
+  isRehydratedReducer,
+  storageVersionReducer,
+} from './persistence';
 import { preferencesSlice } from './preferencesSlice';
+import { refetchMiddleware } from './refetchMiddleware';
 import { createSessionMiddleware } from './sessionMiddleware';
 import { sessionSlice, tokenReducer } from './sessionSlice';
+import { staleTagsSlice } from './staleTagsSlice';
 import { toastsSlice } from './toastsSlice';
 
 const rootReducer = combineSlices(
@@ -23,8 +29,9 @@ const rootReducer = combineSlices(
   pendingRouteSlice,
   preferencesSlice,
   sessionSlice,
+  staleTagsSlice,
   toastsSlice,
-  { token: tokenReducer, isRehydrated: isRehydratedReducer },
+  { token: tokenReducer, isRehydrated: isRehydratedReducer, storageVersion: storageVersionReducer },
 );
 
 export function createStore(services) {
@@ -34,7 +41,7 @@ export function createStore(services) {
       // Both development checks would traverse every cached response on each action.
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false })
         .prepend(createSessionMiddleware(services))
-        .concat(api.middleware, offlineCacheMiddleware),
+        .concat(api.middleware, offlineCacheMiddleware, refetchMiddleware),
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().concat(createPersistenceEnhancer(services)),
   });

@@ -1,14 +1,19 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, nanoid } from '@reduxjs/toolkit';
 
 import { endSession } from './sessionSlice';
 
-/** Maps a form's draft key to the JSON text of its unsaved values. */
+/** Maps a form's draft key to the `json` of its unsaved values and their `idempotencyKey`. */
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {},
   reducers: {
-    saveDraft(state, { payload: { draftKey, json } }) {
-      state[draftKey] = json;
+    saveDraft: {
+      prepare: draft => ({ payload: { ...draft, idempotencyKey: nanoid() } }),
+      reducer(state, { payload: { draftKey, json, idempotencyKey } }) {
+        if (state[draftKey]?.json !== json) {
+          state[draftKey] = { json, idempotencyKey };
+        }
+      },
     },
     removeDraft(state, { payload: draftKey }) {
       delete state[draftKey];

@@ -1,4 +1,5 @@
 import {
+  ALL_TAGS,
   api,
   getEndpointTag,
   isRequestFulfilled,
@@ -33,7 +34,7 @@ function restoreResponse({ dispatch, getState }, action, { key, isPaged }) {
 
 function storeResponse({ dispatch }, action, { key, isPaged, endpointName }) {
   const response = isPaged ? action.payload.pages[0] : action.payload;
-  const isEssential = response !== null && isEssentialResponse(endpointName, response);
+  const isEssential = isEssentialResponse(endpointName, response);
   dispatch(
     cacheResponse({ key, response, isEssential, updatedAt: action.meta.fulfilledTimeStamp }),
   );
@@ -54,9 +55,10 @@ function handleQueryAction(store, action) {
 }
 
 function handleMutationAction({ dispatch }, action) {
-  // Stored lists would keep showing a blocked user while offline.
+  // Stored responses and hidden tabs would keep showing a blocked user while offline.
   if (isRequestFulfilled(action) && getEndpointTag(action.meta.arg.endpointName) === 'blocks') {
     dispatch(removeNonEssentialResponses());
+    dispatch(api.util.invalidateTags(ALL_TAGS));
   }
 }
 

@@ -66,7 +66,7 @@ it.each([
   ['scheduled', true],
   ['completed', false],
 ])('stores a list with a %s match with isEssential=%s', async (status, isEssential) => {
-  mockRoute('GET /me/matches', createPage([createMatchSummary({ status })]));
+  mockRoute('GET /me/matches', createPage([{ match: createMatchSummary({ status }) }]));
 
   await callEndpoint(api.endpoints.listUserMatches, {});
 

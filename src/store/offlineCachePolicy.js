@@ -1,6 +1,6 @@
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 
-import { getEndpointTag } from '../services/api';
+import { api, getEndpointTag, MatchStatus } from '../services/api';
 
 const UNCACHED_TAGS = ['account', 'moderation', 'places'];
 
@@ -14,11 +14,18 @@ export function getOfflineCacheKey({ endpointName, args = {} }) {
   return defaultSerializeQueryArgs({ endpointName, queryArgs });
 }
 
+const isScheduled = match => match.status === MatchStatus.SCHEDULED;
+
 /** Whether the response can hold the user's upcoming matches, and so is evicted last. */
 export function isEssentialResponse(endpointName, response) {
-  const resources = response.items ?? [response];
-  return (
-    getEndpointTag(endpointName) === 'home' ||
-    resources.some(({ status }) => status === 'scheduled')
-  );
+  switch (endpointName) {
+    case api.endpoints.getHome.name:
+      return true;
+    case api.endpoints.getMatch.name:
+      return isScheduled(response);
+    case api.endpoints.listUserMatches.name:
+      return response.items.some(({ match }) => isScheduled(match));
+    default:
+      return false;
+  }
 }

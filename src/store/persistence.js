@@ -4,9 +4,14 @@ import { REMEMBER_REHYDRATED, rememberEnhancer } from 'redux-remember';
 import { API_SCHEMA_HASH } from '../services/api';
 import { preferencesSlice } from './preferencesSlice';
 
+// Increase it when a form's values or a route's params change shape. A change to the shape of
+// `session` or `preferences` also needs a conversion in `migrateState`.
+const STORAGE_VERSION = 1;
+
 const TOKEN_KEY = 'token';
 const PERSISTED_KEYS = [
   TOKEN_KEY,
+  'storageVersion',
   'session',
   'preferences',
   'pendingRoute',
@@ -40,7 +45,9 @@ function parseValue(text, key) {
 }
 
 // A key that is left undefined starts from its slice's initial state.
-function discardInvalidState({ token, session, drafts, offlineCache, preferences, pendingRoute }) {
+function migrateState(storedState) {
+  const { storageVersion, token, session, preferences, offlineCache } = storedState;
+  const { drafts, pendingRoute } = storageVersion === STORAGE_VERSION ? storedState : {};
   const deviceState = {
     pendingRoute,
     preferences: { ...preferencesSlice.getInitialState(), ...preferences },
@@ -58,9 +65,11 @@ export function createPersistenceEnhancer(services) {
     prefix: '',
     serialize: serializeValue,
     unserialize: parseValue,
-    migrate: discardInvalidState,
+    migrate: migrateState,
   });
 }
+
+export const storageVersionReducer = () => STORAGE_VERSION;
 
 export const isRehydratedReducer = createReducer(false, builder =>
   builder.addCase(REMEMBER_REHYDRATED, () => true),

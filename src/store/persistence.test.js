@@ -90,3 +90,41 @@ it('discards a cache written for another API schema', async () => {
 
   expect(selectCachedResponse(store.getState(), 'key')).toBeUndefined();
 });
+
+describe('storage versions', () => {
+  const VERSION_1_VALUES = {
+    storageVersion: 1,
+    session: { user: session.user, signOutReason: null },
+    preferences: { appearance: 'dark', language: 'hi', discoverRadiusKm: 10 },
+    pendingRoute: { name: 'JoinClub', params: { code: 'K7MPQ4XD' } },
+    drafts: { createClub: { json: '{"name":"Riverside XI"}', idempotencyKey: 'key-1' } },
+  };
+
+  async function launchWithValues(values) {
+    await services.tokenStorage.setToken(session.token);
+    for (const [key, value] of Object.entries(values)) {
+      await services.keyValueStorage.setItem(key, JSON.stringify(value));
+    }
+    return createTestStore(services);
+  }
+
+  it('opens every value of version 1', async () => {
+    const store = await launchWithValues(VERSION_1_VALUES);
+
+    expect(store.getState()).toMatchObject(VERSION_1_VALUES);
+  });
+
+  it('keeps the session and the preferences of another version', async () => {
+    const store = await launchWithValues({ ...VERSION_1_VALUES, storageVersion: 0 });
+
+    expect(selectCurrentUser(store.getState())).toEqual(session.user);
+    expect(selectPreferences(store.getState())).toMatchObject(VERSION_1_VALUES.preferences);
+  });
+
+  it('discards the drafts and the pending route of another version', async () => {
+    const store = await launchWithValues({ ...VERSION_1_VALUES, storageVersion: 0 });
+
+    expect(store.getState().drafts).toEqual({});
+    expect(store.getState().pendingRoute).toBeNull();
+  });
+});

@@ -55,6 +55,22 @@ it('gives no reason for a 401 that follows a sign-out', async () => {
   expect(store.getState().session.signOutReason).toBeNull();
 });
 
+it.each([
+  ['read', 'GET /me', api.endpoints.getCurrentUser],
+  ['write', 'PUT /notifications/read', api.endpoints.markAllNotificationsRead],
+])('ignores a late 401 to a %s by the previous user', async (description, route, endpoint) => {
+  const nextUser = createCurrentUser();
+  mockRoute(route, () => {
+    store.dispatch(endSession());
+    store.dispatch(startSession({ token: 'next-token', user: nextUser }));
+    return createErrorResponse(401, 'unauthenticated');
+  });
+
+  await store.dispatch(endpoint.initiate(undefined, { track: false }));
+
+  expect(selectCurrentUser(store.getState())).toEqual(nextUser);
+});
+
 it('updates the user from GET /me', async () => {
   mockRoute('GET /me', { ...user, isModerator: true });
 

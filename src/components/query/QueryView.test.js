@@ -1,14 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import {
   createClubSummary,
   createErrorResponse,
   createNetworkError,
   delayForever,
+  enterForeground,
   getCurrentRoute,
   mockRoute,
   renderScreen,
+  waitForStoredText,
 } from '../../../dev/testing';
 import { Routes } from '../../navigation/routes';
 import { api, useGetClubQuery } from '../../services/api';
@@ -31,9 +33,7 @@ function renderClub(response, options) {
 async function renderStoredClub() {
   const result = await renderClub(club);
   await screen.findByText(club.name);
-  await waitFor(async () => {
-    expect(await result.services.keyValueStorage.getItem('offlineCache')).toContain(club.name);
-  });
+  await waitForStoredText(result.services, 'offlineCache', club.name);
   return result;
 }
 
@@ -90,13 +90,10 @@ describe('with content', () => {
   });
 
   it('refetches when the app returns to the foreground', async () => {
-    AppState.addEventListener.mockClear();
     await renderStoredClub();
     mockRoute(CLUB_ROUTE, renamedClub);
 
-    await act(() =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
-    );
+    await enterForeground();
 
     expect(await screen.findByText(renamedClub.name)).toBeOnTheScreen();
   });

@@ -12,12 +12,13 @@ export function PostChallengeScreen({ route }) {
   const { fromClubId, toClub, terms } = route.params ?? {};
   const clubs = useCaptainedClubs().filter(club => club.id !== toClub?.id);
   const initialClub = clubs.find(club => club.id === fromClubId) ?? clubs[0];
-  const { data: defaults, error } = useGetChallengeDefaultsQuery(
+  const defaultsQuery = useGetChallengeDefaultsQuery(
     { clubId: initialClub?.id },
     { skip: !initialClub },
   );
-  // The last terms only save typing, so the form also opens when they fail to load.
-  const isReady = Boolean(terms ?? defaults ?? error);
+  // The form reads the last terms once, so it waits for a response instead of using stored ones.
+  // They only save typing, so it also opens when they fail to load.
+  const isReady = Boolean(terms ?? defaultsQuery.fulfilledTimeStamp ?? defaultsQuery.error);
 
   if (!initialClub || !isReady) {
     return (
@@ -34,7 +35,7 @@ export function PostChallengeScreen({ route }) {
       initialClub={initialClub}
       toClub={toClub}
       rematchTerms={terms}
-      lastTerms={defaults?.lastTerms}
+      lastTerms={defaultsQuery.data?.lastTerms}
     />
   );
 }

@@ -7,6 +7,7 @@ import {
   getCurrentRoute,
   mockRoute,
   renderScreen,
+  waitForStoredText,
 } from '../../../dev/testing';
 import {
   createCaptainUser,
@@ -30,14 +31,14 @@ function createDefaults(termOverrides) {
 
 async function renderForm({ defaults = createDefaults(), clubs = [club], ...options } = {}) {
   const requests = mockRoute('POST /challenges', challenge);
-  const { user } = await renderScreen(PostChallengeScreen, {
+  const { user, services } = await renderScreen(PostChallengeScreen, {
     currentUser: createCaptainUser(...clubs),
     api: { [DEFAULTS_ROUTE]: defaults },
     screens: placeScreens,
     ...options,
   });
   await screen.findByLabelText('Overs');
-  return { user, requests };
+  return { user, services, requests };
 }
 
 async function replaceText(user, label, text) {
@@ -81,6 +82,15 @@ it('posts the club’s last terms for the coming week in one tap', async () => {
     note: '',
   });
   expect(getCurrentRoute().params).toEqual({ challengeId: challenge.id });
+});
+
+it('prefers the server’s last terms to stored ones', async () => {
+  const { services } = await renderForm({ defaults: createDefaults({ overs: 20 }) });
+  await waitForStoredText(services, 'offlineCache', 'lastTerms');
+
+  await renderForm({ defaults: createDefaults({ overs: 8 }), services });
+
+  expect(screen.getByLabelText('Overs')).toHaveDisplayValue('8');
 });
 
 it('posts a first challenge from the presets and a picked venue', async () => {

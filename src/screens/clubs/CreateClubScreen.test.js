@@ -6,7 +6,9 @@ import {
   createPlace,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
+  waitForStoredText,
 } from '../../../dev/testing';
 import { createOwnedClub } from '../../../dev/testing/clubFactories';
 import { Routes } from '../../navigation/routes';
@@ -74,6 +76,21 @@ it('retries a failed save with the same values and idempotency key', async () =>
 
   await screen.findByText('Club created');
   expect(requests[0].headers['idempotency-key']).toEqual(expect.any(String));
+  expect(requests).toEqual(failedRequests);
+});
+
+it('sends a restored draft with the idempotency key of its failed save', async () => {
+  const failedRequests = mockRoute('POST /clubs', createNetworkError());
+  const firstLaunch = await renderNamedClubForm();
+  await pressButtons(firstLaunch.user, 'Create club');
+  await findButton('Retry');
+  await waitForStoredText(firstLaunch.services, 'drafts', 'Riverside XI');
+  const requests = mockRoute('POST /clubs', createOwnedClub());
+  const { user } = await renderScreen(CreateClubScreen, { services: firstLaunch.services });
+
+  await pressButtons(user, 'Create club');
+
+  await screen.findByText('Club created');
   expect(requests).toEqual(failedRequests);
 });
 

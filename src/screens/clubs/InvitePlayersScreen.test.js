@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPage, createPlayerSummary, mockRoute } from '../../../dev/testing';
+import {
+  createNetworkError,
+  createPage,
+  createPlayerSummary,
+  mockRoute,
+  waitForStoredText,
+} from '../../../dev/testing';
 import { createClub, createOwnedClub } from '../../../dev/testing/clubFactories';
 import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
 import { InvitePlayersScreen } from './InvitePlayersScreen';
@@ -61,4 +67,17 @@ it('explains why a viewer without the invite action cannot invite', async () => 
   await renderInvitePlayers(createClub());
 
   expect(await screen.findByText('You can’t invite players right now')).toBeOnTheScreen();
+});
+
+it('does not show the stored players of another club’s area', async () => {
+  const { services } = await renderInvitePlayers(createOwnedClub());
+  await waitForStoredText(services, 'offlineCache', 'Arjun Kale');
+
+  await renderClubScreen(InvitePlayersScreen, createOwnedClub({ lat: 26.93, lng: 81.19 }), {
+    services,
+    api: { 'GET /discover/players': createNetworkError() },
+  });
+
+  expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+  expect(screen.queryByText('Arjun Kale')).not.toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { LocationBanner } from '../../components/places';
 import { Screen, SegmentedTabs } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
+import { useDeferredRefetch } from '../../hooks/useDeferredRefetch';
 import { useStyles } from '../../theme';
 import { DiscoverHeader } from './DiscoverHeader';
 import { NearbyMap } from './map/NearbyMap';
@@ -20,6 +21,8 @@ export function DiscoverScreen({ navigation, route }) {
   const segment = route.params?.segment ?? defaultSegment;
   const search = useNearbySearch(segment);
   const [view, setView] = useState({ isMap: false });
+  useDeferredRefetch('discover');
+
   const segmentOptions = Object.values(DiscoverSegment).map(value => ({
     value,
     label: t(`discover.segments.${value}`),

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDeferredRefetch } from '../../hooks/useDeferredRefetch';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSearchCenter } from '../../hooks/useSearchCenter';
 import { api, LeaderboardScope } from '../../services/api';
@@ -34,6 +35,7 @@ export function useLeaderboard({ segment, scope, period }) {
     [buildEntry, query.items, t],
   );
   const ownRow = query.firstPage?.ownRow;
+  useDeferredRefetch('leaderboards');
 
   return { query, entries, ownEntry: ownRow && buildEntry(t, ownRow) };
 }

@@ -1,4 +1,3 @@
-import { listInvalidatedTags } from './cacheTags';
 import { generatedApi } from './generated/endpoints';
 
 const generatedDefinitions = new Map();
@@ -6,9 +5,8 @@ const generatedDefinitions = new Map();
 function enhanceDefinition(endpointName, definition) {
   const [tag] = definition.providesTags ?? definition.invalidatesTags ?? [];
   generatedDefinitions.set(endpointName, { tag, createRequest: definition.query });
-  if (definition.invalidatesTags) {
-    definition.invalidatesTags = (result, error) => listInvalidatedTags(tag, error);
-  }
+  // The store invalidates a write's tags in one batch with those of its realtime events.
+  delete definition.invalidatesTags;
 }
 
 generatedApi.enhanceEndpoints({

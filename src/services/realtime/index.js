@@ -1,3 +1,2 @@
 export { listEventTags } from './eventTags';
 export { createRealtimeClient } from './realtimeClient';
-export { createTagBatcher } from './tagBatcher';

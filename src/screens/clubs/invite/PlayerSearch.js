@@ -21,6 +21,8 @@ export function PlayerSearch({ club }) {
   const [searchText, setSearchText] = useState('');
   const searchTerm = useSearchTerm(searchText);
   const query = usePagedQuery(api.endpoints.listNearbyPlayers, {
+    // Not sent: the offline cache omits lat and lng, so clubId separates the lists of two clubs.
+    clubId: club.id,
     lat: club.lat,
     lng: club.lng,
     radiusKm: SEARCH_RADIUS_KM,

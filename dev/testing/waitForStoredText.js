@@ -1,0 +1,6 @@
+import { waitFor } from '@testing-library/react-native';
+
+/** Waits until the value under `key` contains `text`, since the store throttles its writes. */
+export function waitForStoredText({ keyValueStorage }, key, text) {
+  return waitFor(async () => expect(await keyValueStorage.getItem(key)).toContain(text));
+}
