@@ -1,6 +1,9 @@
+"""The three ways to end a dispute. Repeating a ruling changes nothing."""
+
 from datetime import datetime
 from uuid import UUID
 
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.core.pagination import Page, PageQuery
@@ -24,25 +27,41 @@ async def list_disputes(
 async def adopt_result(
     session: AsyncSession, *, match_id: UUID, club_id: UUID, moderator: Moderator, now: datetime
 ) -> None:
-    state = await _get_dispute(session, match_id, moderator, now)
-    await disputes.adopt_result(session, state, club_id=club_id, now=now)
-    session.add(_build_ruling(RulingType.ADOPT_RESULT, match_id, club_id, moderator, now))
+    ruling = _build_ruling(RulingType.ADOPT_RESULT, match_id, club_id, moderator, now)
+    if not await _is_repeated(session, ruling):
+        state = await _get_dispute(session, match_id, moderator, now)
+        await disputes.adopt_result(session, state, club_id=club_id, now=now)
+        session.add(ruling)
 
 
 async def record_no_show(
     session: AsyncSession, *, match_id: UUID, club_id: UUID, moderator: Moderator, now: datetime
 ) -> None:
-    state = await _get_dispute(session, match_id, moderator, now)
-    await disputes.record_no_show(session, state, club_id=club_id, now=now)
-    session.add(_build_ruling(RulingType.RECORD_NO_SHOW, match_id, club_id, moderator, now))
+    ruling = _build_ruling(RulingType.RECORD_NO_SHOW, match_id, club_id, moderator, now)
+    if not await _is_repeated(session, ruling):
+        state = await _get_dispute(session, match_id, moderator, now)
+        await disputes.record_no_show(session, state, club_id=club_id, now=now)
+        session.add(ruling)
 
 
 async def abandon_match(
     session: AsyncSession, *, match_id: UUID, moderator: Moderator, now: datetime
 ) -> None:
-    state = await _get_dispute(session, match_id, moderator, now)
-    await disputes.abandon_dispute(session, state, now=now)
-    session.add(_build_ruling(RulingType.ABANDON_MATCH, match_id, None, moderator, now))
+    ruling = _build_ruling(RulingType.ABANDON_MATCH, match_id, None, moderator, now)
+    if not await _is_repeated(session, ruling):
+        state = await _get_dispute(session, match_id, moderator, now)
+        await disputes.abandon_dispute(session, state, now=now)
+        session.add(ruling)
+
+
+async def _is_repeated(session: AsyncSession, ruling: Ruling) -> bool:
+    statement = select(Ruling.id).where(
+        Ruling.target_id == ruling.target_id,
+        Ruling.match_id == ruling.match_id,
+        Ruling.type == ruling.type,
+        Ruling.moderator_id == ruling.moderator_id,
+    )
+    return (await session.exec(statement)).first() is not None
 
 
 async def _get_dispute(

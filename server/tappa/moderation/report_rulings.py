@@ -1,8 +1,9 @@
-"""The three ways to close the reports on an item."""
+"""The three ways to close the reports on an item. Repeating a ruling changes nothing."""
 
 from datetime import datetime
 from uuid import UUID
 
+from sqlmodel import col, func, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.moderation.actions import ReviewAction, require_review_action
@@ -10,8 +11,8 @@ from tappa.moderation.errors import AlreadyReviewedError
 from tappa.moderation.models import Ruling, RulingType
 from tappa.moderation.roles import Moderator
 from tappa.moderation.schemas import SuspensionRequest
-from tappa.moderation.suspensions import suspend_user
-from tappa.reports.models import PendingReview, ReportStatus
+from tappa.moderation.suspensions import get_suspension_type, suspend_user
+from tappa.reports.models import PendingReview, Report, ReportStatus
 from tappa.reports.reviews import close_review
 from tappa.reports.targets import Target, get_author_id, get_target, hide_target, unhide_target
 from tappa.users.models import User
@@ -20,6 +21,9 @@ from tappa.users.models import User
 async def dismiss_reports(
     session: AsyncSession, *, target_id: UUID, moderator: Moderator, now: datetime
 ) -> None:
+    if await _is_repeated(session, RulingType.DISMISS, target_id, moderator):
+        return
+
     review, target = await _get_review(session, target_id, moderator, ReviewAction.DISMISS)
     if review.is_auto_hidden:
         await unhide_target(session, target)
@@ -30,9 +34,11 @@ async def dismiss_reports(
 async def hide_content(
     session: AsyncSession, *, target_id: UUID, moderator: Moderator, now: datetime
 ) -> None:
+    if await _is_repeated(session, RulingType.HIDE, target_id, moderator):
+        return
+
     review, target = await _get_review(session, target_id, moderator, ReviewAction.HIDE)
-    await hide_target(session, target, reason=review.reason, now=now)
-    _log_ruling(session, RulingType.HIDE, review, moderator, now)
+    await _hide_and_log(session, review, target, moderator, now)
     await close_review(session, review, status=ReportStatus.ACTIONED, now=now)
 
 
@@ -44,10 +50,13 @@ async def suspend_author(
     moderator: Moderator,
     now: datetime,
 ) -> None:
+    ruling_type = get_suspension_type(is_permanent=request.is_permanent)
+    if await _is_repeated(session, ruling_type, target_id, moderator):
+        return
+
     review, target = await _get_review(session, target_id, moderator, ReviewAction.SUSPEND)
     if request.hide_content:
-        await hide_target(session, target, reason=review.reason, now=now)
-        _log_ruling(session, RulingType.HIDE, review, moderator, now)
+        await _hide_and_log(session, review, target, moderator, now)
     elif review.is_auto_hidden:
         await unhide_target(session, target)
 
@@ -62,6 +71,21 @@ async def suspend_author(
     await close_review(session, review, status=ReportStatus.ACTIONED, now=now)
 
 
+async def _is_repeated(
+    session: AsyncSession, ruling_type: RulingType, target_id: UUID, moderator: Moderator
+) -> bool:
+    """Tell whether such a ruling by `moderator` closed the latest reports on the target."""
+    if await session.get(PendingReview, target_id):
+        return False
+    closed_at = select(func.max(Report.closed_at)).where(Report.target_id == target_id)
+    statement = select(Ruling.id).where(
+        Ruling.created_at == closed_at.scalar_subquery(),
+        Ruling.type == ruling_type,
+        Ruling.moderator_id == moderator.id,
+    )
+    return (await session.exec(statement)).first() is not None
+
+
 async def _get_review(
     session: AsyncSession, target_id: UUID, moderator: Moderator, action: ReviewAction
 ) -> tuple[PendingReview, Target]:
@@ -72,6 +96,23 @@ async def _get_review(
     author = await session.get_one(User, get_author_id(target))
     require_review_action(action, target, author, moderator)
     return review, target
+
+
+async def _hide_and_log(
+    session: AsyncSession,
+    review: PendingReview,
+    target: Target,
+    moderator: Moderator,
+    now: datetime,
+) -> None:
+    """This hide replaces an earlier one, so that a target has one hide to undo."""
+    await hide_target(session, target, reason=review.reason, now=now)
+    await session.exec(
+        update(Ruling)
+        .where(col(Ruling.target_id) == target.id, col(Ruling.type) == RulingType.HIDE)
+        .values(is_undoable=False)
+    )
+    _log_ruling(session, RulingType.HIDE, review, moderator, now)
 
 
 def _log_ruling(

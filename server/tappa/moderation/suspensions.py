@@ -18,6 +18,10 @@ from tappa.users.models import User, UserStatus, ViolationReason
 TEMPORARY_SUSPENSION_DURATION = timedelta(days=7)
 
 
+def get_suspension_type(*, is_permanent: bool) -> RulingType:
+    return RulingType.SUSPEND_PERMANENTLY if is_permanent else RulingType.SUSPEND_FOR_7_DAYS
+
+
 async def suspend_user(
     session: AsyncSession,
     *,
@@ -34,7 +38,7 @@ async def suspend_user(
         replaced_ruling.is_undoable = False
 
     ruling = Ruling(
-        type=RulingType.SUSPEND_PERMANENTLY if is_permanent else RulingType.SUSPEND_FOR_7_DAYS,
+        type=get_suspension_type(is_permanent=is_permanent),
         moderator_id=moderator.id,
         target_type=TargetType.USER,
         target_id=user_id,

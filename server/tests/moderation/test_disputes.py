@@ -1,8 +1,12 @@
+from datetime import timedelta
+from uuid import uuid4
+
 import pytest
 
 from tests.factories import create_membership
-from tests.matches.requests import get_match
-from tests.matches.scenarios import dispute_match
+from tests.matches.factories import create_match
+from tests.matches.requests import get_match, submit_result
+from tests.matches.scenarios import YESTERDAY, dispute_match
 from tests.moderation.requests import list_items, rule_on_dispute
 
 
@@ -22,7 +26,7 @@ async def test_adopted_result_completes_the_match(client, moderator, match):
     await rule_on_dispute(client, moderator, match, "adopt-result", clubId=match.away_club_id)
 
     detail = await get_match(client, match, moderator)
-    assert detail["status"] == "completed"
+    assert (detail["status"], detail["endReason"]) == ("completed", "result_adopted")
     assert detail["result"]["winnerClubId"] == str(match.away_club_id)
 
 
@@ -30,14 +34,55 @@ async def test_no_show_is_recorded_against_the_named_club(client, moderator, mat
     await rule_on_dispute(client, moderator, match, "record-no-show", clubId=match.home_club_id)
 
     detail = await get_match(client, match, moderator)
-    assert detail["endReason"] == "no_show"
+    assert (detail["status"], detail["endReason"]) == ("cancelled", "no_show")
     assert detail["cancelledByClubId"] == str(match.home_club_id)
 
 
-async def test_moderator_can_abandon_the_match(client, moderator, match):
+async def test_abandoned_dispute_changes_no_score(client, moderator, match):
     await rule_on_dispute(client, moderator, match, "abandon")
 
-    assert (await get_match(client, match, moderator))["status"] == "abandoned"
+    detail = await get_match(client, match, moderator)
+    assert (detail["status"], detail["trustScoreChanges"]) == ("abandoned", [])
+
+
+async def test_adopting_an_unconfirmed_result_gives_half_the_sportsmanship_points(
+    client, database, clock, moderator, captain, opponent
+):
+    match = await create_match(database, home=captain, away=opponent, start_at=YESTERDAY)
+    await submit_result(client, match, captain)
+    clock.advance_time(timedelta(hours=72))
+
+    await rule_on_dispute(client, moderator, match, "adopt-result", clubId=captain.club_id)
+
+    # 3.125 + 25 + 15 + 20.
+    assert (await get_match(client, match, captain))["homeClub"]["trustScore"] == 63
+
+
+@pytest.mark.parametrize("action", ["adopt-result", "record-no-show", "abandon"])
+async def test_repeated_ruling_is_logged_once(client, moderator, match, action):
+    await rule_on_dispute(client, moderator, match, action, clubId=match.home_club_id)
+
+    response = await rule_on_dispute(client, moderator, match, action, clubId=match.home_club_id)
+
+    assert response.status_code == 204
+    assert len(await list_items(client, moderator, "rulings")) == 1
+
+
+async def test_different_ruling_on_an_ended_dispute_returns_409(client, moderator, match):
+    await rule_on_dispute(client, moderator, match, "adopt-result", clubId=match.home_club_id)
+
+    response = await rule_on_dispute(
+        client, moderator, match, "adopt-result", clubId=match.away_club_id
+    )
+
+    assert (response.status_code, response.json()["code"]) == (409, "match_action_unavailable")
+
+
+@pytest.mark.parametrize("action", ["adopt-result", "record-no-show"])
+async def test_ruling_for_an_unrelated_club_returns_422(client, moderator, match, action):
+    response = await rule_on_dispute(client, moderator, match, action, clubId=uuid4())
+
+    assert response.status_code == 422
 
 
 async def test_ruling_is_logged_with_its_moderator_and_match(client, moderator, match):

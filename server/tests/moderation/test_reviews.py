@@ -52,7 +52,29 @@ async def test_ruling_removes_the_item_from_the_queue(client, database, moderato
     assert await list_items(client, moderator, "reviews") == []
 
 
-async def test_second_ruling_on_an_item_returns_409(client, database, moderator, player):
+@pytest.mark.parametrize("action", ["dismiss", "hide", "suspend"])
+async def test_repeated_ruling_is_logged_once(client, database, moderator, captain, action):
+    fields = {"isPermanent": True, "hideContent": False}
+    await create_reports(client, database, captain.club_id, target_type="club")
+    await rule_on_review(client, moderator, captain.club_id, action, **fields)
+
+    response = await rule_on_review(client, moderator, captain.club_id, action, **fields)
+
+    assert response.status_code == 204
+    assert len(await list_items(client, moderator, "rulings")) == 1
+
+
+async def test_new_report_on_a_dismissed_item_can_be_dismissed(client, database, moderator, player):
+    await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "dismiss")
+    await create_reports(client, database, player.id)
+
+    await rule_on_review(client, moderator, player.id, "dismiss")
+
+    assert await list_items(client, moderator, "reviews") == []
+
+
+async def test_different_ruling_on_a_reviewed_item_returns_409(client, database, moderator, player):
     await create_reports(client, database, player.id)
     await rule_on_review(client, moderator, player.id, "dismiss")
 
@@ -130,3 +152,15 @@ async def test_repeated_undo_is_logged_once(client, database, clock, moderator, 
 
     rulings = await list_items(client, moderator, "rulings")
     assert [ruling["type"] for ruling in rulings] == ["undo_hide", "hide"]
+
+
+async def test_only_the_latest_hide_can_be_undone(client, database, clock, moderator, player):
+    await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "hide")
+    clock.advance_time(timedelta(minutes=1))
+    await create_reports(client, database, player.id)
+
+    await rule_on_review(client, moderator, player.id, "hide")
+
+    rulings = await list_items(client, moderator, "rulings")
+    assert [ruling["isUndoable"] for ruling in rulings] == [True, False]
