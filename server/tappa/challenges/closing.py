@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import or_, select
+from sqlalchemy import ColumnElement
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.challenges.access import get_challenge_access
@@ -18,6 +19,7 @@ from tappa.challenges.models import (
 )
 from tappa.challenges.notifications import notify_clubs
 from tappa.challenges.reposting import is_repost_due, repost_original
+from tappa.clubs.membership_queries import select_captained_club_ids
 from tappa.clubs.models import Club
 from tappa.matches.terms import MIN_LEAD_TIME
 from tappa.notifications.models import NotificationType
@@ -77,14 +79,41 @@ async def expire_challenge(session: AsyncSession, challenge_id: UUID, now: datet
 
 async def close_club_challenges(session: AsyncSession, *, club_id: UUID, now: datetime) -> None:
     """Cancel the open challenges of an archived club, and decline those directed at it."""
-    statement = select(Challenge).where(
-        or_(Challenge.from_club_id == club_id, Challenge.to_club_id == club_id),
-        Challenge.status == ChallengeStatus.OPEN,
+    await _close_open_challenges(
+        session,
+        is_sent=col(Challenge.from_club_id) == club_id,
+        is_received=col(Challenge.to_club_id) == club_id,
+        now=now,
     )
-    for challenge in (await session.exec(statement)).all():
-        is_sender = challenge.from_club_id == club_id
-        status = ChallengeStatus.CANCELLED if is_sender else ChallengeStatus.DECLINED
-        await _end_chain(session, challenge, status, now=now)
+
+
+async def close_blocked_challenges(
+    session: AsyncSession, *, blocker_id: UUID, blocked_id: UUID, now: datetime
+) -> None:
+    """Close the challenges between the two users' clubs. Nobody could answer them any more."""
+    own_club_ids = select_captained_club_ids(blocker_id)
+    blocked_club_ids = select_captained_club_ids(blocked_id)
+    from_club_id, to_club_id = col(Challenge.from_club_id), col(Challenge.to_club_id)
+    await _close_open_challenges(
+        session,
+        is_sent=and_(from_club_id.in_(own_club_ids), to_club_id.in_(blocked_club_ids)),
+        is_received=and_(from_club_id.in_(blocked_club_ids), to_club_id.in_(own_club_ids)),
+        now=now,
+    )
+
+
+async def _close_open_challenges(
+    session: AsyncSession,
+    *,
+    is_sent: ColumnElement[bool],
+    is_received: ColumnElement[bool],
+    now: datetime,
+) -> None:
+    conditions = {ChallengeStatus.CANCELLED: is_sent, ChallengeStatus.DECLINED: is_received}
+    for status, condition in conditions.items():
+        statement = select(Challenge).where(condition, Challenge.status == ChallengeStatus.OPEN)
+        for challenge in (await session.exec(statement)).all():
+            await _end_chain(session, challenge, status, now=now)
 
 
 async def _end_chain(

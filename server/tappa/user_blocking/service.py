@@ -1,4 +1,4 @@
-"""Blocking, with its effects on invites and shared phone numbers."""
+"""Blocking, with its effects on invites, challenges and shared phone numbers."""
 
 from datetime import datetime
 from uuid import UUID
@@ -7,6 +7,7 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.models import Block
+from tappa.challenges.closing import close_blocked_challenges
 from tappa.clubs.pending_memberships import withdraw_pending_memberships
 from tappa.core.errors import InvalidInputError, NotFoundError
 from tappa.core.pagination import (
@@ -36,6 +37,7 @@ async def block_user(
 
     session.add(Block(blocker_id=blocker_id, blocked_id=blocked_id, created_at=now))
     await withdraw_pending_memberships(session, blocker_id, blocked_id)
+    await close_blocked_challenges(session, blocker_id=blocker_id, blocked_id=blocked_id, now=now)
     await end_phone_sharing_between(session, blocker_id, blocked_id)
     await publish_event(session, EventType.RESYNC, user_ids=[blocker_id])
 

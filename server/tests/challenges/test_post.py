@@ -78,7 +78,13 @@ async def test_invalid_value_is_a_field_error(client, captain, field, value):
 
 
 @pytest.mark.parametrize(
-    "start_at", ["2027-01-10T05:00:00+05:30", "2027-01-09T23:30:00Z", "2027-01-09T15:30:00-08:00"]
+    "start_at",
+    [
+        "2027-01-10T05:00:00+05:30",
+        "2027-01-09T23:30:00Z",
+        "2027-01-09T15:30:00-08:00",
+        "2027-01-10T23:29:00+23:59",
+    ],
 )
 async def test_start_time_is_the_same_instant_in_any_offset(client, captain, start_at):
     response = await post_challenge(client, captain, startAt=start_at)

@@ -11,6 +11,7 @@ from tests.matches.factories import create_match
 from tests.matches.requests import get_match, set_phone_sharing
 from tests.matches.scenarios import play_match
 from tests.rows import get_row
+from tests.user_blocking.requests import block_user, list_blocked_users, unblock_user
 
 AREA = {"lat": KOTHRUD.lat, "lng": KOTHRUD.lng, "radiusKm": 25}
 LIST_PATHS = [
@@ -21,18 +22,6 @@ LIST_PATHS = [
     "/leaderboards/clubs",
     "/home",
 ]
-
-
-async def block_user(client, blocker, blocked_id):
-    return await client.put(f"/blocks/{blocked_id}", headers=blocker.headers)
-
-
-async def unblock_user(client, blocker, blocked_id):
-    return await client.delete(f"/blocks/{blocked_id}", headers=blocker.headers)
-
-
-async def list_blocked_users(client, blocker, **params):
-    return (await client.get("/blocks", params=params, headers=blocker.headers)).json()
 
 
 async def is_listed(client, path, *, viewer, captain):
