@@ -1,4 +1,6 @@
 import asyncio
+from dataclasses import replace
+from datetime import timedelta
 
 import pytest
 
@@ -72,6 +74,22 @@ async def test_withdrawing_ends_the_request(client, database, requester):
     await withdraw_join_request(client, requester)
 
     assert (await get_membership(database, requester)).status == "removed"
+
+
+@pytest.mark.parametrize(
+    ("elapsed", "expected_count"), [(timedelta(days=1, seconds=-1), 1), (timedelta(days=1), 2)]
+)
+async def test_request_after_a_withdrawal_notifies_at_most_once_a_day(
+    client, database, clock, captain, player, elapsed, expected_count
+):
+    await request_to_join(client, captain.club_id, player)
+    await withdraw_join_request(client, replace(player, club_id=captain.club_id))
+    clock.advance_time(elapsed)
+
+    response = await request_to_join(client, captain.club_id, player)
+
+    assert response.json() == {"status": "requested"}
+    assert len(await list_notification_types(database, captain)) == expected_count
 
 
 async def test_withdrawing_an_approved_request_returns_409(client, member):

@@ -32,6 +32,27 @@ async def test_withdrawn_invite_is_closed(client, captain, player):
     assert await list_answer_statuses(client, player) == ["closed"]
 
 
+async def test_invite_after_a_withdrawal_reopens_the_same_notification(
+    client, clock, captain, player
+):
+    await invite_player(client, captain, player)
+    await withdraw_invite(client, captain, player)
+    clock.advance_time(timedelta(hours=1))
+
+    await invite_player(client, captain, player)
+
+    assert await list_answer_statuses(client, player) == ["pending"]
+
+
+async def test_invite_after_a_declined_request_has_its_own_notification(client, captain, player):
+    await request_to_join(client, captain.club_id, player)
+    await decline_join_request(client, captain, player)
+
+    await invite_player(client, captain, player)
+
+    assert await list_answer_statuses(client, player) == ["pending"]
+
+
 async def test_new_join_request_is_pending(client, captain, player):
     await request_to_join(client, captain.club_id, player)
 
