@@ -1,7 +1,12 @@
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.core.geography import Point, build_distance_meters, build_radius_filter
+from tappa.core.geography import (
+    Point,
+    build_distance_meters,
+    build_radius_filter,
+    calculate_distance_km,
+)
 from tappa.places.errors import LocationOutsideIndiaError
 from tappa.places.models import Place
 
@@ -36,6 +41,8 @@ async def get_nearest_locality(session: AsyncSession, point: Point) -> Place:
 
 
 async def resolve_locality(session: AsyncSession, point: Point, locality_id: int | None) -> Place:
-    """Return the place that the user chose, or else the locality nearest to `point`."""
-    chosen_place = await session.get(Place, locality_id) if locality_id else None
-    return chosen_place or await get_nearest_locality(session, point)
+    """Return the place that the user chose if it is near `point`, or else the nearest locality."""
+    place = await session.get(Place, locality_id) if locality_id else None
+    if place and calculate_distance_km(point, place.point) <= MAX_LOCALITY_DISTANCE_KM:
+        return place
+    return await get_nearest_locality(session, point)

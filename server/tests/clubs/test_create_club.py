@@ -6,7 +6,7 @@ import pytest
 from tappa.clubs.models import Club
 from tests.clubs.requests import post_club
 from tests.factories import create_club
-from tests.localities import KARVE_NAGAR
+from tests.localities import INDIRANAGAR, KARVE_NAGAR
 from tests.rows import list_rows
 
 
@@ -41,6 +41,12 @@ async def test_chosen_locality_overrides_the_nearest(client, player):
     response = await post_club(client, player, localityId=KARVE_NAGAR.id)
 
     assert response.json()["locality"] == "Karve Nagar, Pune"
+
+
+async def test_chosen_locality_far_from_the_point_is_ignored(client, player):
+    response = await post_club(client, player, localityId=INDIRANAGAR.id)
+
+    assert response.json()["locality"] == "Kothrud, Pune"
 
 
 async def test_recruiting_roles_are_stored_without_duplicates(client, player):
@@ -96,6 +102,14 @@ async def test_retried_request_returns_the_same_club(client, player):
 
     assert response.status_code == 201
     assert response.json()["id"] == first_response.json()["id"]
+
+
+async def test_idempotency_key_of_another_user_does_not_apply(client, player, captain):
+    await post_club(client, captain, name="Deccan CC", idempotency_key="key-1")
+
+    response = await post_club(client, player, name="Warje XI", idempotency_key="key-1")
+
+    assert response.json()["name"] == "Warje XI"
 
 
 async def test_concurrent_retries_create_one_club(client, database, player):
