@@ -5,11 +5,14 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.matches.access import MatchActor, get_captain_access
 from tappa.matches.actions import MatchAction
-from tappa.matches.filters import IS_SCHEDULED, build_club_filter
+from tappa.matches.filters import IS_NOT_FINAL, build_club_filter
 from tappa.matches.finalization import finalize_match
+from tappa.matches.models import ProposalStatus
+from tappa.matches.notifications import publish_match_change
 from tappa.matches.state import list_match_states, select_match_states
-from tappa.matches.statuses import MatchEndReason
+from tappa.matches.statuses import MatchEndReason, MatchStatus
 from tappa.matches.terms import is_cancellation_free
+from tappa.matches.transitions import apply_due_transitions
 
 
 async def cancel_match(session: AsyncSession, *, actor: MatchActor, now: datetime) -> None:
@@ -31,9 +34,15 @@ async def cancel_match(session: AsyncSession, *, actor: MatchActor, now: datetim
 
 
 async def cancel_club_matches(session: AsyncSession, *, club_id: UUID, now: datetime) -> None:
-    """Cancel the scheduled matches of a club that is being archived."""
-    statement = select_match_states().where(build_club_filter([club_id]), IS_SCHEDULED)
+    """Cancel the scheduled matches of a club that is being archived. Played matches stay open."""
+    statement = select_match_states().where(build_club_filter([club_id]), IS_NOT_FINAL)
     for state in await list_match_states(session, statement):
-        await finalize_match(
-            session, state, MatchEndReason.CLUB_ARCHIVED, cancelled_by_club_id=club_id, now=now
-        )
+        await apply_due_transitions(session, state, now)
+        if state.match.status == MatchStatus.SCHEDULED:
+            await finalize_match(
+                session, state, MatchEndReason.CLUB_ARCHIVED, cancelled_by_club_id=club_id, now=now
+            )
+        elif state.pending_proposal:
+            # An accepted reschedule would schedule a match against a club with no members.
+            state.pending_proposal.status = ProposalStatus.WITHDRAWN
+            await publish_match_change(session, state.match)

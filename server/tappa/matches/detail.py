@@ -8,14 +8,15 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_blocked_user_ids
+from tappa.clubs.opponents import can_arrange_match
 from tappa.core.geography import Point
-from tappa.matches.actions import list_match_actions
+from tappa.matches.actions import MatchAction, list_match_actions
 from tappa.matches.filters import IS_COMPLETED
 from tappa.matches.models import Appearance, Match, TrustScoreChange
 from tappa.matches.own_side import build_own_side
-from tappa.matches.participants import get_participants_by_match_id
+from tappa.matches.participants import Participant, get_participants_by_match_id
 from tappa.matches.schemas import Attendee, HeadToHead, MatchResponse, TrustScoreChangeResponse
-from tappa.matches.state import get_match_state
+from tappa.matches.state import MatchState, get_match_state
 from tappa.matches.statuses import MatchStatus
 from tappa.matches.summaries import load_match_summaries
 from tappa.matches.terms import FREE_CANCELLATION_NOTICE
@@ -48,8 +49,20 @@ async def get_match_detail(
         attendees=await _list_attendees(session, match, blocked_user_ids),
         trust_score_changes=await _list_trust_score_changes(session, match),
         own_side=own_side,
-        allowed_actions=list_match_actions(state, participant, now) if participant else [],
+        allowed_actions=await _list_allowed_actions(session, state, participant, now),
     )
+
+
+async def _list_allowed_actions(
+    session: AsyncSession, state: MatchState, participant: Participant | None, now: datetime
+) -> list[MatchAction]:
+    if participant is None:
+        return []
+    actions = list_match_actions(state, participant, now)
+    club_ids = state.match.club_ids
+    if MatchAction.REMATCH in actions and not await can_arrange_match(session, *club_ids):
+        actions.remove(MatchAction.REMATCH)
+    return actions
 
 
 async def _find_venue_locality(session: AsyncSession, match: Match) -> str | None:

@@ -1,9 +1,15 @@
 from datetime import datetime, timedelta
 from uuid import uuid4
 
+import pytest
+
+from tappa.clubs.models import Club
+from tappa.users.models import ViolationReason
+from tests.clock import START_TIME
 from tests.factories import create_block, create_captain
 from tests.matches.requests import get_match
 from tests.matches.scenarios import play_match
+from tests.rows import update_row
 
 
 async def test_outsider_sees_the_terms_and_has_no_actions(client, match, captain, player):
@@ -55,6 +61,27 @@ async def test_captain_actions_after_completion(client, database, captain, oppon
     detail = await get_match(client, match, captain)
 
     assert detail["allowedActions"] == ["share_phone", "rematch"]
+
+
+@pytest.mark.parametrize(
+    "columns", [{"archived_at": START_TIME}, {"hidden_reason": ViolationReason.SPAM}]
+)
+async def test_no_rematch_against_an_unlisted_club(client, database, captain, opponent, columns):
+    match = await play_match(client, database, home=captain, away=opponent)
+    await update_row(database, Club, opponent.club_id, **columns)
+
+    detail = await get_match(client, match, captain)
+
+    assert detail["allowedActions"] == ["share_phone"]
+
+
+async def test_no_rematch_across_a_block(client, database, captain, opponent):
+    match = await play_match(client, database, home=captain, away=opponent)
+    await create_block(database, blocker=opponent, blocked=captain)
+
+    detail = await get_match(client, match, captain)
+
+    assert detail["allowedActions"] == ["share_phone"]
 
 
 async def test_free_cancellation_ends_24_hours_before_the_start(client, match, captain):

@@ -4,6 +4,7 @@ import pytest
 
 from tappa.clubs.models import ClubRole, Membership
 from tappa.matches.phone_sharing import end_phone_sharing_between
+from tappa.users.models import User, UserStatus
 from tests.factories import create_block, create_captain, create_member
 from tests.matches.factories import create_match
 from tests.matches.requests import get_match, post_match_action, set_phone_sharing
@@ -39,6 +40,17 @@ async def test_sharing_applies_to_one_match(client, database, match, captain, op
 
 async def test_withdrawal_ends_sharing(client, match, captain, opponent):
     await set_phone_sharing(client, match, opponent)
+
+    await set_phone_sharing(client, match, opponent, is_shared=False)
+
+    assert await list_phones(client, match, captain) == []
+
+
+async def test_suspended_captain_can_withdraw_the_number(
+    client, database, match, captain, opponent
+):
+    await set_phone_sharing(client, match, opponent)
+    await update_row(database, User, opponent.id, status=UserStatus.SUSPENDED)
 
     await set_phone_sharing(client, match, opponent, is_shared=False)
 

@@ -2,6 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from tests.clubs.requests import archive_club
 from tests.matches.requests import (
     answer_availability,
     answer_proposal,
@@ -117,5 +118,19 @@ async def test_match_with_a_submission_cannot_be_rescheduled(client, played_matc
     response = await propose_reschedule(
         client, played_match, captain, startAt=played_match.start_at + ONE_WEEK
     )
+
+    assert response.status_code == 409
+
+
+async def test_proposal_of_an_archived_club_cannot_be_accepted(
+    client, played_match, captain, opponent
+):
+    start_at = played_match.start_at + ONE_WEEK
+    proposal_id = get_proposal_id(
+        await propose_reschedule(client, played_match, captain, startAt=start_at)
+    )
+    await archive_club(client, captain)
+
+    response = await answer_proposal(client, played_match, opponent, proposal_id, "accept")
 
     assert response.status_code == 409

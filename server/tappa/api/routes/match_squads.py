@@ -2,11 +2,13 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from tappa.api.dependencies import Now, Session
+from tappa.api.dependencies import CurrentUser, Now, Session
 from tappa.api.match_actors import SIDE_PATH, Actor, get_updated_match
 from tappa.api.transactions import TransactionalRoute
 from tappa.matches import availability, phone_sharing
+from tappa.matches.access import MatchActor
 from tappa.matches.schemas import AvailabilityRequest, MatchResponse, PhoneSharingRequest
+from tappa.users.service import require_posting_permission
 
 router = APIRouter(prefix=SIDE_PATH, tags=["matches"], route_class=TransactionalRoute)
 
@@ -37,7 +39,17 @@ async def remind_squad(session: Session, actor: Actor, now: Now) -> MatchRespons
 
 @router.put("/phone-sharing")
 async def set_phone_sharing(
-    body: PhoneSharingRequest, session: Session, actor: Actor, now: Now
+    match_id: UUID,
+    club_id: UUID,
+    body: PhoneSharingRequest,
+    session: Session,
+    current_user: CurrentUser,
+    now: Now,
 ) -> MatchResponse:
+    # A suspended captain can still withdraw the number.
+    if body.is_shared:
+        require_posting_permission(current_user, now)
+
+    actor = MatchActor(match_id=match_id, club_id=club_id, user_id=current_user.id)
     await phone_sharing.set_phone_sharing(session, actor=actor, is_shared=body.is_shared, now=now)
     return await get_updated_match(session, actor, now)

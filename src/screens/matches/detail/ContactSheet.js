@@ -24,6 +24,7 @@ export function ContactSheet({ match, isVisible, onClose }) {
   const values = { opponent: getOpponent(match).name, phone: formatPhone(phone) };
   const setSharing = useWriteAction(api.endpoints.setPhoneSharing, {
     successMessage: isPhoneShared ? t('matches.contact.stopped') : t('matches.contact.started'),
+    isAllowedWhenSuspended: isPhoneShared,
   });
 
   function toggleSharing() {
