@@ -1,3 +1,5 @@
+// Hermes has no Intl.PluralRules, with which i18next selects a plural form.
+import 'intl-pluralrules';
 import { Platform } from 'react-native';
 
 // Expo modules read these at import time. Without the second, importing expo-image replaces fetch

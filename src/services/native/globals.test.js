@@ -19,3 +19,11 @@ it('defines a MessageEvent that an EventTarget can dispatch', () => {
 
   expect(listener).toHaveBeenCalledWith('{"type":"pong"}');
 });
+
+it('defines Intl.PluralRules on an engine without it', () => {
+  delete Intl.PluralRules;
+
+  jest.isolateModules(() => require('./globals'));
+
+  expect(new Intl.PluralRules('hi').select(0)).toBe('one');
+});
