@@ -1,4 +1,4 @@
-import { Trans } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -15,6 +15,7 @@ function formatUpdateTime(updatedAt, now) {
 }
 
 export function OfflineBar() {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   const now = useCurrentTime();
@@ -27,6 +28,7 @@ export function OfflineBar() {
         <Icon name="cloud-off-outline" size="sm" color="inverseOnSurface" />
         <ThemedText variant="subtitle" color="inverseOnSurface" style={styles.text}>
           <Trans
+            t={t}
             i18nKey={updatedAt ? 'offlineBar.labelWithUpdateTime' : 'offlineBar.label'}
             values={{ time: updatedAt && formatUpdateTime(updatedAt, now) }}
             components={{ bold: <TextSpan weight="bold" color="inverseOnSurface" /> }}

@@ -114,3 +114,13 @@ it('stores the chosen language', async () => {
 
   expect(store.getState().preferences.language).toBe('hi');
 });
+
+it('translates an error that is already shown', async () => {
+  const { user } = await renderSignIn();
+  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  await screen.findByText('Enter a 10-digit Indian mobile number.');
+
+  await user.press(screen.getByRole('radio', { name: 'हिन्दी' }));
+
+  expect(screen.getByText('10 अंकों का भारतीय मोबाइल नंबर डालें।')).toBeOnTheScreen();
+});

@@ -46,7 +46,7 @@ function MobileNumberField({ form }) {
   const { field, fieldState } = useController({
     control: form.control,
     name: 'phone',
-    rules: { validate: text => parsePhone(text) !== null || t('auth.phone.invalid') },
+    rules: { validate: text => parsePhone(text) !== null },
   });
 
   return (
@@ -59,7 +59,7 @@ function MobileNumberField({ form }) {
       inputMode="tel"
       autoComplete="tel"
       value={field.value}
-      error={fieldState.error?.message}
+      error={fieldState.error && t('auth.phone.invalid')}
       onChangeText={text => field.onChange(formatPhoneInput(text))}
       onSubmitEditing={form.submit}
     />
