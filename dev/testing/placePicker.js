@@ -19,6 +19,6 @@ export async function pickLocality(user, fieldLabel, place = createPlace()) {
 /** Sets the venue field named `fieldLabel` to `venueName`, at the position of `createPlace()`. */
 export async function pickVenue(user, fieldLabel, venueName) {
   await pickLocality(user, fieldLabel);
-  await user.paste(await screen.findByLabelText('Ground name'), venueName);
+  await user.paste(await screen.findByLabelText('Venue name'), venueName);
   await user.press(screen.getByRole('button', { name: 'Use this venue' }));
 }

@@ -25,7 +25,7 @@ it.each([
 it('puts the away score first for the away club', async () => {
   await renderMatch(awayClub, { status: 'completed', result: SCORES });
 
-  expect(screen.getByText('151/9 v 164/6')).toBeOnTheScreen();
+  expect(screen.getByText('151/9 vs 164/6')).toBeOnTheScreen();
 });
 
 it('shows the time and venue of a scheduled match', async () => {

@@ -16,7 +16,7 @@ export function getMatchOutcome(result, clubId) {
   return result.winnerClubId === clubId ? 'win' : 'loss';
 }
 
-/** "164/6 v 151/9", with the score of `clubId` first. */
+/** "164/6 vs 151/9", with the score of `clubId` first. */
 export function formatScoreline({ awayClub, result }, clubId) {
   const homeScore = formatScore(result.homeRuns, result.homeWickets);
   const awayScore = formatScore(result.awayRuns, result.awayWickets);

@@ -5,7 +5,7 @@ import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { SelectField } from '../ui';
 import { FormField, FormTextField, SubmitButton } from '.';
 
-const SUMMARY_TEXT = 'Something above needs your attention.';
+const SUMMARY_TEXT = 'Fix what’s marked above.';
 
 function VenueFormScreen({ route }) {
   const form = useSubmitForm({ defaultValues: route.params, onSubmit: jest.fn() });

@@ -85,7 +85,7 @@ describe('a received challenge', () => {
 
     await pressButton(user, 'Accept challenge');
 
-    expect(await screen.findByText('Another club got there first.')).toBeOnTheScreen();
+    expect(await screen.findByText('Another club accepted it first.')).toBeOnTheScreen();
   });
 
   it('answers for the club that the captain selects', async () => {
@@ -167,7 +167,7 @@ describe('a sent challenge', () => {
       'Riverside XI are looking for a match. Who’s up for it?',
       'Sun 17 Jan, 7:00 am',
       '20 overs · Tennis ball',
-      'Ground: Balewadi Ground',
+      'Venue: Balewadi Ground',
       'Entry per team: ₹500',
       `${API_URL}/ch/${challenge.id}`,
     ]);

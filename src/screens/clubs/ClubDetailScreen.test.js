@@ -27,7 +27,7 @@ it('shows "New" instead of the score of a new club', async () => {
   await renderClub(createClub({ isNew: true, trustBreakdown: null, matchesUntilEstablished: 2 }));
 
   expect(await screen.findByText('New')).toBeOnTheScreen();
-  expect(screen.getByText('2 matches to a trust score')).toBeOnTheScreen();
+  expect(screen.getByText('2 more matches to get a trust score')).toBeOnTheScreen();
   expect(screen.queryByText('88')).not.toBeOnTheScreen();
 });
 

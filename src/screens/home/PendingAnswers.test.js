@@ -54,9 +54,9 @@ it('opens a counter', async () => {
 });
 
 it.each([
-  ['submit_result', 'Enter the result', Routes.SUBMIT_RESULT],
+  ['submit_result', 'Submit the result', Routes.SUBMIT_RESULT],
   ['confirm_result', 'Confirm the result', Routes.SUBMIT_RESULT],
-  ['review_dispute', 'The results don’t match', Routes.MATCH_DETAIL],
+  ['review_dispute', 'The results differ', Routes.MATCH_DETAIL],
   ['answer_no_show_claim', 'They say you didn’t turn up', Routes.MATCH_DETAIL],
   ['answer_call_off', 'They want to call it off', Routes.MATCH_DETAIL],
   ['answer_reschedule', 'They want to reschedule', Routes.MATCH_DETAIL],

@@ -41,7 +41,7 @@ describe('scheduled match', () => {
       'Match on: Riverside XI vs Kothrud Kings',
       expect.stringMatching(/^Sun\s17\sJan, 7:00\sam$/),
       '20 overs · Tennis ball',
-      'Ground: Pandit Farms Ground',
+      'Venue: Pandit Farms Ground',
       'Entry per team: ₹500',
       buildMatchLink(match.id),
     ]);

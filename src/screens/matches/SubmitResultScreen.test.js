@@ -166,7 +166,7 @@ describe('second captain', () => {
     await user.press(screen.getByRole('radio', { name: 'Draw' }));
 
     expect(
-      await screen.findByText(/They sent 158\/8 v 153\/10 · Riverside XI won/),
+      await screen.findByText(/They sent 158\/8 vs 153\/10 · Riverside XI won/),
     ).toBeOnTheScreen();
   });
 

@@ -7,7 +7,9 @@ import { ModerationLogScreen } from './ModerationLogScreen';
 const findButton = name => screen.findByRole('button', { name });
 
 function renderLog(rulings) {
-  return renderScreen(ModerationLogScreen, { api: { 'GET /moderation/rulings': createPage(rulings) } });
+  return renderScreen(ModerationLogScreen, {
+    api: { 'GET /moderation/rulings': createPage(rulings) },
+  });
 }
 
 it.each([
@@ -30,8 +32,10 @@ it('describes a ruling on a dispute, which has no undo', async () => {
 
   await renderLog([createRuling({ type: 'record_no_show', match, content, isUndoable: false })]);
 
-  expect(await screen.findByText('Riverside XI v Kothrud Kings')).toBeOnTheScreen();
-  expect(screen.getByText('Kothrud Kings did not turn up · Decided by Meera Joshi')).toBeOnTheScreen();
+  expect(await screen.findByText('Riverside XI vs Kothrud Kings')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Kothrud Kings did not turn up · Decided by Meera Joshi'),
+  ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
 });
 

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, createPage, mockRoute, renderScreen } from '../../../dev/testing';
-import { createDispute, createReport, createReview } from '../../../dev/testing/moderationFactories';
+import {
+  createDispute,
+  createReport,
+  createReview,
+} from '../../../dev/testing/moderationFactories';
 import { ModerationQueueScreen } from './ModerationQueueScreen';
 
 const findButton = name => screen.findByRole('button', { name });
@@ -75,7 +79,10 @@ describe('reports', () => {
   });
 
   it('says that another moderator ruled first', async () => {
-    mockRoute('POST /moderation/reviews/:targetId/hide', createErrorResponse(409, 'already_reviewed'));
+    mockRoute(
+      'POST /moderation/reviews/:targetId/hide',
+      createErrorResponse(409, 'already_reviewed'),
+    );
     const { user } = await renderQueue({ reviews: [review] });
     await user.press(await findButton('Hide'));
 
@@ -105,7 +112,7 @@ describe('disputes', () => {
   it('shows both submissions and marks the difference', async () => {
     await renderDispute();
 
-    expect(await screen.findByLabelText(/151\/9 · 165\/9 · Doesn’t match/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/151\/9 · 165\/9 · Different/)).toBeOnTheScreen();
   });
 
   it.each([

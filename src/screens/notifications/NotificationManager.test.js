@@ -89,10 +89,22 @@ describe('reminders', () => {
     expect(listScheduled()).toMatchObject([
       {
         title: 'Match in 2 hours',
-        body: 'Riverside XI v Kothrud Kings starts at 7:00 am at Pandit Farms Ground',
+        body: 'Riverside XI vs Kothrud Kings starts at 7:00 am at Pandit Farms Ground',
         triggerAt: Date.parse(reminder.triggerAt),
       },
     ]);
+  });
+
+  it('translates the scheduled reminders when the language changes', async () => {
+    const { store } = await renderManager();
+
+    await act(() => store.dispatch(updatePreferences({ language: 'hi' })));
+
+    await waitFor(() =>
+      expect(listScheduled()).toMatchObject([
+        { title: '2 घंटे में मैच है', body: expect.stringContaining('सुबह 7:00') },
+      ]),
+    );
   });
 
   it('cancels the reminders of a match that was cancelled', async () => {

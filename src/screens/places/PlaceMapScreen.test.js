@@ -90,7 +90,7 @@ it('finds a locality from the device position when the map is unavailable', asyn
 it('returns a venue at the pin', async () => {
   const { user, onChange } = await openMap(VenueField);
   await dropPin();
-  await user.type(await screen.findByLabelText('Ground name'), 'Oval');
+  await user.type(await screen.findByLabelText('Venue name'), 'Oval');
 
   await user.press(screen.getByRole('button', { name: 'Use this venue' }));
 
@@ -105,6 +105,6 @@ it('requires a venue name', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Use this venue' }));
 
-  expect(await screen.findByText('Ground name must be 2–120 characters.')).toBeOnTheScreen();
+  expect(await screen.findByText('Venue name must be 2–120 characters.')).toBeOnTheScreen();
   expect(onChange).not.toHaveBeenCalled();
 });

@@ -66,7 +66,7 @@ it('opens the current venue for renaming', async () => {
 
   await user.press(await screen.findByRole('button', { name: /Rename it or move the pin/ }));
 
-  expect(await screen.findByLabelText('Ground name')).toHaveDisplayValue(RECENT_VENUE.name);
+  expect(await screen.findByLabelText('Venue name')).toHaveDisplayValue(RECENT_VENUE.name);
 });
 
 it('offers the map when nothing matches', async () => {
@@ -87,7 +87,7 @@ it('uses the text of a search without results as the venue name', async () => {
 
   await user.press(screen.getByRole('button', { name: /My location/ }));
 
-  expect(await screen.findByLabelText('Ground name')).toHaveDisplayValue('Oval');
+  expect(await screen.findByLabelText('Venue name')).toHaveDisplayValue('Oval');
 });
 
 it('repeats a failed search on Retry', async () => {

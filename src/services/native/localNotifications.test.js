@@ -12,7 +12,7 @@ const HOUR_MS = 3_600_000;
 const REMINDER = {
   id: 'match-1',
   title: 'Match in 2 hours',
-  body: 'Riverside XI v Kothrud Kings',
+  body: 'Riverside XI vs Kothrud Kings',
   data: { matchId: '1' },
   channel: { id: 'reminders', name: 'Match reminders' },
   triggerAt: Date.now() + HOUR_MS,

@@ -34,8 +34,8 @@ describe('captain', () => {
   it('sees the answers counted', async () => {
     await renderMatchScreen(MatchDetailScreen, match);
 
-    expect(await screen.findByText('2 available')).toBeOnTheScreen();
-    expect(screen.getByText('1 out')).toBeOnTheScreen();
+    expect(await screen.findByText('2 playing')).toBeOnTheScreen();
+    expect(screen.getByText('1 not playing')).toBeOnTheScreen();
     expect(screen.getByText('1 not answered')).toBeOnTheScreen();
   });
 

@@ -17,7 +17,7 @@ it.each([
   ['early_cancellation', 'Kothrud Kings cancelled'],
   ['late_cancellation', 'Kothrud Kings cancelled late'],
   ['no_show', 'Kothrud Kings didn’t turn up'],
-  ['club_archived', 'One of the clubs has closed'],
+  ['club_archived', 'One of the clubs was archived'],
 ])('explains a match cancelled with endReason=%s', async (endReason, expectedTitle) => {
   const match = createMatch({ status: 'cancelled', endReason, cancelledByClubId: OPPONENT.id });
 
@@ -41,7 +41,7 @@ it.each([
 
 it.each([
   ['The result is due', 'Submit result', []],
-  ['Waiting for Kothrud Kings to confirm', 'Correct result', [createSubmission(OWN_CLUB)]],
+  ['Waiting for Kothrud Kings to confirm', 'Edit result', [createSubmission(OWN_CLUB)]],
   ['Kothrud Kings sent the result', 'Confirm result', [createSubmission(OPPONENT)]],
 ])('pairs "%s" with the button "%s"', async (expectedTitle, expectedButton, submissions) => {
   const match = createMatchAwaitingResult({ ownSide: createOwnSide({ submissions }) });
@@ -66,7 +66,7 @@ it('marks only the rows that differ in a dispute', async () => {
   await renderMatchScreen(MatchDetailScreen, match);
 
   expect(
-    await screen.findByLabelText('Riverside XI · 158/8 · 155/8 · Doesn’t match'),
+    await screen.findByLabelText('Riverside XI · 158/8 · 155/8 · Different'),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Kothrud Kings · 153/10 · 153/10')).toBeOnTheScreen();
 });
