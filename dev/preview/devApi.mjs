@@ -1,9 +1,12 @@
-async function fetchJson(url, body) {
-  const headers = { 'Content-Type': 'application/json' };
-  const response = await fetch(
-    url,
-    body && { method: 'POST', headers, body: JSON.stringify(body) },
-  );
+export async function fetchJson(url, { method, token, body } = {}) {
+  const response = await fetch(url, {
+    method,
+    headers: {
+      'Content-Type': 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    body: JSON.stringify(body),
+  });
   if (!response.ok) {
     throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
   }
@@ -21,10 +24,10 @@ export function getLastSms(origin, phone) {
 }
 
 /** Signs in through the real routes, so their limits on codes apply. Returns `{ token, user }`. */
-async function signIn(origin, phone) {
-  await fetchJson(`${origin}/auth/request-code`, { phone });
+export async function signIn(origin, phone) {
+  await fetchJson(`${origin}/auth/request-code`, { method: 'POST', body: { phone } });
   const { code } = await getLastSms(origin, phone);
-  return fetchJson(`${origin}/auth/verify`, { phone, code });
+  return fetchJson(`${origin}/auth/verify`, { method: 'POST', body: { phone, code } });
 }
 
 /** Reuses `token` while the server accepts it, since a phone gets only five codes an hour. */

@@ -38,8 +38,8 @@ export async function getSession(phone, origin = DEFAULT_ORIGIN) {
   return session;
 }
 
-async function createStorageState({ origin, phone, language, location, isOnline }) {
-  const session = phone && (await getSession(phone, origin));
+/** The `localStorage` of a phone with these settings, signed in if `session` is given. */
+export function createStorageState({ origin, session, language, location, isOnline }) {
   const values = {
     'preview.deviceSettings': JSON.stringify({ location, isOnline }),
     preferences: JSON.stringify({ language }),
@@ -56,6 +56,11 @@ export async function waitUntilReady(page) {
   await page.waitForFunction(() => window.preview?.navigationRef.isReady(), null, {
     timeout: STARTUP_TIMEOUT_MS,
   });
+}
+
+export async function launchApp(page, { origin, link }) {
+  await page.goto(`${origin}/preview/?${new URLSearchParams(link && { link })}`);
+  await waitUntilReady(page);
 }
 
 /** Opens a route by its name in `Routes`. A tab's name works while the tabs are showing. */
@@ -89,11 +94,11 @@ export async function openPreview(browser, options = {}) {
     link,
     route,
   } = options;
-  const storageState = await createStorageState({ ...options, origin });
+  const session = options.phone && (await getSession(options.phone, origin));
+  const storageState = createStorageState({ ...options, origin, session });
   const page = await browser.newPage({ viewport, colorScheme, storageState });
 
-  await page.goto(`${origin}/preview/?${new URLSearchParams(link && { link })}`);
-  await waitUntilReady(page);
+  await launchApp(page, { origin, link });
   if (route) {
     await navigateTo(page, route, options.params);
   }

@@ -6,7 +6,6 @@ from contextlib import aclosing
 from pathlib import Path
 
 import typer
-import uvicorn
 
 from dev.clock import AdjustableClock
 from dev.database import (
@@ -15,19 +14,14 @@ from dev.database import (
     migrate_database,
 )
 from dev.logins import DEV_LOGINS
-from dev.routes import create_dev_router
 from dev.seed.loading import load_seed_if_empty
+from dev.server import PUBLIC_URL, create_dev_app, serve_app
 from dev.settings import build_development_settings
-from dev.sms import ConsoleSmsGateway
 from tappa.core.clock import SystemClock
 from tappa.core.database import Database
-from tappa.core.logging import configure_logging
-from tappa.main import UVICORN_OPTIONS, create_app
 from tappa.places.loading import load_places
 from tappa.places.service import has_places
 
-HOST = "127.0.0.1"
-DEFAULT_API_PORT = 8000
 MEDIA_DIRECTORY = Path(__file__).parent.parent / ".media"
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
@@ -59,18 +53,12 @@ async def load_initial_data(database_url: str) -> None:
 @cli.command("serve")
 def serve_api() -> None:
     """Serve the API on loopback at API_PORT."""
-    port = int(os.environ.get("API_PORT", DEFAULT_API_PORT))
     settings = build_development_settings(
         database_url=get_development_database_url(),
         media_storage_url=os.environ.get("MEDIA_STORAGE_URL", str(MEDIA_DIRECTORY)),
-        public_url=f"http://{HOST}:{port}",
+        public_url=PUBLIC_URL,
     )
-    configure_logging()
-
-    sms_gateway, clock = ConsoleSmsGateway(), AdjustableClock()
-    app = create_app(settings, sms_gateway, clock)
-    app.include_router(create_dev_router(sms_gateway, clock))
-    uvicorn.run(app, host=HOST, port=port, **UVICORN_OPTIONS)
+    serve_app(create_dev_app(settings, AdjustableClock()))
 
 
 if __name__ == "__main__":

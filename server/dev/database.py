@@ -1,13 +1,19 @@
 """Creates, migrates and drops the databases of development, tests and benchmarks."""
 
 import os
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 import psycopg
 from alembic import command
 from alembic.config import Config
 from psycopg import sql
-from sqlalchemy import make_url
+from sqlalchemy import make_url, text
+
+from tappa.core.columns import Table
+from tappa.core.database import Database
 
 DEFAULT_DATABASE_URL = "postgresql:///tappa_dev"
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
@@ -42,6 +48,26 @@ def drop_database(database_url: str) -> None:
     name = sql.Identifier(_get_database_name(database_url))
     with _connect_to_server(database_url) as connection:
         connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+@contextmanager
+def create_scratch_database() -> Iterator[str]:
+    """Yield the address of a new, migrated database, and drop it when the block exits."""
+    database_url = build_database_url(f"tappa_test_{uuid4().hex}")
+    create_database_if_missing(database_url)
+    try:
+        migrate_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)
+
+
+async def delete_user_data(database: Database) -> None:
+    """Empty every table except those of the gazetteer."""
+    table_names = [table.name for table in reversed(Table.metadata.sorted_tables)]
+    statements = [f"DELETE FROM {name}" for name in table_names if not name.startswith("place")]
+    async with database.engine.begin() as connection:
+        await connection.execute(text("; ".join(statements)))
 
 
 def build_alembic_config(database_url: str) -> Config:

@@ -1,20 +1,11 @@
 """One app and one scratch database per test process. Every test starts with empty tables."""
 
-from uuid import uuid4
-
 import httpx2
 import pytest
-from sqlalchemy import text
 
-from dev.database import (
-    build_database_url,
-    create_database_if_missing,
-    drop_database,
-    migrate_database,
-)
+from dev.database import create_scratch_database, delete_user_data
 from dev.settings import build_development_settings
 from dev.sms import FakeSmsGateway
-from tappa.core.columns import Table
 from tappa.main import create_app
 from tests.clock import START_TIME, FrozenClock
 from tests.factories import create_captain, create_player
@@ -30,11 +21,8 @@ def anyio_backend():
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = build_database_url(f"tappa_test_{uuid4().hex}")
-    create_database_if_missing(url)
-    migrate_database(url)
-    yield url
-    drop_database(url)
+    with create_scratch_database() as url:
+        yield url
 
 
 @pytest.fixture(scope="session")
@@ -69,13 +57,6 @@ async def app(running_app, media_directory):
         photo_path.unlink()
     await delete_user_data(context.database)
     return running_app
-
-
-async def delete_user_data(database):
-    table_names = [table.name for table in reversed(Table.metadata.sorted_tables)]
-    statements = [f"DELETE FROM {name}" for name in table_names if not name.startswith("place")]
-    async with database.engine.begin() as connection:
-        await connection.execute(text("; ".join(statements)))
 
 
 @pytest.fixture

@@ -1,0 +1,27 @@
+import os
+
+import uvicorn
+from fastapi import FastAPI
+
+from dev.clock import AdjustableClock
+from dev.routes import create_dev_router
+from dev.sms import ConsoleSmsGateway
+from tappa.core.logging import configure_logging
+from tappa.core.settings import Settings
+from tappa.main import UVICORN_OPTIONS, create_app
+
+HOST = "127.0.0.1"
+PORT = int(os.environ.get("API_PORT", "8000"))
+PUBLIC_URL = f"http://{HOST}:{PORT}"
+
+
+def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
+    sms_gateway = ConsoleSmsGateway()
+    app = create_app(settings, sms_gateway, clock)
+    app.include_router(create_dev_router(sms_gateway, clock))
+    return app
+
+
+def serve_app(app: FastAPI) -> None:
+    configure_logging()
+    uvicorn.run(app, host=HOST, port=PORT, **UVICORN_OPTIONS)
