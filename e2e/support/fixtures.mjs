@@ -9,21 +9,21 @@ const CAPTAIN = { displayName: 'Rohan Deshmukh', clubName: 'Riverside XI' };
 const OPPONENT = { displayName: 'Karthik Iyer', clubName: 'Baner Blasters', locality: 'Baner' };
 
 export const test = baseTest.extend({
-  emptyServer: [async ({}, use) => use(await resetServer()), { auto: true }],
+  emptyServer: [async ({}, provide) => provide(await resetServer()), { auto: true }],
 
-  player: async ({}, use) => use(await createPlayer({ displayName: 'Arjun Kale' })),
-  captain: async ({}, use) => use(await createCaptain(CAPTAIN)),
-  opponent: async ({}, use) => use(await createCaptain(OPPONENT)),
+  player: async ({}, provide) => provide(await createPlayer({ displayName: 'Arjun Kale' })),
+  captain: async ({}, provide) => provide(await createCaptain(CAPTAIN)),
+  opponent: async ({}, provide) => provide(await createCaptain(OPPONENT)),
 
   /**
    * `openApp(account, { location, link })` launches the app on a phone of its own, whose clock shows
    * the server's time. With a null account it opens signed out. An uncaught error fails the test.
    */
-  openApp: async ({ browser }, use) => {
+  openApp: async ({ browser }, provide) => {
     const pages = [];
     const uncaughtErrors = [];
 
-    await use(async (session, { location, link } = {}) => {
+    await provide(async (session, { location, link } = {}) => {
       const storageState = createStorageState({ origin: PREVIEW_ORIGIN, session, location });
       const page = await browser.newPage({ storageState });
       pages.push(page);

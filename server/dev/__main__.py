@@ -46,8 +46,7 @@ async def load_initial_data(database_url: str) -> None:
         if not await database.run_read(has_places):
             typer.echo("Loading the gazetteer (first start only)")
             typer.echo(f"Loaded {await load_places(database)} places")
-        now = SystemClock().get_time()
-        await database.run_write(lambda session: load_seed_if_empty(session, now))
+        await load_seed_if_empty(database, SystemClock().get_time())
 
 
 @cli.command("serve")

@@ -16,17 +16,23 @@ from dev.seed.open_matches import seed_open_matches
 from dev.seed.safety import seed_reports_and_blocks
 from dev.seed.season import seed_season, seed_unplayed_matches
 from dev.seed.specs import read_regions
+from tappa.core.database import Database
 from tappa.notifications.models import Notification
 from tappa.users.models import User
 
 MAX_UNREAD_NOTIFICATION_AGE = timedelta(hours=6)
 
 
-async def load_seed_if_empty(session: AsyncSession, now: datetime) -> None:
-    if (await session.exec(select(User.id).limit(1))).first():
-        return
+async def load_seed_if_empty(database: Database, now: datetime) -> None:
+    """Load the sample data in one transaction, unless `database` already has a user."""
+    # Not run_write: a long SERIALIZABLE transaction causes false serialization failures in every
+    # database of the PostgreSQL server.
+    async with AsyncSession(database.engine) as session, session.begin():
+        if (await session.exec(select(User.id).limit(1))).first() is None:
+            await _create_sample_data(SeedContext(session, now))
 
-    context = SeedContext(session, now)
+
+async def _create_sample_data(context: SeedContext) -> None:
     typer.echo("Loading the sample data (first start only)")
     for region in read_regions():
         typer.echo(f"  {region.name}: clubs and players")
@@ -40,10 +46,10 @@ async def load_seed_if_empty(session: AsyncSession, now: datetime) -> None:
     await seed_challenges(context)
     await seed_pending_memberships(context)
     await seed_reports_and_blocks(context)
-    await _mark_old_notifications_read(session, now)
+    await _mark_old_notifications_read(context)
     typer.echo(f"Loaded {len(context.clubs)} clubs and {len(context.players)} players")
 
 
-async def _mark_old_notifications_read(session: AsyncSession, now: datetime) -> None:
-    is_old = col(Notification.created_at) < now - MAX_UNREAD_NOTIFICATION_AGE
-    await session.exec(update(Notification).where(is_old).values(read=True))
+async def _mark_old_notifications_read(context: SeedContext) -> None:
+    is_old = col(Notification.created_at) < context.now - MAX_UNREAD_NOTIFICATION_AGE
+    await context.session.exec(update(Notification).where(is_old).values(read=True))

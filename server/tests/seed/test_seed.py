@@ -12,10 +12,6 @@ from tests.places.databases import create_empty_database
 from tests.rows import list_rows
 
 
-async def load_seed(database):
-    await database.run_write(lambda session: load_seed_if_empty(session, START_TIME))
-
-
 @pytest.fixture
 async def empty_database():
     async with create_empty_database() as database:
@@ -24,7 +20,7 @@ async def empty_database():
 
 
 async def test_seed_creates_the_logins_and_a_match_in_every_status(empty_database):
-    await load_seed(empty_database)
+    await load_seed_if_empty(empty_database, START_TIME)
 
     users = {user.phone: user for user in await list_rows(empty_database, User)}
     matches = await list_rows(empty_database, Match)
@@ -35,6 +31,6 @@ async def test_seed_creates_the_logins_and_a_match_in_every_status(empty_databas
 
 
 async def test_seed_skips_a_database_with_users(database, player):
-    await load_seed(database)
+    await load_seed_if_empty(database, START_TIME)
 
     assert [user.id for user in await list_rows(database, User)] == [player.id]
