@@ -106,8 +106,8 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     row: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: spacing.xs,
-      paddingHorizontal: spacing.md,
+      gap: spacing.sm,
+      paddingHorizontal: spacing.sm,
     },
     valueRow: {
       minHeight: sizes.smallButton,

@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ClubCardHeader } from '../../components/ClubCardHeader';
-import { PlayerListItem } from '../../components/PlayerListItem';
+import { LinkedPlayerListItem } from '../../components/LinkedPlayerListItem';
 import { QueryRefreshControl } from '../../components/query';
 import { Card, InlineNote, ListPlaceholder, NavigationHeader } from '../../components/ui';
-import { Routes } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { MatchLoader } from './MatchLoader';
 import { OutcomeBadge } from './OutcomeBadge';
@@ -28,7 +26,6 @@ export function MatchPlayersScreen({ route }) {
 }
 
 function AttendeeList({ match, query }) {
-  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
   const sections = [match.homeClub, match.awayClub].map(club => ({
@@ -43,12 +40,7 @@ function AttendeeList({ match, query }) {
       renderSectionHeader={({ section }) => (
         <ClubHeader club={section.club} playerCount={section.data.length} result={match.result} />
       )}
-      renderItem={({ item: player }) => (
-        <PlayerListItem
-          player={player}
-          onOpenProfile={() => navigation.push(Routes.PLAYER_PROFILE, { playerId: player.id })}
-        />
-      )}
+      renderItem={({ item: player }) => <LinkedPlayerListItem player={player} />}
       stickySectionHeadersEnabled
       refreshControl={<QueryRefreshControl query={query} />}
       contentContainerStyle={[styles.list, { paddingBottom: insets.bottom }]}

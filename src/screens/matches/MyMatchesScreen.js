@@ -10,6 +10,7 @@ import {
   EmptyView,
   NavigationHeader,
   Screen,
+  SectionHeader,
   SegmentedTabs,
   StatusBadge,
 } from '../../components/ui';
@@ -19,6 +20,7 @@ import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { Routes } from '../../navigation/routes';
 import { api, MatchPeriod, MatchStatus } from '../../services/api';
 import { useStyles } from '../../theme';
+import { formatMonthYear } from '../../utils/dates';
 import { getAvailabilityState } from './availabilityStates';
 import { OutcomeBadge } from './OutcomeBadge';
 
@@ -44,11 +46,23 @@ export function MyMatchesScreen() {
       <PagedList
         query={query}
         keyExtractor={({ match }) => match.id}
-        renderItem={({ item }) => <UserMatchItem userMatch={item} />}
+        renderItem={({ item, index }) => (
+          <>
+            <MonthHeader match={item.match} previousMatch={query.items[index - 1]?.match} />
+            <UserMatchItem userMatch={item} />
+          </>
+        )}
         emptyView={<EmptyPeriodView period={period} />}
       />
     </Screen>
   );
+}
+
+function MonthHeader({ match, previousMatch }) {
+  const month = formatMonthYear(match.startAt);
+  const isFirstOfMonth = !previousMatch || formatMonthYear(previousMatch.startAt) !== month;
+
+  return isFirstOfMonth && <SectionHeader title={month} />;
 }
 
 function UserMatchItem({ userMatch }) {
@@ -62,7 +76,6 @@ function UserMatchItem({ userMatch }) {
       clubId={clubId}
       isClubNamed={clubs.length > 1}
       trailing={<UserMatchBadge userMatch={userMatch} />}
-      hasChevron
       onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId: match.id })}
     />
   );
@@ -74,7 +87,7 @@ function UserMatchBadge({ userMatch: { match, clubId, available } }) {
   if (match.result) {
     return <OutcomeBadge result={match.result} clubId={clubId} />;
   }
-  if (match.status !== MatchStatus.SCHEDULED || available === null) {
+  if (match.status !== MatchStatus.SCHEDULED) {
     return null;
   }
 

@@ -33,6 +33,15 @@ it('shows the user’s answer beside an upcoming match', async () => {
   );
 });
 
+it('groups matches under one heading per month', async () => {
+  const februaryMatch = createMatch({ startAt: '2027-02-01T05:00:00+05:30' });
+
+  await renderMyMatches({ upcoming: [createMatch(), createMatch(), februaryMatch] });
+
+  expect(await screen.findByText('February 2027')).toBeOnTheScreen();
+  expect(screen.getAllByText('January 2027')).toHaveLength(1);
+});
+
 it('opens a match', async () => {
   const match = createMatch();
   const { user } = await renderMyMatches({ upcoming: [match] });

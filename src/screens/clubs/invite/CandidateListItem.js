@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import { WriteButton } from '../../../components/form';
+import { LinkedPlayerListItem } from '../../../components/LinkedPlayerListItem';
 import { StatusBadge } from '../../../components/ui';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { api } from '../../../services/api';
-import { ClubPlayerListItem } from '../ClubPlayerListItem';
 import { isClubFull } from '../isClubFull';
 
 export function CandidateListItem({ club, player }) {
   return (
-    <ClubPlayerListItem
+    <LinkedPlayerListItem
       player={player}
       detail={player.homeLocality}
       // The key stops a recycled row from keeping another player's busy state.

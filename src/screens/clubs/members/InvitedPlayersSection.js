@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { RestrictionNote, WriteButton } from '../../../components/form';
+import { LinkedPlayerListItem } from '../../../components/LinkedPlayerListItem';
 import { SectionHeader } from '../../../components/ui';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { api } from '../../../services/api';
-import { ClubPlayerListItem } from '../ClubPlayerListItem';
 
 export function InvitedPlayersSection({ club }) {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ function InvitedPlayerListItem({ clubId, player }) {
   });
 
   return (
-    <ClubPlayerListItem
+    <LinkedPlayerListItem
       player={player}
       detail={player.homeLocality}
       action={

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { WriteButton } from '../../../components/form';
+import { LinkedPlayerListItem } from '../../../components/LinkedPlayerListItem';
 import { ButtonRow, Card } from '../../../components/ui';
 import { useJoinRequestAnswers } from '../../../hooks/useMembershipAnswers';
 import { useStyles } from '../../../theme';
 import { joinDetails } from '../../../utils/formatters';
-import { ClubPlayerListItem } from '../ClubPlayerListItem';
 import { isClubFull } from '../isClubFull';
 
 export function JoinRequestCard({ club, player }) {
@@ -18,7 +18,7 @@ export function JoinRequestCard({ club, player }) {
 
   return (
     <Card style={styles.card}>
-      <ClubPlayerListItem player={player} detail={joinDetails(player.homeLocality, experience)} />
+      <LinkedPlayerListItem player={player} detail={joinDetails(player.homeLocality, experience)} />
       <ButtonRow>
         <WriteButton
           action={decline}

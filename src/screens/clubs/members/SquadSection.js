@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { LinkedPlayerListItem } from '../../../components/LinkedPlayerListItem';
 import { IconButton, SectionHeader, StatusBadge } from '../../../components/ui';
 import { ClubRole, PlayerRole } from '../../../services/api';
 import { getPlayerName } from '../../../utils/players';
-import { ClubPlayerListItem } from '../ClubPlayerListItem';
 import { MemberActionsSheet } from './MemberActionsSheet';
 
 export function SquadSection({ club }) {
@@ -57,7 +57,7 @@ function MemberListItem({ member: { player, role, allowedActions }, onOpenMenu }
   );
 
   return (
-    <ClubPlayerListItem
+    <LinkedPlayerListItem
       player={player}
       detail={formatSpeciality(t, player)}
       trailing={role !== ClubRole.PLAYER && <StatusBadge label={t(`cricket.clubRoles.${role}`)} />}

@@ -78,6 +78,8 @@ function ResultFormButton({ match, disabled }) {
 function ShareButton({ match }) {
   const { t } = useTranslation();
   const { shareMatch } = useMatchSharing(match);
+  const { status, ownSide } = match;
+  const isMainAction = status === MatchStatus.SCHEDULED && ownSide?.isCaptain && !ownSide.proposal;
 
   if (match.result) {
     return <ShareResultButton match={match} />;
@@ -87,7 +89,7 @@ function ShareButton({ match }) {
     <Button
       label={t('matches.share.match')}
       icon="share-variant-outline"
-      variant={match.status === MatchStatus.SCHEDULED ? 'primary' : 'tonal'}
+      variant={isMainAction ? 'primary' : 'tonal'}
       onPress={shareMatch}
     />
   );

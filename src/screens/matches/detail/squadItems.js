@@ -1,26 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { PlayerListItem } from '../../../components/PlayerListItem';
+import { LinkedPlayerListItem } from '../../../components/LinkedPlayerListItem';
 import { Icon, Spinner } from '../../../components/ui';
 import { useWriteAction } from '../../../hooks/useWriteAction';
-import { Routes } from '../../../navigation/routes';
 import { api } from '../../../services/api';
 import { getAvailabilityState } from '../availabilityStates';
 import { getWriteArgs } from '../matchSelectors';
 
-/** A squad player and their availability. Remaining props go to `PlayerListItem`. */
+/** A squad player and their availability. Remaining props go to `LinkedPlayerListItem`. */
 export function SquadItem({ squadPlayer: { player, available }, isBusy, ...itemProps }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { key, icon, color } = getAvailabilityState(available);
 
   return (
-    <PlayerListItem
+    <LinkedPlayerListItem
       player={player}
       detail={t(`matches.squad.states.${key}`)}
       trailing={isBusy ? <Spinner /> : <Icon name={icon} size="lg" color={color} />}
-      onOpenProfile={() => navigation.push(Routes.PLAYER_PROFILE, { playerId: player.id })}
       {...itemProps}
     />
   );

@@ -10,13 +10,13 @@ import { getWriteArgs, isActionAllowed } from '../matchSelectors';
 export function AvailabilityNotice({ match }) {
   const { t } = useTranslation();
   const user = useSignedInUser();
-  const { available, isCaptain, squad } = match.ownSide;
+  const { available, squad } = match.ownSide;
   const canAnswer = isActionAllowed(match, MatchAction.ANSWER_AVAILABILITY);
   const isMarked = squad.some(
     ({ player, isMarkedByCaptain }) => player.id === user.id && isMarkedByCaptain,
   );
 
-  if (isCaptain || (!canAnswer && available === null)) {
+  if (!canAnswer && available === null) {
     return null;
   }
 

@@ -1,30 +1,40 @@
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { MatchStatus } from '../../../services/api';
+import { AcceptanceNotice } from './AcceptanceNotice';
 import { AvailabilityNotice } from './AvailabilityNotice';
-import { AcceptanceBanner, EndReasonBanner } from './banners';
+import { EndReasonNotice } from './EndReasonNotice';
 import { NoShowNotice } from './NoShowNotice';
 import { ProposalNotice } from './ProposalNotice';
 import { ResultNotice } from './ResultNotice';
+import { StartedNotice } from './StartedNotice';
 
 /** Says where the match stands and what it needs from the viewer. */
 export function MatchNotices({ match, isNewlyAccepted }) {
-  const { status, endReason, ownSide } = match;
-  const isScheduled = status === MatchStatus.SCHEDULED;
+  const { result, endReason, ownSide } = match;
   const hasOnlyNoShowClaim = Boolean(ownSide?.noShowClaim) && ownSide.submissions.length === 0;
 
-  if (status === MatchStatus.COMPLETED) {
-    return null;
-  }
   if (endReason) {
-    return <EndReasonBanner match={match} />;
+    return result ? null : <EndReasonNotice match={match} />;
   }
 
   return (
     <>
-      {isNewlyAccepted && <AcceptanceBanner match={match} />}
-      {ownSide?.proposal && <ProposalNotice match={match} />}
+      {isNewlyAccepted && <AcceptanceNotice match={match} />}
       {ownSide?.noShowClaim && <NoShowNotice match={match} />}
-      {!isScheduled && !hasOnlyNoShowClaim && <ResultNotice match={match} />}
-      {isScheduled && ownSide && <AvailabilityNotice match={match} />}
+      {ownSide?.proposal && <ProposalNotice match={match} />}
+      {!hasOnlyNoShowClaim && <StatusNotice match={match} />}
     </>
   );
+}
+
+function StatusNotice({ match }) {
+  const hasStarted = useCurrentTime() >= Date.parse(match.startAt);
+
+  if (match.status !== MatchStatus.SCHEDULED) {
+    return <ResultNotice match={match} />;
+  }
+  if (match.ownSide?.isCaptain) {
+    return hasStarted && <StartedNotice match={match} />;
+  }
+  return match.ownSide && <AvailabilityNotice match={match} />;
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { SubmissionTable } from '../../../components/SubmissionTable';
 import { formatDateTime } from '../../../utils/dates';
-import { findOwnSubmission, getOpponent } from '../matchSelectors';
+import { findOpponentSubmission, findOwnSubmission, getOpponent } from '../matchSelectors';
 import { DisputeDeadlineNote } from './DisputeDeadlineNote';
 import { NoticeCard } from './NoticeCard';
-import { SubmissionTable } from './SubmissionTable';
 
 function getResultStatus(match) {
   if (match.disputeReason) {
@@ -36,8 +36,24 @@ export function ResultNotice({ match }) {
       title={t(`matches.resultStatus.titles.${resultStatus}`, values)}
       message={t(`matches.resultStatus.messages.${resultStatus}`, values)}
     >
-      {match.ownSide?.submissions.length > 0 && <SubmissionTable match={match} />}
+      {match.ownSide?.submissions.length > 0 && <SubmittedResults match={match} />}
       {isDisputed && <DisputeDeadlineNote match={match} />}
     </NoticeCard>
+  );
+}
+
+function SubmittedResults({ match }) {
+  const { t } = useTranslation();
+  const { clubId: ownClubId, differingFields } = match.ownSide;
+
+  return (
+    <SubmissionTable
+      match={match}
+      submissions={[findOwnSubmission(match), findOpponentSubmission(match)].filter(Boolean)}
+      differingFields={differingFields}
+      getColumnTitle={clubId =>
+        clubId === ownClubId ? t('matches.submissions.own') : t('matches.submissions.opponent')
+      }
+    />
   );
 }

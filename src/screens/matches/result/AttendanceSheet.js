@@ -32,7 +32,9 @@ export function AttendanceSheet({ isVisible, players, selectedIds, onChange, onC
           variant="text"
           size="small"
           onPress={() => onChange(areAllSelected ? [] : players.map(({ id }) => id))}
+          style={styles.selectionButton}
         />
+        <Button label={t('common.done')} size="small" onPress={onClose} />
       </View>
       {players.map(player => (
         <PlayerListItem
@@ -44,13 +46,17 @@ export function AttendanceSheet({ isVisible, players, selectedIds, onChange, onC
           onPress={() => togglePlayer(player.id)}
         />
       ))}
-      <Button label={t('common.done')} onPress={onClose} style={styles.doneButton} />
     </Sheet>
   );
 }
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    toolbar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-    doneButton: { marginTop: spacing.md },
+    toolbar: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.lg,
+    },
+    selectionButton: { marginLeft: 'auto' },
   });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { PlayerListItem } from '../../components/PlayerListItem';
-import { Routes } from '../../navigation/routes';
+import { Routes } from '../navigation/routes';
+import { PlayerListItem } from './PlayerListItem';
 
 /** A `PlayerListItem` that opens the player's profile. */
-export function ClubPlayerListItem({ player, ...itemProps }) {
+export function LinkedPlayerListItem({ player, ...itemProps }) {
   const navigation = useNavigation();
 
   return (
