@@ -77,7 +77,6 @@ export function createMatch(overrides) {
     awayClubId: OPPONENT.id,
     venueLat: 18.4897,
     venueLng: 73.8203,
-    venueLocality: 'Karve Nagar, Pune',
     freeCancellationEndsAt: '2027-01-16T01:30:00Z',
     resultDueAt: '2027-01-17T03:30:00Z',
     nextTransitionAt: '2027-01-17T03:30:00Z',

@@ -9,7 +9,6 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_blocked_user_ids
 from tappa.clubs.opponents import can_arrange_match
-from tappa.core.geography import Point
 from tappa.matches.actions import MatchAction, list_match_actions
 from tappa.matches.filters import IS_COMPLETED
 from tappa.matches.models import Appearance, Match, TrustScoreChange
@@ -20,7 +19,6 @@ from tappa.matches.state import MatchState, get_match_state
 from tappa.matches.statuses import MatchStatus
 from tappa.matches.summaries import load_match_summaries
 from tappa.matches.terms import FREE_CANCELLATION_NOTICE
-from tappa.places.service import list_nearest_localities
 from tappa.users.models import User
 from tappa.users.summaries import build_player_summary
 
@@ -42,7 +40,6 @@ async def get_match_detail(
 
     return MatchResponse(
         **match.model_dump() | dict(summaries[match_id]),
-        venue_locality=await _find_venue_locality(session, match),
         free_cancellation_ends_at=match.start_at - FREE_CANCELLATION_NOTICE,
         dispute_reason=state.dispute_reason,
         head_to_head=await _get_head_to_head(session, match),
@@ -63,12 +60,6 @@ async def _list_allowed_actions(
     if MatchAction.REMATCH in actions and not await can_arrange_match(session, *club_ids):
         actions.remove(MatchAction.REMATCH)
     return actions
-
-
-async def _find_venue_locality(session: AsyncSession, match: Match) -> str | None:
-    venue = Point(match.venue_lat, match.venue_lng)
-    localities = await list_nearest_localities(session, venue, limit=1)
-    return localities[0].label if localities else None
 
 
 async def _get_head_to_head(session: AsyncSession, match: Match) -> HeadToHead:

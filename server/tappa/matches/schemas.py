@@ -97,7 +97,6 @@ class MatchResponse(MatchSummary):
     away_club_id: UUID
     venue_lat: float
     venue_lng: float
-    venue_locality: str | None
     free_cancellation_ends_at: datetime = Field(
         description="From this time on, cancelling counts as a no-show."
     )
