@@ -9,11 +9,8 @@ async function blockFromDiscover(app, name) {
   await app.tapButton(name);
   await app.tapButton('More options');
   await app.tapDialogButton('Block');
-  await app.page
-    .getByRole('dialog')
-    .filter({ hasText: 'You won’t see each other' })
-    .locator(app.getButton('Block'))
-    .tap();
+  const confirmation = app.getByRole('dialog').filter({ hasText: 'You won’t see each other' });
+  await confirmation.getByRole('button', { name: 'Block' }).tap();
   await app.getByRole('heading', 'Discover').waitFor();
 }
 

@@ -18,9 +18,11 @@ test('a new captain and a club nearby agree a match', async ({ openApp, opponent
   await test.step('the captain signs up, creates a club and posts a challenge', async () => {
     await signUp(captainApp, 'Sameer Kulkarni');
     await submitNewClub(captainApp, 'Kothrud Kings');
+    await captainApp.getByRole('heading', 'Kothrud Kings').waitFor();
     await captainApp.tapButton('Back');
     await captainApp.tapButton('Post challenge');
     await submitChallengeForm(captainApp, { overs: '20', entryFee: '500' });
+    await captainApp.getText('Clubs nearby can see this').waitFor();
     await captainApp.tapButton('Back');
   });
 

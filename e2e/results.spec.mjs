@@ -39,8 +39,8 @@ test('agreeing results complete the match and update both clubs', async ({
   await app.tapButton('Confirm result');
 
   await expect(app.getText('Confirmed by both captains')).toBeVisible();
-  await expect(app.page.getByLabel('Riverside XI · 81 · −3')).toBeVisible();
-  await expect(app.page.getByLabel('Baner Blasters · 71 · +7')).toBeVisible();
+  await expect(app.getByLabel('Riverside XI · 81 · −3')).toBeVisible();
+  await expect(app.getByLabel('Baner Blasters · 71 · +7')).toBeVisible();
   await app.tapButton('Riverside XI, 120 for 8');
   await expect(app.getText(/3\s*Won\s*1\s*Lost/)).toBeVisible();
   await app.tapButton('Back');
@@ -65,6 +65,7 @@ test('results with different winners go to the moderation queue', async ({
   await moderatorApp.tapButton('Settings');
   await moderatorApp.tapButton(/^Moderation/);
   await moderatorApp.selectTab(/^Disputes/);
-  await expect(moderatorApp.getText('Riverside XI vs Baner Blasters')).toBeVisible();
+  await expect(moderatorApp.getText('Sent by Riverside XI')).toBeVisible();
+  await expect(moderatorApp.getText('Sent by Baner Blasters')).toBeVisible();
   await expect(moderatorApp.getText('Results differ')).toBeVisible();
 });

@@ -14,6 +14,10 @@ export class AppPage {
     return this.getByRole('button', name);
   }
 
+  getByLabel(label) {
+    return this.page.getByLabel(label, { exact: true });
+  }
+
   /** Skips the screens behind the current one, which stay mounted. */
   getText(text) {
     const accessibleElements = this.page.locator(':not([aria-hidden="true"] *)');
@@ -25,7 +29,7 @@ export class AppPage {
   }
 
   tapDialogButton(name) {
-    return this.page.getByRole('dialog').locator(this.getButton(name)).tap();
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).tap();
   }
 
   selectTab(name) {

@@ -60,6 +60,7 @@ export async function acceptChallenge(app) {
 
 export async function openDiscover(app, segment) {
   await app.selectTab('Discover');
+  await app.getByRole('heading', 'Discover').waitFor();
   await app.selectTab(segment);
 }
 
