@@ -35,7 +35,10 @@ export function createReview({ content = createReportedContent(), ...overrides }
 }
 
 /** Each club names itself as the winner, and they disagree on the away side's runs. */
-export function createDispute({ match = createMatchSummary({ status: 'disputed' }), ...overrides } = {}) {
+export function createDispute({
+  match = createMatchSummary({ status: 'disputed' }),
+  ...overrides
+} = {}) {
   const { homeClub, awayClub } = match;
   const scores = { homeRuns: 164, homeWickets: 6, awayWickets: 9 };
 

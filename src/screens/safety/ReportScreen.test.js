@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createErrorResponse, createNetworkError, mockRoute, renderScreen } from '../../../dev/testing';
+import {
+  createErrorResponse,
+  createNetworkError,
+  mockRoute,
+  renderScreen,
+} from '../../../dev/testing';
 import { ReportScreen } from './ReportScreen';
 
 const target = { targetType: 'club', targetId: 'b1946ac9-2a5c-4c7e-9f0e-3d1f5a7c8e21' };
@@ -8,7 +13,10 @@ const target = { targetType: 'club', targetId: 'b1946ac9-2a5c-4c7e-9f0e-3d1f5a7c
 const getSubmitButton = () => screen.getByRole('button', { name: 'Send report' });
 
 function renderReport(options) {
-  return renderScreen(ReportScreen, { params: { ...target, targetName: 'Prime Punters' }, ...options });
+  return renderScreen(ReportScreen, {
+    params: { ...target, targetName: 'Prime Punters' },
+    ...options,
+  });
 }
 
 async function fillReport(user) {

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createClubSummary, createCurrentUser, createNetworkError, createPlayerSummary, mockRoute, renderScreen } from '../../../dev/testing';
+import {
+  createClubSummary,
+  createCurrentUser,
+  createNetworkError,
+  createPlayerSummary,
+  mockRoute,
+  renderScreen,
+} from '../../../dev/testing';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 const findField = () => screen.findByLabelText('Type DELETE to confirm');

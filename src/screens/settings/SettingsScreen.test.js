@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
-import { createCurrentUser, createNetworkError, createPage, getCurrentRoute, renderScreen } from '../../../dev/testing';
+import {
+  createCurrentUser,
+  createNetworkError,
+  createPage,
+  getCurrentRoute,
+  renderScreen,
+} from '../../../dev/testing';
 import { Routes } from '../../navigation/routes';
 import { selectPreferences } from '../../store/preferencesSlice';
 import { SettingsScreen } from './SettingsScreen';
@@ -39,7 +45,9 @@ it('shows a moderator the number of queued items', async () => {
 });
 
 it('shows the number of blocked people', async () => {
-  await renderScreen(SettingsScreen, { api: { 'GET /blocks': createPage([{ id: 'a' }, { id: 'b' }]) } });
+  await renderScreen(SettingsScreen, {
+    api: { 'GET /blocks': createPage([{ id: 'a' }, { id: 'b' }]) },
+  });
 
   expect(await findButton(/Blocked people.*2/)).toBeOnTheScreen();
 });
@@ -109,17 +117,23 @@ it.each([
 
 it('shares the account export as a JSON file', async () => {
   const data = { termsVersion: '2027-01-09' };
-  const { user, services } = await renderScreen(SettingsScreen, { api: { 'GET /me/export': data } });
+  const { user, services } = await renderScreen(SettingsScreen, {
+    api: { 'GET /me/export': data },
+  });
 
   await user.press(await findButton(/Download my data/));
 
   await waitFor(() =>
-    expect(services.share.getShares()).toEqual([{ type: 'json', fileName: 'tappa-data.json', data }]),
+    expect(services.share.getShares()).toEqual([
+      { type: 'json', fileName: 'tappa-data.json', data },
+    ]),
   );
 });
 
 it('reports a failed export', async () => {
-  const { user } = await renderScreen(SettingsScreen, { api: { 'GET /me/export': createNetworkError() } });
+  const { user } = await renderScreen(SettingsScreen, {
+    api: { 'GET /me/export': createNetworkError() },
+  });
 
   await user.press(await findButton(/Download my data/));
 

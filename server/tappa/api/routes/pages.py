@@ -12,7 +12,13 @@ from tappa.pages.policies import POLICY_VALUES
 STATIC_DIRECTORY = Path(pages.__file__).parent / "static"
 STATIC_HEADERS = {"Cache-Control": "public, max-age=604800"}
 
-StaticFileName = Literal["archivo-400.woff2", "archivo-800.woff2", "ball.svg", "link-preview.jpg"]
+StaticFileName = Literal[
+    "archivo-400.woff2",
+    "archivo-800.woff2",
+    "ball.svg",
+    "link-preview.jpg",
+    "noto-sans-devanagari-700.woff2",
+]
 
 router = create_page_router()
 

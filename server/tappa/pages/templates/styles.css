@@ -1,5 +1,9 @@
 @font-face { font-family: Archivo; font-weight: 400; font-display: swap; src: url(/static/archivo-400.woff2); }
 @font-face { font-family: Archivo; font-weight: 800; font-display: swap; src: url(/static/archivo-800.woff2); }
+@font-face {
+  font-family: "Noto Sans Devanagari"; font-weight: 700; font-display: swap;
+  src: url(/static/noto-sans-devanagari-700.woff2); unicode-range: U+900-97F, U+200C-200D;
+}
 
 :root {
   color-scheme: light dark;
@@ -22,7 +26,7 @@
 body {
   display: flex; flex-direction: column; min-height: 100vh; overflow-wrap: anywhere;
   background: var(--background); color: var(--on-surface-variant);
-  font: 1rem/1.5 Archivo, system-ui, sans-serif;
+  font: 1rem/1.5 Archivo, "Noto Sans Devanagari", system-ui, sans-serif;
 }
 h1 { font-size: 1.75rem; line-height: 1.2; }
 h2 { font-size: 1.125rem; line-height: 1.33; }
@@ -80,7 +84,7 @@ header p { color: var(--on-hero-muted); }
 form { display: grid; gap: 12px; }
 label { margin-bottom: -6px; font-size: .8125rem; font-weight: 800; }
 input {
-  width: 100%; min-height: 52px; padding: 0 14px; border: 2px solid transparent; border-radius: 12px;
+  width: 100%; min-height: 52px; padding: 0 14px; border: 2px solid var(--outline); border-radius: 12px;
   background: var(--surface-variant); color: var(--on-surface); font: inherit; font-size: 1.125rem;
 }
 input:focus { border-color: var(--primary); outline: 0; }
