@@ -39,6 +39,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 30_000,
+  // The default leaves one core unused, which on two cores runs the suite in a single process.
+  maxWorkers: '100%',
   projects: [
     createProject('android', ['**/*.test.js']),
     // Only the native adapters and the whole-app flows run on both platforms.

@@ -16,9 +16,6 @@ export function createFakeImagePicker() {
   return {
     pickImage: async () => result,
 
-    setImage(dataUri) {
-      result = { status: ImagePickerStatus.PICKED, image: createImage(dataUri) };
-    },
     setFailure(status) {
       result = { status };
     },

@@ -22,6 +22,11 @@ export function createPlace(overrides) {
   };
 }
 
+/** A response of `GET /places/nearest` with `places` 1 km apart. */
+export function createNearestPage(places = [createPlace()]) {
+  return createPage(places.map((place, index) => ({ place, distanceKm: index + 1 })));
+}
+
 export function createPlayerSummary(overrides) {
   return {
     id: randomUUID(),

@@ -1,14 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { Routes } from '../../src/navigation/routes';
+import { PlaceMapScreen } from '../../src/screens/places/PlaceMapScreen';
+import { PlacePickerScreen } from '../../src/screens/places/PlacePickerScreen';
 import { createPage, createPlace } from './factories';
 import { mockRoute } from './mockServer';
 
-/** A response of `GET /places/nearest` with `places` 1 km apart. */
-export function createNearestPage(places = [createPlace()]) {
-  return createPage(places.map((place, index) => ({ place, distanceKm: index + 1 })));
-}
+export const PLACE_SCREENS = {
+  [Routes.PLACE_PICKER]: PlacePickerScreen,
+  [Routes.PLACE_MAP]: PlaceMapScreen,
+};
 
-/** Opens the place field named `fieldLabel` and presses `place`. Render with `placeScreens`. */
+/** Opens the field named `fieldLabel` and presses `place`. Render with `PLACE_SCREENS`. */
 export async function pickLocality(user, fieldLabel, place = createPlace()) {
   mockRoute('GET /places', createPage([place]));
   await user.press(await screen.findByRole('button', { name: fieldLabel }));

@@ -12,13 +12,13 @@ import { Card, ThemedText } from './ui';
  * @param {object} [props.club] The club to show; by default the one that posted `challenge`.
  * @param {React.ReactNode} [props.badge] Replaces the trust badge.
  */
-export function ChallengeCard({ challenge, club = challenge.fromClub, badge, onPress, style }) {
+export function ChallengeCard({ challenge, club = challenge.fromClub, badge, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const venue = joinDetails(challenge.venueName, formatDistance(challenge.distanceKm));
 
   return (
-    <Card onPress={onPress} style={[styles.card, style]}>
+    <Card onPress={onPress} style={styles.card}>
       <ClubCardHeader club={club} subtitle={venue} badge={badge} />
       <View style={styles.terms}>
         <Term label={formatDate(challenge.startAt)} value={formatTime(challenge.startAt)} />

@@ -6,7 +6,8 @@ import { Routes } from '../navigation/routes';
 import { RestrictionNote } from './form';
 import { Button } from './ui';
 
-export function PostChallengeButton({ variant }) {
+/** Opens Post challenge with the route's `params`. Remaining props go to `Button`. */
+export function PostChallengeButton({ params, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -14,8 +15,8 @@ export function PostChallengeButton({ variant }) {
     <RestrictedButton
       label={t('createActions.postChallenge')}
       icon="cricket"
-      variant={variant}
-      onPress={() => navigation.navigate(Routes.POST_CHALLENGE, {})}
+      onPress={() => navigation.navigate(Routes.POST_CHALLENGE, params)}
+      {...buttonProps}
     />
   );
 }

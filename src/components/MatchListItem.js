@@ -1,5 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Routes } from '../navigation/routes';
+import { MatchStatus } from '../services/api';
 import { formatShortDate, formatTime } from '../utils/dates';
 import { joinDetails } from '../utils/formatters';
 import { formatScoreline, getMatchOutcome, getMatchSides } from '../utils/matches';
@@ -11,14 +14,14 @@ function formatMatchSummary(t, match, clubId) {
   if (match.result) {
     return formatScoreline(match, clubId);
   }
-  if (match.status === 'scheduled') {
+  if (match.status === MatchStatus.SCHEDULED) {
     return joinDetails(formatTime(match.startAt), match.venueName);
   }
   return t(`cricket.matchStatuses.${match.status}`);
 }
 
 /**
- * A match from the side of `clubId`. Remaining props go to `ListItem`.
+ * A row that opens `match`, described from the side of `clubId`. Remaining props go to `ListItem`.
  *
  * @param {object} props
  * @param {'date' | 'logo'} [props.variant] Leads with the date or with the opponent's logo.
@@ -32,9 +35,10 @@ export function MatchListItem({
   ...itemProps
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { club, opponent } = getMatchSides(match, clubId);
   const outcome = match.result ? getMatchOutcome(match.result, club.id) : 'undecided';
-  const dateCaption = match.status === 'scheduled' ? 'weekday' : 'month';
+  const dateCaption = match.status === MatchStatus.SCHEDULED ? 'weekday' : 'month';
 
   return (
     <ListItem
@@ -51,6 +55,7 @@ export function MatchListItem({
         variant === 'logo' && formatShortDate(match.startAt),
         isClubNamed && t('cricket.forClub', { club: club.name }),
       )}
+      onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId: match.id })}
       {...itemProps}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { latinFonts, useStyles } from '../theme';
 import { BallGraphic, ThemedText } from './ui';
 
-const BRAND_NAME = 'Tappa';
+const WORDMARK_TEXT = 'Tappa';
 const BALL_SIZE = 22;
 const LETTER_SPACING = -1;
 
@@ -14,7 +14,7 @@ export function TappaWordmark() {
     <View style={styles.wordmark}>
       <BallGraphic size={BALL_SIZE} />
       <ThemedText role="heading" variant="tabTitle" allowFontScaling={false} style={styles.name}>
-        {BRAND_NAME}
+        {WORDMARK_TEXT}
       </ThemedText>
     </View>
   );

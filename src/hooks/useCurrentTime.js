@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 
 const DEFAULT_INTERVAL_MS = 30_000;
 
@@ -10,11 +11,11 @@ export function useCurrentTime(intervalMs = DEFAULT_INTERVAL_MS) {
   useEffect(() => {
     const updateTime = () => setCurrentTime(Date.now());
     const intervalId = setInterval(updateTime, intervalMs);
-    const subscription = AppState.addEventListener('change', updateTime);
+    const unsubscribeFromForeground = subscribeToForeground(updateTime);
 
     return () => {
       clearInterval(intervalId);
-      subscription.remove();
+      unsubscribeFromForeground();
     };
   }, [intervalMs]);
 

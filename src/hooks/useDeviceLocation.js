@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
 import { readDeviceLocation, selectDeviceLocation } from '../store/deviceLocationSlice';
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 import { useServices } from './useServices';
 
 /**
@@ -25,12 +25,7 @@ export function useDeviceLocation() {
     if (getLocationState().status === null) {
       readUnlessPending();
     }
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        readUnlessPending();
-      }
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(readUnlessPending);
   }, [location, store]);
 
   async function requestPosition() {

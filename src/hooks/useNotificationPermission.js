@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { PermissionStatus } from '../services/statuses';
 import { markTagsStale } from '../store/staleTagsSlice';
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 import { useServices } from './useServices';
 
 /**
@@ -18,8 +18,7 @@ export function useNotificationPermission() {
   useEffect(() => {
     const updateStatus = () => localNotifications.getPermissionStatus().then(setStatus);
     updateStatus();
-    const subscription = AppState.addEventListener('change', updateStatus);
-    return () => subscription.remove();
+    return subscribeToForeground(updateStatus);
   }, [localNotifications]);
 
   async function requestPermission() {

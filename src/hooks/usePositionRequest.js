@@ -3,37 +3,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LocationStatus } from '../services/statuses';
-import { useConfirmation } from './useConfirmation';
 import { useDeviceLocation } from './useDeviceLocation';
 import { useFeedback } from './useFeedback';
-import { useServices } from './useServices';
+import { useSystemSettingsPrompt } from './useSystemSettingsPrompt';
 
 /** Backs a "Use my current location" control: `run` calls `onPosition` or explains the failure. */
 export function usePositionRequest(onPosition) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { links } = useServices();
   const { showError } = useFeedback();
-  const requestConfirmation = useConfirmation();
+  const offerSystemSettings = useSystemSettingsPrompt();
   const { requestPosition } = useDeviceLocation();
   const [isBusy, setIsBusy] = useState(false);
-
-  async function offerSystemSettings() {
-    const isConfirmed = await requestConfirmation({
-      title: t('places.locationBlocked.title'),
-      message: t('places.locationBlocked.message'),
-      confirmLabel: t('places.locationBlocked.openSettings'),
-    });
-    if (isConfirmed) {
-      await links.openSettings();
-    }
-  }
 
   async function handleResult({ status, position }) {
     if (position) {
       await onPosition(position);
     } else if (status === LocationStatus.BLOCKED) {
-      await offerSystemSettings();
+      await offerSystemSettings({
+        title: t('places.locationBlocked.title'),
+        message: t('places.locationBlocked.message'),
+        confirmLabel: t('places.locationBlocked.openSettings'),
+      });
     } else {
       showError(t(`places.locationFailures.${status}`));
     }

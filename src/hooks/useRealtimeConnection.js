@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { API_URL } from '../config';
 import { createRealtimeClient, listEventTags } from '../services/realtime';
 import { selectToken } from '../store/sessionSlice';
 import { markTagsStale } from '../store/staleTagsSlice';
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 import { useServices } from './useServices';
 
 const REALTIME_URL = `${API_URL.replace(/^http/, 'ws')}/realtime`;
@@ -19,15 +19,11 @@ function subscribeToResumption(connectivity, onResume) {
     }
     wasOnline = isOnline;
   });
-  const appStateSubscription = AppState.addEventListener('change', appState => {
-    if (appState === 'active') {
-      onResume();
-    }
-  });
+  const unsubscribeFromForeground = subscribeToForeground(onResume);
 
   return () => {
     unsubscribeFromConnectivity();
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
   };
 }
 

@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { createFakeServices } from '../../dev/fakes';
-import { createPlace, enterForeground, renderScreen } from '../../dev/testing';
-import { createNearestPage } from '../../dev/testing/placePicker';
+import { createNearestPage, createPlace, enterForeground, renderScreen } from '../../dev/testing';
 import { LocationStatus, PermissionStatus } from '../services/statuses';
 import { useSearchCenter } from './useSearchCenter';
 

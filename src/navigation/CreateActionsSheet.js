@@ -23,7 +23,7 @@ function useCreateActions({ isCaptain, onInvitePlayers }) {
       label: t('createActions.postChallenge'),
       description: t('createActions.postChallengeHint'),
       icon: 'cricket',
-      onPress: () => navigation.navigate(Routes.POST_CHALLENGE, {}),
+      onPress: () => navigation.navigate(Routes.POST_CHALLENGE),
     },
     {
       label: t('createActions.invitePlayers'),
@@ -43,7 +43,7 @@ function useCreateActions({ isCaptain, onInvitePlayers }) {
       label: t('createActions.joinWithCode'),
       description: t('createActions.joinWithCodeHint'),
       icon: 'ticket-confirmation-outline',
-      onPress: () => navigation.navigate(Routes.JOIN_CLUB, {}),
+      onPress: () => navigation.navigate(Routes.JOIN_CLUB),
     },
   ];
   const actions = isCaptain

@@ -1,10 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 
-import { discoverScreens } from '../screens/discover';
-import { homeScreens } from '../screens/home';
-import { leaderboardScreens } from '../screens/leaderboards';
-import { NotificationManager, notificationScreens } from '../screens/notifications';
+import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { LeaderboardsScreen } from '../screens/leaderboards/LeaderboardsScreen';
+import { NotificationManager } from '../screens/notifications/NotificationManager';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { useGetUnreadCountQuery } from '../services/api';
 import { CreateActionsSheet } from './CreateActionsSheet';
 import { usePendingRoute } from './deepLinks';
@@ -13,12 +14,6 @@ import { Routes } from './routes';
 
 const Tabs = createBottomTabNavigator();
 
-const TAB_SCREENS = {
-  ...homeScreens,
-  ...discoverScreens,
-  ...leaderboardScreens,
-  ...notificationScreens,
-};
 const SCREEN_OPTIONS = { headerShown: false };
 
 const selectUnreadCount = ({ data }) => ({ unreadCount: data?.unreadCount });
@@ -28,8 +23,6 @@ export function MainTabs({ navigation }) {
   const { unreadCount } = useGetUnreadCountQuery(undefined, {
     selectFromResult: selectUnreadCount,
   });
-  const badges = { [Routes.NOTIFICATIONS]: unreadCount };
-
   usePendingRoute(navigation);
 
   return (
@@ -40,14 +33,14 @@ export function MainTabs({ navigation }) {
           <FloatingTabBar {...tabBarProps} onCreatePress={() => setIsCreateSheetVisible(true)} />
         )}
       >
-        {Object.entries(TAB_SCREENS).map(([name, component]) => (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={{ tabBarBadge: badges[name] }}
-          />
-        ))}
+        <Tabs.Screen name={Routes.HOME} component={HomeScreen} />
+        <Tabs.Screen name={Routes.DISCOVER} component={DiscoverScreen} />
+        <Tabs.Screen name={Routes.LEADERBOARDS} component={LeaderboardsScreen} />
+        <Tabs.Screen
+          name={Routes.NOTIFICATIONS}
+          component={NotificationsScreen}
+          options={{ tabBarBadge: unreadCount }}
+        />
       </Tabs.Navigator>
       <CreateActionsSheet
         isVisible={isCreateSheetVisible}

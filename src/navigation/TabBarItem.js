@@ -5,7 +5,7 @@ import { Icon, ScalingPressable, ThemedText } from '../components/ui';
 import { useStyles } from '../theme';
 import { Routes } from './routes';
 
-const TABS = {
+const TAB_OPTIONS = {
   [Routes.HOME]: { labelKey: 'tabBar.home', icon: 'home-variant' },
   [Routes.DISCOVER]: { labelKey: 'tabBar.discover', icon: 'compass' },
   [Routes.LEADERBOARDS]: { labelKey: 'tabBar.leaderboards', icon: 'trophy' },
@@ -20,7 +20,7 @@ const INDICATOR_HEIGHT = 30;
 export function TabBarItem({ routeName, badge, isSelected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { labelKey, icon } = TABS[routeName];
+  const { labelKey, icon } = TAB_OPTIONS[routeName];
   const label = t(labelKey);
   const color = isSelected ? 'primary' : 'onSurfaceMuted';
 

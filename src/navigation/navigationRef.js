@@ -1,4 +1,4 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 
-/** Navigates from code that is outside every screen. */
+/** Gives tests and the preview access to the navigation state. Screens use `useNavigation`. */
 export const navigationRef = createNavigationContainerRef();

@@ -46,3 +46,10 @@ export const Routes = Object.freeze({
   MODERATION_QUEUE: 'ModerationQueue',
   MODERATION_LOG: 'ModerationLog',
 });
+
+/** The values of the `segment` param of `Routes.DISCOVER`. */
+export const DiscoverSegment = Object.freeze({
+  PLAYERS: 'players',
+  CLUBS: 'clubs',
+  CHALLENGES: 'challenges',
+});

@@ -8,6 +8,9 @@ import { preferencesSlice } from './preferencesSlice';
 // `session` or `preferences` also needs a conversion in `migrateState`.
 const STORAGE_VERSION = 1;
 
+// The offline cache is serialized once for a burst of responses.
+const PERSIST_DEBOUNCE_MS = 50;
+
 const TOKEN_KEY = 'token';
 const PERSISTED_KEYS = [
   TOKEN_KEY,
@@ -63,6 +66,7 @@ function migrateState(storedState) {
 export function createPersistenceEnhancer(services) {
   return rememberEnhancer(createStorageDriver(services), PERSISTED_KEYS, {
     prefix: '',
+    persistDebounce: PERSIST_DEBOUNCE_MS,
     serialize: serializeValue,
     unserialize: parseValue,
     migrate: migrateState,

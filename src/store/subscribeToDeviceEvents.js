@@ -1,16 +1,12 @@
 import { setupListeners } from '@reduxjs/toolkit/query';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '../utils/subscribeToForeground';
 import { reportConnectivity, selectIsReportedOnline } from './connectivitySlice';
 
 /** Tracks connectivity and refetches on reconnect and foreground. Returns the unsubscribe function. */
 export function subscribeToDeviceEvents(store, connectivity) {
   return setupListeners(store.dispatch, (dispatch, { onFocus, onOnline }) => {
-    const appStateSubscription = AppState.addEventListener('change', appState => {
-      if (appState === 'active') {
-        dispatch(onFocus());
-      }
-    });
+    const unsubscribeFromForeground = subscribeToForeground(() => dispatch(onFocus()));
     const unsubscribeFromConnectivity = connectivity.subscribe(isOnline => {
       const wasOnline = selectIsReportedOnline(store.getState());
       dispatch(reportConnectivity(isOnline));
@@ -20,7 +16,7 @@ export function subscribeToDeviceEvents(store, connectivity) {
     });
 
     return () => {
-      appStateSubscription.remove();
+      unsubscribeFromForeground();
       unsubscribeFromConnectivity();
     };
   });

@@ -6,6 +6,7 @@ describe('parseWholeNumber', () => {
     [' 20 ', 20],
     ['1,500', 1500],
     ['₹1500', 1500],
+    ['१५००', 1500],
     ['₹ 1,00,000', 100_000],
   ])('reads %j as %d', (text, expected) => {
     expect(parseWholeNumber(text)).toBe(expected);

@@ -24,7 +24,6 @@ export function ConfirmationProvider({ children }) {
       {request && (
         <ConfirmationDialog
           {...request.dialogProps}
-          isVisible
           onConfirm={() => closeDialog(true)}
           onCancel={() => closeDialog(false)}
         />

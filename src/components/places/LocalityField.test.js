@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createNetworkError, createPlace } from '../../../dev/testing';
-import { createNearestPage } from '../../../dev/testing/placePicker';
+import { createNearestPage, createNetworkError, createPlace } from '../../../dev/testing';
 import { renderPlaceField } from '../../../dev/testing/renderPlaceField';
 import { LocationStatus, PermissionStatus } from '../../services/statuses';
 import { LocalityField } from './LocalityField';

@@ -7,7 +7,7 @@ import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { LocationStatus } from '../../services/statuses';
 import { Banner } from '../ui';
 
-/** Says why the home locality replaces the device position, and offers the remedy. */
+/** Says why the home locality replaces the device position, with the action that fixes the cause. */
 export function LocationBanner({ style }) {
   const { t } = useTranslation();
   const { links } = useServices();

@@ -32,12 +32,12 @@ export function BallShape({ cx, cy, radius, color = 'red' }) {
   );
 }
 
-export function BallGraphic({ size, color }) {
+export function BallGraphic({ size }) {
   const radius = size / 2;
 
   return (
     <Svg aria-hidden width={size} height={size}>
-      <BallShape cx={radius} cy={radius} radius={radius} color={color} />
+      <BallShape cx={radius} cy={radius} radius={radius} />
     </Svg>
   );
 }

@@ -41,13 +41,13 @@ export function Celebration() {
   return (
     <View aria-hidden testID="celebration" style={[StyleSheet.absoluteFill, styles.overlay]}>
       {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
-        <Particle key={index} index={index} progress={progress} />
+        <ConfettiParticle key={index} index={index} progress={progress} />
       ))}
     </View>
   );
 }
 
-function Particle({ index, progress }) {
+function ConfettiParticle({ index, progress }) {
   const { colors } = useTheme();
   const kind = PARTICLE_KINDS[index % PARTICLE_KINDS.length];
   const angle = index * GOLDEN_ANGLE_RADIANS;

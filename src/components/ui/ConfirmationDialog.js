@@ -8,13 +8,11 @@ import { ThemedText } from './ThemedText';
 
 /** Asks before a destructive or binding action. `children` go below `message`. */
 export function ConfirmationDialog({
-  isVisible,
   title,
   message,
   confirmLabel,
   cancelLabel,
   isDestructive = false,
-  isBusy = false,
   onConfirm,
   onCancel,
   children,
@@ -25,8 +23,7 @@ export function ConfirmationDialog({
   return (
     <Portal>
       <Modal
-        visible={isVisible}
-        dismissable={!isBusy}
+        visible
         onDismiss={onCancel}
         overlayAccessibilityLabel={t('common.close')}
         contentContainerStyle={styles.container}
@@ -42,13 +39,13 @@ export function ConfirmationDialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-            isBusy={isBusy}
+
             onPress={onConfirm}
           />
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="outline"
-            disabled={isBusy}
+
             onPress={onCancel}
           />
         </View>

@@ -13,7 +13,6 @@ export function IconButton({
   label,
   variant = 'plain',
   color = 'onSurface',
-  disabled,
   onPress,
   style,
 }) {
@@ -26,7 +25,7 @@ export function IconButton({
       iconColor={colors[color]}
       size={iconSizes.lg}
       accessibilityLabel={label}
-      disabled={disabled}
+
       onPress={onPress}
       style={[styles.button, styles[variant], style]}
     />

@@ -9,24 +9,13 @@ import { ThemedText } from './ThemedText';
 
 const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
 
-// A screen opened by a link can be the only route in its stack.
-function navigateBack(navigation) {
-  if (navigation.canGoBack()) {
-    navigation.goBack();
-  } else {
-    const [firstRouteName] = navigation.getState().routeNames;
-    navigation.reset({ routes: [{ name: firstRouteName }] });
-  }
-}
-
 /**
  * @param {object} props
  * @param {'back' | 'close'} [props.variant]
- * @param {() => void} [props.onBack] Replaces the default navigation.
  * @param {React.ReactNode} [props.actions] Icon buttons.
  * @param {React.ReactNode} [props.trailing] A button or chip, aligned with the screen margin.
  */
-export function NavigationHeader({ title, variant = 'back', onBack, actions, trailing }) {
+export function NavigationHeader({ title, variant = 'back', actions, trailing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -37,7 +26,7 @@ export function NavigationHeader({ title, variant = 'back', onBack, actions, tra
       <IconButton
         icon={LEADING_ICONS[variant]}
         label={variant === 'close' ? t('common.close') : t('common.back')}
-        onPress={onBack ?? (() => navigateBack(navigation))}
+        onPress={() => navigation.goBack()}
       />
       <View style={styles.title}>
         {title && (

@@ -7,7 +7,7 @@ import { ListItem } from './ListItem';
 import { useSelectionHandler } from './useSelectionHandler';
 
 /** A card whose whole surface toggles `value`. */
-export function SwitchField({ label, description, value, onChange, disabled = false }) {
+export function SwitchField({ label, description, value, onChange }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const handleChange = useSelectionHandler(onChange);
@@ -20,13 +20,13 @@ export function SwitchField({ label, description, value, onChange, disabled = fa
         aria-checked={value}
         title={label}
         subtitle={description}
-        disabled={disabled}
+
         onPress={() => handleChange(!value)}
         trailing={
           <View aria-hidden style={styles.indicator}>
             <Switch
               value={value}
-              disabled={disabled}
+
               color={colors.switchThumb}
               thumbColor={colors.switchThumb}
               trackColor={{ true: colors.primary, false: colors.onSurfaceMuted }}

@@ -50,3 +50,4 @@ export { TextField } from './TextField';
 export { TextSpan, ThemedText } from './ThemedText';
 export { Toast } from './Toast';
 export { TAB_BAR_HEIGHT, useTabBarInset, useTabBarOffset } from './tabBarLayout';
+export { useSelectionHandler } from './useSelectionHandler';

@@ -9,14 +9,15 @@ import {
 import { Routes } from '../../navigation/routes';
 import { endSession, SignOutReason } from '../../store/sessionSlice';
 import { PRIVACY_URL, TERMS_URL } from '../../utils/links';
-import { authScreens } from '.';
 import { SignInScreen } from './SignInScreen';
+import { VerifyCodeScreen } from './VerifyCodeScreen';
 
 const REQUEST_ROUTE = 'POST /auth/request-code';
 const CODE_RESPONSE = { phone: '+919800000012', resendAfterSeconds: 30 };
 
 function renderSignIn(options) {
-  return renderScreen(SignInScreen, { currentUser: null, screens: authScreens, ...options });
+  const screens = { [Routes.SIGN_IN]: SignInScreen, [Routes.VERIFY_CODE]: VerifyCodeScreen };
+  return renderScreen(SignInScreen, { currentUser: null, screens, ...options });
 }
 
 async function submitPhone(user, text) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ChallengeCard } from '../../components/ChallengeCard';
+import { PostChallengeButton } from '../../components/CreateButtons';
 import { PagedList } from '../../components/query';
 import { ActionBar, EmptyView, NavigationHeader, Screen, SegmentedTabs } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
@@ -12,7 +13,6 @@ import { api, ChallengeState } from '../../services/api';
 import { useStyles } from '../../theme';
 import { CaptainsOnlyView } from './CaptainsOnlyView';
 import { ChallengeStatusBadge } from './ChallengeStatusBadge';
-import { PostChallengeButton } from './PostChallengeButton';
 
 /** Returns the opponent, or the user's own club while the challenge is open to all. */
 function getDisplayedClub({ fromClub, toClub }, captainedClubs) {
@@ -33,7 +33,7 @@ export function MyChallengesScreen({ navigation }) {
             onOpen={({ id }) => navigation.navigate(Routes.CHALLENGE_DETAIL, { challengeId: id })}
           />
           <ActionBar>
-            <PostChallengeButton label={t('challenges.post.submit')} />
+            <PostChallengeButton />
           </ActionBar>
         </>
       ) : (

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createClubSummary, createPage, renderScreen } from '../../../dev/testing';
 import { createCaptainUser } from '../../../dev/testing/challengeFactories';
-import { challengeScreens } from '.';
+import { Routes } from '../../navigation/routes';
+import { OpponentPickerScreen } from './OpponentPickerScreen';
 import { PostChallengeScreen } from './PostChallengeScreen';
 
 const club = createClubSummary({ distanceKm: 1 });
@@ -16,7 +17,10 @@ async function openPicker() {
   const { user } = await renderScreen(PostChallengeScreen, {
     currentUser: createCaptainUser(club),
     api: { 'GET /discover/clubs': searchClubs },
-    screens: challengeScreens,
+    screens: {
+      [Routes.POST_CHALLENGE]: PostChallengeScreen,
+      [Routes.OPPONENT_PICKER]: OpponentPickerScreen,
+    },
   });
   await user.press(await screen.findByRole('radio', { name: 'One club' }));
   await user.press(screen.getByRole('button', { name: 'Opponent' }));

@@ -14,9 +14,8 @@ import {
   createChallenge,
   createChallengeTerms,
 } from '../../../dev/testing/challengeFactories';
-import { pickVenue } from '../../../dev/testing/placePicker';
+import { pickVenue, PLACE_SCREENS } from '../../../dev/testing/placePicker';
 import { Routes } from '../../navigation/routes';
-import { placeScreens } from '../places';
 import { PostChallengeScreen } from './PostChallengeScreen';
 
 const DEFAULTS_ROUTE = 'GET /clubs/:clubId/challenge-defaults';
@@ -34,7 +33,7 @@ async function renderForm({ defaults = createDefaults(), clubs = [club], ...opti
   const { user, services } = await renderScreen(PostChallengeScreen, {
     currentUser: createCaptainUser(...clubs),
     api: { [DEFAULTS_ROUTE]: defaults },
-    screens: placeScreens,
+    screens: PLACE_SCREENS,
     ...options,
   });
   await screen.findByLabelText('Overs');

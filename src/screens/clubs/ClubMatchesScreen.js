@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { MatchListItem } from '../../components/MatchListItem';
 import { PagedList } from '../../components/query';
 import { EmptyView, NavigationHeader, Screen } from '../../components/ui';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api } from '../../services/api';
-import { ClubMatchListItem } from './ClubMatchListItem';
 
 export function ClubMatchesScreen({ route }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function ClubMatchesScreen({ route }) {
       <NavigationHeader title={t('clubs.matches.title')} />
       <PagedList
         query={query}
-        renderItem={({ item }) => <ClubMatchListItem match={item} clubId={clubId} />}
+        renderItem={({ item }) => <MatchListItem match={item} clubId={clubId} variant="logo" />}
         emptyView={
           <EmptyView
             title={t('clubs.matches.emptyTitle')}

@@ -6,11 +6,11 @@ import { LocationBanner } from '../../components/places';
 import { Screen, SegmentedTabs } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
 import { useDeferredRefetch } from '../../hooks/useDeferredRefetch';
+import { DiscoverSegment } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { DiscoverHeader } from './DiscoverHeader';
 import { NearbyMap } from './map/NearbyMap';
 import { NearbyList } from './NearbyList';
-import { DiscoverSegment } from './segments';
 import { useNearbySearch } from './useNearbySearch';
 
 export function DiscoverScreen({ navigation, route }) {

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChipRow, DropdownChip } from '../../components/ui';
+import { DiscoverSegment } from '../../navigation/routes';
 import { BallType, PlayerRole, RadiusKm } from '../../services/api';
 import { useStyles } from '../../theme';
 import { formatDistance } from '../../utils/formatters';
 import { OptionFilterChip, ToggleFilterChip } from './FilterChips';
-import { DiscoverSegment } from './segments';
 
 const FILTERS_BY_SEGMENT = {
   [DiscoverSegment.PLAYERS]: PlayerFilters,

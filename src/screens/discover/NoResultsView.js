@@ -1,16 +1,16 @@
 import { CreateClubButton, PostChallengeButton } from '../../components/CreateButtons';
 import { Button, EmptyView } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
-import { DiscoverSegment } from './segments';
-import { useNoResultsAdvice } from './useNoResultsAdvice';
+import { DiscoverSegment } from '../../navigation/routes';
+import { useNoResultsContent } from './useNoResultsContent';
 
 export function NoResultsView({ search }) {
-  const { title, message, remedies, isAreaEmpty } = useNoResultsAdvice(search);
+  const { title, message, actions, isAreaEmpty } = useNoResultsContent(search);
 
   return (
     <EmptyView illustration="search" title={title} message={message}>
-      {remedies.map((remedy, index) => (
-        <Button key={remedy.label} variant={index === 0 ? 'primary' : 'tonal'} {...remedy} />
+      {actions.map((action, index) => (
+        <Button key={action.label} variant={index === 0 ? 'primary' : 'tonal'} {...action} />
       ))}
       {isAreaEmpty && <NextStepButton segment={search.segment} />}
     </EmptyView>

@@ -1,11 +1,11 @@
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { DiscoverSegment } from '../../navigation/routes';
 import {
   api,
   useGetChallengeMapQuery,
   useGetClubMapQuery,
   useGetPlayerMapQuery,
 } from '../../services/api';
-import { DiscoverSegment } from './segments';
 
 const { PLAYERS, CLUBS, CHALLENGES } = DiscoverSegment;
 

@@ -26,7 +26,6 @@ export function LaterMatches({ userMatches }) {
             match={match}
             clubId={clubId}
             isClubNamed={clubs.length > 1}
-            onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId: match.id })}
           />
         ))}
       </ListCard>

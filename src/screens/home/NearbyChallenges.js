@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { NearbyChallengeCard } from '../../components/NearbyChallengeCard';
 import { SectionHeader } from '../../components/ui';
-import { Routes } from '../../navigation/routes';
+import { DiscoverSegment, Routes } from '../../navigation/routes';
 import { useStyles } from '../../theme';
-import { DiscoverSegment } from '../discover/segments';
 
 export function NearbyChallenges({ challenges }) {
   const { t } = useTranslation();

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { CreateClubButton, PostChallengeButton } from '../../components/CreateButtons';
 import { Button, EmptyView } from '../../components/ui';
 import { usePreferences } from '../../hooks/usePreferences';
-import { Routes } from '../../navigation/routes';
+import { DiscoverSegment, Routes } from '../../navigation/routes';
 import { formatDistance } from '../../utils/formatters';
-import { DiscoverSegment } from '../discover/segments';
 
 export function NoMatchesView({ isCaptain, recruitingClubCount }) {
   const { t } = useTranslation();

@@ -2,14 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { createErrorResponse, getCurrentRoute, mockRoute } from '../../../dev/testing';
 import { createMatch } from '../../../dev/testing/matchFactories';
-import { pickVenue } from '../../../dev/testing/placePicker';
+import { pickVenue, PLACE_SCREENS } from '../../../dev/testing/placePicker';
 import {
   mockMatchWrite,
   pressButtons,
   renderMatchScreen,
 } from '../../../dev/testing/renderMatchScreen';
 import { Routes } from '../../navigation/routes';
-import { placeScreens } from '../places';
 import { RescheduleMatchScreen } from './RescheduleMatchScreen';
 
 const ONE_HOUR_BEFORE_START = Date.parse('2027-01-17T06:00:00+05:30');
@@ -57,7 +56,9 @@ it('rejects a new time less than 2 hours ahead', async () => {
 
 it('proposes only a new venue less than 2 hours before the start', async () => {
   const requests = mockMatchWrite(match, 'POST /proposals/reschedule');
-  const { user } = await renderMatchScreen(RescheduleMatchScreen, match, { screens: placeScreens });
+  const { user } = await renderMatchScreen(RescheduleMatchScreen, match, {
+    screens: PLACE_SCREENS,
+  });
   await screen.findByText('Agreed so far');
   await pickVenue(user, 'Venue', 'Law College Ground');
 

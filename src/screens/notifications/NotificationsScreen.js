@@ -7,7 +7,7 @@ import { Button, EmptyView, Screen, TabHeader, ThemedText } from '../../componen
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useWriteAction } from '../../hooks/useWriteAction';
-import { Routes } from '../../navigation/routes';
+import { DiscoverSegment, Routes } from '../../navigation/routes';
 import { api, useGetUnreadCountQuery } from '../../services/api';
 import { useStyles } from '../../theme';
 import { groupNotifications } from './groupNotifications';
@@ -19,7 +19,7 @@ const getRowType = row => (row.dayGroup ? 'dayGroup' : 'notification');
 export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
   const now = useCurrentTime();
-  const query = usePagedQuery(api.endpoints.listNotifications, {});
+  const query = usePagedQuery(api.endpoints.listNotifications);
 
   function renderRow({ item: { dayGroup, notification } }) {
     return dayGroup ? (
@@ -49,7 +49,9 @@ export function NotificationsScreen({ navigation }) {
             <Button
               label={t('notifications.empty.action')}
               variant="tonal"
-              onPress={() => navigation.navigate(Routes.DISCOVER, { segment: 'clubs' })}
+              onPress={() =>
+                navigation.navigate(Routes.DISCOVER, { segment: DiscoverSegment.CLUBS })
+              }
             />
           </EmptyView>
         }

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createPinMarker, LocateButton } from '../../components/places';
-import { InlineNote } from '../../components/ui';
+import { InlineNote, useSelectionHandler } from '../../components/ui';
 import { useServices } from '../../hooks/useServices';
 import { useStyles } from '../../theme';
 import { MapUnavailableNotice } from './MapUnavailableNotice';
@@ -24,17 +24,16 @@ export function PinMap({ origin, pin, onPinChange }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
-  const { MapView, haptics } = useServices();
+  const { MapView } = useServices();
   const mapRef = useRef(null);
   const [area, setArea] = useState(() => getInitialArea(pin, origin));
   // With a pin, a panel lies between the map and the home bar.
   const bottomInset = pin ? 0 : insets.bottom;
 
-  function handleMapPress(position) {
+  const handleMapPress = useSelectionHandler(position => {
     Keyboard.dismiss();
-    haptics.playFeedback('selection');
     onPinChange(position);
-  }
+  });
 
   function handleDevicePosition(position) {
     // An unchanged area does not move a camera that the user has panned away.

@@ -2,8 +2,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
 import { UnavailableMapView } from '../../../dev/fakes/FakeMapView';
-import { createNetworkError, createPlace, mockRoute } from '../../../dev/testing';
-import { createNearestPage } from '../../../dev/testing/placePicker';
+import {
+  createNearestPage,
+  createNetworkError,
+  createPlace,
+  mockRoute,
+} from '../../../dev/testing';
 import { renderPlaceField } from '../../../dev/testing/renderPlaceField';
 import { LocalityField, VenueField } from '../../components/places';
 

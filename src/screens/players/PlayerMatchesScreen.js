@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { MatchListItem } from '../../components/MatchListItem';
 import { PagedList } from '../../components/query';
 import { EmptyView, NavigationHeader, Screen } from '../../components/ui';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api } from '../../services/api';
-import { PlayerMatchListItem } from './PlayerMatchListItem';
 
 export function PlayerMatchesScreen({ route }) {
   const { t } = useTranslation();
@@ -16,7 +16,9 @@ export function PlayerMatchesScreen({ route }) {
       <PagedList
         query={query}
         keyExtractor={item => item.match.id}
-        renderItem={({ item }) => <PlayerMatchListItem match={item.match} clubId={item.clubId} />}
+        renderItem={({ item }) => (
+          <MatchListItem match={item.match} clubId={item.clubId} isClubNamed />
+        )}
         emptyView={
           <EmptyView
             title={t('players.matches.emptyTitle')}

@@ -1,5 +1,5 @@
+import { convertToAsciiDigits } from '../../../utils/convertToAsciiDigits';
 import { formatPhone } from '../../../utils/formatters';
-import { convertToAsciiDigits } from '../convertToAsciiDigits';
 
 export const COUNTRY_CODE = '+91';
 

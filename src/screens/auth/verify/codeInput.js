@@ -1,5 +1,5 @@
 import { limits } from '../../../services/api';
-import { convertToAsciiDigits } from '../convertToAsciiDigits';
+import { convertToAsciiDigits } from '../../../utils/convertToAsciiDigits';
 
 export const CODE_LENGTH = limits.VerifyCodeRequest.code.maxLength;
 

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, MoreOptionsButton, NavigationHeader } from '../../../components/ui';
-import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
-import { Routes } from '../../../navigation/routes';
+import { useReportAction } from '../../../hooks/useReportAction';
 import { ChallengeStatus, TargetType } from '../../../services/api';
 import { useChallengeSharing } from './useChallengeSharing';
 
@@ -36,21 +34,12 @@ export function ChallengeHeader({ challenge }) {
 
 function ReportMenu({ challenge }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const restriction = useWriteRestriction();
   const name = t('challenges.detail.name', { club: challenge.fromClub.name });
-  const reportAction = {
-    label: t('common.report'),
-    icon: 'flag-outline',
-    description: restriction,
-    disabled: restriction !== null,
-    onPress: () =>
-      navigation.navigate(Routes.REPORT, {
-        targetType: TargetType.CHALLENGE,
-        targetId: challenge.id,
-        targetName: name,
-      }),
-  };
+  const reportAction = useReportAction({
+    targetType: TargetType.CHALLENGE,
+    targetId: challenge.id,
+    targetName: name,
+  });
 
   return <MoreOptionsButton title={name} actions={[reportAction]} />;
 }

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { PostChallengeButton } from '../../../components/CreateButtons';
 import { Button } from '../../../components/ui';
-import { Routes } from '../../../navigation/routes';
+import { useOpenDiscover } from '../../../hooks/useOpenDiscover';
+import { DiscoverSegment, Routes } from '../../../navigation/routes';
 import { ChallengeStatus } from '../../../services/api';
 import { pickTerms } from '../../../utils/terms';
-import { PostChallengeButton } from '../PostChallengeButton';
 import { useChallengeSharing } from './useChallengeSharing';
 
 /** The way forward from a challenge on which the viewer cannot act. */
 export function NextStepButton({ challenge, actingClub }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openDiscover = useOpenDiscover();
   const { shareTerms } = useChallengeSharing(challenge);
   const { status, fromClub, match, successorId } = challenge;
 
@@ -52,12 +54,7 @@ export function NextStepButton({ challenge, actingClub }) {
     <Button
       label={t('challenges.nextSteps.findOthers')}
       variant="tonal"
-      onPress={() =>
-        navigation.popTo(Routes.MAIN_TABS, {
-          screen: Routes.DISCOVER,
-          params: { segment: 'challenges' },
-        })
-      }
+      onPress={() => openDiscover(DiscoverSegment.CHALLENGES)}
     />
   );
 }

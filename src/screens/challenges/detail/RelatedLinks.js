@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubListItem } from '../../../components/ClubListItem';
 import { IconTile, ListCard, ListItem } from '../../../components/ui';
-import { useSignedInUser } from '../../../hooks/useSignedInUser';
+import { useIsOwnClub } from '../../../hooks/useIsOwnClub';
 import { Routes } from '../../../navigation/routes';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/formatters';
@@ -12,7 +12,7 @@ import { joinDetails } from '../../../utils/formatters';
 export function RelatedLinks({ challenge: { fromClub, toClub, parent } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isFromOwnClub = useSignedInUser().clubs.some(({ club }) => club.id === fromClub.id);
+  const isFromOwnClub = useIsOwnClub(fromClub.id);
   const opponent = isFromOwnClub ? toClub : fromClub;
 
   if (!opponent) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
 
-export function ChallengeButton({ club, ...buttonProps }) {
+export function DirectedChallengeButton({ club, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, thumbnailUrl, locality, trustScore, isNew } = club;
@@ -20,7 +20,7 @@ export function ChallengeButton({ club, ...buttonProps }) {
   );
 }
 
-export function PostChallengeButton({ club, ...buttonProps }) {
+export function OpenChallengeButton({ club, ...buttonProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 

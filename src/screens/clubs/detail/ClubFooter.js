@@ -2,7 +2,11 @@ import { RestrictionNote } from '../../../components/form';
 import { ButtonRow } from '../../../components/ui';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { ClubAction } from '../../../services/api';
-import { ChallengeButton, InvitePlayersButton, PostChallengeButton } from './CaptainButtons';
+import {
+  DirectedChallengeButton,
+  InvitePlayersButton,
+  OpenChallengeButton,
+} from './CaptainButtons';
 import {
   AcceptInviteButton,
   DeclineInviteButton,
@@ -14,11 +18,11 @@ import {
 const FOOTER_BUTTONS = [
   { key: 'request', action: ClubAction.REQUEST_TO_JOIN, Component: RequestToJoinButton },
   { key: 'withdraw', action: ClubAction.WITHDRAW_REQUEST, Component: WithdrawRequestButton },
-  { key: 'challenge', action: ClubAction.CHALLENGE, Component: ChallengeButton },
+  { key: 'challenge', action: ClubAction.CHALLENGE, Component: DirectedChallengeButton },
   { key: 'decline', action: ClubAction.ANSWER_INVITE, Component: DeclineInviteButton },
   { key: 'accept', action: ClubAction.ANSWER_INVITE, Component: AcceptInviteButton },
   { key: 'invite', action: ClubAction.INVITE, Component: InvitePlayersButton },
-  { key: 'post', action: ClubAction.POST_CHALLENGE, Component: PostChallengeButton },
+  { key: 'post', action: ClubAction.POST_CHALLENGE, Component: OpenChallengeButton },
 ];
 
 function listFooterButtons(club) {

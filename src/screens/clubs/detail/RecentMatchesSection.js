@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MatchListItem } from '../../../components/MatchListItem';
 import { RecentForm } from '../../../components/RecentForm';
 import { Button, SectionHeader } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
-import { ClubMatchListItem } from '../ClubMatchListItem';
 
 export function RecentMatchesSection({ club }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export function RecentMatchesSection({ club }) {
         trailing={<RecentForm outcomes={club.recentForm} />}
       />
       {club.recentMatches.map(match => (
-        <ClubMatchListItem key={match.id} match={match} clubId={club.id} />
+        <MatchListItem key={match.id} match={match} clubId={club.id} variant="logo" />
       ))}
       {club.hasMoreMatches && (
         <Button

@@ -10,9 +10,15 @@ const MAX_TRUST_SCORE = 100;
 const DIAMETER = 88;
 const STROKE_WIDTH = 8;
 const CENTER = DIAMETER / 2;
-const RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const RING_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
+const RING_RADIUS = (DIAMETER - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
+const RING_PROPS = {
+  cx: CENTER,
+  cy: CENTER,
+  r: RING_RADIUS,
+  strokeWidth: STROKE_WIDTH,
+  fill: 'none',
+};
 
 export function TrustRing({ club }) {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useReportAction } from '../../../hooks/useReportAction';
 import { Routes } from '../../../navigation/routes';
-import { api, ClubAction, ClubRole } from '../../../services/api';
+import { api, ClubAction, ClubRole, TargetType } from '../../../services/api';
 import { useMenuAction } from '../useMenuAction';
 
 /** Returns the `ActionMenuSheet` actions that the viewer may take on `club`. */
@@ -11,6 +12,11 @@ export function useClubMenuActions(club) {
   const navigation = useNavigation();
   const clubId = club.id;
   const isAllowed = action => club.allowedActions.includes(action);
+  const reportAction = useReportAction({
+    targetType: TargetType.CLUB,
+    targetId: clubId,
+    targetName: club.name,
+  });
   const departureAction = useDepartureAction(club);
 
   return [
@@ -24,16 +30,7 @@ export function useClubMenuActions(club) {
       icon: 'account-group-outline',
       onPress: () => navigation.navigate(Routes.CLUB_MEMBERS, { clubId }),
     },
-    isAllowed(ClubAction.REPORT) && {
-      label: t('common.report'),
-      icon: 'flag-outline',
-      onPress: () =>
-        navigation.navigate(Routes.REPORT, {
-          targetType: 'club',
-          targetId: clubId,
-          targetName: club.name,
-        }),
-    },
+    isAllowed(ClubAction.REPORT) && reportAction,
     club.viewerRole && departureAction,
   ].filter(Boolean);
 }

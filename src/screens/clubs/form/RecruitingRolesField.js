@@ -2,17 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, Field } from '../../../components/ui';
 import { PlayerRole } from '../../../services/api';
+import { toggleItem } from '../../../utils/toggleItem';
 
 export function RecruitingRolesField({ value: selectedRoles, onChange }) {
   const { t } = useTranslation();
-
-  function toggleRole(role) {
-    onChange(
-      selectedRoles.includes(role)
-        ? selectedRoles.filter(selectedRole => selectedRole !== role)
-        : [...selectedRoles, role],
-    );
-  }
 
   return (
     <Field label={t('clubs.form.recruitingRoles')} hint={t('clubs.form.recruitingRolesHint')}>
@@ -22,7 +15,7 @@ export function RecruitingRolesField({ value: selectedRoles, onChange }) {
             key={role}
             label={t(`cricket.roles.${role}`)}
             isSelected={selectedRoles.includes(role)}
-            onPress={() => toggleRole(role)}
+            onPress={() => onChange(toggleItem(selectedRoles, role))}
           />
         ))}
       </ChipRow>

@@ -1,5 +1,5 @@
 import { NearbyChallengeCard } from '../../../components/NearbyChallengeCard';
-import { DiscoverSegment } from '../segments';
+import { DiscoverSegment } from '../../../navigation/routes';
 import { NearbyClubCard } from './NearbyClubCard';
 import { NearbyPlayerCard } from './NearbyPlayerCard';
 

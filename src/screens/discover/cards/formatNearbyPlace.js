@@ -1,6 +1,6 @@
 import { formatDistance, joinDetails } from '../../../utils/formatters';
 
-// A shorter distance to a locality's centre says nothing about how far its people are.
+// `distanceKm` is measured to the locality's centre, so a smaller value is below its precision.
 const MIN_DISPLAYED_DISTANCE_KM = 0.5;
 
 /** "Baner · 6.1 km" from the label "Baner, Pune". */

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClubLogo } from '../../../components/ClubLogo';
 import { Icon, ThemedText } from '../../../components/ui';
 import { avatarSizes, useStyles } from '../../../theme';
-import { SEGMENT_ICONS } from '../segments';
+import { SEGMENT_ICONS } from './segmentIcons';
 
 /** A club's logo, a light pill for the items at one place, or a solid disc for several places. */
 export function ClusterIcon({ cluster: { marker, itemCount }, segment, isSelected }) {

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconTile } from '../../../components/ui';
+import { DiscoverSegment } from '../../../navigation/routes';
 import { formatDistance } from '../../../utils/formatters';
-import { DiscoverSegment, SEGMENT_ICONS } from '../segments';
-import { useNoResultsAdvice } from '../useNoResultsAdvice';
+import { useNoResultsContent } from '../useNoResultsContent';
 import { MarkerCarousel } from './MarkerCarousel';
 import { PanelCard, PendingQueryCard } from './PanelCard';
+import { SEGMENT_ICONS } from './segmentIcons';
 
 /** The card at the bottom of the map: the selected marker's items, or else the map's total. */
 export function MapPanel({ search, mapQuery, selectedMarker, onShowLocality }) {
@@ -33,10 +34,10 @@ export function MapPanel({ search, mapQuery, selectedMarker, onShowLocality }) {
 }
 
 function NoResultsCard({ search }) {
-  const { title, remedies } = useNoResultsAdvice(search);
-  const [remedy] = remedies;
+  const { title, actions } = useNoResultsContent(search);
+  const [action] = actions;
 
-  return <PanelCard title={title} action={remedy && <Button size="small" {...remedy} />} />;
+  return <PanelCard title={title} action={action && <Button size="small" {...action} />} />;
 }
 
 function TotalCard({ search: { segment, radiusKm }, markers }) {

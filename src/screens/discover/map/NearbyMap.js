@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { IconButton, useTabBarInset } from '../../../components/ui';
+import { IconButton, useSelectionHandler, useTabBarInset } from '../../../components/ui';
 import { useServices } from '../../../hooks/useServices';
 import { useStyles } from '../../../theme';
 import { joinDetails } from '../../../utils/formatters';
@@ -19,7 +19,7 @@ const MIN_PANEL_HEIGHT = 72;
 export function NearbyMap({ search, onShowList, onShowLocality }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { MapView, haptics } = useServices();
+  const { MapView } = useServices();
   const tabBarInset = useTabBarInset();
   const mapRef = useRef(null);
   const [zoom, setZoom] = useState(null);
@@ -29,20 +29,19 @@ export function NearbyMap({ search, onShowList, onShowLocality }) {
   const markers = query.currentData?.markers;
   const clusters = useMarkerClusters(markers, zoom);
 
-  function selectCell(cell) {
+  function updateSelectedCell(cell) {
     Keyboard.dismiss();
     setSelectedCell(cell);
   }
 
-  function handleClusterPress({ marker, position, expansionZoom }) {
-    haptics.playFeedback('selection');
+  const handleClusterPress = useSelectionHandler(({ marker, position, expansionZoom }) => {
     if (marker) {
-      selectCell(marker.cell);
+      updateSelectedCell(marker.cell);
     } else {
       // The camera can already be a fraction of a level short of expansionZoom.
       mapRef.current.moveCamera({ center: position, zoom: expansionZoom + 1 });
     }
-  }
+  });
 
   function createMapMarker(cluster) {
     const { id, position, itemCount, marker } = cluster;
@@ -70,7 +69,7 @@ export function NearbyMap({ search, onShowList, onShowLocality }) {
       viewerPosition={search.devicePosition}
       markers={clusters.map(createMapMarker)}
       onZoomChange={setZoom}
-      onPress={() => selectCell(null)}
+      onPress={() => updateSelectedCell(null)}
       fallback={<MapUnavailableView onShowList={onShowList} />}
       accessibilityLabel={t('discover.map.label')}
       cameraBottomPadding={tabBarInset + MIN_PANEL_HEIGHT}

@@ -2,7 +2,6 @@ import { Celebration } from '../../../components/ui';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { countCalendarDays } from '../../../utils/dates';
 
-// Older wins are history, and open without an animation.
 const RECENT_WIN_DAYS = 7;
 
 function isRecentOwnWin({ ownSide, result, startAt }, now) {

@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Field, Icon, ScalingPressable, ThemedText } from '../../../components/ui';
-import { useServices } from '../../../hooks/useServices';
+import {
+  Card,
+  Field,
+  Icon,
+  ScalingPressable,
+  ThemedText,
+  useSelectionHandler,
+} from '../../../components/ui';
 import { limits } from '../../../services/api';
 import { useStyles } from '../../../theme';
 
@@ -15,12 +21,7 @@ const RATINGS = Array.from(
 export function RatingField({ label, value, onChange, error }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { haptics } = useServices();
-
-  function selectRating(rating) {
-    haptics.playFeedback('selection');
-    onChange(rating);
-  }
+  const selectRating = useSelectionHandler(onChange);
 
   return (
     <Field label={label} error={error}>

@@ -4,26 +4,24 @@ import { View } from 'react-native';
 
 import { ClubListItem } from '../../../components/ClubListItem';
 import { IconTile, ListItem, SectionHeader } from '../../../components/ui';
-import { Routes } from '../../../navigation/routes';
+import { useOpenDiscover } from '../../../hooks/useOpenDiscover';
+import { DiscoverSegment, Routes } from '../../../navigation/routes';
 import { PlayerAction } from '../../../services/api';
 import { formatMonthYear } from '../../../utils/dates';
 
 export function ClubsSection({ player: { clubs: memberships, allowedActions } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const openDiscover = useOpenDiscover();
   const isOwnProfile = allowedActions.includes(PlayerAction.EDIT);
   const hasNoClub = memberships.length === 0;
-
-  function openNearbyClubs() {
-    navigation.popTo(Routes.MAIN_TABS, { screen: Routes.DISCOVER, params: { segment: 'clubs' } });
-  }
 
   return (
     <View>
       <SectionHeader
         title={t('players.detail.clubs')}
         actionLabel={isOwnProfile && hasNoClub && t('players.detail.findClub')}
-        onAction={openNearbyClubs}
+        onAction={() => openDiscover(DiscoverSegment.CLUBS)}
       />
       {memberships.map(({ club, role, joinedAt }) => (
         <ClubListItem

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MatchListItem } from '../../../components/MatchListItem';
 import { RecentForm } from '../../../components/RecentForm';
 import { Button, IconTile, ListItem, SectionHeader } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
-import { PlayerMatchListItem } from '../PlayerMatchListItem';
 
 export function MatchHistorySection({ player }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function MatchHistorySection({ player }) {
         trailing={<RecentForm outcomes={stats.recentForm} />}
       />
       {recentMatches.map(({ match, clubId }) => (
-        <PlayerMatchListItem key={match.id} match={match} clubId={clubId} />
+        <MatchListItem key={match.id} match={match} clubId={clubId} isClubNamed />
       ))}
       {recentMatches.length === 0 && (
         <ListItem

@@ -1,28 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useReportAction } from '../../../hooks/useReportAction';
 import { useWriteAction } from '../../../hooks/useWriteAction';
-import { Routes } from '../../../navigation/routes';
 import { api, PlayerAction, TargetType } from '../../../services/api';
 
 /** Returns the `ActionMenuSheet` actions that the viewer may take on `player`. */
 export function usePlayerMenuActions(player) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+  const reportAction = useReportAction({
+    targetType: TargetType.USER,
+    targetId: player.id,
+    targetName: player.displayName,
+  });
   const blockAction = useBlockAction(player);
   const isAllowed = action => player.allowedActions.includes(action);
 
   return [
-    isAllowed(PlayerAction.REPORT) && {
-      label: t('common.report'),
-      icon: 'flag-outline',
-      onPress: () =>
-        navigation.navigate(Routes.REPORT, {
-          targetType: TargetType.USER,
-          targetId: player.id,
-          targetName: player.displayName,
-        }),
-    },
+    isAllowed(PlayerAction.REPORT) && reportAction,
     isAllowed(PlayerAction.BLOCK) && blockAction,
   ].filter(Boolean);
 }

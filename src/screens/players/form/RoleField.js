@@ -1,8 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Field, Icon, ScalingPressable, ThemedText } from '../../../components/ui';
-import { useSelectionHandler } from '../../../components/ui/useSelectionHandler';
+import {
+  Field,
+  Icon,
+  ScalingPressable,
+  ThemedText,
+  useSelectionHandler,
+} from '../../../components/ui';
 import { PlayerRole } from '../../../services/api';
 import { useStyles } from '../../../theme';
 

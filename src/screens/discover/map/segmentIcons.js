@@ -1,8 +1,4 @@
-export const DiscoverSegment = Object.freeze({
-  PLAYERS: 'players',
-  CLUBS: 'clubs',
-  CHALLENGES: 'challenges',
-});
+import { DiscoverSegment } from '../../../navigation/routes';
 
 export const SEGMENT_ICONS = {
   [DiscoverSegment.PLAYERS]: 'account',

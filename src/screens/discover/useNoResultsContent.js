@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { RadiusKm } from '../../services/api';
 import { formatDistance } from '../../utils/formatters';
 
-/** Says why `search` found nothing. `remedies` are the buttons' props, the most useful first. */
-export function useNoResultsAdvice(search) {
+/** Says why `search` found nothing. `actions` are the buttons' props, the most useful first. */
+export function useNoResultsContent(search) {
   const { t } = useTranslation();
   const { segment, radiusKm, term, hasFilters } = search;
   const radius = formatDistance(radiusKm);
   const widerRadiusKm = RadiusKm.find(value => value > radiusKm);
-  const remedies = [
+  const actions = [
     hasFilters && { label: t('discover.empty.clearFilters'), onPress: search.clearFilters },
     widerRadiusKm && {
       label: t('discover.empty.widenRadius', { radius: formatDistance(widerRadiusKm) }),
@@ -21,7 +21,7 @@ export function useNoResultsAdvice(search) {
     return {
       title: t(`discover.empty.noMatchTitles.${segment}`, { radius }),
       message: term ? t('discover.empty.searchHint') : t('discover.empty.filterHint'),
-      remedies,
+      actions,
       isAreaEmpty: false,
     };
   }
@@ -29,7 +29,7 @@ export function useNoResultsAdvice(search) {
   return {
     title: t(`discover.empty.titles.${segment}`, { radius }),
     message: t(`discover.empty.hints.${segment}`),
-    remedies,
+    actions,
     isAreaEmpty: true,
   };
 }
