@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getCurrentRoute, mockRoute } from '../dev/testing';
+import { findButton, getCurrentRoute, mockRoute, pressButtons } from '../dev/testing';
 import {
   createActingClub,
   createCaptainUser,
@@ -29,17 +29,13 @@ const counter = createChallenge({
 });
 const match = createMatch({ overs: 15 });
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 async function signIn(user) {
   mockRoute('POST /auth/request-code', { phone: '+919000000001', resendAfterSeconds: 30 });
   mockRoute('POST /auth/verify', { token: 'session-token', user: createCaptainUser(OWN_CLUB) });
   mockRoute('GET /home', createHomeResponse());
 
   await user.paste(screen.getByLabelText('Mobile number'), '9000000001');
-  await pressButton(user, 'Send code');
+  await pressButtons(user, 'Send code');
   await user.paste(await screen.findByLabelText('6-digit code'), '482916');
 }
 
@@ -48,11 +44,11 @@ async function postChallenge(user) {
   mockRoute(`GET /clubs/${OWN_CLUB.id}/challenge-defaults`, { lastTerms: null, recentVenues: [] });
   mockRoute(`GET /challenges/${challenge.id}`, challenge);
 
-  await pressButton(user, 'Post challenge');
+  await pressButtons(user, 'Post challenge');
   await pickVenue(user, 'Venue', 'MIT College Ground');
-  await pressButton(user, 'Post challenge');
+  await pressButtons(user, 'Post challenge');
   await screen.findByText('Clubs nearby can see this');
-  await pressButton(user, 'Back');
+  await pressButtons(user, 'Back');
   return requests;
 }
 
@@ -64,15 +60,14 @@ async function receiveCounter(services) {
 }
 
 async function acceptCounter(user) {
-  await pressButton(user, /Kothrud Kings sent a counter/);
+  await pressButtons(user, /Kothrud Kings sent a counter/);
   const requests = mockRoute(`POST /challenges/${counter.id}/accept`, match);
   mockRoute(`GET /matches/${match.id}`, match);
   mockRoute('GET /home', createHomeResponse({ upcomingMatches: [createUpcomingMatch({ match })] }));
 
-  await pressButton(user, 'Accept');
-  await pressButton(user, 'Accept challenge');
+  await pressButtons(user, 'Accept', 'Accept challenge');
   await screen.findByText('Match on!');
-  await pressButton(user, 'Back');
+  await pressButtons(user, 'Back');
   return requests;
 }
 
@@ -86,7 +81,7 @@ it(
     await receiveCounter(services);
     const acceptRequests = await acceptCounter(user);
 
-    expect(await screen.findByRole('button', { name: /Next match.*15 overs/ })).toBeOnTheScreen();
+    expect(await findButton(/Next match.*15 overs/)).toBeOnTheScreen();
     expect(getCurrentRoute().name).toBe(Routes.HOME);
     expect(postRequests).toMatchObject([
       { body: { fromClubId: OWN_CLUB.id, overs: 20, venueName: 'MIT College Ground' } },

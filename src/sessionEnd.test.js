@@ -1,13 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { mockRoute } from '../dev/testing';
+import { findButton, mockRoute, pressButtons } from '../dev/testing';
 import { renderApp } from '../dev/testing/renderApp';
 import { navigationRef } from './navigation/navigationRef';
 import { Routes } from './navigation/routes';
 
 async function renderAppAt(routeName) {
   const result = await renderApp();
-  await screen.findByRole('button', { name: 'Create' });
+  await findButton('Create');
   await act(() => navigationRef.navigate(routeName));
   return result;
 }
@@ -15,9 +15,9 @@ async function renderAppAt(routeName) {
 it('returns to sign-in after a confirmed sign-out', async () => {
   const requests = mockRoute('POST /auth/sign-out', null);
   const { user } = await renderAppAt(Routes.SETTINGS);
-  await user.press(await screen.findByRole('button', { name: /Sign out/ }));
+  await pressButtons(user, /Sign out/);
 
-  await user.press(await screen.findByRole('button', { name: 'Yes, sign out' }));
+  await pressButtons(user, 'Yes, sign out');
 
   expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
   expect(requests).toHaveLength(1);
@@ -29,7 +29,7 @@ it.each(['DELETE', 'delete '])('deletes the account after "%s" is typed', async 
   const { user } = await renderAppAt(Routes.DELETE_ACCOUNT);
   await user.type(await screen.findByLabelText('Type DELETE to confirm'), text);
 
-  await user.press(screen.getByRole('button', { name: 'Delete my account' }));
+  await pressButtons(user, 'Delete my account');
 
   expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
   expect(requests).toHaveLength(1);

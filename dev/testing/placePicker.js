@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { Routes } from '../../src/navigation/routes';
 import { PlaceMapScreen } from '../../src/screens/places/PlaceMapScreen';
 import { PlacePickerScreen } from '../../src/screens/places/PlacePickerScreen';
+import { pressButtons } from './buttons';
 import { createPage, createPlace } from './factories';
 import { mockRoute } from './mockServer';
 
@@ -14,14 +15,14 @@ export const PLACE_SCREENS = {
 /** Opens the field named `fieldLabel` and presses `place`. Render with `PLACE_SCREENS`. */
 export async function pickLocality(user, fieldLabel, place = createPlace()) {
   mockRoute('GET /places', createPage([place]));
-  await user.press(await screen.findByRole('button', { name: fieldLabel }));
+  await pressButtons(user, fieldLabel);
   await user.paste(await screen.findByRole('searchbox'), place.name);
-  await user.press(await screen.findByRole('button', { name: new RegExp(place.pinCode) }));
+  await pressButtons(user, new RegExp(place.pinCode));
 }
 
 /** Sets the venue field named `fieldLabel` to `venueName`, at the position of `createPlace()`. */
 export async function pickVenue(user, fieldLabel, venueName) {
   await pickLocality(user, fieldLabel);
   await user.paste(await screen.findByLabelText('Venue name'), venueName);
-  await user.press(screen.getByRole('button', { name: 'Use this venue' }));
+  await pressButtons(user, 'Use this venue');
 }

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { mockRoute } from './mockServer';
 import { renderScreen } from './renderScreen';
 
@@ -21,11 +19,4 @@ export function mockMatchWrite(match, route, changes) {
     mockRoute('GET /matches/:matchId', updatedMatch);
     return updatedMatch;
   });
-}
-
-/** Presses the buttons with the given `names` in order, waiting for each to appear. */
-export async function pressButtons(user, ...names) {
-  for (const name of names) {
-    await user.press(await screen.findByRole('button', { name }));
-  }
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPlayerSummary, renderScreen } from '../../dev/testing';
+import { createPlayerSummary, pressButtons, renderScreen } from '../../dev/testing';
 import { PlayerListItem } from './PlayerListItem';
 
 it('opens the profile of a visible player', async () => {
@@ -10,7 +10,7 @@ it('opens the profile of a visible player', async () => {
     <PlayerListItem player={player} onOpenProfile={openProfile} />
   ));
 
-  await user.press(screen.getByRole('button', { name: /K\. Ravi/ }));
+  await pressButtons(user, /K\. Ravi/);
 
   expect(openProfile).toHaveBeenCalledTimes(1);
 });

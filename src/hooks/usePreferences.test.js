@@ -1,8 +1,6 @@
-import { screen } from '@testing-library/react-native';
-
 import { createFakeServices } from '../../dev/fakes';
 import { createFakeDevice } from '../../dev/fakes/device';
-import { renderScreen } from '../../dev/testing';
+import { pressButtons, renderScreen } from '../../dev/testing';
 import { Button } from '../components/ui';
 import { i18n } from '../locales';
 import { usePreferences } from './usePreferences';
@@ -30,7 +28,7 @@ it.each([
 it('prefers the chosen language to the device’s', async () => {
   const { user } = await renderOnDevice('hi');
 
-  await user.press(screen.getByRole('button', { name: 'English' }));
+  await pressButtons(user, 'English');
 
   expect(i18n.language).toBe('en');
 });

@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
-import { mockRoute, renderScreen } from '../../dev/testing';
+import { mockRoute, pressButtons, renderScreen } from '../../dev/testing';
 import { Button } from '../components/ui';
 import { useSignOut } from './useSignOut';
 
@@ -14,7 +14,7 @@ it('revokes the token on the server', async () => {
   const requests = mockRoute('POST /auth/sign-out', null);
   const { user, store } = await renderScreen(SignOutScreen);
 
-  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButtons(user, 'Sign out');
 
   await waitFor(() => expect(store.getState().token).toBeNull());
   expect(requests).toMatchObject([{ headers: { authorization: 'Bearer test-token' } }]);
@@ -23,7 +23,7 @@ it('revokes the token on the server', async () => {
 it('ends the session while offline', async () => {
   const { user, store } = await renderScreen(SignOutScreen, { isOffline: true });
 
-  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+  await pressButtons(user, 'Sign out');
 
   await waitFor(() => expect(store.getState().token).toBeNull());
 });

@@ -5,8 +5,11 @@ import {
   createErrorResponse,
   createNetworkError,
   delayForever,
+  findButton,
+  getButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
   waitForStoredText,
 } from '../../dev/testing';
@@ -43,19 +46,23 @@ async function renderFilledForm(options) {
   return result;
 }
 
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
 describe('submitting', () => {
-  it('sends the values, shows the toast and leaves without asking', async () => {
+  it('sends the values', async () => {
     const requests = mockRoute(SAVE_ROUTE, createCurrentUser());
     const { user } = await renderFilledForm();
 
-    await user.press(getButton('Save'));
+    await pressButtons(user, 'Save');
 
-    expect(await screen.findByText('Name saved')).toBeOnTheScreen();
+    await screen.findByText('Name saved');
     expect(requests).toMatchObject([{ body: { displayName: 'Ravi' } }]);
+  });
+
+  it('leaves a saved form without asking to discard it', async () => {
+    const { user } = await renderFilledForm({ api: { [SAVE_ROUTE]: createCurrentUser() } });
+
+    await pressButtons(user, 'Save');
+
+    await screen.findByText('Name saved');
     expect(getCurrentRoute().name).toBe(Routes.MAIN_TABS);
   });
 
@@ -63,7 +70,7 @@ describe('submitting', () => {
     const requests = mockRoute(SAVE_ROUTE, createCurrentUser());
     const { user } = await renderScreen(NameFormScreen);
 
-    await user.press(getButton('Save'));
+    await pressButtons(user, 'Save');
 
     expect(await screen.findByText('Wrong length')).toBeOnTheScreen();
     expect(requests).toEqual([]);
@@ -72,7 +79,7 @@ describe('submitting', () => {
   it('is busy while the request is pending', async () => {
     const { user } = await renderFilledForm({ api: { [SAVE_ROUTE]: delayForever } });
 
-    await user.press(getButton('Save'));
+    await pressButtons(user, 'Save');
 
     expect(getButton('Save')).toBeBusy();
   });
@@ -80,16 +87,16 @@ describe('submitting', () => {
   it('keeps the contents and offers Retry after a connection failure', async () => {
     const { user } = await renderFilledForm({ api: { [SAVE_ROUTE]: createNetworkError() } });
 
-    await user.press(getButton('Save'));
+    await pressButtons(user, 'Save');
 
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(await findButton('Retry')).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ravi');
   });
 
   it('saves on Retry', async () => {
     const { user } = await renderFilledForm({ api: { [SAVE_ROUTE]: createNetworkError() } });
-    await user.press(getButton('Save'));
-    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    await pressButtons(user, 'Save');
+    const retryButton = await findButton('Retry');
     mockRoute(SAVE_ROUTE, createCurrentUser());
 
     await user.press(retryButton);
@@ -105,7 +112,7 @@ describe('submitting', () => {
     mockRoute(SAVE_ROUTE, createErrorResponse(422, 'invalid_input', { fieldErrors }));
     const { user } = await renderFilledForm();
 
-    await user.press(getButton('Save'));
+    await pressButtons(user, 'Save');
 
     expect(await screen.findByText(expected)).toBeOnTheScreen();
   });
@@ -142,7 +149,7 @@ describe('drafts', () => {
     await waitForStoredText(services, 'drafts', 'Ravi');
     const { user } = await renderScreen(NameFormScreen, { services });
 
-    await user.press(getButton('Back'));
+    await pressButtons(user, 'Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -150,7 +157,7 @@ describe('drafts', () => {
   it('removes the draft once it is saved', async () => {
     const { user, store } = await renderFilledForm({ api: { [SAVE_ROUTE]: createCurrentUser() } });
 
-    await user.press(getButton('Save'));
+    await pressButtons(user, 'Save');
 
     await screen.findByText('Name saved');
     expect(store.getState().drafts).toEqual({});
@@ -158,18 +165,18 @@ describe('drafts', () => {
 
   it('stays on the form when the user keeps editing', async () => {
     const { user } = await renderFilledForm();
-    await user.press(getButton('Back'));
+    await pressButtons(user, 'Back');
 
-    await user.press(getButton('Keep editing'));
+    await pressButtons(user, 'Keep editing');
 
     expect(getCurrentRoute().name).not.toBe(Routes.MAIN_TABS);
   });
 
   it('leaves and removes the draft when the user discards it', async () => {
     const { user, store } = await renderFilledForm();
-    await user.press(getButton('Back'));
+    await pressButtons(user, 'Back');
 
-    await user.press(getButton('Discard'));
+    await pressButtons(user, 'Discard');
 
     expect(getCurrentRoute().name).toBe(Routes.MAIN_TABS);
     expect(store.getState().drafts).toEqual({});

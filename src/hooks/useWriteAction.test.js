@@ -4,7 +4,9 @@ import {
   createCurrentUser,
   createErrorResponse,
   delayForever,
+  getButton,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../dev/testing';
 import { RestrictionNote, WriteButton } from '../components/form';
@@ -33,14 +35,10 @@ function LeaveClubScreen({ route }) {
   );
 }
 
-function getButton(name) {
-  return screen.getByRole('button', { name });
-}
-
 it('reports success with a toast and a haptic', async () => {
   const { user, services } = await renderScreen(LeaveClubScreen, { api: { [LEAVE_ROUTE]: null } });
 
-  await user.press(getButton('Leave'));
+  await pressButtons(user, 'Leave');
 
   expect(await screen.findByText('You left')).toBeOnTheScreen();
   expect(services.haptics.getPlayedFeedback()).toEqual(['success']);
@@ -50,7 +48,7 @@ it('reports a refusal in the user’s words', async () => {
   mockRoute(LEAVE_ROUTE, createErrorResponse(404, 'not_found'));
   const { user } = await renderScreen(LeaveClubScreen);
 
-  await user.press(getButton('Leave'));
+  await pressButtons(user, 'Leave');
 
   expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
 });
@@ -58,7 +56,7 @@ it('reports a refusal in the user’s words', async () => {
 it('is busy while the request is pending', async () => {
   const { user } = await renderScreen(LeaveClubScreen, { api: { [LEAVE_ROUTE]: delayForever } });
 
-  await user.press(getButton('Leave'));
+  await pressButtons(user, 'Leave');
 
   expect(getButton('Leave')).toBeBusy();
 });
@@ -66,9 +64,9 @@ it('is busy while the request is pending', async () => {
 it('sends the request once the user confirms', async () => {
   const requests = mockRoute(LEAVE_ROUTE, null);
   const { user } = await renderScreen(LeaveClubScreen, { params: { confirmation } });
-  await user.press(getButton('Leave'));
+  await pressButtons(user, 'Leave');
 
-  await user.press(getButton('Yes'));
+  await pressButtons(user, 'Yes');
 
   await screen.findByText('You left');
   expect(requests).toMatchObject([{ params: { clubId: 'club-1' } }]);
@@ -77,9 +75,9 @@ it('sends the request once the user confirms', async () => {
 it('sends nothing when the user cancels', async () => {
   const requests = mockRoute(LEAVE_ROUTE, delayForever);
   const { user } = await renderScreen(LeaveClubScreen, { params: { confirmation } });
-  await user.press(getButton('Leave'));
+  await pressButtons(user, 'Leave');
 
-  await user.press(getButton('Cancel'));
+  await pressButtons(user, 'Cancel');
 
   expect(getButton('Leave')).not.toBeBusy();
   expect(requests).toEqual([]);

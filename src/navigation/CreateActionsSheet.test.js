@@ -5,6 +5,7 @@ import {
   createClubSummary,
   createCurrentUser,
   getCurrentRoute,
+  pressButtons,
   renderScreen,
 } from '../../dev/testing';
 import { CreateActionsSheet } from './CreateActionsSheet';
@@ -27,7 +28,7 @@ function renderSheet({ clubs, isOffline }) {
 it('opens Post challenge for a captain', async () => {
   const { user } = await renderSheet({ clubs: [captainedClub] });
 
-  await user.press(screen.getByRole('button', { name: 'Post challenge' }));
+  await pressButtons(user, 'Post challenge');
 
   expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
 });
@@ -51,7 +52,7 @@ it('disables Post challenge offline', async () => {
 it('opens Invite players for the only captained club', async () => {
   const { user } = await renderSheet({ clubs: [joinedClub, ownedClub] });
 
-  await user.press(screen.getByRole('button', { name: 'Invite players' }));
+  await pressButtons(user, 'Invite players');
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.INVITE_PLAYERS,
@@ -61,9 +62,9 @@ it('opens Invite players for the only captained club', async () => {
 
 it('opens Invite players for the club selected among several', async () => {
   const { user } = await renderSheet({ clubs: [ownedClub, captainedClub] });
-  await user.press(screen.getByRole('button', { name: 'Invite players' }));
+  await pressButtons(user, 'Invite players');
 
-  await user.press(screen.getByRole('button', { name: /Deccan CC/ }));
+  await pressButtons(user, /Deccan CC/);
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.INVITE_PLAYERS,

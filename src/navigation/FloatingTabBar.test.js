@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { screen } from '@testing-library/react-native';
 
-import { getCurrentRoute, renderScreen } from '../../dev/testing';
+import { getCurrentRoute, pressButtons, renderScreen } from '../../dev/testing';
 import { FloatingTabBar } from './FloatingTabBar';
 import { Routes } from './routes';
 
@@ -44,7 +44,7 @@ it('calls onCreatePress when the create button is pressed', async () => {
   const onCreatePress = jest.fn();
   const { user } = await renderTabBar({ onCreatePress });
 
-  await user.press(screen.getByRole('button', { name: 'Create' }));
+  await pressButtons(user, 'Create');
 
   expect(onCreatePress).toHaveBeenCalledTimes(1);
 });

@@ -27,11 +27,11 @@ export const Routes = Object.freeze({
   POST_CHALLENGE: 'PostChallenge',
   COUNTER_CHALLENGE: 'CounterChallenge',
   CHALLENGE_DETAIL: 'ChallengeDetail',
-  MY_CHALLENGES: 'MyChallenges',
+  USER_CHALLENGES: 'UserChallenges',
   OPPONENT_PICKER: 'OpponentPicker',
 
   MATCH_DETAIL: 'MatchDetail',
-  MY_MATCHES: 'MyMatches',
+  USER_MATCHES: 'UserMatches',
   SUBMIT_RESULT: 'SubmitResult',
   RESCHEDULE_MATCH: 'RescheduleMatch',
   MATCH_PLAYERS: 'MatchPlayers',

@@ -2,7 +2,7 @@ import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { ChallengeDetailScreen } from '../screens/challenges/ChallengeDetailScreen';
 import { CounterChallengeScreen } from '../screens/challenges/CounterChallengeScreen';
-import { MyChallengesScreen } from '../screens/challenges/MyChallengesScreen';
+import { UserChallengesScreen } from '../screens/challenges/UserChallengesScreen';
 import { OpponentPickerScreen } from '../screens/challenges/OpponentPickerScreen';
 import { PostChallengeScreen } from '../screens/challenges/PostChallengeScreen';
 import { ClubDetailScreen } from '../screens/clubs/ClubDetailScreen';
@@ -14,7 +14,7 @@ import { InvitePlayersScreen } from '../screens/clubs/InvitePlayersScreen';
 import { JoinClubScreen } from '../screens/clubs/JoinClubScreen';
 import { MatchDetailScreen } from '../screens/matches/MatchDetailScreen';
 import { MatchPlayersScreen } from '../screens/matches/MatchPlayersScreen';
-import { MyMatchesScreen } from '../screens/matches/MyMatchesScreen';
+import { UserMatchesScreen } from '../screens/matches/UserMatchesScreen';
 import { RescheduleMatchScreen } from '../screens/matches/RescheduleMatchScreen';
 import { SubmitResultScreen } from '../screens/matches/SubmitResultScreen';
 import { ModerationLogScreen } from '../screens/moderation/ModerationLogScreen';
@@ -66,11 +66,11 @@ const SIGNED_IN_SCREENS = {
   [Routes.OPPONENT_PICKER]: OpponentPickerScreen,
   [Routes.COUNTER_CHALLENGE]: CounterChallengeScreen,
   [Routes.CHALLENGE_DETAIL]: ChallengeDetailScreen,
-  [Routes.MY_CHALLENGES]: MyChallengesScreen,
+  [Routes.USER_CHALLENGES]: UserChallengesScreen,
 
   [Routes.MATCH_DETAIL]: MatchDetailScreen,
   [Routes.MATCH_PLAYERS]: MatchPlayersScreen,
-  [Routes.MY_MATCHES]: MyMatchesScreen,
+  [Routes.USER_MATCHES]: UserMatchesScreen,
   [Routes.RESCHEDULE_MATCH]: RescheduleMatchScreen,
   [Routes.SUBMIT_RESULT]: SubmitResultScreen,
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { renderScreen } from '../../../dev/testing';
+import { pressButtons, renderScreen } from '../../../dev/testing';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { SelectField } from '../ui';
 import { FormField, FormTextField, SubmitButton } from '.';
@@ -32,7 +32,7 @@ function VenueFormScreen({ route }) {
 
 async function submitInvalidValues(params) {
   const { user } = await renderScreen(VenueFormScreen, { params });
-  await user.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButtons(user, 'Save');
   await screen.findByText('Missing');
 }
 

@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createNearestPage, createNetworkError, createPlace } from '../../../dev/testing';
+import {
+  createNearestPage,
+  createNetworkError,
+  createPlace,
+  pressButtons,
+} from '../../../dev/testing';
 import { renderPlaceField } from '../../../dev/testing/renderPlaceField';
 import { LocationStatus, PermissionStatus } from '../../services/statuses';
 import { LocalityField } from './LocalityField';
@@ -10,7 +15,7 @@ function renderField(nearestResponse = createNearestPage()) {
 }
 
 function pressLocateButton(user) {
-  return user.press(screen.getByRole('button', { name: 'Use my current location' }));
+  return pressButtons(user, 'Use my current location');
 }
 
 it('asks for the permission and selects the nearest locality', async () => {
@@ -37,7 +42,7 @@ it('offers the system settings when the permission is blocked', async () => {
   services.location.setPermissionStatus(PermissionStatus.BLOCKED);
   await pressLocateButton(user);
 
-  await user.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButtons(user, 'Open settings');
 
   expect(services.links.hasOpenedSettings()).toBe(true);
 });

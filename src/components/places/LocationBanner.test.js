@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
-import { renderScreen } from '../../../dev/testing';
+import { pressButtons, renderScreen } from '../../../dev/testing';
 import { LocationStatus, PermissionStatus } from '../../services/statuses';
 import { LocationBanner } from './LocationBanner';
 
@@ -32,7 +32,7 @@ it.each([
 it('disappears once the permission is granted', async () => {
   const { user } = await renderWithPermission(PermissionStatus.NOT_ASKED);
 
-  await user.press(await screen.findByRole('button', { name: 'Allow' }));
+  await pressButtons(user, 'Allow');
 
   expect(screen.queryByText(/near Kothrud/)).not.toBeOnTheScreen();
 });
@@ -40,7 +40,7 @@ it('disappears once the permission is granted', async () => {
 it('opens the system settings when the permission is blocked', async () => {
   const { user, services } = await renderWithPermission(PermissionStatus.BLOCKED);
 
-  await user.press(await screen.findByRole('button', { name: 'Settings' }));
+  await pressButtons(user, 'Settings');
 
   expect(services.links.hasOpenedSettings()).toBe(true);
 });

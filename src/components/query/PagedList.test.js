@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl, Text } from 'react-native';
 
-import { createNetworkError, createPage, mockRoute, renderScreen } from '../../../dev/testing';
+import {
+  createNetworkError,
+  createPage,
+  findButton,
+  mockRoute,
+  renderScreen,
+} from '../../../dev/testing';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { navigationRef } from '../../navigation/navigationRef';
 import { Routes } from '../../navigation/routes';
@@ -48,7 +54,7 @@ it('appends the next page at the end of the list', async () => {
 
 it('loads a failed next page on Retry', async () => {
   const { user } = await renderList(createTwoPageResponder(createNetworkError()));
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  const retryButton = await findButton('Retry');
   mockRoute(LIST_ROUTE, createTwoPageResponder(lastPage));
 
   await user.press(retryButton);

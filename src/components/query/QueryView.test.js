@@ -7,8 +7,10 @@ import {
   createNetworkError,
   delayForever,
   enterForeground,
+  findButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
   waitForStoredText,
 } from '../../../dev/testing';
@@ -26,12 +28,12 @@ function ClubNameScreen() {
   return <QueryView query={query}>{({ name }) => <Text>{name}</Text>}</QueryView>;
 }
 
-function renderClub(response, options) {
+function renderClubName(response, options) {
   return renderScreen(ClubNameScreen, { api: { [CLUB_ROUTE]: response }, ...options });
 }
 
 async function renderStoredClub() {
-  const result = await renderClub(club);
+  const result = await renderClubName(club);
   await screen.findByText(club.name);
   await waitForStoredText(result.services, 'offlineCache', club.name);
   return result;
@@ -39,20 +41,20 @@ async function renderStoredClub() {
 
 describe('without content', () => {
   it('shows a placeholder while loading', async () => {
-    await renderClub(delayForever);
+    await renderClubName(delayForever);
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 
   it('adds a spinner to a slow load', async () => {
-    await renderClub(delayForever);
+    await renderClubName(delayForever);
 
     await waitFor(() => expect(screen.getAllByLabelText('Loading')).toHaveLength(2));
   });
 
   it('loads on Retry after a failure', async () => {
-    const { user } = await renderClub(createNetworkError());
-    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    const { user } = await renderClubName(createNetworkError());
+    const retryButton = await findButton('Retry');
     mockRoute(CLUB_ROUTE, club);
 
     await user.press(retryButton);
@@ -61,15 +63,15 @@ describe('without content', () => {
   });
 
   it('offers a way back from a missing resource', async () => {
-    const { user } = await renderClub(createErrorResponse(404, 'not_found'));
+    const { user } = await renderClubName(createErrorResponse(404, 'not_found'));
 
-    await user.press(await screen.findByRole('button', { name: 'Go back' }));
+    await pressButtons(user, 'Go back');
 
     expect(getCurrentRoute().name).toBe(Routes.MAIN_TABS);
   });
 
   it('loads when the connection returns', async () => {
-    const { services } = await renderClub(club, { isOffline: true });
+    const { services } = await renderClubName(club, { isOffline: true });
     await screen.findByText('You’re offline');
 
     await act(() => services.connectivity.setOnline(true));
@@ -103,7 +105,7 @@ describe('after a restart', () => {
   it('shows the stored content under the Offline bar', async () => {
     const { services } = await renderStoredClub();
 
-    await renderClub(renamedClub, { services, isOffline: true });
+    await renderClubName(renamedClub, { services, isOffline: true });
 
     expect(await screen.findByText(club.name)).toBeOnTheScreen();
     expect(screen.getByText(/^Offline · updated /)).toBeOnTheScreen();
@@ -112,7 +114,7 @@ describe('after a restart', () => {
   it('shows the stored content while the request is pending', async () => {
     const { services } = await renderStoredClub();
 
-    await renderClub(delayForever, { services });
+    await renderClubName(delayForever, { services });
 
     expect(await screen.findByText(club.name)).toBeOnTheScreen();
   });
@@ -120,7 +122,7 @@ describe('after a restart', () => {
   it('replaces the stored content with the response', async () => {
     const { services } = await renderStoredClub();
 
-    await renderClub(renamedClub, { services });
+    await renderClubName(renamedClub, { services });
 
     expect(await screen.findByText(renamedClub.name)).toBeOnTheScreen();
   });
@@ -128,7 +130,7 @@ describe('after a restart', () => {
   it('removes stored content that is no longer available', async () => {
     const { services } = await renderStoredClub();
 
-    const { store } = await renderClub(createErrorResponse(404, 'not_found'), { services });
+    const { store } = await renderClubName(createErrorResponse(404, 'not_found'), { services });
 
     expect(await screen.findByText('This isn’t available')).toBeOnTheScreen();
     expect(store.getState().offlineCache.entries).toEqual({});

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { DeviceEventEmitter } from 'react-native';
 
-import { renderScreen } from '../../../dev/testing';
+import { getButton, pressButtons, renderScreen } from '../../../dev/testing';
 import { Button } from './Button';
 import { OptionSheet } from './OptionSheet';
 
@@ -32,7 +32,7 @@ function RadiusScreen() {
 
 async function openSheet() {
   const testContext = await renderScreen(RadiusScreen);
-  await testContext.user.press(screen.getByRole('button', { name: 'Within 5 km' }));
+  await pressButtons(testContext.user, 'Within 5 km');
   return testContext;
 }
 
@@ -48,7 +48,7 @@ it('closes with the pressed option selected', async () => {
   await user.press(screen.getByRole('radio', { name: '10 km' }));
 
   expect(screen.queryByText('Distance')).not.toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Within 10 km' })).toBeOnTheScreen();
+  expect(getButton('Within 10 km')).toBeOnTheScreen();
 });
 
 it('plays the selection haptic', async () => {
@@ -65,5 +65,5 @@ it('closes on the Android back button without leaving the screen', async () => {
   await act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
   expect(screen.queryByText('Distance')).not.toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Within 5 km' })).toBeOnTheScreen();
+  expect(getButton('Within 5 km')).toBeOnTheScreen();
 });

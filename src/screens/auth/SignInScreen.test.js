@@ -2,8 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createErrorResponse,
+  findButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { Routes } from '../../navigation/routes';
@@ -22,7 +24,7 @@ function renderSignIn(options) {
 
 async function submitPhone(user, text) {
   await user.paste(screen.getByLabelText('Mobile number'), text);
-  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButtons(user, 'Send code');
 }
 
 it('sends a code to a pasted number and asks for it', async () => {
@@ -75,7 +77,7 @@ it('keeps the number and offers Retry when the SMS cannot be sent', async () => 
 
   await submitPhone(user, '9800000012');
 
-  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(await findButton('Retry')).toBeOnTheScreen();
   expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('98000 00012');
 });
 
@@ -83,7 +85,7 @@ it('returns to the typed number on Change', async () => {
   const { user } = await renderSignIn({ api: { [REQUEST_ROUTE]: CODE_RESPONSE } });
   await submitPhone(user, '9800000012');
 
-  await user.press(await screen.findByRole('button', { name: 'Change' }));
+  await pressButtons(user, 'Change');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe(Routes.SIGN_IN));
   expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('98000 00012');
@@ -118,7 +120,7 @@ it('stores the chosen language', async () => {
 
 it('translates an error that is already shown', async () => {
   const { user } = await renderSignIn();
-  await user.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButtons(user, 'Send code');
   await screen.findByText('Enter a 10-digit Indian mobile number.');
 
   await user.press(screen.getByRole('radio', { name: 'हिन्दी' }));

@@ -4,7 +4,10 @@ import {
   createCurrentUser,
   createErrorResponse,
   createNetworkError,
+  findButton,
+  getButton,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { VerifyCodeScreen } from './VerifyCodeScreen';
@@ -14,7 +17,6 @@ const VERIFY_ROUTE = 'POST /auth/verify';
 const LOCKOUT_TEXT = /Try again in \d:\d\d/;
 
 const getCodeInput = () => screen.getByLabelText('6-digit code');
-const getButton = name => screen.getByRole('button', { name });
 
 function renderVerifyCode() {
   const params = { phone: PHONE, resendTime: 0, isLimitReached: false };
@@ -102,7 +104,7 @@ it('replaces an expired code with a new one', async () => {
   await user.paste(getCodeInput(), '482916');
   await screen.findByText('That code has expired. Send a new one.');
 
-  await user.press(getButton('Send a new code'));
+  await pressButtons(user, 'Send a new code');
 
   expect(await screen.findByText(/Send a new code in 0:\d\d/)).toBeOnTheScreen();
   expect(getCodeInput()).toHaveDisplayValue('');
@@ -114,6 +116,6 @@ it('keeps the code and offers Retry when the server is unreachable', async () =>
 
   await user.paste(getCodeInput(), '482916');
 
-  expect(await screen.findByRole('button', { name: 'Retry' })).toBeEnabled();
+  expect(await findButton('Retry')).toBeEnabled();
   expect(getCodeInput()).toHaveDisplayValue('482916');
 });

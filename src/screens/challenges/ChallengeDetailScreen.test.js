@@ -3,8 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createClubSummary,
   createErrorResponse,
+  findButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import {
@@ -41,10 +43,6 @@ function renderDetail(challenge, options) {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-}
-
 describe('a received challenge', () => {
   it('marks only the term that a counter changed', async () => {
     await renderDetail(createReceivedChallenge({}, { overs: 15, parent: createChallenge() }));
@@ -58,8 +56,7 @@ describe('a received challenge', () => {
     mockRoute(ACCEPT_ROUTE, { id: 'match-1' });
     const { user } = await renderDetail(createReceivedChallenge());
 
-    await pressButton(user, 'Accept');
-    await pressButton(user, 'Accept challenge');
+    await pressButtons(user, 'Accept', 'Accept challenge');
 
     const params = { matchId: 'match-1', isNewlyAccepted: true };
     await waitFor(() => expect(getCurrentRoute()).toEqual({ name: Routes.MATCH_DETAIL, params }));
@@ -71,7 +68,7 @@ describe('a received challenge', () => {
   ])('shows the warning %s before accepting', async (warning, expectedText) => {
     const { user } = await renderDetail(createReceivedChallenge({ acceptWarnings: [warning] }));
 
-    await pressButton(user, 'Accept');
+    await pressButtons(user, 'Accept');
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
@@ -79,11 +76,11 @@ describe('a received challenge', () => {
   it('shows the new status when another club accepted first', async () => {
     const challenge = createReceivedChallenge({}, { toClub: null });
     const { user } = await renderDetail(challenge);
-    await pressButton(user, 'Accept');
+    await pressButtons(user, 'Accept');
     mockRoute(ACCEPT_ROUTE, createErrorResponse(409, 'challenge_closed'));
     mockRoute(DETAIL_ROUTE, { ...challenge, status: 'accepted', actingClubs: [] });
 
-    await pressButton(user, 'Accept challenge');
+    await pressButtons(user, 'Accept challenge');
 
     expect(await screen.findByText('Another club accepted it first.')).toBeOnTheScreen();
   });
@@ -93,10 +90,10 @@ describe('a received challenge', () => {
     const actingClubs = [createActingClub({ club }), createActingClub({ club: otherClub })];
     const challenge = createChallenge({ actingClubs });
     const { user } = await renderDetail(challenge);
-    await pressButton(user, 'Your club: Riverside XI');
+    await pressButtons(user, 'Your club: Riverside XI');
     await user.press(await screen.findByRole('radio', { name: 'Warje Warriors' }));
 
-    await pressButton(user, 'Counter');
+    await pressButtons(user, 'Counter');
 
     const params = { challengeId: challenge.id, clubId: otherClub.id };
     expect(getCurrentRoute()).toEqual({ name: Routes.COUNTER_CHALLENGE, params });
@@ -105,9 +102,9 @@ describe('a received challenge', () => {
   it('declines for the club after confirmation', async () => {
     const requests = mockRoute('POST /challenges/:challengeId/decline', createChallenge());
     const { user } = await renderDetail(createReceivedChallenge());
-    await pressButton(user, 'Decline');
+    await pressButtons(user, 'Decline');
 
-    await pressButton(user, 'Yes, decline');
+    await pressButtons(user, 'Yes, decline');
 
     expect(await screen.findByText('Challenge declined')).toBeOnTheScreen();
     expect(requests[0].body).toEqual({ clubId: club.id });
@@ -116,7 +113,7 @@ describe('a received challenge', () => {
   it('says before declining that the original terms will be reposted', async () => {
     const { user } = await renderDetail(createReceivedChallenge({ repostsOnClose: true }));
 
-    await pressButton(user, 'Decline');
+    await pressButtons(user, 'Decline');
 
     expect(await screen.findByText(/will be open to all clubs again/)).toBeOnTheScreen();
   });
@@ -133,9 +130,9 @@ describe('a received challenge', () => {
   it('can be reported', async () => {
     const challenge = createReceivedChallenge();
     const { user } = await renderDetail(challenge);
-    await pressButton(user, 'More options');
+    await pressButtons(user, 'More options');
 
-    await pressButton(user, 'Report');
+    await pressButtons(user, 'Report');
 
     expect(getCurrentRoute()).toMatchObject({
       name: Routes.REPORT,
@@ -149,9 +146,9 @@ describe('a sent challenge', () => {
     const challenge = createSentChallenge(['cancel']);
     const requests = mockRoute('POST /challenges/:challengeId/cancel', challenge);
     const { user } = await renderDetail(challenge);
-    await pressButton(user, 'Cancel challenge');
+    await pressButtons(user, 'Cancel challenge');
 
-    await pressButton(user, 'Yes, cancel it');
+    await pressButtons(user, 'Yes, cancel it');
 
     expect(await screen.findByText('Challenge cancelled')).toBeOnTheScreen();
     expect(requests[0].params.challengeId).toBe(challenge.id);
@@ -161,7 +158,7 @@ describe('a sent challenge', () => {
     const challenge = createSentChallenge(['cancel'], { toClub: null });
     const { user, services } = await renderDetail(challenge);
 
-    await pressButton(user, 'Share');
+    await pressButtons(user, 'Share');
 
     expect(services.share.getShares()[0].message.split(/\n+/)).toEqual([
       'Riverside XI are looking for a match. Who’s up for it?',
@@ -179,7 +176,7 @@ describe('a sent challenge', () => {
   ])('offers to tell the other captain after %s', async (_, overrides, expectedText) => {
     const { user, services } = await renderDetail(createSentChallenge([], overrides));
 
-    await pressButton(user, 'Tell their captain');
+    await pressButtons(user, 'Tell their captain');
 
     expect(services.share.getShares()[0].message).toContain(expectedText);
   });
@@ -200,10 +197,10 @@ describe('a closed challenge', () => {
       { challengeId: 'c2' },
     ],
     ['Post again', { status: 'expired' }, Routes.POST_CHALLENGE, { terms: { overs: 20 } }],
-  ])('leads on through "%s"', async (label, overrides, name, params) => {
+  ])('opens the next screen with "%s"', async (label, overrides, name, params) => {
     const { user } = await renderDetail(createSentChallenge([], overrides));
 
-    await pressButton(user, label);
+    await pressButtons(user, label);
 
     expect(getCurrentRoute()).toMatchObject({ name, params });
   });
@@ -214,7 +211,7 @@ it('opens directions to the venue', async () => {
     createChallenge({ venueLat: 18.5, venueLng: 73.8 }),
   );
 
-  await pressButton(user, 'Directions');
+  await pressButtons(user, 'Directions');
 
   expect(services.links.getOpenedUrls()).toEqual([expect.stringContaining('=18.5,73.8')]);
 });
@@ -225,11 +222,19 @@ it('tells a player that only captains answer', async () => {
   expect(await screen.findByText('Only captains can answer a challenge.')).toBeOnTheScreen();
 });
 
-it('tells the club why its challenge is hidden, and does not offer to share it', async () => {
-  await renderDetail(createSentChallenge(['cancel'], { hiddenReason: 'spam' }));
+describe('a hidden challenge', () => {
+  it('tells its club why', async () => {
+    await renderDetail(createSentChallenge(['cancel'], { hiddenReason: 'spam' }));
 
-  expect(await screen.findByText('This challenge was reported as spam.')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Share' })).not.toBeOnTheScreen();
+    expect(await screen.findByText('This challenge was reported as spam.')).toBeOnTheScreen();
+  });
+
+  it('cannot be shared', async () => {
+    await renderDetail(createSentChallenge(['cancel'], { hiddenReason: 'spam' }));
+
+    await findButton('Cancel challenge');
+    expect(screen.queryByRole('button', { name: 'Share' })).not.toBeOnTheScreen();
+  });
 });
 
 it('says when the challenge is not available', async () => {

@@ -5,6 +5,7 @@ import {
   createErrorResponse,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import {
@@ -31,7 +32,7 @@ function renderCounterForm() {
 
 async function sendCounterForFifteenOvers(user) {
   await user.press(await screen.findByRole('radio', { name: '15' }));
-  await user.press(screen.getByRole('button', { name: 'Send counter' }));
+  await pressButtons(user, 'Send counter');
 }
 
 it('sends the changed term with the unchanged ones', async () => {
@@ -66,7 +67,7 @@ it('explains that a counter must change a term', async () => {
   mockRoute(COUNTER_ROUTE, createErrorResponse(422, 'terms_unchanged'));
   const { user } = await renderCounterForm();
 
-  await user.press(await screen.findByRole('button', { name: 'Send counter' }));
+  await pressButtons(user, 'Send counter');
 
   expect(await screen.findByText(/or fee to send a counter/)).toBeOnTheScreen();
 });

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createClubSummary, createPage, renderScreen } from '../../../dev/testing';
+import {
+  createClubSummary,
+  createPage,
+  findButton,
+  pressButtons,
+  renderScreen,
+} from '../../../dev/testing';
 import { createCaptainUser } from '../../../dev/testing/challengeFactories';
 import { Routes } from '../../navigation/routes';
 import { OpponentPickerScreen } from './OpponentPickerScreen';
@@ -23,7 +29,7 @@ async function openPicker() {
     },
   });
   await user.press(await screen.findByRole('radio', { name: 'One club' }));
-  await user.press(screen.getByRole('button', { name: 'Opponent' }));
+  await pressButtons(user, 'Opponent');
   await screen.findByText('Kothrud Kings');
   return user;
 }
@@ -33,9 +39,7 @@ it('returns the chosen club to the form', async () => {
 
   await user.press(screen.getByText('Kothrud Kings'));
 
-  expect(await screen.findByRole('button', { name: 'Opponent' })).toHaveTextContent(
-    /Kothrud Kings/,
-  );
+  expect(await findButton('Opponent')).toHaveTextContent(/Kothrud Kings/);
 });
 
 it('leaves out the challenging club', async () => {

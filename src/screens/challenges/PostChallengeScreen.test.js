@@ -4,8 +4,10 @@ import {
   createClubSummary,
   createErrorResponse,
   createNetworkError,
+  getButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
   waitForStoredText,
 } from '../../../dev/testing';
@@ -46,16 +48,15 @@ async function replaceText(user, label, text) {
 }
 
 async function pickStartToday(user, time) {
-  await user.press(screen.getByRole('button', { name: 'Date' }));
+  await pressButtons(user, 'Date');
   await replaceText(user, 'Picker date', '2027-01-20');
-  await user.press(screen.getByRole('button', { name: 'Done' }));
-  await user.press(screen.getByRole('button', { name: 'Time' }));
+  await pressButtons(user, 'Done', 'Time');
   await replaceText(user, 'Picker time', time);
-  await user.press(screen.getByRole('button', { name: 'Done' }));
+  await pressButtons(user, 'Done');
 }
 
 function pressPost(user) {
-  return user.press(screen.getByRole('button', { name: 'Post challenge' }));
+  return pressButtons(user, 'Post challenge');
 }
 
 async function postChallenge(user) {
@@ -80,6 +81,13 @@ it('posts the club’s last terms for the coming week in one tap', async () => {
     toClubId: null,
     note: '',
   });
+});
+
+it('opens the posted challenge', async () => {
+  const { user } = await renderForm();
+
+  await postChallenge(user);
+
   expect(getCurrentRoute().params).toEqual({ challengeId: challenge.id });
 });
 
@@ -124,7 +132,7 @@ it('switches to another club’s last terms but keeps what was typed', async () 
   const { user, requests } = await renderForm({ clubs: [club, otherClub] });
   mockRoute(DEFAULTS_ROUTE, createDefaults({ overs: 8, venueName: 'Riverbed Maidan' }));
   await replaceText(user, 'Overs', '25');
-  await user.press(screen.getByRole('button', { name: 'Your club: Riverside XI' }));
+  await pressButtons(user, 'Your club: Riverside XI');
   await user.press(await screen.findByRole('radio', { name: 'Warje Warriors' }));
   await screen.findByText('Riverbed Maidan');
 
@@ -204,7 +212,7 @@ it('retries a failed post with the same contents and idempotency key', async () 
   await replaceText(user, 'Note', 'Bring your own bats');
   await pressPost(user);
 
-  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButtons(user, 'Retry');
 
   await waitFor(() => expect(requests).toHaveLength(2));
   expect(requests[1].body.note).toBe('Bring your own bats');
@@ -223,14 +231,14 @@ it('shows why the server refused the challenge', async () => {
 it('opens offline with posting disabled', async () => {
   await renderForm({ defaults: createNetworkError(), isOffline: true });
 
-  expect(screen.getByRole('button', { name: 'Post challenge' })).toBeDisabled();
+  expect(getButton('Post challenge')).toBeDisabled();
   expect(screen.getByText('Connect to post')).toBeOnTheScreen();
 });
 
 it('sends a user who captains no club to create one', async () => {
   const { user } = await renderScreen(PostChallengeScreen);
 
-  await user.press(screen.getByRole('button', { name: 'Create a club' }));
+  await pressButtons(user, 'Create a club');
 
   expect(getCurrentRoute().name).toBe(Routes.CREATE_CLUB);
 });

@@ -4,19 +4,20 @@ import {
   createErrorResponse,
   createMatchSummary,
   createPlayerSummary,
+  findButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
 } from '../../../dev/testing';
 import { createClub, createOwnedClub } from '../../../dev/testing/clubFactories';
 import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
 import { Routes } from '../../navigation/routes';
 import { ClubDetailScreen } from './ClubDetailScreen';
 
-const findButton = name => screen.findByRole('button', { name });
-const renderClub = (club, options) => renderClubScreen(ClubDetailScreen, club, options);
+const renderClubDetail = (club, options) => renderClubScreen(ClubDetailScreen, club, options);
 
 it('shows the trust score with its parts and the opponent count', async () => {
-  await renderClub(createClub());
+  await renderClubDetail(createClub());
 
   expect(await screen.findByText('88')).toBeOnTheScreen();
   expect(screen.getByText('26/30')).toBeOnTheScreen();
@@ -24,7 +25,9 @@ it('shows the trust score with its parts and the opponent count', async () => {
 });
 
 it('shows "New" instead of the score of a new club', async () => {
-  await renderClub(createClub({ isNew: true, trustBreakdown: null, matchesUntilEstablished: 2 }));
+  await renderClubDetail(
+    createClub({ isNew: true, trustBreakdown: null, matchesUntilEstablished: 2 }),
+  );
 
   expect(await screen.findByText('New')).toBeOnTheScreen();
   expect(screen.getByText('2 more matches to get a trust score')).toBeOnTheScreen();
@@ -32,13 +35,13 @@ it('shows "New" instead of the score of a new club', async () => {
 });
 
 it('labels the owner as owner and captain', async () => {
-  await renderClub(createClub());
+  await renderClubDetail(createClub());
 
   expect(await screen.findByText('Owner · Captain')).toBeOnTheScreen();
 });
 
 it('names the roles that a recruiting club needs', async () => {
-  await renderClub(createClub({ recruiting: true, recruitingRoles: ['wicketkeeper'] }));
+  await renderClubDetail(createClub({ recruiting: true, recruitingRoles: ['wicketkeeper'] }));
 
   expect(await screen.findByText('Needs a keeper')).toBeOnTheScreen();
 });
@@ -46,7 +49,7 @@ it('names the roles that a recruiting club needs', async () => {
 it('opens a recent match', async () => {
   const club = createClub();
   const match = createMatchSummary({ awayClub: club, status: 'abandoned' });
-  const { user } = await renderClub({ ...club, recentMatches: [match] });
+  const { user } = await renderClubDetail({ ...club, recentMatches: [match] });
 
   await user.press(await screen.findByText('vs Riverside XI'));
 
@@ -55,7 +58,7 @@ it('opens a recent match', async () => {
 
 it('offers to withdraw after a request to join', async () => {
   const club = createClub();
-  const { user } = await renderClub(club);
+  const { user } = await renderClubDetail(club);
   const requestButton = await findButton('Request to join');
   mockRoute('PUT /clubs/:clubId/join-request', { status: 'requested' });
   mockRoute('GET /clubs/:clubId', {
@@ -72,20 +75,20 @@ it('offers to withdraw after a request to join', async () => {
 
 it('explains a full squad to a player who accepts an invite', async () => {
   mockRoute('POST /clubs/:clubId/invite/accept', createErrorResponse(409, 'club_full'));
-  const { user } = await renderClub(
+  const { user } = await renderClubDetail(
     createClub({ viewerStatus: 'invited', allowedActions: ['answer_invite'] }),
   );
 
-  await user.press(await findButton('Accept invite'));
+  await pressButtons(user, 'Accept invite');
 
   expect(await screen.findByText(/The squad is full/)).toBeOnTheScreen();
 });
 
 it('opens a challenge directed at the club', async () => {
   const club = createClub({ allowedActions: ['challenge'] });
-  const { user } = await renderClub(club);
+  const { user } = await renderClubDetail(club);
 
-  await user.press(await findButton('Challenge'));
+  await pressButtons(user, 'Challenge');
 
   expect(getCurrentRoute()).toMatchObject({
     name: Routes.POST_CHALLENGE,
@@ -95,9 +98,9 @@ it('opens a challenge directed at the club', async () => {
 
 it('shares the record followed by the public link', async () => {
   const club = createClub();
-  const { user, services } = await renderClub(club);
+  const { user, services } = await renderClubDetail(club);
 
-  await user.press(await findButton('Share'));
+  await pressButtons(user, 'Share');
 
   const [{ message }] = services.share.getShares();
   expect(message).toContain('Kothrud Kings play cricket in Kothrud, Pune. Played 31, won 20');
@@ -106,10 +109,10 @@ it('shares the record followed by the public link', async () => {
 
 it('opens the report form for the club', async () => {
   const club = createClub();
-  const { user } = await renderClub(club);
-  await user.press(await findButton('More options'));
+  const { user } = await renderClubDetail(club);
+  await pressButtons(user, 'More options');
 
-  await user.press(await findButton('Report'));
+  await pressButtons(user, 'Report');
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.REPORT,
@@ -122,9 +125,8 @@ it.each([
   ['Archive club', 'owner', 'archive', 'POST /clubs/:clubId/archive', 'Club archived'],
 ])('runs "%s" after confirmation', async (label, viewerRole, action, route, expectedMessage) => {
   mockRoute(route, null);
-  const { user } = await renderClub(createClub({ viewerRole, allowedActions: [action] }));
-  await user.press(await findButton('More options'));
-  await user.press(await findButton(label));
+  const { user } = await renderClubDetail(createClub({ viewerRole, allowedActions: [action] }));
+  await pressButtons(user, 'More options', label);
 
   await user.press(within(await screen.findByTestId('modal-surface')).getByText(label));
 
@@ -132,35 +134,37 @@ it.each([
 });
 
 it('tells an owner to transfer the club before leaving', async () => {
-  const { user } = await renderClub(createOwnedClub());
+  const { user } = await renderClubDetail(createOwnedClub());
 
-  await user.press(await findButton('More options'));
+  await pressButtons(user, 'More options');
 
   expect(await findButton('Leave club')).toBeDisabled();
   expect(screen.getByText('First make another member the owner.')).toBeOnTheScreen();
 });
 
 it('shows a captain the number of join requests', async () => {
-  await renderClub(createOwnedClub({ management: { requestingPlayers: [createPlayerSummary()] } }));
+  await renderClubDetail(
+    createOwnedClub({ management: { requestingPlayers: [createPlayerSummary()] } }),
+  );
 
   expect(await screen.findByText('1 player wants to join')).toBeOnTheScreen();
 });
 
 it('shows a captain why the club is hidden', async () => {
-  await renderClub(createOwnedClub({ management: { hiddenReason: 'spam' } }));
+  await renderClubDetail(createOwnedClub({ management: { hiddenReason: 'spam' } }));
 
   expect(await screen.findByText(/reported as spam/)).toBeOnTheScreen();
 });
 
 it('marks an archived club', async () => {
-  await renderClub(createClub({ isArchived: true, members: [], allowedActions: ['report'] }));
+  await renderClubDetail(createClub({ isArchived: true, members: [], allowedActions: ['report'] }));
 
   expect(await screen.findByText('This club is archived')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Request to join' })).not.toBeOnTheScreen();
 });
 
 it('says that a missing club is not available', async () => {
-  await renderClub(createClub(), {
+  await renderClubDetail(createClub(), {
     api: { 'GET /clubs/:clubId': createErrorResponse(404, 'not_found') },
   });
 

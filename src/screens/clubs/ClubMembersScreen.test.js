@@ -1,13 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { createPlayerSummary, mockRoute } from '../../../dev/testing';
+import { createPlayerSummary, findButton, mockRoute, pressButtons } from '../../../dev/testing';
 import { createClub, createClubMember, createOwnedClub } from '../../../dev/testing/clubFactories';
 import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
 import { ClubMembersScreen } from './ClubMembersScreen';
 
 const player = createPlayerSummary({ displayName: 'Arjun Kale' });
 
-const findButton = name => screen.findByRole('button', { name });
 const renderMembers = club => renderClubScreen(ClubMembersScreen, club);
 
 it('shows an outsider the squad without any management control', async () => {
@@ -27,7 +26,7 @@ it.each([
     createOwnedClub({ management: { requestingPlayers: [player] } }),
   );
 
-  await user.press(await findButton(label));
+  await pressButtons(user, label);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -42,7 +41,7 @@ it('says how many requests did not fit after approving all', async () => {
     createOwnedClub({ management: { requestingPlayers: [player, otherPlayer] } }),
   );
 
-  await user.press(await findButton('Approve all'));
+  await pressButtons(user, 'Approve all');
 
   expect(await screen.findByText(/1 request is still waiting/)).toBeOnTheScreen();
   expect(requests[0].body).toEqual({ playerIds: [player.id, otherPlayer.id] });
@@ -60,7 +59,7 @@ it('disables approval when the squad is full', async () => {
 it('shares the invite code followed by the invite link', async () => {
   const { user, services } = await renderMembers(createOwnedClub());
 
-  await user.press(await findButton('Share'));
+  await pressButtons(user, 'Share');
 
   const [{ message }] = services.share.getShares();
   expect(message).toMatch(/^Join Kothrud Kings.*K7MP Q4XD.*\/join\/K7MPQ4XD$/s);
@@ -80,8 +79,7 @@ it.each([
   mockRoute(route, null);
   const member = createClubMember({ allowedActions: [action] });
   const { user } = await renderMembers(createOwnedClub({ members: [member] }));
-  await user.press(await findButton('Manage Nikhil Pawar'));
-  await user.press(await findButton(label));
+  await pressButtons(user, 'Manage Nikhil Pawar', label);
 
   await user.press(within(await screen.findByTestId('modal-surface')).getByText(label));
 
@@ -95,7 +93,7 @@ it('offers to remove a blocked member without naming them', async () => {
   });
   const { user } = await renderMembers(createOwnedClub({ members: [member] }));
 
-  await user.press(await findButton('Manage Hidden player'));
+  await pressButtons(user, 'Manage Hidden player');
 
   expect(await findButton('Remove from club')).toBeEnabled();
 });
@@ -106,7 +104,7 @@ it('withdraws an invite', async () => {
     createOwnedClub({ management: { invitedPlayers: [player] } }),
   );
 
-  await user.press(await findButton('Withdraw'));
+  await pressButtons(user, 'Withdraw');
 
   expect(await screen.findByText('Invite withdrawn')).toBeOnTheScreen();
 });

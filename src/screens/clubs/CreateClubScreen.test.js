@@ -4,6 +4,7 @@ import {
   createErrorResponse,
   createNetworkError,
   createPlace,
+  findButton,
   getCurrentRoute,
   mockRoute,
   pressButtons,
@@ -14,8 +15,6 @@ import { createOwnedClub } from '../../../dev/testing/clubFactories';
 import { Routes } from '../../navigation/routes';
 import { CreateClubScreen } from './CreateClubScreen';
 
-const findButton = name => screen.findByRole('button', { name });
-
 async function renderNamedClubForm(name = 'Riverside XI') {
   const view = await renderScreen(CreateClubScreen);
   await view.user.paste(screen.getByLabelText('Club name'), name);
@@ -23,8 +22,7 @@ async function renderNamedClubForm(name = 'Riverside XI') {
 }
 
 async function pickLogo(user) {
-  await user.press(await findButton('Add a logo'));
-  await user.press(await findButton('Take a photo'));
+  await pressButtons(user, 'Add a logo', 'Take a photo');
 }
 
 it('sends the centre of the home locality and the chosen roles', async () => {
@@ -33,7 +31,7 @@ it('sends the centre of the home locality and the chosen roles', async () => {
   const { user } = await renderNamedClubForm();
   await user.press(screen.getByRole('checkbox', { name: 'Bowler' }));
 
-  await user.press(await findButton('Create club'));
+  await pressButtons(user, 'Create club');
 
   await screen.findByText('Club created');
   expect(requests[0].body).toEqual({
@@ -50,7 +48,7 @@ it('sends the centre of the home locality and the chosen roles', async () => {
 it('refuses a name of two characters', async () => {
   const { user } = await renderNamedClubForm('XI');
 
-  await user.press(await findButton('Create club'));
+  await pressButtons(user, 'Create club');
 
   expect(await screen.findByText('Club name must be 3–50 characters.')).toBeOnTheScreen();
 });
@@ -60,7 +58,7 @@ it('says that the name is taken', async () => {
   mockRoute('POST /clubs', createErrorResponse(409, 'club_name_taken', { fieldErrors }));
   const { user } = await renderNamedClubForm();
 
-  await user.press(await findButton('Create club'));
+  await pressButtons(user, 'Create club');
 
   expect(await screen.findByText(/That name is taken/)).toBeOnTheScreen();
 });
@@ -68,7 +66,7 @@ it('says that the name is taken', async () => {
 it('retries a failed save with the same values and idempotency key', async () => {
   const failedRequests = mockRoute('POST /clubs', createNetworkError());
   const { user } = await renderNamedClubForm();
-  await user.press(await findButton('Create club'));
+  await pressButtons(user, 'Create club');
   const retryButton = await findButton('Retry');
   const requests = mockRoute('POST /clubs', createOwnedClub());
 
@@ -100,9 +98,9 @@ it('opens the saved club when the logo upload fails and is skipped', async () =>
   mockRoute('PUT /clubs/:clubId/logo', createNetworkError());
   const { user } = await renderNamedClubForm();
   await pickLogo(user);
-  await user.press(await findButton('Create club'));
+  await pressButtons(user, 'Create club');
 
-  await user.press(await findButton('Not now'));
+  await pressButtons(user, 'Not now');
 
   await screen.findByText('Club created');
   expect(getCurrentRoute()).toEqual({ name: Routes.CLUB_DETAIL, params: { clubId: club.id } });
@@ -113,7 +111,7 @@ it('retries only the logo after a failed upload', async () => {
   mockRoute('PUT /clubs/:clubId/logo', createNetworkError());
   const { user } = await renderNamedClubForm();
   await pickLogo(user);
-  await user.press(await findButton('Create club'));
+  await pressButtons(user, 'Create club');
   const retryButton = await findButton('Retry');
   const logoRequests = mockRoute('PUT /clubs/:clubId/logo', {});
 
@@ -129,7 +127,7 @@ it('offers the system settings when the camera permission is denied', async () =
   services.imagePicker.setFailure('permission_denied');
   await pickLogo(user);
 
-  await user.press(await findButton('Open settings'));
+  await pressButtons(user, 'Open settings');
 
   expect(services.links.hasOpenedSettings()).toBe(true);
 });

@@ -1,11 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { mockRoute } from '../../../dev/testing';
+import { mockRoute, pressButtons } from '../../../dev/testing';
 import { createOwnedClub } from '../../../dev/testing/clubFactories';
 import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
 import { EditClubScreen } from './EditClubScreen';
-
-const findButton = name => screen.findByRole('button', { name });
 
 it('saves a new name and keeps the other fields', async () => {
   const club = createOwnedClub({ lat: 18.559, lng: 73.7868, localityId: 3 });
@@ -13,7 +11,7 @@ it('saves a new name and keeps the other fields', async () => {
   const { user } = await renderClubScreen(EditClubScreen, club);
   await user.paste(await screen.findByLabelText('Club name'), 'Baner Kings');
 
-  await user.press(await findButton('Save'));
+  await pressButtons(user, 'Save');
 
   await screen.findByText('Club saved');
   expect(requests[0].body).toMatchObject({
@@ -30,10 +28,9 @@ it('removes the logo on save', async () => {
   mockRoute('PUT /clubs/:clubId', club);
   const requests = mockRoute('DELETE /clubs/:clubId/logo', null);
   const { user } = await renderClubScreen(EditClubScreen, club);
-  await user.press(await findButton('Change logo'));
-  await user.press(await findButton('Remove'));
+  await pressButtons(user, 'Change logo', 'Remove');
 
-  await user.press(await findButton('Save'));
+  await pressButtons(user, 'Save');
 
   await screen.findByText('Club saved');
   expect(requests).toHaveLength(1);

@@ -5,6 +5,7 @@ import {
   createPage,
   createPlayerSummary,
   mockRoute,
+  pressButtons,
   waitForStoredText,
 } from '../../../dev/testing';
 import { createClub, createOwnedClub } from '../../../dev/testing/clubFactories';
@@ -12,8 +13,6 @@ import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
 import { InvitePlayersScreen } from './InvitePlayersScreen';
 
 const player = createPlayerSummary({ displayName: 'Arjun Kale' });
-
-const findButton = name => screen.findByRole('button', { name });
 
 function renderInvitePlayers(club, nearbyPlayers = [player]) {
   return renderClubScreen(InvitePlayersScreen, club, {
@@ -36,7 +35,7 @@ it('invites a nearby player', async () => {
   mockRoute(`PUT /clubs/:clubId/invites/${player.id}`, { status: 'invited' });
   const { user } = await renderInvitePlayers(createOwnedClub());
 
-  await user.press(await findButton('Invite'));
+  await pressButtons(user, 'Invite');
 
   expect(await screen.findByText('Invite sent to Arjun Kale')).toBeOnTheScreen();
 });
@@ -54,10 +53,10 @@ it('offers no invite to members and invited players', async () => {
 it('shows the new code after resetting the link', async () => {
   const requests = mockRoute('DELETE /clubs/:clubId/invite-link', null);
   const { user } = await renderInvitePlayers(createOwnedClub());
-  await user.press(await findButton('Reset link'));
+  await pressButtons(user, 'Reset link');
   mockRoute('GET /clubs/:clubId', createOwnedClub({ management: { inviteCode: 'W3RT9HNB' } }));
 
-  await user.press(await findButton('Reset'));
+  await pressButtons(user, 'Reset');
 
   expect(await screen.findByText('W3RT 9HNB')).toBeOnTheScreen();
   expect(requests[0].query).toEqual({ code: 'K7MPQ4XD' });

@@ -4,13 +4,13 @@ import {
   createErrorResponse,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { createClub } from '../../../dev/testing/clubFactories';
 import { Routes } from '../../navigation/routes';
 import { JoinClubScreen } from './JoinClubScreen';
 
-const findButton = name => screen.findByRole('button', { name });
 const openInviteLink = () => renderScreen(JoinClubScreen, { params: { code: 'K7MPQ4XD' } });
 
 function mockUnknownCode() {
@@ -24,7 +24,7 @@ it('asks to join with one press after opening a link', async () => {
   mockRoute(`PUT /clubs/${club.id}/join-request`, { status: 'requested' });
   const { user } = await openInviteLink();
 
-  await user.press(await findButton('Request to join'));
+  await pressButtons(user, 'Request to join');
 
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
 });
@@ -34,7 +34,7 @@ it('takes a member from the link to the club', async () => {
   mockRoute('GET /invite-link', club);
   const { user } = await openInviteLink();
 
-  await user.press(await findButton('View club'));
+  await pressButtons(user, 'View club');
 
   expect(getCurrentRoute()).toEqual({ name: Routes.CLUB_DETAIL, params: { clubId: club.id } });
 });
@@ -43,7 +43,7 @@ it('offers to type a code when the link was reset', async () => {
   mockUnknownCode();
   const { user } = await openInviteLink();
 
-  await user.press(await findButton('Enter a code'));
+  await pressButtons(user, 'Enter a code');
 
   expect(await screen.findByLabelText('Code or link')).toBeOnTheScreen();
 });
@@ -53,7 +53,7 @@ it('shows the club of a typed code', async () => {
   const { user } = await renderScreen(JoinClubScreen);
   await user.paste(screen.getByLabelText('Code or link'), 'k7mp q4xd');
 
-  await user.press(await findButton('Find club'));
+  await pressButtons(user, 'Find club');
 
   expect(await screen.findByText('Kothrud Kings')).toBeOnTheScreen();
   expect(requests[0].query).toEqual({ code: 'k7mp q4xd' });
@@ -64,7 +64,7 @@ it('keeps an unknown code and shows an error', async () => {
   const { user } = await renderScreen(JoinClubScreen);
   await user.paste(screen.getByLabelText('Code or link'), 'AAAA');
 
-  await user.press(await findButton('Find club'));
+  await pressButtons(user, 'Find club');
 
   expect(await screen.findByText(/No club has this code/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Code or link')).toHaveDisplayValue('AAAA');

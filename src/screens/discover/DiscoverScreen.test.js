@@ -8,8 +8,10 @@ import {
   createErrorResponse,
   createPage,
   createPlace,
+  findButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { createNearbyClub, createNearbyPlayer } from '../../../dev/testing/discoverFactories';
@@ -24,6 +26,11 @@ async function renderSegment(segment, items, options) {
   const requests = mockRoute(`GET /discover/${segment}`, createPage(items));
   const testContext = await renderScreen(DiscoverScreen, { params: { segment }, ...options });
   return { ...testContext, requests };
+}
+
+async function chooseRadius(user, name) {
+  await pressButtons(user, '25 km');
+  await user.press(await screen.findByRole('radio', { name }));
 }
 
 function expectLastQuery(requests, expectedQuery) {
@@ -87,7 +94,7 @@ describe('results', () => {
       api: { 'GET /discover/clubs': createErrorResponse(500, 'internal_error') },
     });
 
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(await findButton('Retry')).toBeOnTheScreen();
   });
 });
 
@@ -112,13 +119,19 @@ describe('search area', () => {
     await expectLastQuery(requests, { lat: '18.559', lng: '73.7868' });
   });
 
-  it('applies and saves the chosen radius', async () => {
-    const { user, requests, store } = await renderSegment('clubs', []);
-    await user.press(screen.getByRole('button', { name: '25 km' }));
+  it('searches within the chosen radius', async () => {
+    const { user, requests } = await renderSegment('clubs', []);
 
-    await user.press(await screen.findByRole('radio', { name: '10 km' }));
+    await chooseRadius(user, '10 km');
 
     await expectLastQuery(requests, { radiusKm: '10' });
+  });
+
+  it('stores the chosen radius', async () => {
+    const { user, store } = await renderSegment('clubs', []);
+
+    await chooseRadius(user, '10 km');
+
     expect(selectPreferences(store.getState()).discoverRadiusKm).toBe(10);
   });
 });
@@ -141,7 +154,7 @@ describe('filters', () => {
     ['challenges', 'Ball', 'Leather', { ballType: 'leather' }],
   ])('narrows the %s by a chosen "%s"', async (segment, chipName, optionName, expectedQuery) => {
     const { user, requests } = await renderSegment(segment, []);
-    await user.press(screen.getByRole('button', { name: chipName }));
+    await pressButtons(user, chipName);
 
     await user.press(await screen.findByRole('radio', { name: optionName }));
 
@@ -153,7 +166,7 @@ describe('filters', () => {
     ['shortens', 'a'.repeat(500), 'a'.repeat(120)],
   ])('%s a pasted name and searches for it', async (_, text, expectedTerm) => {
     const { user, requests } = await renderSegment('clubs', []);
-    await user.press(screen.getByRole('button', { name: 'Search' }));
+    await pressButtons(user, 'Search');
 
     await user.paste(screen.getByLabelText('Search clubs by name'), text);
 
@@ -162,11 +175,11 @@ describe('filters', () => {
 
   it('drops the name when the search is cancelled', async () => {
     const { user } = await renderSegment('clubs', []);
-    await user.press(screen.getByRole('button', { name: 'Search' }));
+    await pressButtons(user, 'Search');
     await user.paste(screen.getByLabelText('Search clubs by name'), 'Kings');
     await screen.findByText('No matching clubs within 25 km');
 
-    await user.press(screen.getByRole('button', { name: 'Cancel' }));
+    await pressButtons(user, 'Cancel');
 
     expect(await screen.findByText('No clubs within 25 km')).toBeOnTheScreen();
   });
@@ -176,7 +189,7 @@ describe('without results', () => {
   it('offers the next wider radius', async () => {
     const { user, requests } = await renderSegment('players', []);
 
-    await user.press(await screen.findByRole('button', { name: 'Look within 50 km' }));
+    await pressButtons(user, 'Look within 50 km');
 
     await expectLastQuery(requests, { radiusKm: '50' });
   });
@@ -185,7 +198,7 @@ describe('without results', () => {
     const { user } = await renderSegment('clubs', []);
     await user.press(screen.getByRole('checkbox', { name: 'Recruiting' }));
 
-    await user.press(await screen.findByRole('button', { name: 'Clear filters' }));
+    await pressButtons(user, 'Clear filters');
 
     expect(screen.getByRole('checkbox', { name: 'Recruiting' })).not.toBeChecked();
   });
@@ -193,7 +206,7 @@ describe('without results', () => {
   it('offers a captain to post a challenge', async () => {
     const { user } = await renderSegment('challenges', [], { currentUser: captain });
 
-    await user.press(await screen.findByRole('button', { name: 'Post challenge' }));
+    await pressButtons(user, 'Post challenge');
 
     expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
   });

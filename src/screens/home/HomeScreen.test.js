@@ -7,8 +7,11 @@ import {
   createErrorResponse,
   createMatchSummary,
   createNetworkError,
+  findButton,
+  getButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { createHomeResponse, createUpcomingMatch } from '../../../dev/testing/discoverFactories';
@@ -43,7 +46,7 @@ describe('without matches', () => {
   it('leads a player to the clubs nearby', async () => {
     const { user } = await renderHome();
 
-    await user.press(await screen.findByRole('button', { name: 'Find a club' }));
+    await pressButtons(user, 'Find a club');
 
     expect(getCurrentRoute()).toEqual({ name: Routes.DISCOVER, params: { segment: 'clubs' } });
   });
@@ -51,7 +54,7 @@ describe('without matches', () => {
   it('leads a captain to Post challenge', async () => {
     const { user } = await renderHome({}, { currentUser: captain });
 
-    await user.press(await screen.findByRole('button', { name: 'Post challenge' }));
+    await pressButtons(user, 'Post challenge');
 
     expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
   });
@@ -61,7 +64,7 @@ describe('without matches', () => {
       api: { 'GET /home': createErrorResponse(500, 'internal_error') },
     });
 
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(await findButton('Retry')).toBeOnTheScreen();
     expect(screen.queryByText(EMPTY_MESSAGE)).not.toBeOnTheScreen();
   });
 });
@@ -74,7 +77,7 @@ describe('with matches', () => {
     const nextMatch = createUpcomingMatch();
     const requests = mockRoute('PUT /matches/:matchId/clubs/:clubId/availability', {});
     const { user } = await renderHome({ upcomingMatches: [nextMatch] });
-    const button = await screen.findByRole('button', { name });
+    const button = await findButton(name);
     mockRoute('GET /home', () =>
       createHomeResponse({ upcomingMatches: [{ ...nextMatch, ...requests[0]?.body }] }),
     );
@@ -92,10 +95,10 @@ describe('with matches', () => {
       upcomingMatches: [createUpcomingMatch({ available: true })],
     });
 
-    await user.press(await screen.findByRole('button', { name: 'Change' }));
+    await pressButtons(user, 'Change');
 
-    expect(screen.getByRole('button', { name: 'I’m in' })).toBeEnabled();
-    expect(screen.getByRole('button', { name: 'Can’t play' })).toBeEnabled();
+    expect(getButton('I’m in')).toBeEnabled();
+    expect(getButton('Can’t play')).toBeEnabled();
   });
 
   it('offers no change of a final answer', async () => {
@@ -129,7 +132,7 @@ describe('with matches', () => {
     await act(() => services.connectivity.setOnline(false));
 
     expect(await screen.findByText('Connect to post')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Post challenge' })).toBeDisabled();
+    expect(getButton('Post challenge')).toBeDisabled();
     expect(screen.getByText('Kothrud Kings')).toBeOnTheScreen();
   });
 });
@@ -137,13 +140,13 @@ describe('with matches', () => {
 it.each([
   ['Settings', { name: Routes.SETTINGS }],
   ['Deccan CC', { name: Routes.CLUB_DETAIL, params: { clubId: club.id } }],
-  ['Matches', { name: Routes.MY_MATCHES }],
-  ['Challenges', { name: Routes.MY_CHALLENGES }],
+  ['Matches', { name: Routes.USER_MATCHES }],
+  ['Challenges', { name: Routes.USER_CHALLENGES }],
 ])('has a shortcut to %s', async (name, expectedRoute) => {
   const { user } = await renderHome({}, { currentUser: captain });
   await screen.findByText(EMPTY_MESSAGE);
 
-  await user.press(screen.getByRole('button', { name }));
+  await pressButtons(user, name);
 
   expect(getCurrentRoute()).toEqual(expectedRoute);
 });

@@ -32,13 +32,13 @@ export function HomeShortcuts({ isCaptain }) {
       <Chip
         label={t('home.shortcuts.matches')}
         icon="calendar-month-outline"
-        onPress={() => navigation.navigate(Routes.MY_MATCHES)}
+        onPress={() => navigation.navigate(Routes.USER_MATCHES)}
       />
       {isCaptain && (
         <Chip
           label={t('home.shortcuts.challenges')}
           icon="cricket"
-          onPress={() => navigation.navigate(Routes.MY_CHALLENGES)}
+          onPress={() => navigation.navigate(Routes.USER_CHALLENGES)}
         />
       )}
     </ChipRow>

@@ -17,7 +17,7 @@ export function LaterMatches({ userMatches }) {
       <SectionHeader
         title={t('home.later')}
         actionLabel={t('common.seeAll')}
-        onAction={() => navigation.navigate(Routes.MY_MATCHES)}
+        onAction={() => navigation.navigate(Routes.USER_MATCHES)}
       />
       <ListCard>
         {userMatches.map(({ match, clubId }) => (

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../components/ClubLogo';
+import { LinkedPlayerListItem } from '../../components/LinkedPlayerListItem';
 import {
   InviteAnswerButtons,
   JoinRequestAnswerButtons,
 } from '../../components/MembershipAnswerButtons';
-import { PlayerListItem } from '../../components/PlayerListItem';
 import { ListItem } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
 import { Routes } from '../../navigation/routes';
@@ -35,13 +35,12 @@ export function InviteItem({ club }) {
 
 export function JoinRequestItem({ club, player }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const isClubNamed = useCaptainedClubs().length > 1;
 
   return (
     <>
-      <PlayerListItem
+      <LinkedPlayerListItem
         player={player}
         title={
           isClubNamed
@@ -49,7 +48,6 @@ export function JoinRequestItem({ club, player }) {
             : t('home.pending.joinRequest', { player: player.displayName })
         }
         detail={player.homeLocality}
-        onOpenProfile={() => navigation.navigate(Routes.PLAYER_PROFILE, { playerId: player.id })}
       />
       <View style={styles.buttons}>
         <JoinRequestAnswerButtons club={club} player={player} />

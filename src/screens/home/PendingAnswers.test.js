@@ -7,6 +7,7 @@ import {
   createPlayerSummary,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { createHomeResponse } from '../../../dev/testing/discoverFactories';
@@ -25,7 +26,7 @@ it('approves a join request in one tap', async () => {
   const requests = mockRoute('POST /clubs/:clubId/join-requests/:playerId/approve', {});
   const { user } = await renderPendingAnswers({ joinRequests: [{ club, player }] });
 
-  await user.press(screen.getByRole('button', { name: 'Approve' }));
+  await pressButtons(user, 'Approve');
 
   await waitFor(() =>
     expect(requests).toMatchObject([{ params: { clubId: club.id, playerId: player.id } }]),
@@ -36,7 +37,7 @@ it('accepts an invite in one tap', async () => {
   const requests = mockRoute('POST /clubs/:clubId/invite/accept', {});
   const { user } = await renderPendingAnswers({ invites: [{ club }] });
 
-  await user.press(screen.getByRole('button', { name: 'Accept' }));
+  await pressButtons(user, 'Accept');
 
   await waitFor(() => expect(requests).toMatchObject([{ params: { clubId: club.id } }]));
 });
@@ -81,7 +82,7 @@ describe('with five items', () => {
   it('shows all on request', async () => {
     const { user } = await renderPendingAnswers({ receivedChallenges });
 
-    await user.press(screen.getByRole('button', { name: 'Show all 5' }));
+    await pressButtons(user, 'Show all 5');
 
     expect(screen.getAllByText('Baner Blasters challenged you')).toHaveLength(5);
   });

@@ -5,8 +5,10 @@ import {
   createCurrentUser,
   createNetworkError,
   createPlace,
+  findButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import {
@@ -18,9 +20,7 @@ import { Routes } from '../../navigation/routes';
 import { LeaderboardsScreen } from './LeaderboardsScreen';
 
 const CLUBS_ROUTE = 'GET /leaderboards/clubs';
-const leader = createRankedClub(1, 'Hadapsar Hawks', { trustScore: 93 });
-
-const findButton = name => screen.findByRole('button', { name });
+const topRankedClub = createRankedClub(1, 'Hadapsar Hawks', { trustScore: 93 });
 
 async function renderLeaderboards(response, options) {
   const requests = mockRoute(CLUBS_ROUTE, response);
@@ -28,19 +28,23 @@ async function renderLeaderboards(response, options) {
 }
 
 it('opens a ranked club', async () => {
-  const { user } = await renderLeaderboards(createLeaderboard([leader]));
+  const { user } = await renderLeaderboards(createLeaderboard([topRankedClub]));
 
-  await user.press(await findButton('Rank 1, Hadapsar Hawks, 93 trust, 9 wins'));
+  await pressButtons(user, 'Rank 1, Hadapsar Hawks, 93 trust, 9 wins');
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.CLUB_DETAIL,
-    params: { clubId: leader.club.id },
+    params: { clubId: topRankedClub.club.id },
   });
 });
 
 it('shows the same medal for a shared rank', async () => {
   await renderLeaderboards(
-    createLeaderboard([leader, createRankedClub(1, 'Deccan CC'), createRankedClub(3, 'Baner XI')]),
+    createLeaderboard([
+      topRankedClub,
+      createRankedClub(1, 'Deccan CC'),
+      createRankedClub(3, 'Baner XI'),
+    ]),
   );
 
   expect(await screen.findAllByText('Joint 1st')).toHaveLength(2);
@@ -55,7 +59,7 @@ it('shows New in place of a new club’s score', async () => {
 
 it('ranks players by their matches', async () => {
   mockRoute('GET /leaderboards/players', createLeaderboard([createRankedPlayer(1, 'K. Ravi')]));
-  const { user } = await renderLeaderboards(createLeaderboard([leader]));
+  const { user } = await renderLeaderboards(createLeaderboard([topRankedClub]));
   await screen.findByText('Hadapsar Hawks');
 
   await user.press(screen.getByRole('tab', { name: 'Players' }));
@@ -68,8 +72,8 @@ it.each([
   ['Within 25 km', 'All India', { scope: 'india', period: 'all_time' }],
   ['All time', 'Last 30 days', expect.objectContaining({ period: 'last_30_days' })],
 ])('changes %s to %s', async (chipName, optionName, expectedQuery) => {
-  const { user, requests } = await renderLeaderboards(createLeaderboard([leader]));
-  await user.press(await findButton(chipName));
+  const { user, requests } = await renderLeaderboards(createLeaderboard([topRankedClub]));
+  await pressButtons(user, chipName);
 
   await user.press(await screen.findByRole('radio', { name: optionName }));
 
@@ -79,7 +83,7 @@ it.each([
 it('keeps the own row pinned after the next page loads', async () => {
   const ownRow = createRankedClub(57, 'Riverside XI');
   const pages = {
-    first: createLeaderboard([leader, createRankedClub(4, 'Baner XI')], {
+    first: createLeaderboard([topRankedClub, createRankedClub(4, 'Baner XI')], {
       ownRow,
       nextCursor: 'second',
     }),
@@ -93,7 +97,7 @@ it('keeps the own row pinned after the next page loads', async () => {
 });
 
 it('says when the user is not ranked', async () => {
-  await renderLeaderboards(createLeaderboard([leader], { ownRow: null }));
+  await renderLeaderboards(createLeaderboard([topRankedClub], { ownRow: null }));
 
   expect(await screen.findByText('Not ranked yet')).toBeOnTheScreen();
 });
@@ -103,7 +107,7 @@ it('centres on the home locality when location is denied', async () => {
   services.location.setPermissionStatus('denied');
   const homePlace = createPlace({ name: 'Baner', lat: 18.559, lng: 73.7868 });
 
-  const { requests } = await renderLeaderboards(createLeaderboard([leader]), {
+  const { requests } = await renderLeaderboards(createLeaderboard([topRankedClub]), {
     services,
     currentUser: createCurrentUser({ homePlace }),
   });
@@ -115,10 +119,10 @@ it('centres on the home locality when location is denied', async () => {
 });
 
 it('widens an empty leaderboard to all India', async () => {
-  const pages = { nearby: createLeaderboard([]), india: createLeaderboard([leader]) };
+  const pages = { nearby: createLeaderboard([]), india: createLeaderboard([topRankedClub]) };
   const { user } = await renderLeaderboards(({ query }) => pages[query.scope]);
 
-  await user.press(await findButton('Show all India'));
+  await pressButtons(user, 'Show all India');
 
   expect(await screen.findByText('Hadapsar Hawks')).toBeOnTheScreen();
 });

@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, createPlayerSummary, getCurrentRoute } from '../../../dev/testing';
+import {
+  createErrorResponse,
+  createPlayerSummary,
+  getButton,
+  getCurrentRoute,
+  pressButtons,
+} from '../../../dev/testing';
 import {
   createCompletedMatch,
   createMatch,
@@ -8,7 +14,7 @@ import {
   OPPONENT,
   OWN_CLUB,
 } from '../../../dev/testing/matchFactories';
-import { pressButtons, renderMatchScreen } from '../../../dev/testing/renderMatchScreen';
+import { renderMatchScreen } from '../../../dev/testing/renderMatchScreen';
 import { Routes } from '../../navigation/routes';
 import { buildMatchLink } from '../../utils/links';
 import { MatchDetailScreen } from './MatchDetailScreen';
@@ -26,7 +32,7 @@ describe('scheduled match', () => {
     await renderMatchScreen(MatchDetailScreen, createMatch({ ownSide: null, entryFeeInr: 0 }));
 
     expect(await screen.findByText('Free')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Directions' })).toBeOnTheScreen();
+    expect(getButton('Directions')).toBeOnTheScreen();
     expect(screen.queryByText('Your squad')).not.toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'More options' })).not.toBeOnTheScreen();
   });

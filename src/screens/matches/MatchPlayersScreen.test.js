@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPlayerSummary, getCurrentRoute } from '../../../dev/testing';
+import { createPlayerSummary, getCurrentRoute, pressButtons } from '../../../dev/testing';
 import { createCompletedMatch, OWN_CLUB } from '../../../dev/testing/matchFactories';
-import { pressButtons, renderMatchScreen } from '../../../dev/testing/renderMatchScreen';
+import { renderMatchScreen } from '../../../dev/testing/renderMatchScreen';
 import { Routes } from '../../navigation/routes';
 import { MatchPlayersScreen } from './MatchPlayersScreen';
 

@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { createErrorResponse, getCurrentRoute, mockRoute } from '../../../dev/testing';
+import {
+  createErrorResponse,
+  getCurrentRoute,
+  mockRoute,
+  pressButtons,
+} from '../../../dev/testing';
 import { createMatch } from '../../../dev/testing/matchFactories';
 import { pickVenue, PLACE_SCREENS } from '../../../dev/testing/placePicker';
-import {
-  mockMatchWrite,
-  pressButtons,
-  renderMatchScreen,
-} from '../../../dev/testing/renderMatchScreen';
+import { mockMatchWrite, renderMatchScreen } from '../../../dev/testing/renderMatchScreen';
 import { Routes } from '../../navigation/routes';
 import { RescheduleMatchScreen } from './RescheduleMatchScreen';
 

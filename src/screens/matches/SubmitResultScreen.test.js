@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createNetworkError, getCurrentRoute, mockRoute } from '../../../dev/testing';
+import {
+  createNetworkError,
+  findButton,
+  getCurrentRoute,
+  mockRoute,
+  pressButtons,
+} from '../../../dev/testing';
 import {
   createCompletedMatch,
   createMatch,
@@ -12,7 +18,7 @@ import {
   OPPONENT,
   OWN_CLUB,
 } from '../../../dev/testing/matchFactories';
-import { pressButtons, renderMatchScreen } from '../../../dev/testing/renderMatchScreen';
+import { renderMatchScreen } from '../../../dev/testing/renderMatchScreen';
 import { Routes } from '../../navigation/routes';
 import { api } from '../../services/api';
 import { SubmitResultScreen } from './SubmitResultScreen';
@@ -59,7 +65,7 @@ async function receiveOpponentSubmission(store) {
 }
 
 describe('first captain', () => {
-  it('sends the result, the available players and the rating, then opens the match', async () => {
+  it('sends the result, the available players and the rating', async () => {
     const { user, requests } = await renderResultForm();
     await fillForm(user);
 
@@ -70,6 +76,14 @@ describe('first captain', () => {
       attendedUserIds: [availablePlayer.player.id],
       opponentSportsmanship: 4,
     });
+  });
+
+  it('opens the match after sending', async () => {
+    const { user } = await renderResultForm();
+    await fillForm(user);
+
+    await submitForm(user, 'Submit result');
+
     expect(getCurrentRoute()).toEqual({ name: Routes.MATCH_DETAIL, params: { matchId: match.id } });
   });
 
@@ -130,7 +144,7 @@ describe('first captain', () => {
 
     await pressButtons(user, 'Submit result');
 
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(await findButton('Retry')).toBeOnTheScreen();
     expect(screen.getByLabelText('Riverside XI runs')).toHaveDisplayValue('158');
   });
 });

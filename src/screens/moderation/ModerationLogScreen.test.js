@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMatchSummary, createPage, mockRoute, renderScreen } from '../../../dev/testing';
+import {
+  createMatchSummary,
+  createPage,
+  mockRoute,
+  pressButtons,
+  renderScreen,
+} from '../../../dev/testing';
 import { createReportedContent, createRuling } from '../../../dev/testing/moderationFactories';
 import { ModerationLogScreen } from './ModerationLogScreen';
-
-const findButton = name => screen.findByRole('button', { name });
 
 function renderLog(rulings) {
   return renderScreen(ModerationLogScreen, {
@@ -19,9 +23,9 @@ it.each([
   const ruling = createRuling({ type });
   mockRoute(`POST /moderation/rulings/${ruling.id}/undo`, null);
   const { user } = await renderLog([ruling]);
-  await user.press(await findButton('Undo'));
+  await pressButtons(user, 'Undo');
 
-  await user.press(await findButton(confirmLabel));
+  await pressButtons(user, confirmLabel);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

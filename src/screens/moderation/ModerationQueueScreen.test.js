@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createErrorResponse, createPage, mockRoute, renderScreen } from '../../../dev/testing';
+import {
+  createErrorResponse,
+  createPage,
+  mockRoute,
+  pressButtons,
+  renderScreen,
+} from '../../../dev/testing';
 import {
   createDispute,
   createReport,
@@ -8,7 +14,6 @@ import {
 } from '../../../dev/testing/moderationFactories';
 import { ModerationQueueScreen } from './ModerationQueueScreen';
 
-const findButton = name => screen.findByRole('button', { name });
 const findRadio = name => screen.findByRole('radio', { name });
 
 function renderQueue({ reviews = [], disputes = [] }) {
@@ -36,7 +41,7 @@ describe('reports', () => {
     const reports = [createReport(), createReport({ text: 'Asked me for money' })];
     const { user } = await renderQueue({ reviews: [createReview({ reports })] });
 
-    await user.press(await findButton('1 more'));
+    await pressButtons(user, '1 more');
 
     expect(await screen.findByText('“Asked me for money”')).toBeOnTheScreen();
   });
@@ -47,9 +52,9 @@ describe('reports', () => {
   ])('sends "%s" after confirmation', async (label, confirmLabel, path, expectedMessage) => {
     mockRoute(`POST /moderation/reviews/${review.id}/${path}`, null);
     const { user } = await renderQueue({ reviews: [review] });
-    await user.press(await findButton(label));
+    await pressButtons(user, label);
 
-    await user.press(await findButton(confirmLabel));
+    await pressButtons(user, confirmLabel);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -57,9 +62,9 @@ describe('reports', () => {
   it('suspends for 7 days and hides the content by default', async () => {
     const requests = mockRoute(`POST /moderation/reviews/${review.id}/suspend`, null);
     const { user } = await renderQueue({ reviews: [review] });
-    await user.press(await findButton('Suspend'));
+    await pressButtons(user, 'Suspend');
 
-    await user.press(await findButton('Suspend for 7 days'));
+    await pressButtons(user, 'Suspend for 7 days');
 
     expect(await screen.findByText('Vicky R is suspended')).toBeOnTheScreen();
     expect(requests[0].body).toEqual({ isPermanent: false, hideContent: true });
@@ -68,11 +73,11 @@ describe('reports', () => {
   it('suspends permanently without hiding the content', async () => {
     const requests = mockRoute(`POST /moderation/reviews/${review.id}/suspend`, null);
     const { user } = await renderQueue({ reviews: [review] });
-    await user.press(await findButton('Suspend'));
+    await pressButtons(user, 'Suspend');
     await user.press(await findRadio('Permanently'));
     await user.press(screen.getByRole('switch', { name: 'Hide the challenge too' }));
 
-    await user.press(await findButton('Suspend permanently'));
+    await pressButtons(user, 'Suspend permanently');
 
     expect(await screen.findByText('Vicky R is suspended')).toBeOnTheScreen();
     expect(requests[0].body).toEqual({ isPermanent: true, hideContent: false });
@@ -84,9 +89,9 @@ describe('reports', () => {
       createErrorResponse(409, 'already_reviewed'),
     );
     const { user } = await renderQueue({ reviews: [review] });
-    await user.press(await findButton('Hide'));
+    await pressButtons(user, 'Hide');
 
-    await user.press(await findButton('Hide it'));
+    await pressButtons(user, 'Hide it');
 
     expect(await screen.findByText(/Another moderator has already/)).toBeOnTheScreen();
   });
@@ -121,10 +126,10 @@ describe('disputes', () => {
   ])('sends "%s" for the chosen club', async (label, confirmLabel, path, expectedMessage) => {
     const requests = mockRoute(`POST /moderation/disputes/${dispute.id}/${path}`, null);
     const { user } = await renderDispute();
-    await user.press(await findButton(label));
+    await pressButtons(user, label);
     await user.press(await findRadio(awayClub.name));
 
-    await user.press(await findButton(confirmLabel));
+    await pressButtons(user, confirmLabel);
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(requests[0].body).toEqual({ clubId: awayClub.id });
@@ -133,9 +138,9 @@ describe('disputes', () => {
   it('abandons the match after confirmation', async () => {
     mockRoute(`POST /moderation/disputes/${dispute.id}/abandon`, null);
     const { user } = await renderDispute();
-    await user.press(await findButton('Abandon'));
+    await pressButtons(user, 'Abandon');
 
-    await user.press(await findButton('Abandon match'));
+    await pressButtons(user, 'Abandon match');
 
     expect(await screen.findByText('Match abandoned')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
-import { getCurrentRoute, mockRoute, renderScreen } from '../../../dev/testing';
+import { getCurrentRoute, mockRoute, pressButtons, renderScreen } from '../../../dev/testing';
 import { createNotification, createReminder } from '../../../dev/testing/notificationFactories';
 import { receiveEvent } from '../../../dev/testing/realtimeEvents';
 import { Routes } from '../../navigation/routes';
@@ -20,19 +20,19 @@ beforeEach(() => {
   mockRoute(`GET /notifications/${notification.id}`, notification);
 });
 
-const listDisplayed = () => services.localNotifications.getDisplayedNotifications();
-const listScheduled = () => services.localNotifications.getScheduledNotifications();
+const listDisplayedNotifications = () => services.localNotifications.getDisplayedNotifications();
+const listScheduledNotifications = () => services.localNotifications.getScheduledNotifications();
 
 async function renderManager() {
   const result = await renderScreen(NotificationManager, { services });
-  await waitFor(() => expect(listScheduled()).toHaveLength(1));
+  await waitFor(() => expect(listScheduledNotifications()).toHaveLength(1));
   return result;
 }
 
 async function receiveNotification() {
   await receiveEvent(services, creationEvent);
-  await waitFor(() => expect(listDisplayed()).toHaveLength(1));
-  return listDisplayed()[0];
+  await waitFor(() => expect(listDisplayedNotifications()).toHaveLength(1));
+  return listDisplayedNotifications()[0];
 }
 
 function setNotificationsEnabled(store, areNotificationsEnabled) {
@@ -68,7 +68,7 @@ describe('live notifications', () => {
 
     const displayed = await receiveNotification();
 
-    expect(displayed.id).toBe(listScheduled()[0].id);
+    expect(displayed.id).toBe(listScheduledNotifications()[0].id);
   });
 
   it('marks a pressed notification read', async () => {
@@ -86,7 +86,7 @@ describe('reminders', () => {
   it('schedules the reminders from the server', async () => {
     await renderManager();
 
-    expect(listScheduled()).toMatchObject([
+    expect(listScheduledNotifications()).toMatchObject([
       {
         title: 'Match in 2 hours',
         body: 'Riverside XI vs Kothrud Kings starts at 7:00 am at Pandit Farms Ground',
@@ -101,7 +101,7 @@ describe('reminders', () => {
     await act(() => store.dispatch(updatePreferences({ language: 'hi' })));
 
     await waitFor(() =>
-      expect(listScheduled()).toMatchObject([
+      expect(listScheduledNotifications()).toMatchObject([
         { title: '2 घंटे में मैच है', body: expect.stringContaining('सुबह 7:00') },
       ]),
     );
@@ -113,7 +113,7 @@ describe('reminders', () => {
 
     await receiveEvent(services, { type: 'match_changed', refId: reminder.matchId });
 
-    await waitFor(() => expect(listScheduled()).toEqual([]));
+    await waitFor(() => expect(listScheduledNotifications()).toEqual([]));
   });
 
   it('cancels the reminders when notifications are switched off', async () => {
@@ -121,13 +121,13 @@ describe('reminders', () => {
 
     await setNotificationsEnabled(store, false);
 
-    await waitFor(() => expect(listScheduled()).toEqual([]));
+    await waitFor(() => expect(listScheduledNotifications()).toEqual([]));
   });
 
   it('opens the match of a pressed reminder', async () => {
     await renderManager();
 
-    await act(() => services.localNotifications.pressNotification(listScheduled()[0]));
+    await act(() => services.localNotifications.pressNotification(listScheduledNotifications()[0]));
 
     expect(getCurrentRoute()).toEqual({
       name: Routes.MATCH_DETAIL,
@@ -142,15 +142,15 @@ describe('permission prompt', () => {
   it('schedules the reminders once the user allows notifications', async () => {
     const { user } = await renderScreen(NotificationManager, { services });
 
-    await user.press(await screen.findByRole('button', { name: 'Turn on' }));
+    await pressButtons(user, 'Turn on');
 
-    await waitFor(() => expect(listScheduled()).toHaveLength(1));
+    await waitFor(() => expect(listScheduledNotifications()).toHaveLength(1));
   });
 
   it('shows no system prompt after "Not now"', async () => {
     const { user } = await renderScreen(NotificationManager, { services });
 
-    await user.press(await screen.findByRole('button', { name: 'Not now' }));
+    await pressButtons(user, 'Not now');
 
     expect(await services.localNotifications.getPermissionStatus()).toBe('not_asked');
   });

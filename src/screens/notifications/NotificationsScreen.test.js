@@ -5,8 +5,10 @@ import {
   createCurrentUser,
   createPage,
   createPlayerSummary,
+  findButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { createNotification } from '../../../dev/testing/notificationFactories';
@@ -83,7 +85,7 @@ it('lets a suspended user mark all rows read', async () => {
     currentUser: createCurrentUser({ suspension: { until: null, reason: 'spam' } }),
   });
   await screen.findByLabelText('Unread');
-  const button = await screen.findByRole('button', { name: 'Mark all read' });
+  const button = await findButton('Mark all read');
   mockNotifications([{ ...notification, read: true }]);
 
   await user.press(button);
@@ -105,7 +107,7 @@ it.each([
   mockRoute(`POST /clubs/${notification.club.id}/${path}`, null);
   const { user } = await renderNotifications([notification]);
 
-  await user.press(await screen.findByRole('button', { name: label }));
+  await pressButtons(user, label);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -120,7 +122,7 @@ it('shows the outcome of an answered invite instead of its buttons', async () =>
 it('requests the permission from the banner', async () => {
   const { user, services } = await renderWithPermission('not_asked');
 
-  await user.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressButtons(user, 'Turn on');
 
   expect(await services.localNotifications.getPermissionStatus()).toBe('granted');
 });
@@ -128,7 +130,7 @@ it('requests the permission from the banner', async () => {
 it('opens the system settings when the permission is blocked', async () => {
   const { user, services } = await renderWithPermission('blocked');
 
-  await user.press(await screen.findByRole('button', { name: 'Open settings' }));
+  await pressButtons(user, 'Open settings');
 
   expect(services.links.hasOpenedSettings()).toBe(true);
 });

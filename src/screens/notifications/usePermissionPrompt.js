@@ -18,8 +18,8 @@ export function usePermissionPrompt({ hasReminders }) {
   const { status, requestPermission } = useNotificationPermission();
   const { areNotificationsEnabled, hasSeenNotificationPrompt, updatePreferences } =
     usePreferences();
-  const isUnasked = status === PermissionStatus.NOT_ASKED && !hasSeenNotificationPrompt;
-  const isPromptDue = isUnasked && areNotificationsEnabled && hasReminders && isFocused;
+  const isFirstRequest = status === PermissionStatus.NOT_ASKED && !hasSeenNotificationPrompt;
+  const isPromptDue = isFirstRequest && areNotificationsEnabled && hasReminders && isFocused;
 
   const showPrompt = useEffectEvent(async () => {
     updatePreferences({ hasSeenNotificationPrompt: true });

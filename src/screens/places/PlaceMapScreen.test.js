@@ -6,7 +6,10 @@ import {
   createNearestPage,
   createNetworkError,
   createPlace,
+  findButton,
+  getButton,
   mockRoute,
+  pressButtons,
 } from '../../../dev/testing';
 import { renderPlaceField } from '../../../dev/testing/renderPlaceField';
 import { LocalityField, VenueField } from '../../components/places';
@@ -17,8 +20,8 @@ const KARVE_NAGAR = createPlace({ id: 2, name: 'Karve Nagar', lat: 18.4898, lng:
 async function openMap(Field, { nearestPlaces = [KOTHRUD, KARVE_NAGAR], services } = {}) {
   const api = { 'GET /places/nearest': createNearestPage(nearestPlaces) };
   const result = await renderPlaceField(Field, { api, services });
-  await result.user.press(screen.getByRole('button', { name: 'Place' }));
-  await result.user.press(await screen.findByRole('button', { name: /Choose on the map/ }));
+  await pressButtons(result.user, 'Place');
+  await pressButtons(result.user, /Choose on the map/);
   return result;
 }
 
@@ -40,7 +43,7 @@ it('returns the centre of the chosen locality, not the pin', async () => {
   await dropPin();
   await user.press(await screen.findByRole('radio', { name: /Karve Nagar/ }));
 
-  await user.press(screen.getByRole('button', { name: 'Use this locality' }));
+  await pressButtons(user, 'Use this locality');
 
   expect(onChange).toHaveBeenCalledWith(KARVE_NAGAR);
 });
@@ -61,7 +64,7 @@ it('repeats a failed lookup on Retry', async () => {
   const { user } = await openMap(LocalityField);
   mockRoute('GET /places/nearest', createNetworkError());
   await dropPin();
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  const retryButton = await findButton('Retry');
   mockRoute('GET /places/nearest', createNearestPage());
 
   await user.press(retryButton);
@@ -78,7 +81,7 @@ it.each([
   await dropPin();
 
   expect(await screen.findByText(/Tappa covers India only/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
+  expect(getButton(buttonName)).toBeDisabled();
 });
 
 it('finds a locality from the device position when the map is unavailable', async () => {
@@ -86,7 +89,7 @@ it('finds a locality from the device position when the map is unavailable', asyn
   const { user } = await openMap(LocalityField, { services });
   await screen.findByText('The map couldn’t load');
 
-  await user.press(screen.getByRole('button', { name: 'Use my current location' }));
+  await pressButtons(user, 'Use my current location');
 
   expect(await screen.findByRole('radio', { name: /Kothrud/ })).toBeChecked();
 });
@@ -96,7 +99,7 @@ it('returns a venue at the pin', async () => {
   await dropPin();
   await user.type(await screen.findByLabelText('Venue name'), 'Oval');
 
-  await user.press(screen.getByRole('button', { name: 'Use this venue' }));
+  await pressButtons(user, 'Use this venue');
 
   const [venue] = onChange.mock.lastCall;
   expect(venue.name).toBe('Oval');
@@ -107,7 +110,7 @@ it('requires a venue name', async () => {
   const { user, onChange } = await openMap(VenueField);
   await dropPin();
 
-  await user.press(await screen.findByRole('button', { name: 'Use this venue' }));
+  await pressButtons(user, 'Use this venue');
 
   expect(await screen.findByText('Venue name must be 2–120 characters.')).toBeOnTheScreen();
   expect(onChange).not.toHaveBeenCalled();

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { createNetworkError, createPage, createPlace, mockRoute } from '../../../dev/testing';
+import {
+  createNetworkError,
+  createPage,
+  createPlace,
+  findButton,
+  getButton,
+  mockRoute,
+  pressButtons,
+} from '../../../dev/testing';
 import { pickLocality, pickVenue } from '../../../dev/testing/placePicker';
 import { renderPlaceField } from '../../../dev/testing/renderPlaceField';
 import { LocalityField, VenueField } from '../../components/places';
@@ -9,7 +17,7 @@ const KOTHRUD = createPlace();
 const RECENT_VENUE = { name: 'Law College Ground', lat: 18.51, lng: 73.83 };
 
 async function searchPlaces(user, text) {
-  await user.press(screen.getByRole('button', { name: 'Place' }));
+  await pressButtons(user, 'Place');
   await user.type(await screen.findByRole('searchbox'), text);
 }
 
@@ -53,18 +61,18 @@ it('returns a venue with the typed name and the position of the result', async (
 it('returns a recent venue in one press', async () => {
   const props = { recentVenues: [RECENT_VENUE] };
   const { user, onChange } = await renderPlaceField(VenueField, { props });
-  await user.press(screen.getByRole('button', { name: 'Place' }));
+  await pressButtons(user, 'Place');
 
-  await user.press(await screen.findByRole('button', { name: /Law College Ground/ }));
+  await pressButtons(user, /Law College Ground/);
 
   expect(onChange).toHaveBeenCalledWith(RECENT_VENUE);
 });
 
 it('opens the current venue for renaming', async () => {
   const { user } = await renderPlaceField(VenueField, { props: { value: RECENT_VENUE } });
-  await user.press(screen.getByRole('button', { name: 'Place' }));
+  await pressButtons(user, 'Place');
 
-  await user.press(await screen.findByRole('button', { name: /Rename it or move the pin/ }));
+  await pressButtons(user, /Rename it or move the pin/);
 
   expect(await screen.findByLabelText('Venue name')).toHaveDisplayValue(RECENT_VENUE.name);
 });
@@ -76,7 +84,7 @@ it('offers the map when nothing matches', async () => {
   await searchPlaces(user, 'zz');
 
   expect(await screen.findByText('We don’t have that name')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Choose on the map/ })).toBeOnTheScreen();
+  expect(getButton(/Choose on the map/)).toBeOnTheScreen();
 });
 
 it('uses the text of a search without results as the venue name', async () => {
@@ -85,7 +93,7 @@ it('uses the text of a search without results as the venue name', async () => {
   await searchPlaces(user, 'Oval');
   await screen.findByText('We don’t have that name');
 
-  await user.press(screen.getByRole('button', { name: /My location/ }));
+  await pressButtons(user, /My location/);
 
   expect(await screen.findByLabelText('Venue name')).toHaveDisplayValue('Oval');
 });
@@ -94,7 +102,7 @@ it('repeats a failed search on Retry', async () => {
   const api = { 'GET /places': createNetworkError() };
   const { user } = await renderPlaceField(LocalityField, { api });
   await searchPlaces(user, 'ko');
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  const retryButton = await findButton('Retry');
   mockRoute('GET /places', createPage([KOTHRUD]));
 
   await user.press(retryButton);

@@ -4,14 +4,14 @@ import {
   createCurrentUser,
   createErrorResponse,
   createNetworkError,
+  findButton,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { EditProfileScreen } from './EditProfileScreen';
 
 const PROFILE_ROUTE = 'PUT /me/profile';
-
-const findButton = name => screen.findByRole('button', { name });
 
 async function renderEditProfile(userOverrides) {
   const currentUser = createCurrentUser(userOverrides);
@@ -21,7 +21,7 @@ async function renderEditProfile(userOverrides) {
 
 async function submitName(user, name) {
   await user.paste(screen.getByLabelText('Name'), name);
-  await user.press(await findButton('Save'));
+  await pressButtons(user, 'Save');
 }
 
 it.each(['प्रिया', 'K. Ravi', "Joel D'Souza", `\u202a${'a'.repeat(39)}🏏\u202c`])(
@@ -54,7 +54,7 @@ it.each(['displayName', 'achievements.0'])('shows a server error for %s', async 
   const fieldErrors = { [fieldName]: 'invalid_characters' };
   mockRoute(PROFILE_ROUTE, createErrorResponse(422, 'invalid_input', { fieldErrors }));
 
-  await user.press(await findButton('Save'));
+  await pressButtons(user, 'Save');
 
   expect(await screen.findByText(/a character we can’t save/)).toBeOnTheScreen();
 });
@@ -71,10 +71,10 @@ it('keeps the name after a failed save', async () => {
 
 it('clears the bowling style', async () => {
   const { user, requests } = await renderEditProfile({ bowlingStyle: 'left_arm_fast' });
-  await user.press(await findButton('Bowling'));
+  await pressButtons(user, 'Bowling');
   await user.press(await screen.findByRole('radio', { name: 'Doesn’t bowl' }));
 
-  await user.press(await findButton('Save'));
+  await pressButtons(user, 'Save');
 
   await screen.findByText('Profile saved');
   expect(requests[0].body.bowlingStyle).toBeNull();
@@ -82,12 +82,10 @@ it('clears the bowling style', async () => {
 
 it('saves the achievements without removed and blank ones', async () => {
   const { user, requests } = await renderEditProfile({ achievements: ['Hat-trick', 'Century'] });
-  await user.press(await findButton('Remove achievement 1'));
-  await user.press(await findButton('Add an achievement'));
-  await user.press(await findButton('Add an achievement'));
+  await pressButtons(user, 'Remove achievement 1', 'Add an achievement', 'Add an achievement');
   await user.paste(screen.getByLabelText('Achievement 3'), 'Best fielder');
 
-  await user.press(await findButton('Save'));
+  await pressButtons(user, 'Save');
 
   await screen.findByText('Profile saved');
   expect(requests[0].body.achievements).toEqual(['Century', 'Best fielder']);
@@ -96,7 +94,7 @@ it('saves the achievements without removed and blank ones', async () => {
 it('stops at ten achievements', async () => {
   const { user } = await renderEditProfile({ achievements: Array(9).fill('Century') });
 
-  await user.press(await findButton('Add an achievement'));
+  await pressButtons(user, 'Add an achievement');
 
   expect(screen.getByText('You can list up to 10 achievements.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Add an achievement' })).not.toBeOnTheScreen();
@@ -106,7 +104,7 @@ it('refuses an achievement that is too long', async () => {
   const { user, requests } = await renderEditProfile({ achievements: ['Century'] });
   await user.paste(screen.getByLabelText('Achievement 1'), 'a'.repeat(121));
 
-  await user.press(await findButton('Save'));
+  await pressButtons(user, 'Save');
 
   expect(await screen.findByText('Keep it to 120 characters.')).toBeOnTheScreen();
   expect(requests).toEqual([]);
@@ -115,13 +113,11 @@ it('refuses an achievement that is too long', async () => {
 it('retries a failed photo upload', async () => {
   const { user } = await renderEditProfile();
   mockRoute('PUT /me/photo', createNetworkError());
-  await user.press(await findButton('Add photo'));
-  await user.press(await findButton('Take a photo'));
-  await user.press(await findButton('Save'));
+  await pressButtons(user, 'Add photo', 'Take a photo', 'Save');
   await screen.findByText('Your profile is saved, but not your photo');
   const uploads = mockRoute('PUT /me/photo', { photoUrl: '/media/photo.webp' });
 
-  await user.press(await findButton('Retry'));
+  await pressButtons(user, 'Retry');
 
   await screen.findByText('Profile saved');
   expect(uploads).toHaveLength(1);

@@ -3,8 +3,10 @@ import { screen } from '@testing-library/react-native';
 import {
   createClubSummary,
   createErrorResponse,
+  findButton,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { createPlayer, createPlayerMatch } from '../../../dev/testing/playerFactories';
@@ -20,8 +22,6 @@ const STATS = {
   attendanceRate: 0.92,
   recentForm: ['win'],
 };
-
-const findButton = name => screen.findByRole('button', { name });
 
 async function renderPlayer(overrides) {
   const player = createPlayer(overrides);
@@ -72,7 +72,7 @@ it('opens the whole match history', async () => {
     recentMatches: [createPlayerMatch()],
   });
 
-  await user.press(await findButton('See all matches'));
+  await pressButtons(user, 'See all matches');
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.PLAYER_MATCHES,
@@ -83,7 +83,7 @@ it('opens the whole match history', async () => {
 it('opens Edit profile from the user’s own profile', async () => {
   const { user } = await renderPlayer({ allowedActions: ['edit'] });
 
-  await user.press(await findButton('Edit'));
+  await pressButtons(user, 'Edit');
 
   expect(getCurrentRoute().name).toBe(Routes.EDIT_PROFILE);
 });
@@ -91,7 +91,7 @@ it('opens Edit profile from the user’s own profile', async () => {
 it('leads a user without a club to the clubs nearby', async () => {
   const { user } = await renderPlayer({ allowedActions: ['edit'], clubs: [] });
 
-  await user.press(await findButton('Find a club'));
+  await pressButtons(user, 'Find a club');
 
   expect(getCurrentRoute().params).toEqual({
     screen: Routes.DISCOVER,
@@ -101,9 +101,9 @@ it('leads a user without a club to the clubs nearby', async () => {
 
 it('opens the report form', async () => {
   const { user, player } = await renderPlayer();
-  await user.press(await findButton('More options'));
+  await pressButtons(user, 'More options');
 
-  await user.press(await findButton('Report'));
+  await pressButtons(user, 'Report');
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.REPORT,
@@ -116,7 +116,7 @@ it('invites the player to the captain’s only club', async () => {
   const requests = mockRoute(INVITE_ROUTE, { status: 'invited' });
   const { user, player } = await renderPlayer({ inviteOptions: [option] });
 
-  await user.press(await findButton('Invite to club'));
+  await pressButtons(user, 'Invite to club');
 
   await screen.findByText('Imran Shaikh is invited to Riverside XI');
   expect(requests[0].params).toEqual({ clubId: option.club.id, playerId: player.id });
@@ -126,9 +126,9 @@ it('invites the player to the chosen one of several clubs', async () => {
   const inviteOptions = [createInviteOption('Deccan CC'), createInviteOption('Riverside XI')];
   const requests = mockRoute(INVITE_ROUTE, { status: 'invited' });
   const { user } = await renderPlayer({ inviteOptions });
-  await user.press(await findButton('Invite to club'));
+  await pressButtons(user, 'Invite to club');
 
-  await user.press(await findButton('Invite to Riverside XI'));
+  await pressButtons(user, 'Invite to Riverside XI');
 
   await screen.findByText('Imran Shaikh is invited to Riverside XI');
   expect(requests[0].params.clubId).toBe(inviteOptions[1].club.id);
@@ -138,7 +138,7 @@ it('says when an invite met the player’s join request', async () => {
   mockRoute(INVITE_ROUTE, { status: 'active' });
   const { user } = await renderPlayer({ inviteOptions: [createInviteOption('Riverside XI')] });
 
-  await user.press(await findButton('Invite to club'));
+  await pressButtons(user, 'Invite to club');
 
   expect(await screen.findByText(/is now in your squad/)).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
   delayForever,
   getCurrentRoute,
   mockRoute,
+  pressButtons,
 } from '../../../dev/testing';
 import { pickLocality } from '../../../dev/testing/placePicker';
 import { createUserWithoutProfile } from '../../../dev/testing/playerFactories';
@@ -15,8 +16,6 @@ import { Routes } from '../../navigation/routes';
 
 const currentUser = createUserWithoutProfile();
 const savedUser = createCurrentUser({ id: currentUser.id });
-
-const findButton = name => screen.findByRole('button', { name });
 
 async function fillRequiredFields(user) {
   await user.paste(screen.getByLabelText('Name'), 'K. Ravi');
@@ -29,7 +28,7 @@ it('saves the profile and opens Home', async () => {
   const { user } = await renderApp({ currentUser });
   await fillRequiredFields(user);
 
-  await user.press(await findButton('Save and continue'));
+  await pressButtons(user, 'Save and continue');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe(Routes.HOME));
   expect(requests[0].body).toEqual({
@@ -52,13 +51,11 @@ it('retries a failed photo upload from Home', async () => {
   };
   const { user } = await renderApp({ currentUser, api });
   await fillRequiredFields(user);
-  await user.press(await findButton('Add photo'));
-  await user.press(await findButton('Choose from gallery'));
-  await user.press(await findButton('Save and continue'));
+  await pressButtons(user, 'Add photo', 'Choose from gallery', 'Save and continue');
   await screen.findByText('Your profile is saved, but not your photo');
   const uploads = mockRoute('PUT /me/photo', { photoUrl: '/media/photo.webp' });
 
-  await user.press(await findButton('Retry'));
+  await pressButtons(user, 'Retry');
 
   await waitFor(() => expect(uploads).toHaveLength(1));
   expect(getCurrentRoute().name).toBe(Routes.HOME);
@@ -67,7 +64,7 @@ it('retries a failed photo upload from Home', async () => {
 it('marks each missing field', async () => {
   const { user } = await renderApp({ currentUser });
 
-  await user.press(await findButton('Save and continue'));
+  await pressButtons(user, 'Save and continue');
 
   expect(await screen.findByText('Name must be 2–40 characters.')).toBeOnTheScreen();
   expect(screen.getByText('Choose your role.')).toBeOnTheScreen();
@@ -77,7 +74,7 @@ it('marks each missing field', async () => {
 it('signs out', async () => {
   const { user } = await renderApp({ currentUser, api: { 'POST /auth/sign-out': null } });
 
-  await user.press(await findButton('Sign out'));
+  await pressButtons(user, 'Sign out');
 
   expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
 });

@@ -4,7 +4,9 @@ import {
   createCurrentUser,
   createErrorResponse,
   createPage,
+  findButton,
   mockRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import {
@@ -20,8 +22,6 @@ import { PlayerDetailScreen } from './PlayerDetailScreen';
 const NEARBY_ARGS = { lat: 18.5, lng: 73.8, radiusKm: 25 };
 const rankedPlayer = createRankedPlayer(1, 'Vicky Rao');
 
-const findButton = name => screen.findByRole('button', { name });
-
 async function openProfileFromLeaderboard(currentUser) {
   const { user, ...context } = await renderScreen(LeaderboardsScreen, {
     currentUser,
@@ -33,14 +33,13 @@ async function openProfileFromLeaderboard(currentUser) {
     },
   });
   await user.press(screen.getByRole('tab', { name: 'Players' }));
-  await user.press(await findButton(/Vicky Rao/));
+  await pressButtons(user, /Vicky Rao/);
   await findButton('More options');
   return { user, ...context };
 }
 
 async function openBlockDialog(user) {
-  await user.press(await findButton('More options'));
-  await user.press(await findButton('Block'));
+  await pressButtons(user, 'More options', 'Block');
   await screen.findByText('Block Vicky Rao?');
 }
 
@@ -49,7 +48,7 @@ async function blockPlayer(user) {
   const requests = mockRoute('PUT /blocks/:userId', null);
   mockRoute('GET /leaderboards/players', createLeaderboard([]));
   mockRoute('GET /players/:playerId', createErrorResponse(404, 'not_found'));
-  await user.press(await findButton('Block'));
+  await pressButtons(user, 'Block');
   await screen.findByText('Vicky Rao is blocked');
   return requests;
 }

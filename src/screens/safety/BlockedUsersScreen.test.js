@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCurrentUser, createPage, mockRoute, renderScreen } from '../../../dev/testing';
+import {
+  createCurrentUser,
+  createPage,
+  findButton,
+  mockRoute,
+  pressButtons,
+  renderScreen,
+} from '../../../dev/testing';
 import { BlockedUsersScreen } from './BlockedUsersScreen';
 
 const blockedUser = {
@@ -10,12 +17,10 @@ const blockedUser = {
 };
 const api = { 'GET /blocks': createPage([blockedUser]) };
 
-const findButton = name => screen.findByRole('button', { name });
-
 it('removes a player from the list after a confirmed unblock', async () => {
   const requests = mockRoute('DELETE /blocks/:userId', null);
   const { user } = await renderScreen(BlockedUsersScreen, { api });
-  await user.press(await findButton('Unblock Vicky R'));
+  await pressButtons(user, 'Unblock Vicky R');
   mockRoute('GET /blocks', createPage([]));
 
   await user.press(await screen.findByLabelText('Unblock'));

@@ -2,7 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../../dev/fakes';
 import { UnavailableMapView } from '../../../../dev/fakes/FakeMapView';
-import { createErrorResponse, createPage, mockRoute, renderScreen } from '../../../../dev/testing';
+import {
+  createErrorResponse,
+  createPage,
+  findButton,
+  getButton,
+  mockRoute,
+  pressButtons,
+  renderScreen,
+} from '../../../../dev/testing';
 import {
   createMapMarker,
   createNearbyClub,
@@ -18,7 +26,7 @@ async function openMap(segment, mapResponse, options) {
   mockRoute(`GET /discover/${segment}`, createPage([]));
   mockRoute(`GET /discover/${segment}/map`, mapResponse);
   const { user } = await renderScreen(DiscoverScreen, { params: { segment }, ...options });
-  await user.press(screen.getByRole('button', { name: 'Map' }));
+  await pressButtons(user, 'Map');
   return user;
 }
 
@@ -35,19 +43,19 @@ describe('with two localities close together', () => {
   it('splits their cluster when it is pressed', async () => {
     const user = await openMap('players', { markers });
 
-    await user.press(await screen.findByRole('button', { name: clusterName }));
+    await pressButtons(user, clusterName);
 
-    expect(await screen.findByRole('button', { name: 'Baner · 12 players' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Balewadi · 30 players' })).toBeOnTheScreen();
+    expect(await findButton('Baner · 12 players')).toBeOnTheScreen();
+    expect(getButton('Balewadi · 30 players')).toBeOnTheScreen();
   });
 
   it('joins them again after recentring', async () => {
     const user = await openMap('players', { markers });
-    await user.press(await screen.findByRole('button', { name: clusterName }));
+    await pressButtons(user, clusterName);
 
-    await user.press(screen.getByRole('button', { name: 'Recentre the map' }));
+    await pressButtons(user, 'Recentre the map');
 
-    expect(await screen.findByRole('button', { name: clusterName })).toBeOnTheScreen();
+    expect(await findButton(clusterName)).toBeOnTheScreen();
   });
 });
 
@@ -56,7 +64,7 @@ it('shows the card of a selected club', async () => {
   const user = await openMap('clubs', { markers: [marker] });
   const requests = mockRoute('GET /discover/clubs', createPage([club]));
 
-  await user.press(await screen.findByRole('button', { name: 'Riverside XI' }));
+  await pressButtons(user, 'Riverside XI');
 
   expect(await screen.findByText('Karve Nagar · 1.8 km · 18 players')).toBeOnTheScreen();
   expect(requests.at(-1).query.cell).toBe(marker.cell);
@@ -64,7 +72,7 @@ it('shows the card of a selected club', async () => {
 
 it('closes the card when the map is pressed', async () => {
   const user = await openMap('players', { markers: [banerMarker] });
-  await user.press(await screen.findByRole('button', { name: 'Baner · 12 players' }));
+  await pressButtons(user, 'Baner · 12 players');
 
   await fireEvent.press(screen.getByTestId('map'), { nativeEvent: { locationX: 0, locationY: 0 } });
 
@@ -73,10 +81,10 @@ it('closes the card when the map is pressed', async () => {
 
 it('leads from a locality’s marker to the list of its players', async () => {
   const user = await openMap('players', { markers: [banerMarker] });
-  await user.press(await screen.findByRole('button', { name: 'Baner · 12 players' }));
+  await pressButtons(user, 'Baner · 12 players');
   const requests = mockRoute('GET /discover/players', createPage([createNearbyPlayer()]));
 
-  await user.press(screen.getByRole('button', { name: 'See players' }));
+  await pressButtons(user, 'See players');
 
   expect(await screen.findByText('Imran Shaikh')).toBeOnTheScreen();
   expect(requests.at(-1).query.cell).toBe(banerMarker.cell);
@@ -85,19 +93,19 @@ it('leads from a locality’s marker to the list of its players', async () => {
 it('offers a wider radius on an empty map', async () => {
   const user = await openMap('clubs', { markers: [] });
 
-  await user.press(await screen.findByRole('button', { name: 'Look within 50 km' }));
+  await pressButtons(user, 'Look within 50 km');
 
   expect(await screen.findByText('No clubs within 50 km')).toBeOnTheScreen();
 });
 
 it('loads the markers on Retry after a failure', async () => {
   const user = await openMap('clubs', createErrorResponse(500, 'internal_error'));
-  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  const retryButton = await findButton('Retry');
   mockRoute('GET /discover/clubs/map', { markers: [createMapMarker({ club })] });
 
   await user.press(retryButton);
 
-  expect(await screen.findByRole('button', { name: 'Riverside XI' })).toBeOnTheScreen();
+  expect(await findButton('Riverside XI')).toBeOnTheScreen();
 });
 
 it('leads back to the list when the map cannot load', async () => {
@@ -105,7 +113,7 @@ it('leads back to the list when the map cannot load', async () => {
   const api = { 'GET /discover/clubs': createPage([club]) };
   const user = await openMap('clubs', { markers: [] }, { services, api });
 
-  await user.press(screen.getByRole('button', { name: 'Show the list' }));
+  await pressButtons(user, 'Show the list');
 
   expect(await screen.findByText('Riverside XI')).toBeOnTheScreen();
 });

@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPlayerSummary } from '../../../../dev/testing';
+import { createPlayerSummary, pressButtons } from '../../../../dev/testing';
 import { createMatch, createOwnSide } from '../../../../dev/testing/matchFactories';
-import {
-  mockMatchWrite,
-  pressButtons,
-  renderMatchScreen,
-} from '../../../../dev/testing/renderMatchScreen';
+import { mockMatchWrite, renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
 import { MatchDetailScreen } from '../MatchDetailScreen';
 
 function createContactableMatch(ownSideOverrides) {

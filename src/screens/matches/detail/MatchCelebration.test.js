@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { findButton } from '../../../../dev/testing';
 import {
   createCompletedMatch,
   createMatch,
@@ -12,7 +13,7 @@ import { MatchDetailScreen } from '../MatchDetailScreen';
 const MATCH_DAY_EVENING = Date.parse('2027-01-17T19:00:00+05:30');
 
 async function queryCelebration() {
-  await screen.findByRole('button', { name: 'Directions' });
+  await findButton('Directions');
   return screen.queryByTestId('celebration', { includeHiddenElements: true });
 }
 

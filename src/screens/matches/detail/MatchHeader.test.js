@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createErrorResponse, getCurrentRoute, mockRoute } from '../../../../dev/testing';
+import {
+  createErrorResponse,
+  findButton,
+  getCurrentRoute,
+  mockRoute,
+  pressButtons,
+} from '../../../../dev/testing';
 import {
   createMatch,
   createNoShowClaim,
@@ -8,11 +14,7 @@ import {
   createProposal,
   OWN_CLUB,
 } from '../../../../dev/testing/matchFactories';
-import {
-  mockMatchWrite,
-  pressButtons,
-  renderMatchScreen,
-} from '../../../../dev/testing/renderMatchScreen';
+import { mockMatchWrite, renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
 import { Routes } from '../../../navigation/routes';
 import { MatchDetailScreen } from '../MatchDetailScreen';
 
@@ -32,7 +34,7 @@ it('omits the actions that the server does not allow', async () => {
 
   await pressButtons(user, 'More options');
 
-  expect(await screen.findByRole('button', { name: 'Call off' })).toBeOnTheScreen();
+  expect(await findButton('Call off')).toBeOnTheScreen();
   expect(screen.queryByText('Opponent did not turn up')).not.toBeOnTheScreen();
 });
 

@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCurrentUser } from '../../../../dev/testing';
+import { createCurrentUser, findButton, pressButtons } from '../../../../dev/testing';
 import {
   createMatch,
   createOwnSide,
   createSquadPlayer,
 } from '../../../../dev/testing/matchFactories';
-import {
-  mockMatchWrite,
-  pressButtons,
-  renderMatchScreen,
-} from '../../../../dev/testing/renderMatchScreen';
+import { mockMatchWrite, renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
 import { MatchDetailScreen } from '../MatchDetailScreen';
 
 const unansweredPlayer = createSquadPlayer('Nikhil Pawar');
@@ -77,7 +73,7 @@ describe('member', () => {
 
     await pressButtons(user, 'I’m in');
 
-    expect(await screen.findByRole('button', { name: 'Change' })).toBeOnTheScreen();
+    expect(await findButton('Change')).toBeOnTheScreen();
     expect(requests[0].body).toEqual({ available: true });
   });
 

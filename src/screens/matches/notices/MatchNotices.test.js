@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getButton } from '../../../../dev/testing';
 import {
   createMatch,
   createMatchAwaitingResult,
@@ -49,7 +50,7 @@ it.each([
   await renderMatchScreen(MatchDetailScreen, match);
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: expectedButton })).toBeEnabled();
+  expect(getButton(expectedButton)).toBeEnabled();
 });
 
 it('marks only the rows that differ in a dispute', async () => {

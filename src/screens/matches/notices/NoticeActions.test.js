@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { findButton, getButton, pressButtons } from '../../../../dev/testing';
 import {
   createMatch,
   createNoShowClaim,
@@ -8,11 +9,7 @@ import {
   OPPONENT,
   OWN_CLUB,
 } from '../../../../dev/testing/matchFactories';
-import {
-  mockMatchWrite,
-  pressButtons,
-  renderMatchScreen,
-} from '../../../../dev/testing/renderMatchScreen';
+import { mockMatchWrite, renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
 import { MatchDetailScreen } from '../MatchDetailScreen';
 
 it.each([
@@ -52,10 +49,10 @@ it('disables the answers offline', async () => {
   const ownSide = createOwnSide({ proposal: createProposal(OPPONENT) });
   const match = createMatch({ ownSide, allowedActions: ['accept_proposal'] });
   const { services } = await renderMatchScreen(MatchDetailScreen, match);
-  await screen.findByRole('button', { name: 'Agree' });
+  await findButton('Agree');
 
   await act(() => services.connectivity.setOnline(false));
 
-  expect(screen.getByRole('button', { name: 'Agree' })).toBeDisabled();
+  expect(getButton('Agree')).toBeDisabled();
   expect(screen.getByText('Connect to post')).toBeOnTheScreen();
 });

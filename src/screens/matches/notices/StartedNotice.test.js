@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { findButton } from '../../../../dev/testing';
 import { createMatch } from '../../../../dev/testing/matchFactories';
 import { renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
 import { MatchDetailScreen } from '../MatchDetailScreen';
@@ -25,5 +26,5 @@ it('says when the result can be sent', async () => {
 it('offers the no-show claim without opening the menu', async () => {
   await renderMatchScreen(MatchDetailScreen, match);
 
-  expect(await screen.findByRole('button', { name: 'Opponent did not turn up' })).toBeEnabled();
+  expect(await findButton('Opponent did not turn up')).toBeEnabled();
 });

@@ -4,19 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { PlayerListItem } from '../../../components/PlayerListItem';
 import { Button, CheckMark, Sheet, StatusBadge } from '../../../components/ui';
 import { useStyles } from '../../../theme';
+import { toggleItem } from '../../../utils/toggleItem';
 
 export function AttendanceSheet({ isVisible, players, selectedIds, onChange, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const areAllSelected = selectedIds.length === players.length;
-
-  function togglePlayer(playerId) {
-    onChange(
-      selectedIds.includes(playerId)
-        ? selectedIds.filter(id => id !== playerId)
-        : [...selectedIds, playerId],
-    );
-  }
 
   return (
     <Sheet isVisible={isVisible} title={t('matches.attendance.label')} onClose={onClose}>
@@ -43,7 +36,7 @@ export function AttendanceSheet({ isVisible, players, selectedIds, onChange, onC
           role="checkbox"
           aria-checked={selectedIds.includes(player.id)}
           trailing={<CheckMark isChecked={selectedIds.includes(player.id)} />}
-          onPress={() => togglePlayer(player.id)}
+          onPress={() => onChange(toggleItem(selectedIds, player.id))}
         />
       ))}
     </Sheet>

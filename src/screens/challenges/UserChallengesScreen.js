@@ -20,7 +20,7 @@ function getDisplayedClub({ fromClub, toClub }, captainedClubs) {
   return isSentByUser && toClub ? toClub : fromClub;
 }
 
-export function MyChallengesScreen({ navigation }) {
+export function UserChallengesScreen({ navigation }) {
   const { t } = useTranslation();
   const isCaptain = useCaptainedClubs().length > 0;
 

@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPage, getCurrentRoute, renderScreen } from '../../../dev/testing';
+import {
+  createPage,
+  findButton,
+  getCurrentRoute,
+  pressButtons,
+  renderScreen,
+} from '../../../dev/testing';
 import { createCompletedMatch, createMatch, OWN_CLUB } from '../../../dev/testing/matchFactories';
-import { pressButtons } from '../../../dev/testing/renderMatchScreen';
 import { Routes } from '../../navigation/routes';
-import { MyMatchesScreen } from './MyMatchesScreen';
+import { UserMatchesScreen } from './UserMatchesScreen';
 
 function createUserMatch(match) {
   return {
@@ -16,8 +21,8 @@ function createUserMatch(match) {
   };
 }
 
-function renderMyMatches(matchesByPeriod) {
-  return renderScreen(MyMatchesScreen, {
+function renderUserMatches(matchesByPeriod) {
+  return renderScreen(UserMatchesScreen, {
     api: {
       'GET /me/matches': ({ query }) =>
         createPage(matchesByPeriod[query.period].map(createUserMatch)),
@@ -26,17 +31,15 @@ function renderMyMatches(matchesByPeriod) {
 }
 
 it('shows the user’s answer beside an upcoming match', async () => {
-  await renderMyMatches({ upcoming: [createMatch()] });
+  await renderUserMatches({ upcoming: [createMatch()] });
 
-  expect(await screen.findByRole('button', { name: /vs Kothrud Kings/ })).toHaveTextContent(
-    /Playing/,
-  );
+  expect(await findButton(/vs Kothrud Kings/)).toHaveTextContent(/Playing/);
 });
 
 it('groups matches under one heading per month', async () => {
   const februaryMatch = createMatch({ startAt: '2027-02-01T05:00:00+05:30' });
 
-  await renderMyMatches({ upcoming: [createMatch(), createMatch(), februaryMatch] });
+  await renderUserMatches({ upcoming: [createMatch(), createMatch(), februaryMatch] });
 
   expect(await screen.findByText('February 2027')).toBeOnTheScreen();
   expect(screen.getAllByText('January 2027')).toHaveLength(1);
@@ -44,7 +47,7 @@ it('groups matches under one heading per month', async () => {
 
 it('opens a match', async () => {
   const match = createMatch();
-  const { user } = await renderMyMatches({ upcoming: [match] });
+  const { user } = await renderUserMatches({ upcoming: [match] });
 
   await pressButtons(user, /vs Kothrud Kings/);
 
@@ -52,7 +55,7 @@ it('opens a match', async () => {
 });
 
 it('lists results under Past', async () => {
-  const { user } = await renderMyMatches({ upcoming: [], past: [createCompletedMatch()] });
+  const { user } = await renderUserMatches({ upcoming: [], past: [createCompletedMatch()] });
 
   await user.press(await screen.findByRole('tab', { name: 'Past' }));
 
@@ -60,7 +63,7 @@ it('lists results under Past', async () => {
 });
 
 it('leads a player without matches to nearby clubs', async () => {
-  const { user } = await renderMyMatches({ upcoming: [] });
+  const { user } = await renderUserMatches({ upcoming: [] });
 
   await pressButtons(user, 'Find a club');
 

@@ -5,17 +5,18 @@ import {
   createClubSummary,
   createPage,
   getCurrentRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { createCaptainUser } from '../../../dev/testing/challengeFactories';
 import { Routes } from '../../navigation/routes';
-import { MyChallengesScreen } from './MyChallengesScreen';
+import { UserChallengesScreen } from './UserChallengesScreen';
 
 const club = createClubSummary();
 const opponent = createClubSummary({ name: 'Kothrud Kings' });
 
 function renderList(challengesByState) {
-  return renderScreen(MyChallengesScreen, {
+  return renderScreen(UserChallengesScreen, {
     currentUser: createCaptainUser(club),
     api: { 'GET /me/challenges': ({ query }) => createPage(challengesByState[query.state] ?? []) },
   });
@@ -55,13 +56,13 @@ it('offers to post a challenge when none is open', async () => {
   const { user } = await renderList({});
   await screen.findByText('No open challenges');
 
-  await user.press(screen.getByRole('button', { name: 'Post challenge' }));
+  await pressButtons(user, 'Post challenge');
 
   expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
 });
 
 it('tells a player that challenges are for captains', async () => {
-  await renderScreen(MyChallengesScreen);
+  await renderScreen(UserChallengesScreen);
 
   expect(screen.getByText('Challenges are for captains')).toBeOnTheScreen();
 });

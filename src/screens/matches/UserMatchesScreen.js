@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,16 +14,17 @@ import {
   StatusBadge,
 } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
+import { useOpenDiscover } from '../../hooks/useOpenDiscover';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
-import { Routes } from '../../navigation/routes';
+import { DiscoverSegment } from '../../navigation/routes';
 import { api, MatchPeriod, MatchStatus } from '../../services/api';
 import { useStyles } from '../../theme';
 import { formatMonthYear } from '../../utils/dates';
 import { getAvailabilityState } from './availabilityStates';
 import { OutcomeBadge } from './OutcomeBadge';
 
-export function MyMatchesScreen() {
+export function UserMatchesScreen() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [period, setPeriod] = useState(MatchPeriod.UPCOMING);
@@ -66,7 +66,6 @@ function MonthHeader({ match, previousMatch }) {
 }
 
 function UserMatchItem({ userMatch }) {
-  const navigation = useNavigation();
   const { clubs } = useSignedInUser();
   const { match, clubId } = userMatch;
 
@@ -76,7 +75,6 @@ function UserMatchItem({ userMatch }) {
       clubId={clubId}
       isClubNamed={clubs.length > 1}
       trailing={<UserMatchBadge userMatch={userMatch} />}
-      onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId: match.id })}
     />
   );
 }
@@ -97,8 +95,9 @@ function UserMatchBadge({ userMatch: { match, clubId, available } }) {
 
 function EmptyPeriodView({ period }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const segment = useCaptainedClubs().length > 0 ? 'challenges' : 'clubs';
+  const openDiscover = useOpenDiscover();
+  const segment =
+    useCaptainedClubs().length > 0 ? DiscoverSegment.CHALLENGES : DiscoverSegment.CLUBS;
 
   return (
     <EmptyView
@@ -109,9 +108,7 @@ function EmptyPeriodView({ period }) {
       <Button
         label={t(`matches.list.discover.${segment}`)}
         icon="compass-outline"
-        onPress={() =>
-          navigation.popTo(Routes.MAIN_TABS, { screen: Routes.DISCOVER, params: { segment } })
-        }
+        onPress={() => openDiscover(segment)}
       />
     </EmptyView>
   );
