@@ -13,7 +13,7 @@ export function PostChallengeButton({ params, ...buttonProps }) {
 
   return (
     <RestrictedButton
-      label={t('createActions.postChallenge')}
+      label={t('common.postChallenge')}
       icon="cricket"
       onPress={() => navigation.navigate(Routes.POST_CHALLENGE, params)}
       {...buttonProps}
@@ -27,7 +27,7 @@ export function CreateClubButton({ variant }) {
 
   return (
     <RestrictedButton
-      label={t('createActions.createClub')}
+      label={t('common.createClub')}
       variant={variant}
       onPress={() => navigation.navigate(Routes.CREATE_CLUB)}
     />

@@ -20,7 +20,7 @@ export function useImagePicker(onPick) {
       await offerSystemSettings({
         title: t(`photoField.permissionTitles.${source}`),
         message: t('photoField.permissionMessage'),
-        confirmLabel: t('photoField.openSettings'),
+        confirmLabel: t('common.openSettings'),
       });
     } else if (status === ImagePickerStatus.FAILED) {
       showError(t('photoField.failed'));

@@ -23,7 +23,7 @@ export function usePositionRequest(onPosition) {
       await offerSystemSettings({
         title: t('places.locationBlocked.title'),
         message: t('places.locationBlocked.message'),
-        confirmLabel: t('places.locationBlocked.openSettings'),
+        confirmLabel: t('common.openSettings'),
       });
     } else {
       showError(t(`places.locationFailures.${status}`));

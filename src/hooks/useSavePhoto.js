@@ -21,7 +21,7 @@ export function useSavePhoto(failureTitle) {
       showError(message);
       return;
     }
-    const labels = { confirmLabel: t('common.retry'), cancelLabel: t('photoField.skip') };
+    const labels = { confirmLabel: t('common.retry'), cancelLabel: t('common.notNow') };
     if (await requestConfirmation({ title: failureTitle, message, ...labels })) {
       await retryRequest();
     }

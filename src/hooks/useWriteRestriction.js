@@ -13,7 +13,7 @@ export function useWriteRestriction({ isAllowedWhenSuspended = false } = {}) {
   if (suspension && !isAllowedWhenSuspended) {
     return suspension.until
       ? t('writeRestriction.suspendedUntil', { until: formatDateTime(suspension.until) })
-      : t('writeRestriction.suspended');
+      : t('errors.account_suspended');
   }
   return isOffline ? t('writeRestriction.offline') : null;
 }

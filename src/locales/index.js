@@ -3,7 +3,7 @@ import moment from 'moment';
 import 'moment/locale/hi';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './en';
+import en from './en.json';
 import hi from './hi.json';
 import { HINDI_DATE_OVERRIDES } from './hindiDateOverrides';
 

@@ -20,13 +20,13 @@ function useCreateActions({ isCaptain, onInvitePlayers }) {
 
   const captainActions = [
     {
-      label: t('createActions.postChallenge'),
+      label: t('common.postChallenge'),
       description: t('createActions.postChallengeHint'),
       icon: 'cricket',
       onPress: () => navigation.navigate(Routes.POST_CHALLENGE),
     },
     {
-      label: t('createActions.invitePlayers'),
+      label: t('common.invitePlayers'),
       description: t('createActions.invitePlayersHint'),
       icon: 'account-plus-outline',
       onPress: onInvitePlayers,
@@ -34,7 +34,7 @@ function useCreateActions({ isCaptain, onInvitePlayers }) {
   ];
   const playerActions = [
     {
-      label: t('createActions.createClub'),
+      label: t('common.createClub'),
       description: t('createActions.createClubHint'),
       icon: 'shield-plus-outline',
       onPress: () => navigation.navigate(Routes.CREATE_CLUB),

@@ -15,7 +15,7 @@ export function CaptainsOnlyView() {
       message={t('challenges.captainsOnly.message')}
     >
       <Button
-        label={t('createActions.createClub')}
+        label={t('common.createClub')}
         onPress={() => navigation.navigate(Routes.CREATE_CLUB)}
       />
     </EmptyView>

@@ -23,7 +23,7 @@ export function PostChallengeScreen({ route }) {
   if (!initialClub || !isReady) {
     return (
       <Screen>
-        <NavigationHeader title={t('challenges.post.title')} variant="close" />
+        <NavigationHeader title={t('common.postChallenge')} variant="close" />
         {initialClub ? <FormPlaceholder /> : <CaptainsOnlyView />}
       </Screen>
     );

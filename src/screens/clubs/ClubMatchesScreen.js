@@ -19,7 +19,7 @@ export function ClubMatchesScreen({ route }) {
         renderItem={({ item }) => <MatchListItem match={item} clubId={clubId} variant="logo" />}
         emptyView={
           <EmptyView
-            title={t('clubs.matches.emptyTitle')}
+            title={t('common.noMatchesPlayed')}
             message={t('clubs.matches.emptyMessage')}
           />
         }

@@ -26,10 +26,6 @@ export function CreateClubScreen({ navigation }) {
   });
 
   return (
-    <ClubForm
-      form={form}
-      title={t('clubs.form.createTitle')}
-      submitLabel={t('clubs.form.create')}
-    />
+    <ClubForm form={form} title={t('common.createClub')} submitLabel={t('clubs.form.create')} />
   );
 }

@@ -7,7 +7,7 @@ import { PlayerSearch } from './invite/PlayerSearch';
 
 export function InvitePlayersScreen({ route }) {
   const { t } = useTranslation();
-  const title = t('clubs.invite.title');
+  const title = t('common.invitePlayers');
 
   return (
     <ClubLoader

@@ -19,7 +19,7 @@ export function DiscoverHeader({ search, isMapVisible, onToggleMap }) {
       <IconButton icon="magnify" label={t('common.search')} onPress={() => setIsSearchOpen(true)} />
       <Chip
         icon={isMapVisible ? 'format-list-bulleted' : 'map-outline'}
-        label={isMapVisible ? t('discover.showList') : t('discover.showMap')}
+        label={isMapVisible ? t('discover.showList') : t('common.map')}
         onPress={onToggleMap}
       />
     </TabHeader>

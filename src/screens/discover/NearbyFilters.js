@@ -51,7 +51,7 @@ function PlayerFilters({ search }) {
     <OptionFilterChip
       search={search}
       name="role"
-      title={t('discover.filters.role')}
+      title={t('common.role')}
       anyLabel={t('discover.filters.anyRole')}
       options={Object.values(PlayerRole).map(value => ({
         value,
@@ -64,9 +64,7 @@ function PlayerFilters({ search }) {
 function ClubFilters({ search }) {
   const { t } = useTranslation();
 
-  return (
-    <ToggleFilterChip search={search} name="recruiting" label={t('discover.filters.recruiting')} />
-  );
+  return <ToggleFilterChip search={search} name="recruiting" label={t('common.recruiting')} />;
 }
 
 function ChallengeFilters({ search }) {
@@ -82,14 +80,14 @@ function ChallengeFilters({ search }) {
       <OptionFilterChip
         search={search}
         name="ballType"
-        title={t('discover.filters.ball')}
+        title={t('cricket.terms.ball')}
         anyLabel={t('discover.filters.anyBall')}
         options={Object.values(BallType).map(value => ({
           value,
           label: t(`cricket.ballTypes.${value}`),
         }))}
       />
-      <ToggleFilterChip search={search} name="free" label={t('discover.filters.free')} />
+      <ToggleFilterChip search={search} name="free" label={t('formats.free')} />
     </>
   );
 }

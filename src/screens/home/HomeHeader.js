@@ -30,7 +30,7 @@ export function HomeHeader({ locality }) {
         </ThemedText>
       </View>
       <ScalingPressable
-        aria-label={t('home.openSettings')}
+        aria-label={t('common.settings')}
         onPress={() => navigation.navigate(Routes.SETTINGS)}
         style={styles.avatarButton}
       >

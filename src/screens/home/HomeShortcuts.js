@@ -30,7 +30,7 @@ export function HomeShortcuts({ isCaptain }) {
         </View>
       ))}
       <Chip
-        label={t('home.shortcuts.matches')}
+        label={t('common.matches')}
         icon="calendar-month-outline"
         onPress={() => navigation.navigate(Routes.USER_MATCHES)}
       />

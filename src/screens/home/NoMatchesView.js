@@ -32,7 +32,7 @@ export function NoMatchesView({ isCaptain, recruitingClubCount }) {
 
   return (
     <EmptyView title={t('home.empty.title')} message={message}>
-      <Button label={t('home.empty.findClub')} onPress={openNearbyClubs} />
+      <Button label={t('common.findClub')} onPress={openNearbyClubs} />
       <CreateClubButton variant="tonal" />
     </EmptyView>
   );

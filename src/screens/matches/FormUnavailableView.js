@@ -14,7 +14,7 @@ export function FormUnavailableView({ matchId, title, message }) {
       <NavigationHeader variant="close" />
       <EmptyView illustration="stumps" title={title} message={message}>
         <Button
-          label={t('matches.detail.view')}
+          label={t('common.viewMatch')}
           onPress={() => navigation.popTo(Routes.MATCH_DETAIL, { matchId })}
         />
       </EmptyView>

@@ -51,7 +51,7 @@ function useRescheduleForm(match) {
         body: { startAt, ...buildVenueRequest(venue) },
       }).unwrap(),
     onSuccess: () => navigation.popTo(Routes.MATCH_DETAIL, { matchId: match.id }),
-    successMessage: t('matches.reschedule.sent'),
+    successMessage: t('common.requestSent'),
   });
 }
 

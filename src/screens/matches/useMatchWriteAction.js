@@ -43,7 +43,7 @@ export function useMatchWriteAction(match, action, textKey = action) {
       title: t(`matches.actions.titles.${textKey}`, values),
       message: t(`matches.actions.messages.${textKey}`, values),
       confirmLabel: t(`matches.actions.confirmLabels.${textKey}`),
-      cancelLabel: t('matches.actions.dismiss'),
+      cancelLabel: t('common.notNow'),
       isDestructive,
     },
     successMessage: t(`matches.actions.successes.${textKey}`, values),

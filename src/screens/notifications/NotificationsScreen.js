@@ -31,7 +31,7 @@ export function NotificationsScreen({ navigation }) {
 
   return (
     <Screen>
-      <TabHeader title={t('notifications.title')}>
+      <TabHeader title={t('common.notifications')}>
         <MarkAllReadButton />
       </TabHeader>
       <PagedList

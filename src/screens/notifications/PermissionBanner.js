@@ -25,7 +25,7 @@ export function PermissionBanner() {
       message={t('notifications.permission.bannerMessage')}
       actionLabel={
         status === PermissionStatus.BLOCKED
-          ? t('notifications.permission.openSettings')
+          ? t('common.openSettings')
           : t('notifications.permission.turnOn')
       }
       onAction={requestPermission}

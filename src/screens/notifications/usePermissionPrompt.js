@@ -27,7 +27,7 @@ export function usePermissionPrompt({ hasReminders }) {
       title: t('notifications.permission.promptTitle'),
       message: t('notifications.permission.promptMessage'),
       confirmLabel: t('notifications.permission.turnOn'),
-      cancelLabel: t('notifications.permission.notNow'),
+      cancelLabel: t('common.notNow'),
     });
     if (isConfirmed) {
       await requestPermission();

@@ -49,7 +49,7 @@ export function PinMap({ origin, pin, onPinChange }) {
       markers={pin ? [createPinMarker(pin)] : []}
       onPress={handleMapPress}
       fallback={<MapUnavailableNotice hasPin={pin !== null} onPosition={onPinChange} />}
-      accessibilityLabel={t('places.map.label')}
+      accessibilityLabel={t('common.map')}
       bottomInset={bottomInset}
       style={styles.map}
     >

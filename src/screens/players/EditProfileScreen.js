@@ -15,7 +15,7 @@ export function EditProfileScreen({ navigation }) {
 
   return (
     <FormLayout
-      header={<NavigationHeader variant="close" title={t('players.editProfile')} />}
+      header={<NavigationHeader variant="close" title={t('common.editProfile')} />}
       footer={
         <SubmitButton
           form={form}

@@ -21,7 +21,7 @@ export function PlayerMatchesScreen({ route }) {
         )}
         emptyView={
           <EmptyView
-            title={t('players.matches.emptyTitle')}
+            title={t('common.noMatchesPlayed')}
             message={t('players.matches.emptyMessage')}
           />
         }

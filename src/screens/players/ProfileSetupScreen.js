@@ -61,7 +61,7 @@ function SignOutRow() {
       <Button
         variant="text"
         size="small"
-        label={t('players.setup.signOut')}
+        label={t('common.signOut')}
         isBusy={isBusy}
         onPress={signOut}
       />

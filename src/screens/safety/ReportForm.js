@@ -46,7 +46,7 @@ export function ReportForm({ targetType, targetId, targetName, onSuccess }) {
         hintIcon="phone-outline"
         multiline
         characterLimit={TEXT_LIMITS.maxLength}
-        rules={createTextRules(TEXT_LIMITS, t('safety.report.textLength', TEXT_LIMITS))}
+        rules={createTextRules(TEXT_LIMITS, t('form.maxLength', TEXT_LIMITS))}
       />
     </FormLayout>
   );

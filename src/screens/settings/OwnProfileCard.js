@@ -25,7 +25,7 @@ export function OwnProfileCard() {
         action={
           <Button
             label={t('common.edit')}
-            aria-label={t('settings.editProfile')}
+            aria-label={t('common.editProfile')}
             variant="text"
             size="small"
             onPress={() => navigation.navigate(Routes.EDIT_PROFILE)}

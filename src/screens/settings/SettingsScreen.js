@@ -19,7 +19,7 @@ export function SettingsScreen({ navigation }) {
   const { isModerator, suspension } = useSignedInUser();
 
   return (
-    <SettingsLayout title={t('settings.title')}>
+    <SettingsLayout title={t('common.settings')}>
       <AccountBanners />
       <OwnProfileCard />
       {isModerator && !suspension && (

@@ -29,7 +29,7 @@ export function NextStepButton({ challenge, actingClub }) {
   if (match) {
     return (
       <Button
-        label={t('challenges.nextSteps.viewMatch')}
+        label={t('common.viewMatch')}
         onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId: match.id })}
       />
     );

@@ -41,7 +41,7 @@ export function TermsCard({ challenge }) {
           icon="map-marker-outline"
           label={joinDetails(
             t('challenges.terms.venue'),
-            distance && t('challenges.terms.distanceFromHome', { distance }),
+            distance && t('common.distanceFromHome', { distance }),
           )}
           value={terms.venue}
           previousValue={previousTerms.venue}

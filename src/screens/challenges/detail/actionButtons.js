@@ -18,7 +18,7 @@ export function AcceptButton({ challenge, actingClub: { club, acceptWarnings } }
       title: t('challenges.accept.title', { opponent: challenge.fromClub.name }),
       message: t('challenges.accept.message', { club: club.name, ...formatTerms(challenge) }),
       confirmLabel: t('challenges.accept.confirm'),
-      cancelLabel: t('challenges.accept.dismiss'),
+      cancelLabel: t('common.notNow'),
       children: acceptWarnings.map(warning => (
         <Banner key={warning} tone="warning" message={t(`challenges.accept.warnings.${warning}`)} />
       )),

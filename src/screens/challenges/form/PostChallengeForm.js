@@ -31,7 +31,7 @@ export function PostChallengeForm({ clubs, ...formOptions }) {
     <FormLayout
       header={
         <NavigationHeader
-          title={t('challenges.post.title')}
+          title={t('common.postChallenge')}
           variant="close"
           trailing={clubSwitcher}
         />
@@ -39,7 +39,7 @@ export function PostChallengeForm({ clubs, ...formOptions }) {
       footer={
         <SubmitButton
           form={form}
-          label={t('challenges.post.submit')}
+          label={t('common.postChallenge')}
           retryMessage={t('challenges.post.failed')}
         />
       }

@@ -34,7 +34,7 @@ export function TermFields({ control, clubId, ballField }) {
         placeholder={t('challenges.form.notePlaceholder')}
         multiline
         characterLimit={NOTE_LIMIT.maxLength}
-        rules={createTextRules(NOTE_LIMIT, t('challenges.form.noteLength', NOTE_LIMIT))}
+        rules={createTextRules(NOTE_LIMIT, t('form.maxLength', NOTE_LIMIT))}
       />
     </>
   );

@@ -26,7 +26,7 @@ export function OpenChallengeButton({ club, ...buttonProps }) {
 
   return (
     <Button
-      label={t('clubs.detail.postChallenge')}
+      label={t('common.postChallenge')}
       onPress={() => navigation.navigate(Routes.POST_CHALLENGE, { fromClubId: club.id })}
       {...buttonProps}
     />

@@ -10,7 +10,7 @@ export function ClubHero({ club }) {
   const { t } = useTranslation();
   const distance =
     club.distanceKm > 0 &&
-    t('clubs.detail.distanceFromHome', { distance: formatDistance(club.distanceKm) });
+    t('common.distanceFromHome', { distance: formatDistance(club.distanceKm) });
 
   return (
     <>
@@ -33,8 +33,8 @@ function ClubBadges({ club }) {
 
   return (
     <>
-      {club.viewerRole && <StatusBadge icon="check-circle" label={t('clubs.detail.yourClub')} />}
-      {club.recruiting && <StatusBadge tone="highlight" label={t('clubs.detail.recruiting')} />}
+      {club.viewerRole && <StatusBadge icon="check-circle" label={t('common.yourClub')} />}
+      {club.recruiting && <StatusBadge tone="highlight" label={t('common.recruiting')} />}
       {displayedRoles.map(role => (
         <StatusBadge key={role} label={t(`clubs.detail.neededRoles.${role}`)} />
       ))}

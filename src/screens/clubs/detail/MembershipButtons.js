@@ -8,7 +8,7 @@ import { api } from '../../../services/api';
 export function RequestToJoinButton({ club, variant }) {
   const { t } = useTranslation();
   const requestToJoin = useWriteAction(api.endpoints.requestToJoin, {
-    successMessage: t('clubs.membership.requestSent'),
+    successMessage: t('common.requestSent'),
   });
 
   return (

@@ -24,7 +24,7 @@ export function RecentMatchesSection({ club }) {
         <Button
           variant="text"
           size="small"
-          label={t('clubs.detail.allMatches')}
+          label={t('common.seeAllMatches')}
           onPress={() => navigation.navigate(Routes.CLUB_MATCHES, { clubId: club.id })}
         />
       )}

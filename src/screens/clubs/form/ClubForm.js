@@ -48,16 +48,13 @@ export function ClubForm({ form, club, title, submitLabel }) {
         placeholder={t('clubs.form.descriptionPlaceholder')}
         multiline
         characterLimit={DESCRIPTION_LIMITS.maxLength}
-        rules={createTextRules(
-          DESCRIPTION_LIMITS,
-          t('clubs.form.descriptionLength', DESCRIPTION_LIMITS),
-        )}
+        rules={createTextRules(DESCRIPTION_LIMITS, t('form.maxLength', DESCRIPTION_LIMITS))}
       />
       <FormField
         as={SwitchField}
         control={control}
         name="recruiting"
-        label={t('clubs.form.recruiting')}
+        label={t('common.recruiting')}
         description={t('clubs.form.recruitingHint')}
       />
       {isRecruiting && (

@@ -25,7 +25,7 @@ function CandidateAction({ club, player }) {
     return <StatusBadge tone="neutral" label={t('clubs.invite.member')} />;
   }
   if (club.management.invitedPlayers.some(({ id }) => id === player.id)) {
-    return <StatusBadge tone="neutral" icon="check" label={t('clubs.invite.invited')} />;
+    return <StatusBadge tone="neutral" icon="check" label={t('common.invited')} />;
   }
   return <InviteButton club={club} player={player} />;
 }

@@ -46,7 +46,7 @@ function SquadBadge({ club: { id, recruiting, recruitingRoles } }) {
   const isOwnClub = useIsOwnClub(id);
 
   if (isOwnClub) {
-    return <StatusBadge tone="solid" label={t('discover.cards.ownClub')} />;
+    return <StatusBadge tone="solid" label={t('common.yourClub')} />;
   }
   if (!recruiting) {
     return null;
@@ -55,7 +55,7 @@ function SquadBadge({ club: { id, recruiting, recruitingRoles } }) {
   const label =
     recruitingRoles.length === 1
       ? t(`clubs.detail.neededRoles.${recruitingRoles[0]}`)
-      : t('clubs.detail.recruiting');
+      : t('common.recruiting');
 
   return <StatusBadge icon="account-plus" label={label} />;
 }

@@ -11,7 +11,7 @@ import { ClubRulingButton } from './ClubRulingButton';
 function formatSubmission(t, match, submission) {
   const { winnerClubId } = submission;
   const outcome = winnerClubId
-    ? t('moderation.disputes.winner', { club: getMatchSides(match, winnerClubId).club.name })
+    ? t('matches.scorecard.win', { club: getMatchSides(match, winnerClubId).club.name })
     : t('matches.result.draw');
   return joinDetails(outcome, formatScoreline({ ...match, result: submission }, match.homeClub.id));
 }

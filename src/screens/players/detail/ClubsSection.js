@@ -20,7 +20,7 @@ export function ClubsSection({ player: { clubs: memberships, allowedActions } })
     <View>
       <SectionHeader
         title={t('players.detail.clubs')}
-        actionLabel={isOwnProfile && hasNoClub && t('players.detail.findClub')}
+        actionLabel={isOwnProfile && hasNoClub && t('common.findClub')}
         onAction={() => openDiscover(DiscoverSegment.CLUBS)}
       />
       {memberships.map(({ club, role, joinedAt }) => (

@@ -79,7 +79,7 @@ function InviteButton({ player, option: { club, isInvited }, ...buttonProps }) {
       action={invitePlayer}
       args={{ clubId: club.id, playerId: player.id }}
       {...buttonProps}
-      {...(isInvited && { label: t('players.invite.invited'), icon: 'check', disabled: true })}
+      {...(isInvited && { label: t('common.invited'), icon: 'check', disabled: true })}
     />
   );
 }

@@ -24,7 +24,7 @@ export function MatchHistorySection({ player }) {
       {recentMatches.length === 0 && (
         <ListItem
           leading={<IconTile icon="cricket" tone="neutral" />}
-          title={t('players.matches.emptyTitle')}
+          title={t('common.noMatchesPlayed')}
           subtitle={t('players.matches.emptyMessage')}
         />
       )}
@@ -32,7 +32,7 @@ export function MatchHistorySection({ player }) {
         <Button
           variant="text"
           size="small"
-          label={t('players.matches.seeAll')}
+          label={t('common.seeAllMatches')}
           onPress={() => navigation.navigate(Routes.PLAYER_MATCHES, { playerId: player.id })}
         />
       )}

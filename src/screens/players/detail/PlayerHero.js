@@ -20,8 +20,8 @@ export function PlayerHero({ player }) {
       </HeroIdentity>
       <StatStrip
         stats={[
-          { value: stats.matchCount, label: t('players.stats.matches') },
-          { value: stats.wins, label: t('players.stats.wins') },
+          { value: stats.matchCount, label: t('common.matches') },
+          { value: stats.wins, label: t('cricket.outcomes.win') },
           { value: formatPercentage(stats.winRate), label: t('players.stats.winRate') },
           { value: formatPercentage(stats.attendanceRate), label: t('players.stats.attendance') },
         ]}

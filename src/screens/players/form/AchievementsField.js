@@ -68,7 +68,7 @@ function AchievementInput({ number, text, serverError, onChangeText, onRemove })
         autoFocus={text === ''}
         enterKeyHint="done"
         value={text}
-        error={isTooLong(text) ? t('players.form.achievementLength', ITEM_LIMITS) : serverError}
+        error={isTooLong(text) ? t('form.maxLength', ITEM_LIMITS) : serverError}
         onChangeText={onChangeText}
         style={styles.input}
       />

@@ -22,7 +22,7 @@ export function RoleField({ value, onChange, error }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const selectRole = useSelectionHandler(onChange);
-  const label = t('players.form.role');
+  const label = t('common.role');
 
   return (
     <Field label={label} error={error}>

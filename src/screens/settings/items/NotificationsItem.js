@@ -24,7 +24,7 @@ export function NotificationsItem() {
   return (
     <PermissionItem
       icon="bell-outline"
-      title={t('settings.notifications.title')}
+      title={t('common.notifications')}
       value={status && stateLabel}
     >
       <SwitchField

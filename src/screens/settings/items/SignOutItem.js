@@ -23,7 +23,7 @@ export function SignOutItem() {
   return (
     <ListItem
       icon="logout"
-      title={t('settings.signOut.label')}
+      title={t('common.signOut')}
       trailing={isBusy && <Spinner />}
       disabled={isBusy}
       onPress={confirmSignOut}
