@@ -6,9 +6,10 @@ import pytest
 from dev.database import create_scratch_database, delete_user_data
 from dev.settings import build_development_settings
 from dev.sms import FakeSmsGateway
+from tappa.clubs.models import ClubRole
 from tappa.main import create_app
 from tests.clock import START_TIME, FrozenClock
-from tests.factories import create_captain, create_player
+from tests.factories import create_captain, create_member, create_player
 from tests.localities import BANER, insert_localities
 
 BASE_URL = "https://tappa.test"
@@ -90,6 +91,18 @@ async def player(database):
 async def captain(database):
     """The owner of a club in Kothrud."""
     return await create_captain(database, club_name="Riverside XI")
+
+
+@pytest.fixture
+async def co_captain(database, captain):
+    """A second captain in the club of `captain`."""
+    return await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
+
+
+@pytest.fixture
+async def member(database, captain):
+    """An ordinary member of the club of `captain`."""
+    return await create_member(database, club_id=captain.club_id)
 
 
 @pytest.fixture

@@ -30,6 +30,9 @@ class Player:
     def headers(self):
         return {"Authorization": f"Bearer {self.token}"}
 
+    def build_headers(self, idempotency_key):
+        return self.headers | ({"Idempotency-Key": idempotency_key} if idempotency_key else {})
+
 
 async def create_user(database, **columns):
     """A signed-in user with no profile."""

@@ -3,13 +3,14 @@ import asyncio
 import pytest
 from sqlalchemy import text
 
-from tappa.clubs.models import Club, ClubRole
+from tappa.clubs.models import Club
 from tappa.core.columns import Table
 from tappa.reports.models import PendingReview
+from tests.account.requests import delete_account
 from tests.auth.requests import sign_in
 from tests.challenges.requests import post_challenge
 from tests.clubs.requests import request_to_join
-from tests.factories import create_block, create_club, create_member, create_player
+from tests.factories import create_block, create_club, create_player
 from tests.images import create_image_file
 from tests.matches.requests import get_match
 from tests.matches.scenarios import play_match
@@ -41,10 +42,6 @@ async def active_user(client, database, sms_gateway, player, opponent):
     ]
     assert all(response.is_success for response in responses)
     return user
-
-
-async def delete_account(client, user):
-    return await client.delete("/me", headers=user.headers)
 
 
 async def list_tables_containing(database, value):
@@ -118,28 +115,24 @@ async def test_number_registers_again_as_a_new_user(client, sms_gateway, player)
     assert response.json()["user"]["id"] != str(player.id)
 
 
-async def test_preview_names_the_next_owner(client, database, captain):
-    successor = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
-
+async def test_preview_names_the_next_owner(client, captain, co_captain):
     response = await client.get("/me/deletion-preview", headers=captain.headers)
 
     [change] = response.json()["ownershipChanges"]
-    assert change["successor"]["id"] == str(successor.id)
+    assert change["successor"]["id"] == str(co_captain.id)
 
 
-async def test_ownership_passes_to_a_captain(client, database, captain):
-    successor = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
-
+async def test_ownership_passes_to_a_captain(client, database, captain, co_captain):
     await delete_account(client, captain)
 
-    assert (await get_row(database, Club, captain.club_id)).owner_id == successor.id
+    assert (await get_row(database, Club, captain.club_id)).owner_id == co_captain.id
 
 
-async def test_owner_and_successor_deleting_together_archive_the_club(client, database, captain):
-    successor = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
-
+async def test_owner_and_successor_deleting_together_archive_the_club(
+    client, database, captain, co_captain
+):
     responses = await asyncio.gather(
-        delete_account(client, captain), delete_account(client, successor)
+        delete_account(client, captain), delete_account(client, co_captain)
     )
 
     assert [response.status_code for response in responses] == [200, 200]

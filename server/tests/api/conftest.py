@@ -9,17 +9,11 @@ from tests.api.operations import OPERATIONS
 from tests.challenges.factories import create_challenge
 from tests.challenges.requests import TERMS
 from tests.clock import START_TIME
-from tests.factories import create_member
 from tests.images import create_image_file
 from tests.localities import KOTHRUD
 from tests.matches.factories import create_match
 from tests.matches.scenarios import play_match
 from tests.rows import get_row, insert_row
-
-
-@pytest.fixture
-async def member(database, captain):
-    return await create_member(database, club_id=captain.club_id)
 
 
 @pytest.fixture

@@ -3,9 +3,11 @@ from datetime import timedelta
 from unittest.mock import patch
 
 import pytest
+from pydantic import SecretStr
 
 from tappa.auth import code_requests
 from tappa.auth.errors import SmsDeliveryError
+from tappa.auth.hashing import compute_keyed_hash
 from tappa.auth.models import PhoneVerification
 from tests.auth.requests import PHONE, receive_code, request_code
 from tests.rows import list_rows
@@ -50,6 +52,13 @@ async def test_code_and_phone_are_stored_only_as_hashes(client, database, sms_ga
 
     [verification] = await list_rows(database, PhoneVerification)
     assert {code, PHONE}.isdisjoint(verification.model_dump().values())
+
+
+def test_code_hash_depends_on_the_secret_key():
+    first_hash = compute_keyed_hash("482916", SecretStr("first-key"))
+    second_hash = compute_keyed_hash("482916", SecretStr("second-key"))
+
+    assert first_hash != second_hash
 
 
 async def test_resend_within_30_seconds_returns_429(client, clock):

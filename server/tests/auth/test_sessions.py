@@ -1,5 +1,6 @@
+from datetime import timedelta
+
 from tappa.auth.models import AuthSession
-from tappa.auth.sessions import SESSION_LIFETIME
 from tests.auth.requests import PHONE, sign_in
 from tests.rows import list_rows
 
@@ -28,8 +29,16 @@ async def test_unknown_token_returns_401(client):
     assert response.status_code == 401
 
 
+async def test_token_is_valid_for_a_year(client, clock, player):
+    clock.advance_time(timedelta(days=365, seconds=-1))
+
+    response = await client.get("/me", headers=player.headers)
+
+    assert response.status_code == 200
+
+
 async def test_expired_token_returns_401(client, clock, player):
-    clock.advance_time(SESSION_LIFETIME)
+    clock.advance_time(timedelta(days=365))
 
     response = await client.get("/me", headers=player.headers)
 

@@ -104,6 +104,15 @@ async def test_code_is_void_after_nine_wrong_attempts(client, clock, code, wrong
     assert response.json()["code"] == "code_expired"
 
 
+async def test_code_is_valid_after_eight_wrong_attempts(client, clock, code, wrong_code):
+    await complete_lockouts(client, clock, wrong_code, 2)
+    await verify_repeatedly(client, wrong_code, 2)
+
+    response = await verify_code(client, code)
+
+    assert response.status_code == 200
+
+
 async def test_code_is_void_after_one_use(client, code):
     await verify_code(client, code)
 
@@ -118,6 +127,14 @@ async def test_code_expires_after_ten_minutes(client, clock, code):
     response = await verify_code(client, code)
 
     assert response.json()["code"] == "code_expired"
+
+
+async def test_code_is_valid_until_it_expires(client, clock, code):
+    clock.advance_time(timedelta(minutes=10, seconds=-1))
+
+    response = await verify_code(client, code)
+
+    assert response.status_code == 200
 
 
 async def test_only_three_of_twenty_simultaneous_wrong_codes_are_checked(client, wrong_code):

@@ -1,8 +1,7 @@
 import pytest
 
-from tappa.clubs.models import ClubRole
 from tests.challenges.factories import create_challenge
-from tests.factories import create_captain, create_member
+from tests.factories import create_captain
 
 
 @pytest.fixture
@@ -15,12 +14,6 @@ async def open_challenge(database, captain):
 async def directed_challenge(database, captain, opponent):
     """From the club of `captain`, to the club of `opponent`."""
     return await create_challenge(database, captain=captain, to_club_id=opponent.club_id)
-
-
-@pytest.fixture
-async def co_captain(database, captain):
-    """A second captain in the club of `captain`."""
-    return await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
 
 
 @pytest.fixture

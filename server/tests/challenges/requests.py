@@ -12,13 +12,9 @@ TERMS = {
 }
 
 
-def build_headers(user, idempotency_key):
-    return user.headers | ({"Idempotency-Key": idempotency_key} if idempotency_key else {})
-
-
 async def post_challenge(client, captain, *, idempotency_key=None, **fields):
     body = TERMS | {"fromClubId": str(captain.club_id)} | fields
-    headers = build_headers(captain, idempotency_key)
+    headers = captain.build_headers(idempotency_key)
     return await client.post("/challenges", json=body, headers=headers)
 
 
@@ -28,7 +24,7 @@ async def get_challenge(client, challenge_id, viewer):
 
 async def counter_challenge(client, challenge_id, captain, *, idempotency_key=None, **fields):
     body = TERMS | {"clubId": str(captain.club_id), "overs": 15} | fields
-    headers = build_headers(captain, idempotency_key)
+    headers = captain.build_headers(idempotency_key)
     return await client.post(f"/challenges/{challenge_id}/counter", json=body, headers=headers)
 
 
@@ -40,7 +36,7 @@ async def create_counter(client, challenge_id, captain, **fields):
 
 async def accept_challenge(client, challenge_id, captain, *, idempotency_key=None):
     body = {"clubId": str(captain.club_id)}
-    headers = build_headers(captain, idempotency_key)
+    headers = captain.build_headers(idempotency_key)
     return await client.post(f"/challenges/{challenge_id}/accept", json=body, headers=headers)
 
 

@@ -120,10 +120,10 @@ async def test_third_club_cannot_accept_directed_challenge(
 async def test_overlap_warning_follows_the_clubs_other_match(
     client, database, opponent, third_captain, open_challenge, start_offset, expected_warnings
 ):
-    other = await create_challenge(
+    other_challenge = await create_challenge(
         database, captain=third_captain, start_at=START_AT + start_offset
     )
-    await accept_challenge(client, other.id, opponent)
+    await accept_challenge(client, other_challenge.id, opponent)
 
     acting_club = await get_acting_club(client, open_challenge.id, opponent)
 

@@ -65,7 +65,8 @@ async def test_job_expires_only_overdue_challenges(database, open_challenge, now
     assert (await get_row(database, Challenge, open_challenge.id)).status == expected_status
 
 
-async def test_job_in_two_workers_notifies_the_sender_once(database, captain, directed_challenge):
+@pytest.mark.usefixtures("directed_challenge")
+async def test_job_in_two_workers_notifies_the_sender_once(database, captain):
     await asyncio.gather(
         expire_challenges(database, EXPIRES_AT), expire_challenges(database, EXPIRES_AT)
     )

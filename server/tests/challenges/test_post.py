@@ -9,7 +9,6 @@ from tappa.clubs.models import Club
 from tappa.users.models import ViolationReason
 from tests.challenges.requests import post_challenge
 from tests.clock import START_TIME
-from tests.factories import create_member
 from tests.rows import list_rows, update_row
 
 
@@ -99,9 +98,7 @@ async def test_club_cannot_challenge_itself(client, captain):
     assert response.json()["fieldErrors"] == {"toClubId": "self_challenge"}
 
 
-async def test_ordinary_member_cannot_post(client, database, captain):
-    member = await create_member(database, club_id=captain.club_id)
-
+async def test_ordinary_member_cannot_post(client, member):
     response = await post_challenge(client, member)
 
     assert response.status_code == 403

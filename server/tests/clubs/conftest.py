@@ -2,18 +2,8 @@
 
 import pytest
 
-from tappa.clubs.models import ClubRole, MembershipStatus
+from tappa.clubs.models import MembershipStatus
 from tests.factories import create_member
-
-
-@pytest.fixture
-async def member(database, captain):
-    return await create_member(database, club_id=captain.club_id)
-
-
-@pytest.fixture
-async def co_captain(database, captain):
-    return await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
 
 
 @pytest.fixture

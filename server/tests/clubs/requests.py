@@ -6,10 +6,8 @@ def build_club_body(location=KOTHRUD, **fields):
 
 
 async def post_club(client, user, *, idempotency_key=None, **fields):
-    key_header = {"Idempotency-Key": idempotency_key} if idempotency_key else {}
-    return await client.post(
-        "/clubs", json=build_club_body(**fields), headers=user.headers | key_header
-    )
+    headers = user.build_headers(idempotency_key)
+    return await client.post("/clubs", json=build_club_body(**fields), headers=headers)
 
 
 async def update_club(client, club_id, user, **fields):

@@ -4,10 +4,11 @@ from tappa.challenges.models import Challenge
 from tappa.matches.models import Match
 from tappa.users.models import User, UserStatus
 from tests.challenges.factories import create_challenge
-from tests.clubs.queries import get_membership, list_notification_types
+from tests.clubs.queries import get_membership
 from tests.clubs.requests import archive_club, get_club, update_club
 from tests.matches.factories import create_match
 from tests.matches.scenarios import play_match
+from tests.notifications.queries import list_notification_types
 from tests.rows import get_row, update_row
 
 

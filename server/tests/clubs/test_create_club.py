@@ -5,7 +5,7 @@ import pytest
 
 from tappa.clubs.models import Club
 from tests.clubs.requests import post_club
-from tests.factories import create_club
+from tests.factories import create_club, create_user
 from tests.localities import INDIRANAGAR, KARVE_NAGAR
 from tests.rows import list_rows
 
@@ -23,6 +23,13 @@ async def test_creator_becomes_the_owner(client, player):
     [member] = response.json()["members"]
     assert response.status_code == 201
     assert (member["player"]["id"], member["role"]) == (str(player.id), "owner")
+
+
+async def test_user_without_a_profile_cannot_create_a_club(client, database):
+    response = await post_club(client, await create_user(database))
+
+    assert response.status_code == 403
+    assert response.json()["code"] == "profile_required"
 
 
 async def test_new_club_starts_at_trust_score_50(client, player):

@@ -1,9 +1,10 @@
 import pytest
 
 from tappa.users.models import ViolationReason
-from tests.clubs.queries import get_membership, list_notification_types
+from tests.clubs.queries import get_membership
 from tests.clubs.requests import accept_invite, decline_invite, invite_player, withdraw_invite
 from tests.factories import create_block, create_captain
+from tests.notifications.queries import list_notification_types
 
 
 async def test_repeated_invite_notifies_the_player_once(client, database, captain, player):

@@ -6,7 +6,7 @@ import pytest
 
 from tappa.clubs.models import MembershipStatus
 from tests.clubs.factories import create_members
-from tests.clubs.queries import get_membership, list_notification_types
+from tests.clubs.queries import get_membership
 from tests.clubs.requests import (
     approve_join_request,
     approve_join_requests,
@@ -17,6 +17,7 @@ from tests.clubs.requests import (
     withdraw_join_request,
 )
 from tests.factories import create_block, create_player
+from tests.notifications.queries import list_notification_types
 
 
 async def test_request_is_listed_for_the_captain(client, captain, player):

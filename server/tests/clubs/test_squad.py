@@ -6,7 +6,7 @@ import pytest
 from tappa.clubs.models import Club, ClubRole, Membership
 from tappa.users.models import User, UserStatus
 from tests.clock import START_TIME
-from tests.clubs.queries import get_membership, list_notification_types
+from tests.clubs.queries import get_membership
 from tests.clubs.requests import (
     demote_captain,
     leave_club,
@@ -15,6 +15,7 @@ from tests.clubs.requests import (
     transfer_ownership,
 )
 from tests.factories import create_block, create_member
+from tests.notifications.queries import list_notification_types
 from tests.rows import get_row, list_rows, update_row
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tappa.clubs.models import ClubRole, MatchOutcome, MembershipStatus
+from tappa.clubs.models import MatchOutcome, MembershipStatus
 from tappa.users.models import PlayerRole, ViolationReason
 from tests.clock import START_TIME
 from tests.discovery.requests import list_nearby_ids, list_nearby_items
@@ -64,17 +64,13 @@ async def test_archived_or_hidden_club_is_not_listed(client, database, player, c
     assert await list_nearby_ids(client, "clubs", player) == []
 
 
-async def test_club_with_blocked_captain_is_not_listed(client, database, player, captain):
-    second_captain = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
-
-    await create_block(database, blocker=second_captain, blocked=player)
+async def test_club_with_blocked_captain_is_not_listed(client, database, player, co_captain):
+    await create_block(database, blocker=co_captain, blocked=player)
 
     assert await list_nearby_ids(client, "clubs", player) == []
 
 
-async def test_own_club_stays_listed_after_blocking_its_captain(client, database, captain):
-    member = await create_member(database, club_id=captain.club_id)
-
+async def test_own_club_stays_listed_after_blocking_its_captain(client, database, captain, member):
     await create_block(database, blocker=member, blocked=captain)
 
     assert await list_nearby_ids(client, "clubs", member) == [captain.club_id]

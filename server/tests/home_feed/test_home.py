@@ -40,8 +40,7 @@ async def test_upcoming_matches_are_listed_soonest_first(client, database, capta
     assert match_ids == [str(next_match.id), str(later_match.id)]
 
 
-async def test_upcoming_match_has_availability_of_user(client, database, captain, opponent):
-    member = await create_member(database, club_id=captain.club_id)
+async def test_upcoming_match_has_availability_of_user(client, database, captain, opponent, member):
     match = await create_match(database, home=captain, away=opponent)
     await answer_availability(client, match, member, available=True)
 
@@ -65,13 +64,13 @@ async def test_player_sees_pending_invite(client, database, player, captain):
 
 
 async def test_captain_sees_pending_join_request(client, database, captain):
-    applicant = await create_member(
+    requester = await create_member(
         database, club_id=captain.club_id, status=MembershipStatus.REQUESTED
     )
 
     home = await get_home(client, captain)
 
-    assert [request["player"]["id"] for request in home["joinRequests"]] == [str(applicant.id)]
+    assert [request["player"]["id"] for request in home["joinRequests"]] == [str(requester.id)]
 
 
 async def test_captain_sees_challenge_directed_at_club(client, database, captain, opponent):

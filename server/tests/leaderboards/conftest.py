@@ -27,7 +27,9 @@ async def captains(client, database):
     Baner       0    1     58
     """
     localities = (KOTHRUD, BANER, BARAMATI, INDIRANAGAR)
-    captains = Captains(*[await create_captain(database, locality=place) for place in localities])
+    captains = Captains(
+        *[await create_captain(database, locality=locality) for locality in localities]
+    )
     await play_match(client, database, home=captains.kothrud, away=captains.baner)
     await play_match(client, database, home=captains.bengaluru, away=captains.baramati)
     await play_match(

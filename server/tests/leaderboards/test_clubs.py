@@ -3,7 +3,9 @@ from datetime import timedelta
 import pytest
 
 from tappa.clubs.models import Club
+from tappa.jobs.scheduler import run_all_jobs
 from tappa.users.models import ViolationReason
+from tests.clubs.requests import archive_club, update_club
 from tests.factories import create_block, create_captain, create_membership
 from tests.leaderboards.requests import get_leaderboard, list_ranks
 from tests.localities import BARAMATI, INDIRANAGAR
@@ -90,9 +92,17 @@ async def test_hidden_club_is_dropped_without_renumbering(client, database, capt
 
 
 async def test_archived_club_gives_up_its_rank(client, captains, player):
-    owner = captains.kothrud
+    await archive_club(client, captains.kothrud)
 
-    await client.post(f"/clubs/{owner.club_id}/archive", headers=owner.headers)
+    assert await list_ranks(client, "club", player) == [(captains.baner.club_id, 1)]
+
+
+async def test_archived_club_stays_unranked_after_a_recomputation(
+    client, database, captains, player
+):
+    await archive_club(client, captains.kothrud)
+
+    await run_all_jobs(database, YESTERDAY + timedelta(days=30))
 
     assert await list_ranks(client, "club", player) == [(captains.baner.club_id, 1)]
 
@@ -100,9 +110,8 @@ async def test_archived_club_gives_up_its_rank(client, captains, player):
 @pytest.mark.parametrize("scope", ["nearby", "city"])
 async def test_club_that_moves_is_ranked_in_its_new_area(client, captains, scope):
     owner = captains.kothrud
-    body = {"name": "Riverside XI", "lat": INDIRANAGAR.lat, "lng": INDIRANAGAR.lng}
 
-    await client.put(f"/clubs/{owner.club_id}", json=body, headers=owner.headers)
+    await update_club(client, owner.club_id, owner, location=INDIRANAGAR)
 
     ranks = await list_ranks(client, "club", captains.bengaluru, scope=scope)
     assert ranks == [(captains.bengaluru.club_id, 1), (owner.club_id, 2)]

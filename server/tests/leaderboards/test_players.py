@@ -2,13 +2,14 @@ from dataclasses import replace
 
 import pytest
 
-from tappa.matches.user_removal import remove_user_from_matches
 from tappa.users.models import User, ViolationReason
-from tests.factories import create_block, create_member, create_membership
+from tests.account.requests import delete_account
+from tests.factories import create_block, create_membership
 from tests.leaderboards.requests import get_leaderboard, list_ranks
 from tests.localities import KOTHRUD, move_north
 from tests.matches.scenarios import dispute_match, play_match
 from tests.rows import update_row
+from tests.users.requests import update_profile
 
 
 async def test_players_are_ranked_by_matches_then_win_share(client, captains, player):
@@ -23,8 +24,9 @@ async def test_players_are_ranked_by_matches_then_win_share(client, captains, pl
 
 
 @pytest.mark.parametrize("scope", ["nearby", "city", "india"])
-async def test_equal_players_share_a_rank_across_pages(client, database, captain, opponent, scope):
-    member = await create_member(database, club_id=captain.club_id)
+async def test_equal_players_share_a_rank_across_pages(
+    client, database, captain, opponent, scope, member
+):
     await play_match(client, database, home=captain, away=opponent, teammates=[member])
 
     ranks = await list_ranks(client, "player", captain, scope=scope, limit=1)
@@ -48,9 +50,8 @@ async def test_disputed_match_ranks_nobody(client, database, captain, opponent):
 
 
 async def test_win_share_changes_for_a_player_who_missed_the_match(
-    client, database, captain, opponent
+    client, database, captain, opponent, member
 ):
-    member = await create_member(database, club_id=captain.club_id)
     await play_match(client, database, home=captain, away=opponent, teammates=[member])
 
     await play_match(client, database, home=opponent, away=captain)
@@ -59,8 +60,9 @@ async def test_win_share_changes_for_a_player_who_missed_the_match(
     assert (own_row["matchCount"], own_row["winShare"]) == (1, 0.5)
 
 
-async def test_player_of_two_clubs_takes_the_better_win_share(client, database, captain, opponent):
-    member = await create_member(database, club_id=captain.club_id)
+async def test_player_of_two_clubs_takes_the_better_win_share(
+    client, database, captain, opponent, member
+):
     await create_membership(database, club_id=opponent.club_id, user_id=member.id)
     away_member = replace(member, club_id=opponent.club_id)
     await play_match(client, database, home=captain, away=opponent, teammates=[member])
@@ -97,26 +99,17 @@ async def test_hidden_player_is_dropped_without_renumbering(client, database, ca
 
 @pytest.mark.parametrize("scope", ["nearby", "city"])
 async def test_player_who_moves_is_ranked_in_the_new_area(client, captains, scope):
-    profile = {
-        "displayName": "Rohan Deshmukh",
-        "role": "batter",
-        "battingStyle": "right",
-        "homeLat": KOTHRUD.lat,
-        "homeLng": KOTHRUD.lng,
-    }
     previous_ranks = dict(await list_ranks(client, "player", captains.baner, scope=scope))
 
-    await client.put("/me/profile", json=profile, headers=captains.bengaluru.headers)
+    await update_profile(client, captains.bengaluru, homeLat=KOTHRUD.lat, homeLng=KOTHRUD.lng)
 
     ranks = dict(await list_ranks(client, "player", captains.baner, scope=scope))
     assert ranks[captains.bengaluru.id] == 1
     assert ranks[captains.baner.id] == previous_ranks[captains.baner.id] + 1
 
 
-async def test_deleted_player_gives_up_their_rank(client, database, captains, player):
-    deleted_id = captains.baramati.id
-
-    await database.run_write(lambda session: remove_user_from_matches(session, deleted_id))
+async def test_deleted_player_gives_up_their_rank(client, captains, player):
+    await delete_account(client, captains.baramati)
 
     ranks = await list_ranks(client, "player", player, scope="city")
     assert ranks == [(captains.kothrud.id, 1), (captains.baner.id, 2)]

@@ -47,7 +47,8 @@ async def test_completion_writes_no_shared_histogram_row(client, database, capta
     assert await list_rows(database, PlayerScoreCount) == previous_counts
 
 
-async def test_merge_leaves_no_delta_and_no_empty_count(client, database, captains):
+@pytest.mark.usefixtures("captains")
+async def test_merge_leaves_no_delta_and_no_empty_count(database):
     await run_all_jobs(database, START_TIME)
 
     counts = await list_rows(database, PlayerScoreCount)

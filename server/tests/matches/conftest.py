@@ -1,7 +1,6 @@
 import pytest
 
 from tappa.jobs.scheduler import run_all_jobs
-from tests.factories import create_member
 from tests.matches.factories import create_match
 
 
@@ -25,9 +24,3 @@ async def played_match(run_jobs_at, match):
     """`match`, at the moment when its result is due."""
     await run_jobs_at(match.result_due_at)
     return match
-
-
-@pytest.fixture
-async def member(database, captain):
-    """An ordinary member of the home side."""
-    return await create_member(database, club_id=captain.club_id)

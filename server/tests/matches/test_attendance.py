@@ -1,13 +1,8 @@
-from tappa.clubs.models import Membership, MembershipStatus
 from tappa.matches.models import Appearance
+from tests.clubs.requests import leave_club
 from tests.factories import create_membership
 from tests.matches.requests import answer_availability, get_squad_row, submit_result
-from tests.rows import get_row, update_row
-
-
-async def remove_member(database, member):
-    primary_key = (member.club_id, member.id)
-    await update_row(database, Membership, primary_key, status=MembershipStatus.REMOVED)
+from tests.rows import get_row
 
 
 async def test_completed_match_lists_who_played(client, played_match, captain, member, opponent):
@@ -31,11 +26,9 @@ async def test_correction_replaces_the_attendance(client, played_match, captain,
     assert get_squad_row(response.json(), captain)["attended"] is False
 
 
-async def test_correction_can_keep_a_player_who_has_left(
-    client, database, played_match, captain, member
-):
+async def test_correction_can_keep_a_player_who_has_left(client, played_match, captain, member):
     await submit_result(client, played_match, captain, attendedUserIds=[member.id])
-    await remove_member(database, member)
+    await leave_club(client, member)
 
     response = await submit_result(
         client, played_match, captain, homeRuns=159, attendedUserIds=[member.id]
@@ -59,7 +52,7 @@ async def test_available_player_who_left_the_club_is_not_recorded_as_absent(
     client, database, clock, match, captain, member
 ):
     (await answer_availability(client, match, member)).raise_for_status()
-    await remove_member(database, member)
+    await leave_club(client, member)
     clock.set_time(match.result_due_at)
 
     await submit_result(client, match, captain)

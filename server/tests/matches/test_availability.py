@@ -3,7 +3,6 @@ from datetime import datetime, timedelta
 
 from tappa.notifications.models import NotificationType
 from tests.factories import create_block, create_member, create_membership
-from tests.matches.notifications import list_recipient_ids
 from tests.matches.requests import (
     answer_availability,
     get_match,
@@ -11,6 +10,7 @@ from tests.matches.requests import (
     mark_availability,
     post_match_action,
 )
+from tests.notifications.queries import list_recipient_ids
 
 REMINDER = NotificationType.MATCH_AVAILABILITY_REQUESTED
 

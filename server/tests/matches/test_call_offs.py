@@ -1,13 +1,13 @@
 import pytest
 
 from tappa.notifications.models import NotificationType
-from tests.matches.notifications import list_recipient_ids
 from tests.matches.requests import (
     answer_proposal,
     get_proposal_id,
     post_match_action,
     propose_call_off,
 )
+from tests.notifications.queries import list_recipient_ids
 
 
 @pytest.fixture

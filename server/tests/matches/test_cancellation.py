@@ -5,9 +5,9 @@ import pytest
 from tappa.notifications.models import NotificationType
 from tests.clubs.requests import archive_club
 from tests.factories import create_block
-from tests.matches.notifications import list_recipient_ids
 from tests.matches.requests import get_match, post_match_action
 from tests.matches.scenarios import play_match
+from tests.notifications.queries import list_recipient_ids
 
 
 async def test_cancelling_more_than_24_hours_ahead_is_free(client, clock, match, captain):

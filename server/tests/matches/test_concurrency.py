@@ -6,8 +6,8 @@ from tappa.leaderboards.models import LeaderboardPeriod, PlayerRanking
 from tappa.notifications.models import NotificationType
 from tests.factories import create_captain, create_membership
 from tests.matches.factories import create_match
-from tests.matches.notifications import list_recipient_ids
 from tests.matches.requests import get_match, mark_availability, post_match_action, submit_result
+from tests.notifications.queries import list_recipient_ids
 from tests.rows import get_row
 
 

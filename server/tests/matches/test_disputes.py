@@ -49,7 +49,8 @@ async def test_agreement_clears_a_dispute(client, database, disputed_match, capt
     assert await database.run_read(disputes.count_disputes) == 0
 
 
-async def test_list_holds_both_submissions(database, disputed_match, captain, opponent):
+@pytest.mark.usefixtures("disputed_match")
+async def test_list_holds_both_submissions(database, captain, opponent):
     [dispute] = (await list_disputes(database)).items
 
     winner_ids = [submission.winner_club_id for submission in dispute.submissions]

@@ -32,7 +32,8 @@ async def test_upcoming_matches_page_soonest_first(client, database, match, capt
     assert list_match_ids(second_page) == [str(later_match.id)]
 
 
-async def test_past_matches_page_newest_first(client, database, match, captain, opponent):
+@pytest.mark.usefixtures("match")
+async def test_past_matches_page_newest_first(client, database, captain, opponent):
     newer_match = await play_match(client, database, home=captain, away=opponent)
     older_match = await play_match(
         client, database, home=captain, away=opponent, start_at=YESTERDAY - ONE_WEEK

@@ -3,9 +3,9 @@ from datetime import timedelta
 import pytest
 
 from tappa.notifications.models import NotificationType
-from tests.matches.notifications import list_recipient_ids
 from tests.matches.requests import get_match, post_match_action, submit_result
 from tests.matches.scenarios import play_match
+from tests.notifications.queries import list_recipient_ids
 
 
 @pytest.fixture
@@ -20,6 +20,14 @@ async def test_claim_within_30_minutes_of_the_start_returns_409(client, clock, m
     clock.set_time(match.start_at + timedelta(minutes=30, seconds=-1))
 
     response = await post_match_action(client, match, captain, "no-show/claim")
+
+    assert response.status_code == 409
+
+
+async def test_club_that_submitted_a_result_cannot_claim(client, played_match, captain):
+    await submit_result(client, played_match, captain)
+
+    response = await post_match_action(client, played_match, captain, "no-show/claim")
 
     assert response.status_code == 409
 
@@ -79,6 +87,14 @@ async def test_claimant_cannot_answer_its_own_claim(client, claimed_match, capta
 
 async def test_accused_club_cannot_withdraw_the_claim(client, claimed_match, opponent):
     response = await post_match_action(client, claimed_match, opponent, "no-show/withdraw")
+
+    assert response.status_code == 409
+
+
+async def test_denied_claim_cannot_be_withdrawn(client, claimed_match, captain, opponent):
+    await post_match_action(client, claimed_match, opponent, "no-show/deny")
+
+    response = await post_match_action(client, claimed_match, captain, "no-show/withdraw")
 
     assert response.status_code == 409
 

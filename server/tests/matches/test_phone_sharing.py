@@ -3,13 +3,15 @@ from datetime import timedelta
 import pytest
 
 from tappa.clubs.models import ClubRole, Membership
-from tappa.matches.phone_sharing import end_phone_sharing_between
+from tappa.notifications.models import NotificationType
 from tappa.users.models import User, UserStatus
 from tests.factories import create_block, create_captain, create_member
 from tests.matches.factories import create_match
 from tests.matches.requests import get_match, post_match_action, set_phone_sharing
 from tests.matches.scenarios import play_match
+from tests.notifications.queries import list_recipient_ids
 from tests.rows import update_row
+from tests.user_blocking.requests import block_user
 
 
 async def list_phones(client, match, viewer):
@@ -97,6 +99,17 @@ async def test_number_shared_after_a_block_stays_hidden(client, database, match,
     assert await list_phones(client, match, captain) == []
 
 
+async def test_sharing_notifies_only_the_captains_who_can_see_the_number(
+    client, database, match, captain, co_captain, opponent
+):
+    await create_block(database, blocker=captain, blocked=opponent)
+
+    await set_phone_sharing(client, match, opponent)
+
+    recipient_ids = await list_recipient_ids(database, NotificationType.MATCH_PHONE_SHARED)
+    assert recipient_ids == [co_captain.id]
+
+
 async def test_block_withdraws_consent_only_in_matches_between_the_two(
     client, database, match, captain, opponent
 ):
@@ -105,9 +118,7 @@ async def test_block_withdraws_consent_only_in_matches_between_the_two(
     await set_phone_sharing(client, match, opponent)
     await set_phone_sharing(client, other_match, opponent)
 
-    await database.run_write(
-        lambda session: end_phone_sharing_between(session, captain.id, opponent.id)
-    )
+    await block_user(client, captain, opponent.id)
 
     assert await list_phones(client, match, captain) == []
     assert await list_phones(client, other_match, third_captain) == [opponent.phone]

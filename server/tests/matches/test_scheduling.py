@@ -9,19 +9,16 @@ from tappa.matches.models import Match
 from tappa.matches.scheduling import has_overlapping_match
 from tappa.notifications.models import NotificationType
 from tests.challenges.factories import create_challenge
+from tests.challenges.requests import accept_challenge
 from tests.factories import create_membership
-from tests.matches.notifications import list_recipient_ids
 from tests.matches.requests import post_match_action
+from tests.notifications.queries import list_recipient_ids
 from tests.rows import get_row
 
 
 async def create_match_by_acceptance(client, database, *, home, away):
     challenge = await create_challenge(database, captain=home)
-    response = await client.post(
-        f"/challenges/{challenge.id}/accept",
-        json={"clubId": str(away.club_id)},
-        headers=away.headers,
-    )
+    response = await accept_challenge(client, challenge.id, away)
     return await get_row(database, Match, UUID(response.json()["id"]))
 
 

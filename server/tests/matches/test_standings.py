@@ -16,7 +16,7 @@ async def win_matches(client, database, *, winner, loser, match_count):
         await play_match(client, database, home=winner, away=loser)
 
 
-async def read_breakdown(database, club_id):
+async def get_breakdown(database, club_id):
     return await database.run_read(
         lambda session: get_trust_breakdown(session, club_id, START_TIME)
     )
@@ -83,7 +83,7 @@ async def test_breakdown_holds_the_four_parts(client, database, captain, opponen
     await play_match(client, database, home=captain, away=opponent, opponentSportsmanship=5)
     await play_match(client, database, home=opponent, away=captain, opponentSportsmanship=3)
 
-    breakdown = await read_breakdown(database, captain.club_id)
+    breakdown = await get_breakdown(database, captain.club_id)
 
     assert (breakdown.participation.points, breakdown.participation.max_points) == (6.25, 25)
     assert (breakdown.attendance.points, breakdown.attendance.max_points) == (25, 25)
@@ -95,10 +95,10 @@ async def test_breakdown_counts_different_opponents(client, database, captain, o
     await win_matches(client, database, winner=captain, loser=opponent, match_count=2)
     await play_match(client, database, home=await create_captain(database), away=captain)
 
-    breakdown = await read_breakdown(database, captain.club_id)
+    breakdown = await get_breakdown(database, captain.club_id)
 
     assert breakdown.opponent_count == 2
 
 
 async def test_club_without_a_completed_match_has_no_breakdown(database, captain):
-    assert await read_breakdown(database, captain.club_id) is None
+    assert await get_breakdown(database, captain.club_id) is None

@@ -5,8 +5,8 @@ import pytest
 
 from tappa.clubs.models import Club, MatchOutcome
 from tappa.notifications.models import NotificationType
-from tests.matches.notifications import list_recipient_ids
 from tests.matches.requests import get_match, submit_result
+from tests.notifications.queries import list_recipient_ids
 from tests.rows import get_row
 
 
@@ -118,6 +118,14 @@ async def test_opponent_sees_the_first_result_without_its_rating(
             "awayWickets": 10,
         }
     ]
+
+
+async def test_teammate_does_not_see_the_rating(client, played_match, captain, member):
+    await submit_result(client, played_match, captain, opponentSportsmanship=2)
+
+    detail = await get_match(client, played_match, member)
+
+    assert detail["ownSide"]["ownRating"] is None
 
 
 async def test_captain_can_correct_only_the_rating(client, played_match, captain):

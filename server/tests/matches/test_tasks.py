@@ -21,11 +21,13 @@ async def list_task_kinds(database, clock):
     return list_kinds
 
 
-async def test_upcoming_match_needs_no_answer(list_task_kinds, match, captain):
+@pytest.mark.usefixtures("match")
+async def test_upcoming_match_needs_no_answer(list_task_kinds, captain):
     assert await list_task_kinds(captain) == []
 
 
-async def test_due_result_is_a_task_for_captains(list_task_kinds, played_match, captain, member):
+@pytest.mark.usefixtures("played_match")
+async def test_due_result_is_a_task_for_captains(list_task_kinds, captain, member):
     assert await list_task_kinds(captain) == [MatchTaskKind.SUBMIT_RESULT]
     assert await list_task_kinds(member) == []
 

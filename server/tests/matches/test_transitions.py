@@ -5,9 +5,9 @@ import pytest
 from tappa.clubs.models import Club
 from tappa.notifications.models import NotificationType
 from tests.matches.factories import create_match
-from tests.matches.notifications import list_recipient_ids
 from tests.matches.requests import get_match, post_match_action, submit_result
 from tests.matches.scenarios import dispute_match, play_match
+from tests.notifications.queries import list_recipient_ids
 from tests.rows import get_row
 
 ONE_SECOND = timedelta(seconds=1)
@@ -27,8 +27,9 @@ async def test_result_is_due_six_minutes_per_over_after_the_start(
     assert (await get_match(client, match, captain))["status"] == expected_status
 
 
+@pytest.mark.usefixtures("member")
 async def test_due_result_notifies_only_the_captains(
-    database, run_jobs_at, match, captain, member, opponent
+    database, run_jobs_at, match, captain, opponent
 ):
     await run_jobs_at(match.result_due_at)
 

@@ -123,6 +123,18 @@ async def test_moderator_cannot_rule_on_their_own_club(client, database, moderat
     assert response.json()["code"] == "conflict_of_interest"
 
 
+async def test_moderator_cannot_rule_on_a_challenge_to_their_club(
+    client, database, moderator, captain, opponent
+):
+    await create_membership(database, club_id=opponent.club_id, user_id=moderator.id)
+    challenge = await create_challenge(database, captain=captain, to_club_id=opponent.club_id)
+    await post_report(client, opponent, challenge.id, target_type="challenge")
+
+    response = await rule_on_review(client, moderator, challenge.id, "hide")
+
+    assert response.status_code == 403
+
+
 async def test_reported_moderator_is_offered_no_action(client, database, moderator):
     await create_reports(client, database, moderator.id)
 

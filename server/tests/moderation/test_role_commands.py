@@ -1,3 +1,4 @@
+import pytest
 from anyio import to_thread
 from typer.testing import CliRunner
 
@@ -23,7 +24,8 @@ async def test_revoked_role_closes_the_queue(client, database_url, moderator):
     assert response.status_code == 403
 
 
-async def test_phone_without_an_account_fails_with_the_next_step(database, database_url):
+@pytest.mark.usefixtures("database")
+async def test_phone_without_an_account_fails_with_the_next_step(database_url):
     result = await run_command(database_url, "grant-moderator", "9800000012")
 
     assert result.exit_code == 1

@@ -1,10 +1,10 @@
 from datetime import datetime, timedelta
 
-from tappa.clubs.models import Club, ClubRole
+from tappa.clubs.models import Club
+from tests.account.requests import delete_account
 from tests.auth.requests import sign_in
 from tests.clock import START_TIME
 from tests.clubs.requests import post_club
-from tests.factories import create_member
 from tests.moderation.requests import list_items, rule_on_review, suspend_player, undo_ruling
 from tests.reports.requests import create_reports, is_visible
 from tests.rows import get_row
@@ -41,13 +41,13 @@ async def test_permanent_suspension_does_not_end(client, database, clock, modera
     assert response.json()["code"] == "account_suspended"
 
 
-async def test_permanent_suspension_passes_on_ownership(client, database, moderator, captain):
-    successor = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
-
+async def test_permanent_suspension_passes_on_ownership(
+    client, database, moderator, captain, co_captain
+):
     await suspend_player(client, database, moderator, captain, is_permanent=True)
 
     club = await get_row(database, Club, captain.club_id)
-    assert club.owner_id == successor.id
+    assert club.owner_id == co_captain.id
 
 
 async def test_7_days_cannot_replace_a_permanent_suspension(client, database, moderator, player):
@@ -75,6 +75,18 @@ async def test_suspension_hides_the_content_by_default(client, database, moderat
     assert not await is_visible(client, f"/players/{player.id}", reporter)
 
 
+async def test_suspension_without_a_hide_ends_an_auto_hide(
+    client, database, moderator, player, captain
+):
+    await create_reports(client, database, player.id, report_count=3)
+
+    await rule_on_review(
+        client, moderator, player.id, "suspend", isPermanent=False, hideContent=False
+    )
+
+    assert await is_visible(client, f"/players/{player.id}", captain)
+
+
 async def test_undo_ends_a_suspension(client, database, moderator, player):
     await suspend_player(client, database, moderator, player)
     [ruling] = await list_items(client, moderator, "rulings")
@@ -88,7 +100,7 @@ async def test_suspension_survives_registering_again(
     client, database, sms_gateway, moderator, player
 ):
     await suspend_player(client, database, moderator, player, is_permanent=True)
-    await client.delete("/me", headers=player.headers)
+    await delete_account(client, player)
 
     response = await sign_in(client, sms_gateway, player.phone)
 
@@ -99,7 +111,7 @@ async def test_undo_ends_the_suspension_of_a_deleted_account(
     client, database, sms_gateway, moderator, player
 ):
     await suspend_player(client, database, moderator, player, is_permanent=True)
-    await client.delete("/me", headers=player.headers)
+    await delete_account(client, player)
     [ruling] = await list_items(client, moderator, "rulings")
 
     await undo_ruling(client, moderator, ruling)

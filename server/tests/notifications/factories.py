@@ -15,9 +15,11 @@ async def create_notification(database, *, user, **columns):
     return await insert_row(database, Notification(**defaults | columns))
 
 
-async def create_notification_history(database, *, user, count):
+async def create_notification_history(database, *, user, notification_count):
     """Notifications from before START_TIME, newest first."""
     return [
-        await create_notification(database, user=user, created_at=START_TIME - timedelta(hours=age))
-        for age in range(1, count + 1)
+        await create_notification(
+            database, user=user, created_at=START_TIME - timedelta(hours=age_hours)
+        )
+        for age_hours in range(1, notification_count + 1)
     ]

@@ -1,6 +1,5 @@
 from datetime import timedelta
 
-from tappa.clubs.models import ClubRole
 from tests.clubs.requests import (
     approve_join_request,
     decline_join_request,
@@ -9,7 +8,6 @@ from tests.clubs.requests import (
     request_to_join,
     withdraw_invite,
 )
-from tests.factories import create_member
 from tests.notifications.requests import list_notifications
 
 
@@ -59,22 +57,20 @@ async def test_new_join_request_is_pending(client, captain, player):
     assert await list_answer_statuses(client, captain) == ["pending"]
 
 
-async def test_request_approved_by_another_captain_is_accepted(client, database, captain, player):
-    second_captain = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
+async def test_request_approved_by_another_captain_is_accepted(client, captain, player, co_captain):
     await request_to_join(client, captain.club_id, player)
 
-    await approve_join_request(client, second_captain, player)
+    await approve_join_request(client, co_captain, player)
 
     assert await list_answer_statuses(client, captain) == ["accepted"]
 
 
-async def test_request_is_closed_for_a_demoted_captain(client, database, captain, player):
-    second_captain = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
+async def test_request_is_closed_for_a_demoted_captain(client, captain, player, co_captain):
     await request_to_join(client, captain.club_id, player)
 
-    await demote_captain(client, captain, second_captain)
+    await demote_captain(client, captain, co_captain)
 
-    assert await list_answer_statuses(client, second_captain) == ["closed"]
+    assert await list_answer_statuses(client, co_captain) == ["closed"]
 
 
 async def test_repeated_request_does_not_reopen_the_declined_one(client, clock, captain, player):

@@ -23,7 +23,7 @@ async def test_list_holds_only_the_users_own_notifications(client, database, cap
 
 
 async def test_arrival_between_two_pages_loses_and_repeats_nothing(client, database, player):
-    history = await create_notification_history(database, user=player, count=4)
+    history = await create_notification_history(database, user=player, notification_count=4)
     first_page = await get_notification_page(client, player, limit=2)
     await create_notification(database, user=player)
 

@@ -8,7 +8,7 @@ from tests.rows import list_rows
 
 async def test_expired_notifications_are_deleted_in_batches(database, monkeypatch, player):
     monkeypatch.setattr("tappa.jobs.notifications.PURGE_BATCH_SIZE", 2)
-    await create_notification_history(database, user=player, count=5)
+    await create_notification_history(database, user=player, notification_count=5)
 
     await purge_notifications(database, START_TIME + NOTIFICATION_LIFETIME)
 

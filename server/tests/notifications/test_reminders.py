@@ -47,8 +47,7 @@ async def test_reminder_names_both_clubs(client, captain):
     assert reminder["awayClubName"] == "Baner Blasters"
 
 
-async def test_member_of_both_clubs_gets_each_reminder_once(client, database, captain, opponent):
-    member = await create_member(database, club_id=captain.club_id)
+async def test_member_of_both_clubs_gets_each_reminder_once(client, database, opponent, member):
     await create_membership(database, club_id=opponent.club_id, user_id=member.id)
 
     assert len(await list_reminders(client, member)) == 2

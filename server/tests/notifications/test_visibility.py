@@ -3,7 +3,8 @@ import pytest
 from tappa.challenges.models import Challenge
 from tappa.clubs.models import Club
 from tappa.notifications.models import NotificationType
-from tappa.users.models import User, UserStatus, ViolationReason
+from tappa.users.models import User, ViolationReason
+from tests.account.requests import delete_account
 from tests.challenges.factories import create_challenge
 from tests.clubs.requests import invite_player, request_to_join
 from tests.factories import create_block
@@ -51,10 +52,10 @@ async def test_hiding_a_player_removes_the_join_request(client, database, captai
     assert await list_notifications(client, captain) == []
 
 
-async def test_deleting_a_player_removes_the_join_request(client, database, captain, player):
+async def test_deleting_a_player_removes_the_join_request(client, captain, player):
     await request_to_join(client, captain.club_id, player)
 
-    await update_row(database, User, player.id, status=UserStatus.DELETED, locality_id=None)
+    await delete_account(client, player)
 
     assert await list_notifications(client, captain) == []
 

@@ -1,7 +1,7 @@
 import pytest
 
-from tappa.realtime.publishing import close_sockets
 from tappa.realtime.schemas import CloseCode, EventType
+from tests.account.requests import delete_account
 from tests.auth.requests import sign_in
 from tests.realtime.sockets import commit_event, receive_close_code, receive_event
 
@@ -59,7 +59,7 @@ async def test_sign_out_on_another_device_keeps_the_socket_open(
     assert (await receive_event(socket))["type"] == "user_changed"
 
 
-async def test_closing_by_user_id_needs_no_token(database, player, socket):
-    await database.run_write(lambda session: close_sockets(session, user_id=player.id))
+async def test_account_deletion_closes_the_socket(client, player, socket):
+    await delete_account(client, player)
 
     assert await receive_close_code(socket) == CloseCode.UNAUTHENTICATED

@@ -1,9 +1,11 @@
 from tests.factories import create_player
 
 
-async def post_report(client, reporter, target_id, *, target_type="user", headers=None, **fields):
+async def post_report(
+    client, reporter, target_id, *, target_type="user", idempotency_key=None, **fields
+):
     body = {"targetType": target_type, "targetId": str(target_id), "reason": "spam"} | fields
-    return await client.post("/reports", json=body, headers=reporter.headers | (headers or {}))
+    return await client.post("/reports", json=body, headers=reporter.build_headers(idempotency_key))
 
 
 async def create_reports(client, database, target_id, *, report_count=1, **fields):

@@ -24,10 +24,9 @@ async def test_second_open_report_on_a_target_returns_409(client, player, captai
 
 
 async def test_retried_report_returns_the_first_one(client, player, captain):
-    headers = {"Idempotency-Key": "report-1"}
-    first_response = await post_report(client, player, captain.id, headers=headers)
+    first_response = await post_report(client, player, captain.id, idempotency_key="report-1")
 
-    response = await post_report(client, player, captain.id, headers=headers)
+    response = await post_report(client, player, captain.id, idempotency_key="report-1")
 
     assert (response.status_code, response.json()) == (201, first_response.json())
 

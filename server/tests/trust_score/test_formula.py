@@ -10,7 +10,7 @@ PERFECT_RECORD = TrustInputs(
     match_count=8, recent_match_count=8, win_count=8, draw_count=0, no_show_count=0, ratings=(5,)
 )
 
-seeded = settings(derandomize=True, database=None, deadline=None)
+DETERMINISTIC_SETTINGS = settings(derandomize=True, database=None, deadline=None)
 
 
 @strategies.composite
@@ -48,7 +48,7 @@ def test_half_a_point_rounds_up():
     assert calculate_trust_score(replace(PERFECT_RECORD, ratings=(4,))) == 93
 
 
-@seeded
+@DETERMINISTIC_SETTINGS
 @given(generate_trust_inputs())
 def test_score_is_the_rounded_weighted_sum(inputs):
     weighted_sum = (
@@ -61,13 +61,13 @@ def test_score_is_the_rounded_weighted_sum(inputs):
     assert calculate_trust_score(inputs) == pytest.approx(weighted_sum, abs=0.500001)
 
 
-@seeded
+@DETERMINISTIC_SETTINGS
 @given(generate_trust_inputs())
 def test_score_is_between_0_and_100(inputs):
     assert 0 <= calculate_trust_score(inputs) <= 100
 
 
-@seeded
+@DETERMINISTIC_SETTINGS
 @given(generate_trust_inputs())
 def test_no_show_never_raises_the_score(inputs):
     penalized_inputs = replace(inputs, no_show_count=inputs.no_show_count + 1)
@@ -75,7 +75,7 @@ def test_no_show_never_raises_the_score(inputs):
     assert calculate_trust_score(penalized_inputs) <= calculate_trust_score(inputs)
 
 
-@seeded
+@DETERMINISTIC_SETTINGS
 @given(generate_trust_inputs())
 def test_win_with_the_top_rating_never_lowers_the_score(inputs):
     inputs_after_win = replace(

@@ -1,8 +1,6 @@
 from tappa.challenges.models import IS_OPEN_CHALLENGE, Challenge
-from tappa.clubs.models import ClubRole
 from tests.challenges.factories import create_challenge
 from tests.challenges.requests import create_counter
-from tests.factories import create_member
 from tests.rows import get_row, list_rows
 from tests.user_blocking.requests import block_user
 
@@ -40,9 +38,8 @@ async def test_blocking_the_author_of_a_counter_reposts_the_original(
 
 
 async def test_blocking_a_co_captain_keeps_the_clubs_challenges(
-    client, database, captain, opponent
+    client, database, captain, opponent, co_captain
 ):
-    co_captain = await create_member(database, club_id=captain.club_id, role=ClubRole.CAPTAIN)
     challenge = await create_challenge(database, captain=captain, to_club_id=opponent.club_id)
 
     await block_user(client, captain, co_captain.id)

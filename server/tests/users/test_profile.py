@@ -2,21 +2,8 @@ import pytest
 
 from tappa.users.models import UserStatus
 from tests.factories import create_player, create_user
-from tests.localities import KARVE_NAGAR, KOTHRUD
-
-PROFILE = {
-    "displayName": "Rohan Deshmukh",
-    "role": "all_rounder",
-    "battingStyle": "right",
-    "bowlingStyle": "right_arm_off_spin",
-    "achievements": ["Best bowler, Ganesh Cup 2026"],
-    "homeLat": KOTHRUD.lat + 0.001,
-    "homeLng": KOTHRUD.lng,
-}
-
-
-async def update_profile(client, user, **fields):
-    return await client.put("/me/profile", json=PROFILE | fields, headers=user.headers)
+from tests.localities import KARVE_NAGAR
+from tests.users.requests import PROFILE, update_profile
 
 
 async def test_saved_profile_is_returned_by_me(client, database):
