@@ -27,7 +27,8 @@ async def load_seed_if_empty(database: Database, now: datetime) -> None:
     """Load the sample data in one transaction, unless `database` already has a user."""
     # Not run_write: a long SERIALIZABLE transaction causes false serialization failures in every
     # database of the PostgreSQL server.
-    async with AsyncSession(database.engine) as session, session.begin():
+    engine = database.engine.execution_options(isolation_level="READ COMMITTED")
+    async with AsyncSession(engine) as session, session.begin():
         if (await session.exec(select(User.id).limit(1))).first() is None:
             await _create_sample_data(SeedContext(session, now))
 
