@@ -7,10 +7,13 @@ from limits.strategies import FixedWindowRateLimiter
 
 from tappa.core.errors import RateLimitedError
 
+# Per user.
 USER_RATE_LIMIT = RateLimitItemPerMinute(1200, namespace="user")
-# Applies to routes without a session. Carriers put many phones behind one IP address.
-ADDRESS_RATE_LIMIT = RateLimitItemPerMinute(6000, namespace="address")
 INVITE_CODE_RATE_LIMIT = RateLimitItemPerHour(60, namespace="invite_code")
+
+# Per IP address, on routes without a session. Carriers put many phones behind one address.
+ADDRESS_RATE_LIMIT = RateLimitItemPerMinute(6000, namespace="address")
+INVITE_PAGE_RATE_LIMIT = RateLimitItemPerHour(600, namespace="invite_page")
 
 
 class RateLimiter:

@@ -1,15 +1,12 @@
 from uuid import UUID
 
 from fastapi.responses import HTMLResponse
-from limits import RateLimitItemPerHour
 
 from tappa.api.dependencies import ClientAddress, Context, Now
 from tappa.api.page_responses import create_page_router, render_page
+from tappa.api.rate_limits import INVITE_PAGE_RATE_LIMIT
 from tappa.clubs.invite_codes import normalize_invite_code
 from tappa.pages import public_items
-
-# Counted per IP address, which a carrier shares among many phones.
-INVITE_PAGE_RATE_LIMIT = RateLimitItemPerHour(600, namespace="invite_page")
 
 router = create_page_router()
 
