@@ -15,7 +15,12 @@ from tappa.challenges.visibility import ChallengeRow, get_visible_challenge_row
 from tappa.clubs.membership_queries import list_captain_ids
 from tappa.clubs.opponents import get_blocked_club_ids
 from tappa.core.errors import ForbiddenError
+from tappa.core.statements import CHALLENGE_ID
 from tappa.users.models import User
+
+SELECT_DECLINING_CLUB_IDS = select(ChallengeDecline.club_id).where(
+    ChallengeDecline.challenge_id == CHALLENGE_ID
+)
 
 
 @dataclass(frozen=True)
@@ -50,10 +55,7 @@ async def get_challenge_access(
 
 
 async def get_declining_club_ids(session: AsyncSession, challenge_id: UUID) -> set[UUID]:
-    statement = select(ChallengeDecline.club_id).where(
-        ChallengeDecline.challenge_id == challenge_id
-    )
-    return set(await session.exec(statement))
+    return set(await session.exec(SELECT_DECLINING_CLUB_IDS, params={"challenge_id": challenge_id}))
 
 
 async def _list_actors(

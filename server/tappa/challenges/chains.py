@@ -1,10 +1,13 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.challenges.models import Challenge
+
+SELECT_CHAIN = select(Challenge).where(Challenge.chain_id == bindparam("chain_id"))
 
 
 @dataclass(frozen=True)
@@ -35,5 +38,5 @@ class Chain:
 
 
 async def get_chain(session: AsyncSession, challenge: Challenge) -> Chain:
-    rows = await session.exec(select(Challenge).where(Challenge.chain_id == challenge.chain_id))
+    rows = await session.exec(SELECT_CHAIN, params={"chain_id": challenge.chain_id})
     return Chain({row.id: row for row in rows})

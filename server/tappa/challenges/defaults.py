@@ -48,7 +48,7 @@ async def _list_latest_challenges(session: AsyncSession, club_id: UUID) -> Seque
 async def _list_latest_matches(session: AsyncSession, club_id: UUID) -> Sequence[Match]:
     statement = (
         select(Match)
-        .where(build_club_filter([club_id]))
+        .where(build_club_filter(club_id))
         .order_by(*NEWEST_FIRST)
         .limit(HISTORY_ROW_COUNT)
     )

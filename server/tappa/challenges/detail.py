@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_blocked_user_ids
@@ -17,12 +17,11 @@ from tappa.challenges.models import Challenge, ChallengeStatus
 from tappa.challenges.reposting import is_repost_due
 from tappa.challenges.schemas import ActingClub, ChallengeResponse, ParentChallenge
 from tappa.challenges.summaries import build_challenge_summary
-from tappa.challenges.visibility import select_visible_challenges
-from tappa.clubs.membership_queries import select_user_club_ids
+from tappa.challenges.visibility import SELECT_VISIBLE_CHALLENGES
 from tappa.clubs.schemas import ClubSummary
-from tappa.matches.filters import build_club_filter
+from tappa.matches.filters import IS_USER_MATCH
 from tappa.matches.models import Match
-from tappa.matches.summaries import MatchSummary, load_match_summaries
+from tappa.matches.summaries import SELECT_MATCH_ROWS, MatchSummary, build_match_summary
 from tappa.users.models import User
 from tappa.users.service import get_home_locality
 from tappa.users.summaries import build_player_summary
@@ -63,8 +62,9 @@ async def _find_successor_id(
     successor_ids = access.chain.list_successor_ids(access.challenge)
     if not successor_ids:
         return None
-    statement = select_visible_challenges(viewer_id).where(col(Challenge.id).in_(successor_ids))
-    visible_ids = [challenge.id for challenge, _, _ in await session.exec(statement)]
+    statement = SELECT_VISIBLE_CHALLENGES.where(col(Challenge.id).in_(successor_ids))
+    rows = await session.exec(statement, params={"viewer_id": viewer_id})
+    visible_ids = [challenge.id for challenge, _, _ in rows]
     return max(visible_ids, key=successor_ids.index, default=None)
 
 
@@ -73,11 +73,9 @@ async def _find_own_match(
 ) -> MatchSummary | None:
     if challenge.status != ChallengeStatus.ACCEPTED:
         return None
-    statement = select(Match).where(
-        Match.challenge_id == challenge.id, build_club_filter(select_user_club_ids(viewer_id))
-    )
-    match = (await session.exec(statement)).first()
-    return (await load_match_summaries(session, [match]))[match.id] if match else None
+    statement = SELECT_MATCH_ROWS.where(Match.challenge_id == challenge.id, IS_USER_MATCH)
+    row = (await session.exec(statement, params={"user_id": viewer_id})).first()
+    return build_match_summary(*row) if row else None
 
 
 async def _build_acting_club(

@@ -11,7 +11,7 @@ from tappa.clubs.errors import InviteCodeNotFoundError
 from tappa.clubs.invite_codes import generate_invite_code, normalize_invite_code
 from tappa.clubs.models import Club
 from tappa.clubs.notifications import publish_club_change
-from tappa.clubs.visibility import IS_LISTED_CLUB, build_club_visibility_filter
+from tappa.clubs.visibility import IS_LISTED_CLUB, IS_VISIBLE_CLUB
 from tappa.users.models import User
 
 
@@ -20,9 +20,9 @@ async def resolve_invite_code(session: AsyncSession, *, code: str, viewer_id: UU
     statement = select(Club.id).where(
         Club.invite_code == normalize_invite_code(code),
         IS_LISTED_CLUB,
-        build_club_visibility_filter(viewer_id),
+        IS_VISIBLE_CLUB,
     )
-    club_id = (await session.exec(statement)).first()
+    club_id = (await session.exec(statement, params={"viewer_id": viewer_id})).first()
     if club_id is None:
         raise InviteCodeNotFoundError("code does not exist")
     return club_id

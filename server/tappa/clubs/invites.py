@@ -3,7 +3,6 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_visible_player
@@ -13,10 +12,10 @@ from tappa.clubs.admission import activate_invite, activate_join_requests, requi
 from tappa.clubs.errors import PlayerUnavailableError
 from tappa.clubs.membership_queries import find_membership
 from tappa.clubs.membership_transitions import end_membership, require_status
-from tappa.clubs.models import Club, Membership, MembershipStatus
+from tappa.clubs.models import Membership, MembershipStatus
 from tappa.clubs.notifications import notify_captains, publish_club_change
 from tappa.clubs.pending_memberships import open_pending_membership
-from tappa.clubs.visibility import build_club_visibility_filter
+from tappa.clubs.visibility import find_visible_club
 from tappa.notifications.models import NotificationType
 from tappa.users.models import User
 
@@ -72,6 +71,5 @@ async def _require_club_visible_to_player(
     session: AsyncSession, club_id: UUID, player_id: UUID
 ) -> None:
     """A block between the player and any captain hides the club from the player."""
-    statement = select(Club.id).where(Club.id == club_id, build_club_visibility_filter(player_id))
-    if (await session.exec(statement)).first() is None:
+    if await find_visible_club(session, club_id=club_id, viewer_id=player_id) is None:
         raise PlayerUnavailableError(f"player_id={player_id} cannot join club_id={club_id}")

@@ -10,6 +10,16 @@ from tappa.blocks.models import Block
 from tappa.clubs.membership_queries import IS_CAPTAIN, select_captain_ids
 from tappa.clubs.models import Club, Membership
 from tappa.clubs.visibility import IS_LISTED_CLUB
+from tappa.core.statements import CLUB_ID
+
+CAPTAIN_IDS = select_captain_ids(CLUB_ID)
+BLOCKED_USER_IDS = union_all(
+    select(Block.blocked_id).where(col(Block.blocker_id).in_(CAPTAIN_IDS)),
+    select(Block.blocker_id).where(col(Block.blocked_id).in_(CAPTAIN_IDS)),
+)
+SELECT_BLOCKED_CLUB_IDS = select(Membership.club_id).where(
+    IS_CAPTAIN, col(Membership.user_id).in_(BLOCKED_USER_IDS)
+)
 
 
 async def can_arrange_match(session: AsyncSession, club_id: UUID, opponent_id: UUID) -> bool:
@@ -21,12 +31,4 @@ async def can_arrange_match(session: AsyncSession, club_id: UUID, opponent_id: U
 
 async def get_blocked_club_ids(session: AsyncSession, club_id: UUID) -> set[UUID]:
     """Return the clubs that have a captain who shares a block with a captain of `club_id`."""
-    captain_ids = select_captain_ids(club_id)
-    blocked_user_ids = union_all(
-        select(Block.blocked_id).where(col(Block.blocker_id).in_(captain_ids)),
-        select(Block.blocker_id).where(col(Block.blocked_id).in_(captain_ids)),
-    )
-    statement = select(Membership.club_id).where(
-        IS_CAPTAIN, col(Membership.user_id).in_(blocked_user_ids)
-    )
-    return set(await session.exec(statement))
+    return set(await session.exec(SELECT_BLOCKED_CLUB_IDS, params={"club_id": club_id}))

@@ -1,20 +1,20 @@
 """Invites and join requests that wait for an answer."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.blocks.visibility import select_blocked_user_ids
+from tappa.blocks.visibility import BLOCKED_USER_IDS
 from tappa.clubs.membership_queries import select_captained_club_ids
 from tappa.clubs.membership_transitions import end_membership
 from tappa.clubs.models import Club, Membership, MembershipStatus
 from tappa.clubs.notifications import notify_captains, notify_player, publish_club_change
 from tappa.clubs.schemas import MAX_PENDING_LIST_LENGTH, ClubInvite, ClubSummary, JoinRequest
-from tappa.clubs.visibility import build_club_visibility_filter
+from tappa.clubs.visibility import IS_VISIBLE_CLUB
+from tappa.core.statements import CLUB_ID, VIEWER_ID
 from tappa.notifications.models import NotificationType
 from tappa.users.models import User
 from tappa.users.schemas import PlayerSummary
@@ -22,6 +22,31 @@ from tappa.users.summaries import build_player_summary
 
 PENDING_STATUSES = (MembershipStatus.INVITED, MembershipStatus.REQUESTED)
 REOPENING_WINDOW = timedelta(days=1)
+
+SELECT_RECEIVED_INVITES = (
+    select(Membership, Club, User)
+    .join(Club, col(Club.id) == Membership.club_id)
+    .join(User, col(User.id) == Membership.invited_by)
+    .where(Membership.user_id == VIEWER_ID, Membership.status == MembershipStatus.INVITED)
+    .where(IS_VISIBLE_CLUB)
+    .order_by(col(Membership.created_at).desc(), col(Club.id))
+    .limit(MAX_PENDING_LIST_LENGTH)
+)
+SELECT_UNBLOCKED_PLAYERS = (
+    select(Membership, Club, User)
+    .join(Club, col(Club.id) == Membership.club_id)
+    .join(User, col(User.id) == Membership.user_id)
+    .where(col(User.id).not_in(BLOCKED_USER_IDS))
+    .order_by(col(Membership.created_at), col(User.id))
+    .limit(MAX_PENDING_LIST_LENGTH)
+)
+SELECT_RECEIVED_JOIN_REQUESTS = SELECT_UNBLOCKED_PLAYERS.where(
+    col(Membership.club_id).in_(select_captained_club_ids(VIEWER_ID)),
+    Membership.status == MembershipStatus.REQUESTED,
+)
+SELECT_PENDING_PLAYERS = SELECT_UNBLOCKED_PLAYERS.where(
+    Membership.club_id == CLUB_ID, Membership.status == bindparam("status")
+)
 
 
 async def open_pending_membership(
@@ -57,46 +82,35 @@ async def open_pending_membership(
 
 async def list_received_invites(session: AsyncSession, user_id: UUID) -> list[ClubInvite]:
     """Return the user's invites, newest first."""
-    statement = (
-        select(Membership, Club, User)
-        .join(Club, col(Club.id) == Membership.club_id)
-        .join(User, col(User.id) == Membership.invited_by)
-        .where(Membership.user_id == user_id, Membership.status == MembershipStatus.INVITED)
-        .where(build_club_visibility_filter(user_id))
-        .order_by(col(Membership.created_at).desc(), col(Club.id))
-        .limit(MAX_PENDING_LIST_LENGTH)
-    )
+    rows = await session.exec(SELECT_RECEIVED_INVITES, params={"viewer_id": user_id})
     return [
         ClubInvite(
             club=ClubSummary.model_validate(club),
             invited_by=build_player_summary(captain),
             created_at=membership.created_at,
         )
-        for membership, club, captain in await session.exec(statement)
+        for membership, club, captain in rows
     ]
 
 
 async def list_received_join_requests(session: AsyncSession, captain_id: UUID) -> list[JoinRequest]:
     """Return the requests to the clubs that the user captains, oldest first."""
-    condition = and_(
-        col(Membership.club_id).in_(select_captained_club_ids(captain_id)),
-        Membership.status == MembershipStatus.REQUESTED,
-    )
+    rows = await session.exec(SELECT_RECEIVED_JOIN_REQUESTS, params={"viewer_id": captain_id})
     return [
         JoinRequest(
             club=ClubSummary.model_validate(club),
             player=build_player_summary(player),
             created_at=membership.created_at,
         )
-        for membership, club, player in await _list_pending_rows(session, condition, captain_id)
+        for membership, club, player in rows
     ]
 
 
 async def list_pending_players(
     session: AsyncSession, *, club_id: UUID, status: MembershipStatus, viewer_id: UUID
 ) -> list[PlayerSummary]:
-    condition = and_(Membership.club_id == club_id, Membership.status == status)
-    rows = await _list_pending_rows(session, condition, viewer_id)
+    parameters = {"club_id": club_id, "status": status, "viewer_id": viewer_id}
+    rows = await session.exec(SELECT_PENDING_PLAYERS, params=parameters)
     return [build_player_summary(player) for _, _, player in rows]
 
 
@@ -124,17 +138,3 @@ def _build_pair_filter(*, player_id: UUID, captain_id: UUID) -> ColumnElement[bo
             col(Membership.club_id).in_(select_captained_club_ids(captain_id)),
         ),
     )
-
-
-async def _list_pending_rows(
-    session: AsyncSession, condition: ColumnElement[bool], viewer_id: UUID
-) -> Sequence[tuple[Membership, Club, User]]:
-    statement = (
-        select(Membership, Club, User)
-        .join(Club, col(Club.id) == Membership.club_id)
-        .join(User, col(User.id) == Membership.user_id)
-        .where(condition, col(User.id).not_in(select_blocked_user_ids(viewer_id)))
-        .order_by(col(Membership.created_at), col(User.id))
-        .limit(MAX_PENDING_LIST_LENGTH)
-    )
-    return (await session.exec(statement)).all()

@@ -76,14 +76,13 @@ async def replace_logo(
 async def _require_available_name(
     session: AsyncSession, request: ClubRequest, excluded_club_id: UUID | None = None
 ) -> None:
-    center = Point(request.lat, request.lng)
     statement = select(Club.id).where(
         Club.name_key == build_name_key(request.name),
         Club.id != excluded_club_id,
         col(Club.archived_at).is_(None),
-        build_radius_filter(col(Club.location), center, UNIQUE_NAME_RADIUS_KM),
+        build_radius_filter(col(Club.location), UNIQUE_NAME_RADIUS_KM),
     )
-    if (await session.exec(statement)).first():
+    if (await session.exec(statement, params={"lat": request.lat, "lng": request.lng})).first():
         raise ClubNameTakenError(f"name belongs to a club within {UNIQUE_NAME_RADIUS_KM} km")
 
 

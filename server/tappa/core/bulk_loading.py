@@ -30,7 +30,7 @@ async def defer_indexes(connection: AsyncConnection, table_names: list[str]) -> 
     The tables stay locked, also against readers, until the transaction ends.
     """
     cursor = await connection.execute(SELECT_NON_UNIQUE_INDEXES, [table_names])
-    definitions_by_name = dict(await cursor.fetchall())
+    definitions_by_name: dict[str, str] = dict(await cursor.fetchall())
     await connection.execute(f"DROP INDEX {', '.join(definitions_by_name)}")
     yield
     for definition in definitions_by_name.values():

@@ -2,7 +2,7 @@ from collections.abc import Awaitable, Callable
 from typing import TypeVar
 
 from psycopg.errors import DeadlockDetected, SerializationFailure
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, AdaptedConnection, event, make_url
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -12,11 +12,20 @@ MAX_TRANSACTION_ATTEMPTS = 10
 MIN_RETRY_WAIT_SECONDS = 0.02
 MAX_RETRY_WAIT_SECONDS = 1
 CONNECTION_TIMEOUT_SECONDS = 10
+# psycopg keeps 100 by default, which is fewer than this server runs.
+MAX_PREPARED_STATEMENT_COUNT = 400
 
-# random_page_cost favours index scans: under SERIALIZABLE, a sequential scan conflicts with every
-# writer of its table. JIT compilation and parallel workers, which the high estimated cost of
-# PostGIS functions triggers, take longer to start than any query of this server runs.
-CONNECTION_OPTIONS = "-c random_page_cost=1.1 -c jit=off -c max_parallel_workers_per_gather=0"
+POSTGRESQL_SETTINGS = {
+    # Favours index scans: under SERIALIZABLE, a sequential scan conflicts with every writer.
+    "random_page_cost": 1.1,
+    # The high estimated cost of PostGIS functions triggers these two, and they take longer to start
+    # than any query of this server runs.
+    "jit": "off",
+    "max_parallel_workers_per_gather": 0,
+    # The least similarity at which place search matches a misspelt name.
+    "pg_trgm.similarity_threshold": 0.4,
+}
+CONNECTION_OPTIONS = " ".join(f"-c {name}={value}" for name, value in POSTGRESQL_SETTINGS.items())
 
 ResultT = TypeVar("ResultT")
 Operation = Callable[[AsyncSession], Awaitable[ResultT]]
@@ -43,14 +52,17 @@ class Database:
             pool_timeout=CONNECTION_TIMEOUT_SECONDS,
             pool_pre_ping=True,
             hide_parameters=True,
+            isolation_level="AUTOCOMMIT",
             connect_args={
                 "options": CONNECTION_OPTIONS,
                 "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
             },
         )
-        self._serializable_engine = self.engine.execution_options(isolation_level="SERIALIZABLE")
+        event.listen(self.engine.sync_engine, "connect", _configure_connection)
+        self.write_engine = self.engine.execution_options(isolation_level="SERIALIZABLE")
 
     async def run_read(self, operation: Operation[ResultT]) -> ResultT:
+        """Run `operation` without BEGIN and COMMIT. Each statement has its own snapshot."""
         return await _run_transaction(self.engine, operation)
 
     async def run_write(self, operation: Operation[ResultT]) -> ResultT:
@@ -64,7 +76,7 @@ class Database:
             wait=wait_random_exponential(MIN_RETRY_WAIT_SECONDS, MAX_RETRY_WAIT_SECONDS),
             reraise=True,
         )
-        return await retrying(_run_transaction, self._serializable_engine, operation)
+        return await retrying(_run_transaction, self.write_engine, operation)
 
     async def aclose(self) -> None:
         await self.engine.dispose()
@@ -73,3 +85,7 @@ class Database:
 async def _run_transaction(engine: AsyncEngine, operation: Operation[ResultT]) -> ResultT:
     async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
         return await operation(session)
+
+
+def _configure_connection(connection: AdaptedConnection, _pool_entry: object) -> None:
+    connection.driver_connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT

@@ -5,7 +5,7 @@ from typing import Annotated, Any, NamedTuple
 
 from geoalchemy2 import Geography
 from pydantic import Field
-from sqlalchemy import ColumnElement, Float, SQLColumnExpression, cast, false, func
+from sqlalchemy import ColumnElement, Float, SQLColumnExpression, bindparam, cast, false, func
 
 # The radius of the sphere that PostGIS uses.
 EARTH_RADIUS_KM = 6371.00877
@@ -14,6 +14,11 @@ DISTANCE_DECIMAL_PLACES = 1
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
+
+# A statement that uses CENTER takes the parameters `lat` and `lng`.
+CENTER = cast(
+    func.ST_Point(bindparam("lng"), bindparam("lat"), 4326), Geography("POINT", srid=4326)
+)
 
 
 class Point(NamedTuple):
@@ -35,18 +40,13 @@ def round_distance_km(distance_km: float) -> float:
     return round(distance_km, DISTANCE_DECIMAL_PLACES)
 
 
-def build_geography(point: Point) -> ColumnElement[Any]:
-    return cast(func.ST_Point(point.lng, point.lat, 4326), Geography("POINT", srid=4326))
-
-
-def build_distance_meters(location: SQLColumnExpression[Any], point: Point) -> ColumnElement[float]:
-    """The distance from `location` to `point`. A GiST index on `location` can order by it."""
-    return location.op("<->", return_type=Float[float]())(build_geography(point))
+def build_distance_meters(location: SQLColumnExpression[Any]) -> ColumnElement[float]:
+    """The distance from `location` to CENTER. A GiST index on `location` can order by it."""
+    return location.op("<->", return_type=Float[float]())(CENTER)
 
 
 def build_radius_filter(
-    location: SQLColumnExpression[Any], center: Point, radius_km: float
+    location: SQLColumnExpression[Any], radius_km: int | ColumnElement[int]
 ) -> ColumnElement[bool]:
     use_spheroid = false()
-    radius_meters = radius_km * METERS_PER_KM
-    return func.ST_DWithin(location, build_geography(center), radius_meters, use_spheroid)
+    return func.ST_DWithin(location, CENTER, radius_km * METERS_PER_KM, use_spheroid)

@@ -7,7 +7,17 @@ from typing import Any, Generic, Self, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import (
+    DateTime,
+    Integer,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    bindparam,
+    func,
+    literal_column,
+    tuple_,
+)
 
 from tappa.core.errors import InvalidInputError
 from tappa.core.schemas import Schema
@@ -15,6 +25,8 @@ from tappa.core.schemas import Schema
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 50
 MAX_CURSOR_LENGTH = 400
+
+ROW_LIMIT = bindparam("limit", type_=Integer) + 1
 
 ItemT = TypeVar("ItemT")
 RowT = TypeVar("RowT")
@@ -55,22 +67,30 @@ class TimestampCursor(Cursor):
 
 def paginate_by_timestamp(
     statement: SelectT,
-    query: PageQuery,
     *,
     timestamp_column: SQLColumnExpression[Any],
     id_column: SQLColumnExpression[UUID],
     newest_first: bool,
 ) -> SelectT:
-    """Order and limit `statement` to the rows after the TimestampCursor of `query`."""
-    if query.cursor:
-        cursor = TimestampCursor.decode(query.cursor)
-        row_key, cursor_key = tuple_(timestamp_column, id_column), (cursor.timestamp, cursor.id)
-        statement = statement.where(row_key < cursor_key if newest_first else row_key > cursor_key)
+    """Order and limit `statement`. It then takes the result of `build_page_parameters`."""
+    first_page_timestamp = literal_column("'infinity'" if newest_first else "'-infinity'", DateTime)
+    cursor_key = tuple_(
+        func.coalesce(bindparam("timestamp", type_=DateTime(timezone=True)), first_page_timestamp),
+        bindparam("id", type_=Uuid),
+    )
+    row_key = tuple_(timestamp_column, id_column)
     if newest_first:
+        statement = statement.where(row_key < cursor_key)
         statement = statement.order_by(timestamp_column.desc(), id_column.desc())
     else:
-        statement = statement.order_by(timestamp_column, id_column)
-    return statement.limit(query.limit + 1)
+        statement = statement.where(row_key > cursor_key).order_by(timestamp_column, id_column)
+    return statement.limit(ROW_LIMIT)
+
+
+def build_page_parameters(query: PageQuery) -> dict[str, object]:
+    if query.cursor:
+        return {"limit": query.limit, **dict(TimestampCursor.decode(query.cursor))}
+    return {"limit": query.limit, "timestamp": None, "id": None}
 
 
 def build_page(

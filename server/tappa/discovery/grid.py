@@ -2,7 +2,7 @@
 
 from typing import NamedTuple, Self
 
-from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, and_, cast, func, true
+from sqlalchemy import ColumnElement, Integer, SQLColumnExpression, and_, cast, func
 
 CELL_PATTERN = r"^[0-9]{1,5}:-?[0-9]{1,7}:-?[0-9]{1,7}$"
 
@@ -27,11 +27,8 @@ def build_cell_index(
 
 
 def build_cell_filter(
-    cell: str | None, *, lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
+    cell: str, *, lat: SQLColumnExpression[float], lng: SQLColumnExpression[float]
 ) -> ColumnElement[bool]:
-    if cell is None:
-        return true()
-
     cells_per_degree, row_index, column_index = GridCell.decode(cell)
     return and_(
         build_cell_index(lat, cells_per_degree) == row_index,

@@ -1,5 +1,6 @@
 """Merges every item in the radius into a bounded number of map markers with exact counts."""
 
+from collections.abc import Mapping
 from typing import Any
 
 from sqlalchemy import CTE, Row, Select, Subquery, case, func, select, true
@@ -7,6 +8,7 @@ from sqlmodel import and_, col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import Club
+from tappa.discovery.area import RADIUS_KM
 from tappa.discovery.grid import GridCell, build_cell_index
 from tappa.discovery.schemas import MapMarker, MapResponse, MarkerClub
 from tappa.media.urls import build_thumbnail_url
@@ -22,8 +24,10 @@ COARSE_CELLS_PER_RADIUS = 6
 MapPoints = Select[float, float, str, int, Any]
 
 
-async def get_map(session: AsyncSession, points: MapPoints, radius_km: int) -> MapResponse:
-    ranked_points = _rank_points_by_cell(points.cte(), radius_km)
+async def get_map(
+    session: AsyncSession, points: MapPoints, parameters: Mapping[str, object]
+) -> MapResponse:
+    ranked_points = _rank_points_by_cell(points.cte())
     is_only_club = and_(ranked_points.c.cell_item_count == 1, Club.id == ranked_points.c.club_id)
     statement = (
         select(ranked_points, col(Club.name).label("club_name"), col(Club.logo_id))
@@ -32,11 +36,12 @@ async def get_map(session: AsyncSession, points: MapPoints, radius_km: int) -> M
         .order_by(ranked_points.c.row_index, ranked_points.c.column_index)
     )
     connection = await session.connection()
-    return MapResponse(markers=[_build_marker(row) for row in await connection.execute(statement)])
+    rows = await connection.execute(statement, parameters)
+    return MapResponse(markers=[_build_marker(row) for row in rows])
 
 
-def _rank_points_by_cell(points: CTE, radius_km: int) -> Subquery:
-    grid = _select_grid_resolution(points, radius_km)
+def _rank_points_by_cell(points: CTE) -> Subquery:
+    grid = _select_grid_resolution(points)
     row_index = build_cell_index(points.c.lat, grid.c.cells_per_degree)
     column_index = build_cell_index(points.c.lng, grid.c.cells_per_degree)
     cell = (row_index, column_index)
@@ -55,11 +60,11 @@ def _rank_points_by_cell(points: CTE, radius_km: int) -> Subquery:
     )
 
 
-def _select_grid_resolution(points: CTE, radius_km: int) -> CTE:
+def _select_grid_resolution(points: CTE) -> CTE:
     distinct_points = select(points.c.lat, points.c.lng).distinct().subquery()
     cells_per_degree = case(
         (func.count() <= MAX_FINE_POINT_COUNT, FINE_CELLS_PER_DEGREE),
-        else_=KM_PER_DEGREE * COARSE_CELLS_PER_RADIUS // radius_km,
+        else_=KM_PER_DEGREE * COARSE_CELLS_PER_RADIUS // RADIUS_KM,
     )
     statement = select(cells_per_degree.label("cells_per_degree")).select_from(distinct_points)
     # The planner underestimates the points in a radius, and would count them again for each one.

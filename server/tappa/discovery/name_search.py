@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_
 
 from tappa.core.text import build_name_key
 
@@ -7,15 +7,12 @@ OPTIONAL_CHARACTERS = frozenset(" .,-'\u2019\u200c\u200d")
 
 
 def build_name_filter(
-    text: str | None,
+    text: str,
     *,
     name: SQLColumnExpression[str | None],
     name_key: SQLColumnExpression[str | None],
 ) -> ColumnElement[bool]:
     """Match the names that contain `text`. Symbols such as % and _ must occur literally."""
-    if text is None:
-        return true()
-
     symbols = {character for character in text if not build_name_key(character)}
     return and_(
         name_key.like(f"%{build_name_key(text)}%"),

@@ -3,10 +3,11 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, Subquery, tuple_
+from sqlalchemy import Float, Select, SQLColumnExpression, Subquery, Uuid, bindparam, tuple_
 
 from tappa.core.geography import build_distance_meters
-from tappa.core.pagination import Cursor
+from tappa.core.pagination import ROW_LIMIT, Cursor
+from tappa.discovery.area import build_area_parameters
 from tappa.discovery.schemas import SearchPageQuery
 
 
@@ -15,24 +16,31 @@ class DistanceCursor(Cursor):
     id: UUID
 
 
+FIRST_PAGE_CURSOR = DistanceCursor(distance_meters=-1, id=UUID(int=0))
+CURSOR_DISTANCE = bindparam("distance_meters", type_=Float[float]())
+CURSOR_ID = bindparam("id", type_=Uuid())
+
+
+def build_nearest_parameters(query: SearchPageQuery, viewer_id: UUID) -> dict[str, object]:
+    cursor = DistanceCursor.decode(query.cursor) if query.cursor else FIRST_PAGE_CURSOR
+    return {**build_area_parameters(query, viewer_id), **dict(cursor), "limit": query.limit}
+
+
 def select_nearest_ids(
     statement: Select[*tuple[Any, ...]],
     *,
     row_id: SQLColumnExpression[UUID],
     location: SQLColumnExpression[Any],
-    query: SearchPageQuery,
 ) -> Subquery:
     """Select `id` and `distance_meters` of the next page, with the rows that tie with its last.
 
     A GiST index can order by the distance alone, so the caller breaks the ties and cuts the page.
     """
-    distance = build_distance_meters(location, query.center).label("distance_meters")
-    if query.cursor:
-        cursor = DistanceCursor.decode(query.cursor)
-        statement = statement.where(tuple_(distance, row_id) > (cursor.distance_meters, cursor.id))
+    distance = build_distance_meters(location).label("distance_meters")
     return (
         statement.with_only_columns(row_id, distance)
+        .where(tuple_(distance, row_id) > tuple_(CURSOR_DISTANCE, CURSOR_ID))
         .order_by(distance)
-        .fetch(query.limit + 1, with_ties=True)
+        .fetch(ROW_LIMIT, with_ties=True)
         .subquery()
     )

@@ -14,4 +14,4 @@ class HomeResponse(Schema):
     received_challenges: list[ChallengeSummary]
     match_tasks: list[MatchTask]
     nearby_challenges: list[ChallengeSummary] = Field(description="The first few, nearest first.")
-    recruiting_club_count: int
+    recruiting_club_count: int = Field(description="0 while the user has an upcoming match.")

@@ -1,24 +1,35 @@
-from collections.abc import Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Subquery, literal, tuple_
-from sqlmodel import and_, col, select
+from sqlalchemy import desc, tuple_
+from sqlmodel import and_, col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
+from sqlmodel.sql.expression import Select
 
-from tappa.clubs.membership_queries import select_user_club_ids
 from tappa.clubs.models import Club
-from tappa.clubs.visibility import IS_LISTED_CLUB, build_club_visibility_filter
+from tappa.clubs.visibility import (
+    IS_LISTED_CLUB,
+    IS_VISIBLE_CLUB,
+    VIEWER_CLUB_IDS,
+)
 from tappa.core.geography import build_radius_filter
-from tappa.core.pagination import build_page
+from tappa.core.statements import (
+    build_any_of,
+)
 from tappa.leaderboards.boards import (
+    CITY_KEY,
     NEARBY_RADIUS_KM,
+    PERIOD,
     Board,
-    ClubCursor,
     build_board,
-    calculate_ranks,
 )
 from tappa.leaderboards.models import ClubRanking
+from tappa.leaderboards.paging import (
+    decode_board_cursor,
+    keep_best_rows,
+    paginate_board,
+    rank_rows,
+)
 from tappa.leaderboards.schemas import (
     ClubLeaderboardResponse,
     LeaderboardQuery,
@@ -28,84 +39,63 @@ from tappa.leaderboards.schemas import (
 from tappa.users.models import User
 from tappa.users.service import get_home_locality
 
-SORT_COLUMNS = (col(ClubRanking.trust_score), col(ClubRanking.wins), col(ClubRanking.club_id))
-BEST_FIRST = [column.desc() for column in SORT_COLUMNS]
+SELECT_SORT_KEYS = select(ClubRanking.trust_score, ClubRanking.wins, ClubRanking.club_id).where(
+    ClubRanking.period == PERIOD
+)
+SORT_KEYS_BY_SCOPE = {
+    LeaderboardScope.NEARBY: SELECT_SORT_KEYS.where(
+        build_radius_filter(col(ClubRanking.location), NEARBY_RADIUS_KM)
+    ),
+    LeaderboardScope.CITY: SELECT_SORT_KEYS.where(ClubRanking.city_key == CITY_KEY),
+    LeaderboardScope.INDIA: SELECT_SORT_KEYS,
+}
 
 
 async def get_club_leaderboard(
     session: AsyncSession, *, query: LeaderboardQuery, viewer: User
 ) -> ClubLeaderboardResponse:
     home_locality = await get_home_locality(session, viewer)
-    board = build_board(query, home_locality)
-    page = build_page(
-        (await session.exec(_select_page(board, query))).all(),
-        limit=query.limit,
-        build_item=lambda ranking: ranking,
-        build_cursor=ClubCursor.model_validate,
-    )
+    board, cursor = build_board(query, home_locality), decode_board_cursor(query)
+    parameters = {**board.parameters, **dict(cursor), "limit": query.limit, "viewer_id": viewer.id}
+    rows = (await session.exec(_select_page(board.scope), params=parameters)).all()
+    page = rank_rows(rows, cursor, query.limit)
     return ClubLeaderboardResponse(
-        items=await _rank_visible_clubs(session, board, page.items, viewer.id),
+        items=[
+            RankedClub(rank=position.rank, club=club, wins=position.tie_breaker)
+            for club, position in page.rows
+        ],
         next_cursor=page.next_cursor,
         city_name=home_locality.city,
         own_row=None if query.cursor else await _find_own_row(session, board, viewer.id),
     )
 
 
-async def _rank_visible_clubs(
-    session: AsyncSession, board: Board, rankings: Sequence[ClubRanking], viewer_id: UUID
-) -> list[RankedClub]:
-    statement = select(Club).where(
-        col(Club.id).in_([ranking.club_id for ranking in rankings]),
-        IS_LISTED_CLUB,
-        build_club_visibility_filter(viewer_id),
-    )
-    clubs = {club.id: club for club in await session.exec(statement)}
-    scores = [ranking.score for ranking in rankings]
-    ranks = await calculate_ranks(session, _select_score_counts(board), scores)
-    return [
-        RankedClub(rank=ranks[ranking.score], club=clubs[ranking.club_id], wins=ranking.wins)
-        for ranking in rankings
-        if ranking.club_id in clubs
-    ]
-
-
 async def _find_own_row(session: AsyncSession, board: Board, viewer_id: UUID) -> RankedClub | None:
-    statement = (
-        select(ClubRanking, Club)
-        .join(Club)
-        .where(_build_board_filter(board), col(Club.id).in_(select_user_club_ids(viewer_id)))
-        .order_by(*BEST_FIRST)
-    )
-    best_row = (await session.exec(statement)).first()
-    if best_row is None:
+    parameters = {**board.parameters, "viewer_id": viewer_id}
+    row = (await session.exec(_select_own_row(board.scope), params=parameters)).first()
+    if row is None:
         return None
-
-    ranking, club = best_row
-    ranks = await calculate_ranks(session, _select_score_counts(board), [ranking.score])
-    return RankedClub(rank=ranks[ranking.score], club=club, wins=ranking.wins)
+    club, wins, rank = row
+    return RankedClub(rank=rank, club=club, wins=wins)
 
 
-def _select_page(board: Board, query: LeaderboardQuery) -> SelectOfScalar[ClubRanking]:
-    statement = select(ClubRanking).where(_build_board_filter(board)).order_by(*BEST_FIRST)
-    if query.cursor:
-        cursor = ClubCursor.decode(query.cursor)
-        cursor_key = (cursor.trust_score, cursor.wins, cursor.club_id)
-        statement = statement.where(tuple_(*SORT_COLUMNS) < cursor_key)
-    return statement.limit(query.limit + 1)
+@cache
+def _select_page(scope: LeaderboardScope) -> Select[Club, int, int, UUID]:
+    page = paginate_board(SORT_KEYS_BY_SCOPE[scope]).subquery()
+    return (
+        select(Club, page.c.trust_score, page.c.wins, page.c.club_id)
+        .outerjoin_from(
+            page, Club, and_(Club.id == page.c.club_id, IS_LISTED_CLUB, IS_VISIBLE_CLUB)
+        )
+        .order_by(*map(desc, page.c))
+    )
 
 
-def _select_score_counts(board: Board) -> Subquery:
-    statement = select(ClubRanking.trust_score, ClubRanking.wins, literal(1))
-    return statement.where(_build_board_filter(board)).subquery()
-
-
-def _build_board_filter(board: Board) -> ColumnElement[bool]:
-    is_in_period = col(ClubRanking.period) == board.period
-    match board.scope:
-        case LeaderboardScope.NEARBY:
-            location = col(ClubRanking.location)
-            return and_(is_in_period, build_radius_filter(location, board.center, NEARBY_RADIUS_KM))
-        case LeaderboardScope.CITY:
-            return and_(is_in_period, ClubRanking.city_key == board.city_key)
-        case LeaderboardScope.INDIA:
-            return is_in_period
+@cache
+def _select_own_row(scope: LeaderboardScope) -> Select[Club, int, int]:
+    sort_keys = SORT_KEYS_BY_SCOPE[scope]
+    own_keys = sort_keys.where(ClubRanking.club_id == build_any_of(VIEWER_CLUB_IDS))
+    own, others = keep_best_rows(own_keys, 1).subquery(), sort_keys.subquery()
+    is_better = tuple_(others.c.trust_score, others.c.wins) > tuple_(own.c.trust_score, own.c.wins)
+    rank = select(func.count() + 1).select_from(others).where(is_better).scalar_subquery()
+    return select(Club, own.c.wins, rank).join(own, own.c.club_id == Club.id)

@@ -5,14 +5,14 @@ unrelated matches conflict. Writers only insert deltas, readers add the deltas t
 job merges them.
 """
 
-from sqlalchemy import CTE, Subquery, literal_column, select, union_all
+from sqlalchemy import CTE, ColumnElement, Insert, Subquery, literal_column, select, union_all
 from sqlalchemy.dialects.postgresql import array, insert
 from sqlmodel import col, delete, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tappa.core.statements import RAW_DML_OPTIONS
 from tappa.leaderboards.models import (
     INDIA_AREA_KEY,
-    LeaderboardPeriod,
     PlayerScoreCount,
     PlayerScoreDelta,
 )
@@ -20,15 +20,15 @@ from tappa.leaderboards.models import (
 BUCKET_COLUMN_NAMES = ("area_key", "period", "match_count", "win_share")
 
 
-async def add_to_histogram(session: AsyncSession, rankings: CTE) -> None:
-    await _insert_deltas(session, rankings, sign=1)
+def build_histogram_addition(rankings: CTE) -> Insert:
+    return _build_delta_insertion(rankings, sign=1)
 
 
-async def remove_from_histogram(session: AsyncSession, rankings: CTE) -> None:
-    await _insert_deltas(session, rankings, sign=-1)
+def build_histogram_subtraction(rankings: CTE) -> Insert:
+    return _build_delta_insertion(rankings, sign=-1)
 
 
-def select_histogram(area_key: str, period: LeaderboardPeriod) -> Subquery:
+def select_histogram(area_key: str | ColumnElement[str], period: ColumnElement[str]) -> Subquery:
     statements = [
         select(col(table.match_count), col(table.win_share), col(table.player_count)).where(
             col(table.area_key) == area_key, col(table.period) == period
@@ -54,12 +54,12 @@ async def merge_score_deltas(session: AsyncSession) -> None:
     await session.exec(delete(PlayerScoreCount).where(is_empty))
 
 
-async def _insert_deltas(session: AsyncSession, rankings: CTE, *, sign: int) -> None:
-    """Run the statement in `rankings`, and count the PlayerRanking rows that it returns."""
+def _build_delta_insertion(rankings: CTE, *, sign: int) -> Insert:
+    """The result runs `rankings`, and counts the PlayerRanking rows that it returns."""
     area_key = func.unnest(array([rankings.c.city_key, INDIA_AREA_KEY])).label("area_key")
     bucket_columns = (area_key, rankings.c.period, rankings.c.match_count, rankings.c.win_share)
     deltas = select(func.gen_random_uuid(), *bucket_columns, sign * func.count())
     insertion = insert(PlayerScoreDelta).from_select(
         ["id", *BUCKET_COLUMN_NAMES, "player_count"], deltas.group_by(*bucket_columns)
     )
-    await session.exec(insertion.add_cte(rankings))
+    return insertion.add_cte(rankings).execution_options(**RAW_DML_OPTIONS)

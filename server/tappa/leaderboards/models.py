@@ -14,9 +14,6 @@ INDIA_AREA_KEY = "india"
 RECENT_PERIOD_DURATION = timedelta(days=30)
 ALL_TIME_CUTOFF = datetime(1970, 1, 1, tzinfo=UTC)
 
-# The value that orders a leaderboard, and the value that breaks its ties.
-Score = tuple[int, float]
-
 
 class LeaderboardPeriod(StrEnum):
     LAST_30_DAYS = "last_30_days"
@@ -50,10 +47,6 @@ class ClubRanking(Table, table=True):
     lng: float
     location: Any = Field(default=None, sa_column=build_location_column())
 
-    @property
-    def score(self) -> Score:
-        return self.trust_score, self.wins
-
 
 class PlayerRanking(Table, table=True):
     __tablename__ = "player_rankings"
@@ -79,10 +72,6 @@ class PlayerRanking(Table, table=True):
     win_share: float
     locality_id: int = Field(foreign_key="places.id")
     city_key: str
-
-    @property
-    def score(self) -> Score:
-        return self.match_count, self.win_share
 
 
 class PlayerScoreCount(Table, table=True):

@@ -1,19 +1,11 @@
-from collections.abc import Sequence
-from uuid import UUID
-
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.blocks.visibility import build_player_visibility_filter
-from tappa.core.pagination import build_page
-from tappa.leaderboards.boards import (
-    Board,
-    PlayerCursor,
-    build_board,
-    calculate_ranks,
+from tappa.leaderboards.boards import Board, build_board
+from tappa.leaderboards.paging import decode_board_cursor, rank_rows
+from tappa.leaderboards.player_queries import (
+    select_page,
+    select_player_rank,
 )
-from tappa.leaderboards.models import PlayerRanking
-from tappa.leaderboards.player_queries import select_page, select_rankings, select_score_counts
 from tappa.leaderboards.schemas import (
     LeaderboardQuery,
     PlayerLeaderboardResponse,
@@ -28,15 +20,15 @@ async def get_player_leaderboard(
     session: AsyncSession, *, query: LeaderboardQuery, viewer: User
 ) -> PlayerLeaderboardResponse:
     home_locality = await get_home_locality(session, viewer)
-    board = build_board(query, home_locality)
-    page = build_page(
-        (await session.exec(select_page(board, query))).all(),
-        limit=query.limit,
-        build_item=lambda ranking: ranking,
-        build_cursor=PlayerCursor.model_validate,
-    )
+    board, cursor = build_board(query, home_locality), decode_board_cursor(query)
+    parameters = {**board.parameters, **dict(cursor), "limit": query.limit, "viewer_id": viewer.id}
+    rows = (await session.exec(select_page(board.scope), params=parameters)).all()
+    page = rank_rows(rows, cursor, query.limit)
     return PlayerLeaderboardResponse(
-        items=await _rank_visible_players(session, board, page.items, viewer.id),
+        items=[
+            _build_ranked_player(player, position.score, position.tie_breaker, position.rank)
+            for player, position in page.rows
+        ],
         next_cursor=page.next_cursor,
         city_name=home_locality.city,
         own_row=None if query.cursor else await find_ranked_player(session, board, viewer),
@@ -46,35 +38,14 @@ async def get_player_leaderboard(
 async def find_ranked_player(
     session: AsyncSession, board: Board, player: User
 ) -> RankedPlayer | None:
-    statement = select_rankings(board).where(PlayerRanking.user_id == player.id)
-    ranking = (await session.exec(statement)).first()
-    if ranking is None:
-        return None
-    ranks = await calculate_ranks(session, select_score_counts(board), [ranking.score])
-    return _build_ranked_player(ranking, player, ranks[ranking.score])
+    parameters = {**board.parameters, "player_id": player.id}
+    row = (await session.exec(select_player_rank(board.scope), params=parameters)).first()
+    return _build_ranked_player(player, *row) if row else None
 
 
-async def _rank_visible_players(
-    session: AsyncSession, board: Board, rankings: Sequence[PlayerRanking], viewer_id: UUID
-) -> list[RankedPlayer]:
-    statement = select(User).where(
-        col(User.id).in_([ranking.user_id for ranking in rankings]),
-        build_player_visibility_filter(viewer_id),
-    )
-    players = {player.id: player for player in await session.exec(statement)}
-    scores = [ranking.score for ranking in rankings]
-    ranks = await calculate_ranks(session, select_score_counts(board), scores)
-    return [
-        _build_ranked_player(ranking, players[ranking.user_id], ranks[ranking.score])
-        for ranking in rankings
-        if ranking.user_id in players
-    ]
-
-
-def _build_ranked_player(ranking: PlayerRanking, player: User, rank: int) -> RankedPlayer:
+def _build_ranked_player(
+    player: User, match_count: int, win_share: float, rank: int
+) -> RankedPlayer:
     return RankedPlayer(
-        rank=rank,
-        player=build_player_summary(player),
-        match_count=ranking.match_count,
-        win_share=ranking.win_share,
+        rank=rank, player=build_player_summary(player), match_count=match_count, win_share=win_share
     )

@@ -1,77 +1,76 @@
 """Statements over the PlayerRanking rows of one board. Distance is to the locality's centre."""
 
-from sqlalchemy import Subquery, literal, true, tuple_
-from sqlalchemy.orm import aliased
-from sqlmodel import col, select
-from sqlmodel.sql.expression import SelectOfScalar
+from functools import cache
+from uuid import UUID
 
+from sqlalchemy import Subquery, desc, literal, true, tuple_
+from sqlmodel import and_, col, func, select
+from sqlmodel.sql.expression import Select
+
+from tappa.blocks.visibility import IS_VISIBLE_PLAYER
 from tappa.core.geography import build_radius_filter
-from tappa.core.pagination import PageQuery
-from tappa.leaderboards.boards import NEARBY_RADIUS_KM, Board, PlayerCursor
+from tappa.core.statements import PLAYER_ID
+from tappa.leaderboards.boards import CITY_KEY, NEARBY_RADIUS_KM, PERIOD
 from tappa.leaderboards.histogram import select_histogram
 from tappa.leaderboards.models import INDIA_AREA_KEY, PlayerRanking
+from tappa.leaderboards.paging import SortKeySelect, keep_best_rows, paginate_board
 from tappa.leaderboards.schemas import LeaderboardScope
 from tappa.places.models import Place
+from tappa.users.models import User
 
-SORT_KEY = tuple_(
-    col(PlayerRanking.match_count), col(PlayerRanking.win_share), col(PlayerRanking.user_id)
+NEARBY_LOCALITY_IDS = select(Place.id).where(
+    build_radius_filter(col(Place.location), NEARBY_RADIUS_KM)
 )
+SELECT_SORT_KEYS = select(
+    PlayerRanking.match_count, PlayerRanking.win_share, PlayerRanking.user_id
+).where(PlayerRanking.period == PERIOD)
+SORT_KEYS_BY_SCOPE = {
+    LeaderboardScope.NEARBY: SELECT_SORT_KEYS.where(
+        col(PlayerRanking.locality_id).in_(NEARBY_LOCALITY_IDS)
+    ),
+    LeaderboardScope.CITY: SELECT_SORT_KEYS.where(PlayerRanking.city_key == CITY_KEY),
+    LeaderboardScope.INDIA: SELECT_SORT_KEYS,
+}
 
 
-def select_rankings(board: Board) -> SelectOfScalar[PlayerRanking]:
-    statement = select(PlayerRanking).where(PlayerRanking.period == board.period)
-    match board.scope:
-        case LeaderboardScope.NEARBY:
-            return statement.where(col(PlayerRanking.locality_id).in_(_select_locality_ids(board)))
-        case LeaderboardScope.CITY:
-            return statement.where(PlayerRanking.city_key == board.city_key)
-        case LeaderboardScope.INDIA:
-            return statement
+@cache
+def select_page(scope: LeaderboardScope) -> Select[User, int, float, UUID]:
+    page = _select_page_keys(scope).subquery()
+    return (
+        select(User, page.c.match_count, page.c.win_share, page.c.user_id)
+        .outerjoin_from(page, User, and_(User.id == page.c.user_id, IS_VISIBLE_PLAYER))
+        .order_by(*map(desc, page.c))
+    )
 
 
-def select_score_counts(board: Board) -> Subquery:
-    match board.scope:
-        case LeaderboardScope.NEARBY:
-            rankings = select_rankings(board).subquery()
-            return select(rankings.c.match_count, rankings.c.win_share, literal(1)).subquery()
-        case LeaderboardScope.CITY:
-            return select_histogram(board.city_key, board.period)
-        case LeaderboardScope.INDIA:
-            return select_histogram(INDIA_AREA_KEY, board.period)
+@cache
+def select_player_rank(scope: LeaderboardScope) -> Select[int, float, int]:
+    """Select the match count, win share and rank of `player_id`."""
+    own = SORT_KEYS_BY_SCOPE[scope].where(PlayerRanking.user_id == PLAYER_ID).subquery()
+    match_count, win_share, player_count = _select_score_counts(scope).c
+    is_better = tuple_(match_count, win_share) > tuple_(own.c.match_count, own.c.win_share)
+    rank = select(func.coalesce(func.sum(player_count), 0) + 1).where(is_better)
+    return select(own.c.match_count, own.c.win_share, rank.scalar_subquery())
 
 
-def select_page(board: Board, query: PageQuery) -> SelectOfScalar[PlayerRanking]:
-    if board.scope != LeaderboardScope.NEARBY:
-        return _paginate_rankings(select_rankings(board), query)
+def _select_page_keys(scope: LeaderboardScope) -> SortKeySelect:
+    if scope != LeaderboardScope.NEARBY:
+        return paginate_board(SORT_KEYS_BY_SCOPE[scope])
 
     # Merging one page from each locality's index range avoids sorting every player of a metro.
-    localities = _select_locality_ids(board).subquery()
-    locality_rankings = select(PlayerRanking).where(
-        PlayerRanking.period == board.period, PlayerRanking.locality_id == localities.c.id
-    )
-    candidate = aliased(PlayerRanking, _paginate_rankings(locality_rankings, query).lateral())
-    candidates = select(candidate).select_from(localities).join(candidate, true())
-    return _keep_best_rankings(candidates, candidate, query.limit)
+    localities = NEARBY_LOCALITY_IDS.subquery()
+    locality_keys = SELECT_SORT_KEYS.where(PlayerRanking.locality_id == localities.c.id)
+    candidates = paginate_board(locality_keys).lateral()
+    statement = select(candidates.c.match_count, candidates.c.win_share, candidates.c.user_id)
+    return keep_best_rows(statement.join_from(localities, candidates, true()))
 
 
-def _paginate_rankings(
-    statement: SelectOfScalar[PlayerRanking], query: PageQuery
-) -> SelectOfScalar[PlayerRanking]:
-    if query.cursor:
-        cursor = PlayerCursor.decode(query.cursor)
-        cursor_key = (cursor.match_count, cursor.win_share, cursor.user_id)
-        statement = statement.where(cursor_key > SORT_KEY)
-    return _keep_best_rankings(statement, PlayerRanking, query.limit)
-
-
-def _keep_best_rankings(
-    statement: SelectOfScalar[PlayerRanking], entity: type[PlayerRanking], limit: int
-) -> SelectOfScalar[PlayerRanking]:
-    return statement.order_by(
-        col(entity.match_count).desc(), col(entity.win_share).desc(), col(entity.user_id).desc()
-    ).limit(limit + 1)
-
-
-def _select_locality_ids(board: Board) -> SelectOfScalar[int]:
-    is_nearby = build_radius_filter(col(Place.location), board.center, NEARBY_RADIUS_KM)
-    return select(Place.id).where(is_nearby)
+def _select_score_counts(scope: LeaderboardScope) -> Subquery:
+    match scope:
+        case LeaderboardScope.NEARBY:
+            rankings = SORT_KEYS_BY_SCOPE[scope].subquery()
+            return select(rankings.c.match_count, rankings.c.win_share, literal(1)).subquery()
+        case LeaderboardScope.CITY:
+            return select_histogram(CITY_KEY, PERIOD)
+        case LeaderboardScope.INDIA:
+            return select_histogram(INDIA_AREA_KEY, PERIOD)

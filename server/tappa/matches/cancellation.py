@@ -9,7 +9,7 @@ from tappa.matches.filters import IS_NOT_FINAL, build_club_filter
 from tappa.matches.finalization import finalize_match
 from tappa.matches.models import ProposalStatus
 from tappa.matches.notifications import publish_match_change
-from tappa.matches.state import list_match_states, select_match_states
+from tappa.matches.state import SELECT_MATCH_STATES, list_match_states
 from tappa.matches.statuses import MatchEndReason, MatchStatus
 from tappa.matches.terms import is_cancellation_free
 from tappa.matches.transitions import apply_due_transitions
@@ -35,7 +35,7 @@ async def cancel_match(session: AsyncSession, *, actor: MatchActor, now: datetim
 
 async def cancel_club_matches(session: AsyncSession, *, club_id: UUID, now: datetime) -> None:
     """Cancel the scheduled matches of a club that is being archived. Played matches stay open."""
-    statement = select_match_states().where(build_club_filter([club_id]), IS_NOT_FINAL)
+    statement = SELECT_MATCH_STATES.where(build_club_filter(club_id), IS_NOT_FINAL)
     for state in await list_match_states(session, statement):
         await apply_due_transitions(session, state, now)
         if state.match.status == MatchStatus.SCHEDULED:

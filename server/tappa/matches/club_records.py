@@ -10,6 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import MatchOutcome
 from tappa.core.schemas import Schema
+from tappa.core.statements import CLUB_ID
 from tappa.matches.filters import IS_COMPLETED, IS_NO_SHOW, NEWEST_FIRST, build_club_filter
 from tappa.matches.models import Match, MatchSubmission
 from tappa.matches.results import get_outcome
@@ -22,6 +23,17 @@ from tappa.trust_score.formula import (
 )
 
 RECENT_FORM_LENGTH = 5
+
+IS_OPPONENT_SUBMISSION = and_(
+    MatchSubmission.match_id == Match.id, MatchSubmission.club_id != CLUB_ID
+)
+IS_OWN_NO_SHOW = and_(IS_NO_SHOW, Match.cancelled_by_club_id == CLUB_ID)
+SELECT_RATED_MATCHES = (
+    select(Match, MatchSubmission.opponent_sportsmanship)
+    .outerjoin(MatchSubmission, IS_OPPONENT_SUBMISSION)
+    .where(build_club_filter(CLUB_ID), or_(IS_COMPLETED, IS_OWN_NO_SHOW))
+    .order_by(*NEWEST_FIRST)
+)
 
 
 class TrustPoints(Schema):
@@ -71,17 +83,7 @@ class ClubRecord:
 
 
 async def get_club_record(session: AsyncSession, club_id: UUID) -> ClubRecord:
-    is_from_opponent = and_(
-        MatchSubmission.match_id == Match.id, MatchSubmission.club_id != club_id
-    )
-    is_own_no_show = and_(IS_NO_SHOW, Match.cancelled_by_club_id == club_id)
-    statement = (
-        select(Match, MatchSubmission.opponent_sportsmanship)
-        .outerjoin(MatchSubmission, is_from_opponent)
-        .where(build_club_filter([club_id]), or_(IS_COMPLETED, is_own_no_show))
-        .order_by(*NEWEST_FIRST)
-    )
-    rows = (await session.exec(statement)).all()
+    rows = (await session.exec(SELECT_RATED_MATCHES, params={"club_id": club_id})).all()
     played_matches = [
         PlayedMatch(
             start_at=match.start_at,

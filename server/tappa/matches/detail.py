@@ -4,11 +4,13 @@ from collections.abc import Container
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import any_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_blocked_user_ids
 from tappa.clubs.opponents import can_arrange_match
+from tappa.core.statements import CLUB_IDS, MATCH_ID
 from tappa.matches.actions import MatchAction, list_match_actions
 from tappa.matches.filters import IS_COMPLETED
 from tappa.matches.models import Appearance, Match, TrustScoreChange
@@ -21,6 +23,17 @@ from tappa.matches.summaries import load_match_summaries
 from tappa.matches.terms import FREE_CANCELLATION_NOTICE
 from tappa.users.models import User
 from tappa.users.summaries import build_player_summary
+
+SELECT_HEAD_TO_HEAD_WINNER_IDS = select(Match.winner_club_id).where(
+    Match.home_club_id == any_(CLUB_IDS), Match.away_club_id == any_(CLUB_IDS), IS_COMPLETED
+)
+SELECT_ATTENDEES = (
+    select(User, Appearance.club_id)
+    .join(Appearance)
+    .where(Appearance.match_id == MATCH_ID, col(Appearance.attended))
+    .order_by(col(User.name_key), col(User.id))
+)
+SELECT_TRUST_SCORE_CHANGES = select(TrustScoreChange).where(TrustScoreChange.match_id == MATCH_ID)
 
 
 async def get_match_detail(
@@ -63,12 +76,8 @@ async def _list_allowed_actions(
 
 
 async def _get_head_to_head(session: AsyncSession, match: Match) -> HeadToHead:
-    statement = select(Match.winner_club_id).where(
-        col(Match.home_club_id).in_(match.club_ids),
-        col(Match.away_club_id).in_(match.club_ids),
-        IS_COMPLETED,
-    )
-    winner_ids = (await session.exec(statement)).all()
+    parameters = {"club_ids": match.club_ids}
+    winner_ids = (await session.exec(SELECT_HEAD_TO_HEAD_WINNER_IDS, params=parameters)).all()
     return HeadToHead(
         home_wins=winner_ids.count(match.home_club_id),
         away_wins=winner_ids.count(match.away_club_id),
@@ -82,15 +91,10 @@ async def _list_attendees(
     if match.status != MatchStatus.COMPLETED:
         return []
 
-    statement = (
-        select(User, Appearance.club_id)
-        .join(Appearance)
-        .where(Appearance.match_id == match.id, col(Appearance.attended))
-        .order_by(col(User.name_key), col(User.id))
-    )
+    rows = await session.exec(SELECT_ATTENDEES, params={"match_id": match.id})
     return [
         Attendee(player=build_player_summary(player, blocked_user_ids), club_id=club_id)
-        for player, club_id in await session.exec(statement)
+        for player, club_id in rows
     ]
 
 
@@ -100,7 +104,5 @@ async def _list_trust_score_changes(
     if not match.is_final:
         return []
 
-    changes = await session.exec(
-        select(TrustScoreChange).where(TrustScoreChange.match_id == match.id)
-    )
+    changes = await session.exec(SELECT_TRUST_SCORE_CHANGES, params={"match_id": match.id})
     return [TrustScoreChangeResponse.model_validate(change) for change in changes]

@@ -12,6 +12,7 @@ from tappa.core.pagination import (
     PageQuery,
     TimestampCursor,
     build_page,
+    build_page_parameters,
     paginate_by_timestamp,
 )
 from tappa.core.schemas import Schema
@@ -21,7 +22,7 @@ from tappa.matches.finalization import complete_match, finalize_match
 from tappa.matches.models import Match
 from tappa.matches.results import ResultField, SubmittedResult
 from tappa.matches.schemas import NoShowClaimResponse
-from tappa.matches.state import MatchState, get_match_state, list_match_states, select_match_states
+from tappa.matches.state import SELECT_MATCH_STATES, MatchState, get_match_state, list_match_states
 from tappa.matches.statuses import DisputeReason, MatchEndReason, MatchStatus
 from tappa.matches.summaries import MatchSummary, load_match_summaries
 from tappa.matches.transitions import apply_due_transitions
@@ -43,13 +44,12 @@ class Dispute(Schema):
 async def list_disputes(session: AsyncSession, query: PageQuery) -> Page[Dispute]:
     """List the disputes oldest first, which is also the order of their deadlines."""
     statement = paginate_by_timestamp(
-        select_match_states().where(IS_DISPUTED),
-        query,
+        SELECT_MATCH_STATES.where(IS_DISPUTED),
         timestamp_column=col(Match.disputed_at),
         id_column=col(Match.id),
         newest_first=False,
     )
-    states = await list_match_states(session, statement)
+    states = await list_match_states(session, statement, build_page_parameters(query))
     summaries = await load_match_summaries(session, [state.match for state in states])
     return build_page(
         states,

@@ -6,12 +6,31 @@ from pydantic import Field
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.core.pagination import Page, PageQuery
+from tappa.core.pagination import Page, PageQuery, build_page, build_page_parameters
 from tappa.core.schemas import Schema
+from tappa.core.statements import CLUB_ID, PLAYER_ID
 from tappa.matches.filters import IS_COMPLETED, IS_NO_SHOW, build_club_filter
 from tappa.matches.models import Appearance, Match
-from tappa.matches.paging import get_match_page
-from tappa.matches.summaries import MatchSummary
+from tappa.matches.paging import build_match_cursor, paginate_matches
+from tappa.matches.summaries import (
+    SELECT_MATCH_ROWS,
+    AwayClub,
+    HomeClub,
+    MatchSummary,
+    build_match_summary,
+    join_clubs,
+)
+
+SELECT_CLUB_MATCHES = paginate_matches(
+    SELECT_MATCH_ROWS.where(build_club_filter(CLUB_ID), or_(IS_COMPLETED, IS_NO_SHOW)),
+    newest_first=True,
+)
+SELECT_PLAYER_MATCHES = paginate_matches(
+    join_clubs(select(Match, HomeClub, AwayClub, Appearance.club_id))
+    .join(Appearance, col(Appearance.match_id) == Match.id)
+    .where(Appearance.user_id == PLAYER_ID, col(Appearance.attended), IS_COMPLETED),
+    newest_first=True,
+)
 
 
 class PlayerMatch(Schema):
@@ -23,24 +42,29 @@ async def list_club_matches(
     session: AsyncSession, *, club_id: UUID, query: PageQuery
 ) -> Page[MatchSummary]:
     """List the matches that count for trust scores: completed matches and no-shows."""
-    statement = select(Match).where(build_club_filter([club_id]), or_(IS_COMPLETED, IS_NO_SHOW))
-    return await get_match_page(session, statement, query, newest_first=True)
+    parameters = {"club_id": club_id, **build_page_parameters(query)}
+    rows = await session.exec(SELECT_CLUB_MATCHES, params=parameters)
+    return build_page(
+        [build_match_summary(*row) for row in rows],
+        limit=query.limit,
+        build_item=lambda match: match,
+        build_cursor=build_match_cursor,
+    )
 
 
 async def list_player_matches(
     session: AsyncSession, *, player_id: UUID, query: PageQuery
 ) -> Page[PlayerMatch]:
     """List the completed matches that the player attended."""
-    statement = (
-        select(Match)
-        .join(Appearance)
-        .where(Appearance.user_id == player_id, col(Appearance.attended), IS_COMPLETED)
+    parameters = {"player_id": player_id, **build_page_parameters(query)}
+    rows = await session.exec(SELECT_PLAYER_MATCHES, params=parameters)
+    items = [
+        PlayerMatch(match=build_match_summary(match, home_club, away_club), club_id=club_id)
+        for match, home_club, away_club, club_id in rows
+    ]
+    return build_page(
+        items,
+        limit=query.limit,
+        build_item=lambda item: item,
+        build_cursor=lambda item: build_match_cursor(item.match),
     )
-    page = await get_match_page(session, statement, query, newest_first=True)
-    sides = select(Appearance.match_id, Appearance.club_id).where(
-        Appearance.user_id == player_id,
-        col(Appearance.match_id).in_([match.id for match in page.items]),
-    )
-    club_ids = dict((await session.exec(sides)).all())
-    items = [PlayerMatch(match=match, club_id=club_ids[match.id]) for match in page.items]
-    return Page(items=items, next_cursor=page.next_cursor)

@@ -7,16 +7,22 @@ from collections.abc import Container, Iterable, Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import any_
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.membership_queries import IS_ACTIVE_MEMBER, list_member_ids
 from tappa.clubs.models import CAPTAIN_ROLES, ClubRole, Membership
+from tappa.core.statements import CLUB_IDS
 from tappa.matches.models import Match
 from tappa.notifications.models import NotificationType
 from tappa.notifications.service import create_notifications
 from tappa.realtime.publishing import publish_event
 from tappa.realtime.schemas import EventType
+
+SELECT_MEMBERS = select(Membership.user_id, Membership.club_id, col(Membership.role)).where(
+    Membership.club_id == any_(CLUB_IDS), IS_ACTIVE_MEMBER
+)
 
 
 async def publish_match_change(session: AsyncSession, match: Match) -> None:
@@ -54,10 +60,7 @@ async def notify_members(
     now: datetime,
 ) -> None:
     """Notify the selected members, by default all, once each. The rest get only the event."""
-    statement = select(Membership.user_id, Membership.club_id, col(Membership.role)).where(
-        col(Membership.club_id).in_(match.club_ids), IS_ACTIVE_MEMBER
-    )
-    members = (await session.exec(statement)).all()
+    members = (await session.exec(SELECT_MEMBERS, params={"club_ids": match.club_ids})).all()
     remaining_ids = {user_id for user_id, _, _ in members}
     for club_id in club_ids or match.club_ids:
         recipient_ids = remaining_ids & {

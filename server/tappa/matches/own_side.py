@@ -61,7 +61,12 @@ def _build_squad_player(player: PlayerSummary, appearance: Appearance | None) ->
         return SquadPlayer(
             player=player, available=None, is_marked_by_captain=False, attended=False
         )
-    return SquadPlayer(player=player, **appearance.model_dump())
+    return SquadPlayer(
+        player=player,
+        available=appearance.available,
+        is_marked_by_captain=appearance.is_marked_by_captain,
+        attended=appearance.attended,
+    )
 
 
 async def _list_opponent_contacts(

@@ -4,13 +4,26 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlalchemy import any_
 from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.membership_queries import IS_ACTIVE_MEMBER
 from tappa.clubs.models import CAPTAIN_ROLES, ClubRole, Membership
+from tappa.core.statements import MATCH_IDS, USER_ID
 from tappa.matches.filters import build_club_filter
 from tappa.matches.models import Appearance, Match, MatchCaptain
+
+IS_USER_APPEARANCE = and_(Appearance.match_id == Match.id, Appearance.user_id == USER_ID)
+IS_USER_CAPTAINCY = and_(MatchCaptain.match_id == Match.id, MatchCaptain.user_id == USER_ID)
+SELECT_PARTICIPANTS = (
+    select(Match.id, Membership, Appearance, MatchCaptain)
+    .select_from(Match)
+    .join(Membership, build_club_filter(col(Membership.club_id)))
+    .outerjoin(Appearance, IS_USER_APPEARANCE)
+    .outerjoin(MatchCaptain, IS_USER_CAPTAINCY)
+    .where(Match.id == any_(MATCH_IDS), Membership.user_id == USER_ID, IS_ACTIVE_MEMBER)
+)
 
 
 @dataclass(frozen=True)
@@ -50,19 +63,14 @@ class Participant:
 async def list_participants(
     session: AsyncSession, *, user_id: UUID, match_ids: Collection[UUID]
 ) -> list[Participant]:
-    statement = (
-        select(Match.id, Membership, Appearance, MatchCaptain)
-        .select_from(Match)
-        .join(Membership, build_club_filter([col(Membership.club_id)]))
-        .outerjoin(Appearance, and_(Appearance.match_id == Match.id, Appearance.user_id == user_id))
-        .outerjoin(
-            MatchCaptain, and_(MatchCaptain.match_id == Match.id, MatchCaptain.user_id == user_id)
-        )
-        .where(col(Match.id).in_(match_ids), Membership.user_id == user_id, IS_ACTIVE_MEMBER)
-    )
+    if not match_ids:
+        return []
+
+    parameters = {"user_id": user_id, "match_ids": list(match_ids)}
+    rows = await session.exec(SELECT_PARTICIPANTS, params=parameters)
     return [
         Participant(match_id, membership.club_id, user_id, membership.role, appearance, captaincy)
-        for match_id, membership, appearance, captaincy in await session.exec(statement)
+        for match_id, membership, appearance, captaincy in rows
     ]
 
 

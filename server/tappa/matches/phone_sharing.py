@@ -8,9 +8,10 @@ from uuid import UUID
 from sqlmodel import and_, col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.blocks.visibility import select_blocked_user_ids
+from tappa.blocks.visibility import BLOCKED_USER_IDS
 from tappa.clubs.membership_queries import IS_CAPTAIN, list_captain_ids
 from tappa.clubs.models import Membership
+from tappa.core.statements import CLUB_ID, MATCH_ID
 from tappa.matches.access import MatchActor, get_captain_access
 from tappa.matches.actions import MatchAction
 from tappa.matches.filters import build_club_filter
@@ -19,6 +20,16 @@ from tappa.matches.notifications import publish_match_change
 from tappa.notifications.models import NotificationType
 from tappa.notifications.service import create_notifications
 from tappa.users.models import User
+
+SELECT_SHARING_CAPTAINS = (
+    select(User)
+    .join(MatchCaptain, col(MatchCaptain.user_id) == User.id)
+    .join(Membership, and_(Membership.user_id == User.id, Membership.club_id == CLUB_ID))
+    .where(MatchCaptain.match_id == MATCH_ID, MatchCaptain.club_id == CLUB_ID)
+    .where(col(MatchCaptain.is_phone_shared), IS_CAPTAIN)
+    .where(col(User.id).not_in(BLOCKED_USER_IDS))
+    .order_by(col(Membership.captain_since), col(User.id))
+)
 
 
 async def set_phone_sharing(
@@ -50,16 +61,8 @@ async def list_sharing_captains(
     session: AsyncSession, *, match_id: UUID, club_id: UUID, viewer_id: UUID
 ) -> Sequence[User]:
     """Return the current captains of `club_id` who share their number in the match."""
-    statement = (
-        select(User)
-        .join(MatchCaptain, col(MatchCaptain.user_id) == User.id)
-        .join(Membership, and_(Membership.user_id == User.id, Membership.club_id == club_id))
-        .where(MatchCaptain.match_id == match_id, MatchCaptain.club_id == club_id)
-        .where(col(MatchCaptain.is_phone_shared), IS_CAPTAIN)
-        .where(col(User.id).not_in(select_blocked_user_ids(viewer_id)))
-        .order_by(col(Membership.captain_since), col(User.id))
-    )
-    return (await session.exec(statement)).all()
+    parameters = {"match_id": match_id, "club_id": club_id, "viewer_id": viewer_id}
+    return (await session.exec(SELECT_SHARING_CAPTAINS, params=parameters)).all()
 
 
 async def end_phone_sharing_between(
@@ -69,7 +72,7 @@ async def end_phone_sharing_between(
     for sharer_id, recipient_id in permutations([first_user_id, second_user_id]):
         is_shared_with_recipient = (
             select(Match.id)
-            .join(Membership, build_club_filter([col(Membership.club_id)]))
+            .join(Membership, build_club_filter(col(Membership.club_id)))
             .where(Match.id == MatchCaptain.match_id, Membership.club_id != MatchCaptain.club_id)
             .where(Membership.user_id == recipient_id, IS_CAPTAIN)
             .exists()

@@ -6,10 +6,23 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import MatchOutcome
 from tappa.core.schemas import Schema
+from tappa.core.statements import PLAYER_ID
 from tappa.matches.club_records import RECENT_FORM_LENGTH
 from tappa.matches.filters import IS_COMPLETED, NEWEST_FIRST
 from tappa.matches.models import Appearance, Match, MatchSubmission
 from tappa.matches.results import get_outcome
+
+# Without a submission from the player's club, attendance was never recorded.
+HAS_ATTENDANCE = and_(
+    MatchSubmission.match_id == Match.id, MatchSubmission.club_id == Appearance.club_id
+)
+SELECT_APPEARANCES = (
+    select(Appearance, Match.winner_club_id)
+    .join(Match)
+    .join(MatchSubmission, HAS_ATTENDANCE)
+    .where(Appearance.user_id == PLAYER_ID, IS_COMPLETED)
+    .order_by(*NEWEST_FIRST)
+)
 
 
 class PlayerStats(Schema):
@@ -23,18 +36,7 @@ class PlayerStats(Schema):
 
 
 async def get_player_stats(session: AsyncSession, player_id: UUID) -> PlayerStats:
-    # Without a submission from the player's club, attendance was never recorded.
-    has_attendance = and_(
-        MatchSubmission.match_id == Match.id, MatchSubmission.club_id == Appearance.club_id
-    )
-    statement = (
-        select(Appearance, Match.winner_club_id)
-        .join(Match)
-        .join(MatchSubmission, has_attendance)
-        .where(Appearance.user_id == player_id, IS_COMPLETED)
-        .order_by(*NEWEST_FIRST)
-    )
-    rows = (await session.exec(statement)).all()
+    rows = (await session.exec(SELECT_APPEARANCES, params={"player_id": player_id})).all()
     outcomes = [
         get_outcome(winner_club_id, appearance.club_id)
         for appearance, winner_club_id in rows

@@ -49,7 +49,7 @@ async def has_overlapping_match(
     session: AsyncSession, *, club_id: UUID, start_at: datetime, overs: int
 ) -> bool:
     statement = select(Match).where(
-        build_club_filter([club_id]),
+        build_club_filter(club_id),
         IS_SCHEDULED,
         Match.start_at < calculate_end_time(start_at, overs),
     )

@@ -4,15 +4,33 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import except_, true, union
+from sqlalchemy import Uuid, bindparam, except_, true, union
 from sqlmodel import and_, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import SelectOfScalar
 
 from tappa.clubs.membership_queries import select_member_ids
+from tappa.core.statements import CLUB_ID, MATCH_ID
 from tappa.matches.errors import PlayerNotInSquadError
 from tappa.matches.models import Appearance, Match
 from tappa.users.models import User
+
+OPPONENT_ID = bindparam("opponent_id", type_=Uuid())
+
+PLAYER_IDS = select(Appearance.user_id).where(Appearance.match_id == MATCH_ID).correlate(None)
+ATTENDEE_IDS = PLAYER_IDS.where(Appearance.club_id == CLUB_ID, col(Appearance.attended))
+IS_AVAILABLE_TO_OPPONENT = and_(
+    Appearance.available == true(), col(Appearance.user_id).in_(select_member_ids(OPPONENT_ID))
+)
+OPPOSING_PLAYER_IDS = PLAYER_IDS.where(
+    Appearance.club_id == OPPONENT_ID, or_(col(Appearance.attended), IS_AVAILABLE_TO_OPPONENT)
+)
+SQUAD_PLAYER_IDS = except_(union(select_member_ids(CLUB_ID), ATTENDEE_IDS), OPPOSING_PLAYER_IDS)
+SELECT_SQUAD = (
+    select(User, Appearance)
+    .outerjoin(Appearance, and_(Appearance.match_id == MATCH_ID, Appearance.user_id == User.id))
+    .where(col(User.id).in_(SQUAD_PLAYER_IDS))
+    .order_by(col(User.name_key), col(User.id))
+)
 
 
 @dataclass(frozen=True)
@@ -44,21 +62,8 @@ class Squad:
 async def get_squad(session: AsyncSession, match: Match, club_id: UUID) -> Squad:
     """Return the members, and former members who attended, except those on the other side."""
     opponent_id = match.get_opponent_id(club_id)
-    attendee_ids = _select_player_ids(match, club_id).where(col(Appearance.attended))
-    is_available_to_opponent = and_(
-        Appearance.available == true(), col(Appearance.user_id).in_(select_member_ids(opponent_id))
-    )
-    opposing_player_ids = _select_player_ids(match, opponent_id).where(
-        or_(col(Appearance.attended), is_available_to_opponent)
-    )
-    user_ids = except_(union(select_member_ids(club_id), attendee_ids), opposing_player_ids)
-    statement = (
-        select(User, Appearance)
-        .outerjoin(Appearance, and_(Appearance.match_id == match.id, Appearance.user_id == User.id))
-        .where(col(User.id).in_(user_ids))
-        .order_by(col(User.name_key), col(User.id))
-    )
-    rows = (await session.exec(statement)).all()
+    parameters = {"match_id": match.id, "club_id": club_id, "opponent_id": opponent_id}
+    rows = (await session.exec(SELECT_SQUAD, params=parameters)).all()
     return Squad(
         match_id=match.id,
         club_id=club_id,
@@ -77,11 +82,3 @@ def get_or_create_appearance(session: AsyncSession, squad: Squad, user_id: UUID)
         return opposing_appearance.sqlmodel_update(appearance)
     session.add(appearance)
     return appearance
-
-
-def _select_player_ids(match: Match, club_id: UUID) -> SelectOfScalar[UUID]:
-    return (
-        select(Appearance.user_id)
-        .where(Appearance.match_id == match.id, Appearance.club_id == club_id)
-        .correlate(None)
-    )

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -15,15 +16,27 @@ from tappa.matches.models import StandingsExpiry
 from tappa.matches.player_standings import refresh_player_standings
 from tappa.trust_score.formula import PARTICIPATION_WINDOW, calculate_trust_score
 
+INSERT_EXPIRY = insert(StandingsExpiry)
+UPSERT_EXPIRY = INSERT_EXPIRY.on_conflict_do_update(
+    index_elements=["club_id"], set_={"expires_at": INSERT_EXPIRY.excluded.expires_at}
+)
+
 
 async def refresh_standings(session: AsyncSession, clubs: Sequence[Club], now: datetime) -> None:
+    records = {club.id: await get_club_record(session, club.id) for club in clubs}
     for club in clubs:
-        record = await get_club_record(session, club.id)
-        _update_club(club, record, now)
-        await save_club_rankings(session, club, _count_wins_by_period(record, now))
-        expires_at = _find_expiry_time(record, now)
-        await session.merge(StandingsExpiry(club_id=club.id, expires_at=expires_at))
-    await refresh_player_standings(session, [club.id for club in clubs], now)
+        _update_club(club, records[club.id], now)
+
+    wins_by_club_id = {
+        club_id: _count_wins_by_period(record, now) for club_id, record in records.items()
+    }
+    await save_club_rankings(session, clubs, wins_by_club_id)
+    expiries = [
+        {"club_id": club_id, "expires_at": _find_expiry_time(record, now)}
+        for club_id, record in records.items()
+    ]
+    await session.exec(UPSERT_EXPIRY, params=expiries)
+    await refresh_player_standings(session, list(records), now)
 
 
 async def list_expired_club_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:

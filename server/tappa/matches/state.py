@@ -1,11 +1,14 @@
+from collections.abc import Mapping
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlmodel import and_, col, select
+from sqlalchemy.orm import aliased
+from sqlmodel import and_
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from tappa.core.errors import NotFoundError
+from tappa.core.statements import MATCH_ID
 from tappa.matches.models import (
     Match,
     MatchProposal,
@@ -15,6 +18,30 @@ from tappa.matches.models import (
 )
 from tappa.matches.results import ResultField, SubmittedResult
 from tappa.matches.statuses import DisputeReason, MatchStatus
+
+StateSelect = Select[Match, NoShowClaim, MatchProposal, MatchSubmission, MatchSubmission]
+
+HomeSubmission = aliased(MatchSubmission)
+AwaySubmission = aliased(MatchSubmission)
+
+IS_PENDING_PROPOSAL = and_(
+    MatchProposal.match_id == Match.id, MatchProposal.status == ProposalStatus.PENDING
+)
+IS_HOME_SUBMISSION = and_(
+    HomeSubmission.match_id == Match.id, HomeSubmission.club_id == Match.home_club_id
+)
+IS_AWAY_SUBMISSION = and_(
+    AwaySubmission.match_id == Match.id, AwaySubmission.club_id == Match.away_club_id
+)
+SELECT_MATCH_STATES = (
+    StateSelect(Match, NoShowClaim, MatchProposal, HomeSubmission, AwaySubmission)
+    .select_from(Match)
+    .outerjoin(NoShowClaim)
+    .outerjoin(MatchProposal, IS_PENDING_PROPOSAL)
+    .outerjoin(HomeSubmission, IS_HOME_SUBMISSION)
+    .outerjoin(AwaySubmission, IS_AWAY_SUBMISSION)
+)
+SELECT_MATCH_STATE = SELECT_MATCH_STATES.where(Match.id == MATCH_ID)
 
 
 @dataclass
@@ -56,34 +83,19 @@ class MatchState:
         return DisputeReason.RESULT_UNCONFIRMED
 
 
-def select_match_states() -> Select[Match, NoShowClaim, MatchProposal]:
-    is_pending_proposal = and_(
-        MatchProposal.match_id == Match.id, MatchProposal.status == ProposalStatus.PENDING
-    )
-    return (
-        select(Match, NoShowClaim, MatchProposal)
-        .select_from(Match)
-        .outerjoin(NoShowClaim)
-        .outerjoin(MatchProposal, is_pending_proposal)
-    )
-
-
 async def list_match_states(
-    session: AsyncSession, statement: Select[Match, NoShowClaim, MatchProposal]
+    session: AsyncSession, statement: StateSelect, parameters: Mapping[str, object] | None = None
 ) -> list[MatchState]:
-    """Run a refinement of `select_match_states()`."""
-    states = {
-        match.id: MatchState(match, no_show_claim, proposal)
-        for match, no_show_claim, proposal in await session.exec(statement)
-    }
-    submissions = select(MatchSubmission).where(col(MatchSubmission.match_id).in_(list(states)))
-    for submission in await session.exec(submissions):
-        states[submission.match_id].submissions[submission.club_id] = submission
-    return list(states.values())
+    """Run a refinement of SELECT_MATCH_STATES."""
+    rows = await session.exec(statement, params=parameters)
+    return [
+        MatchState(match, no_show_claim, proposal, {row.club_id: row for row in submissions if row})
+        for match, no_show_claim, proposal, *submissions in rows
+    ]
 
 
 async def get_match_state(session: AsyncSession, match_id: UUID) -> MatchState:
-    states = await list_match_states(session, select_match_states().where(Match.id == match_id))
+    states = await list_match_states(session, SELECT_MATCH_STATE, {"match_id": match_id})
     if not states:
         raise NotFoundError("match_id does not exist")
     return states[0]

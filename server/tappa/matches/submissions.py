@@ -82,7 +82,11 @@ async def _save_submission(
         submitted_by=actor.user_id,
         submitted_at=previous_submission.submitted_at if previous_submission else now,
     )
-    state.submissions[actor.club_id] = await session.merge(submission)
+    if previous_submission:
+        previous_submission.sqlmodel_update(submission)
+    else:
+        session.add(submission)
+        state.submissions[actor.club_id] = submission
 
 
 async def _contradict_no_show_claim(

@@ -3,16 +3,40 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
+from sqlalchemy import (
+    any_,
+)
+from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import Club
 from tappa.clubs.schemas import ClubSummary
+from tappa.core.pagination import SelectT
 from tappa.core.schemas import Schema
+from tappa.core.statements import (
+    CLUB_IDS,
+)
 from tappa.matches.models import Match
 from tappa.matches.results import MatchResult
 from tappa.matches.statuses import MatchEndReason, MatchStatus
 from tappa.matches.terms import BallType
+
+HomeClub = aliased(Club, name="home_club")
+AwayClub = aliased(Club, name="away_club")
+
+
+def join_clubs(statement: SelectT) -> SelectT:
+    return (
+        statement.select_from(Match)
+        .join(HomeClub, col(HomeClub.id) == Match.home_club_id)
+        .join(AwayClub, col(AwayClub.id) == Match.away_club_id)
+    )
+
+
+# Selects the arguments of build_match_summary.
+SELECT_MATCH_ROWS = join_clubs(select(Match, HomeClub, AwayClub))
+SELECT_CLUBS = select(Club).where(Club.id == any_(CLUB_IDS))
 
 
 class MatchSummary(Schema):
@@ -51,8 +75,8 @@ async def load_match_summaries(
         return {}
 
     club_ids = {club_id for match in matches for club_id in match.club_ids}
-    statement = select(Club).where(col(Club.id).in_(club_ids))
-    clubs = {club.id: club for club in await session.exec(statement)}
+    rows = await session.exec(SELECT_CLUBS, params={"club_ids": list(club_ids)})
+    clubs = {club.id: club for club in rows}
     return {
         match.id: build_match_summary(match, clubs[match.home_club_id], clubs[match.away_club_id])
         for match in matches

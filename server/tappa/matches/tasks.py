@@ -7,15 +7,23 @@ from uuid import UUID
 from pydantic import Field
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.membership_queries import list_captained_club_ids
+from tappa.clubs.membership_queries import select_captained_club_ids
 from tappa.core.pagination import MAX_PAGE_SIZE
 from tappa.core.schemas import Schema
+from tappa.core.statements import USER_ID, build_any_of
 from tappa.matches.actions import MatchAction, list_match_actions
 from tappa.matches.filters import IS_NOT_FINAL, OLDEST_FIRST, build_club_filter
 from tappa.matches.models import ProposalKind
 from tappa.matches.participants import Participant, get_participants_by_match_id
-from tappa.matches.state import MatchState, list_match_states, select_match_states
+from tappa.matches.state import SELECT_MATCH_STATES, MatchState, list_match_states
 from tappa.matches.summaries import MatchSummary, load_match_summaries
+
+SELECT_CAPTAINED_MATCH_STATES = (
+    SELECT_MATCH_STATES.where(IS_NOT_FINAL)
+    .where(build_club_filter(build_any_of(select_captained_club_ids(USER_ID))))
+    .order_by(*OLDEST_FIRST)
+    .limit(MAX_PAGE_SIZE)
+)
 
 
 class MatchTaskKind(StrEnum):
@@ -42,14 +50,7 @@ class MatchTask(Schema):
 async def list_match_tasks(
     session: AsyncSession, *, user_id: UUID, now: datetime
 ) -> list[MatchTask]:
-    club_ids = await list_captained_club_ids(session, user_id)
-    if not club_ids:
-        return []
-
-    statement = select_match_states().where(build_club_filter(club_ids), IS_NOT_FINAL)
-    states = await list_match_states(
-        session, statement.order_by(*OLDEST_FIRST).limit(MAX_PAGE_SIZE)
-    )
+    states = await list_match_states(session, SELECT_CAPTAINED_MATCH_STATES, {"user_id": user_id})
     summaries = await load_match_summaries(session, [state.match for state in states])
     participants = await get_participants_by_match_id(
         session, user_id=user_id, match_ids=list(summaries)

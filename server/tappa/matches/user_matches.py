@@ -5,18 +5,15 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import Field
-from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.membership_queries import select_user_club_ids
-from tappa.core.pagination import Page, PageQuery
+from tappa.core.pagination import Page, PageQuery, build_page, build_page_parameters
 from tappa.core.schemas import Schema
 from tappa.matches.actions import can_answer_availability
-from tappa.matches.filters import IS_SCHEDULED, build_club_filter
-from tappa.matches.models import Match
-from tappa.matches.paging import get_match_page
+from tappa.matches.filters import IS_SCHEDULED, IS_USER_MATCH
+from tappa.matches.paging import build_match_cursor, paginate_matches
 from tappa.matches.participants import Participant, get_participants_by_match_id
-from tappa.matches.summaries import MatchSummary
+from tappa.matches.summaries import SELECT_MATCH_ROWS, MatchSummary, build_match_summary
 
 
 class MatchPeriod(StrEnum):
@@ -36,16 +33,28 @@ class UserMatch(Schema):
     can_answer_availability: bool
 
 
+SELECT_PAGE_BY_PERIOD = {
+    MatchPeriod.UPCOMING: paginate_matches(
+        SELECT_MATCH_ROWS.where(IS_USER_MATCH, IS_SCHEDULED), newest_first=False
+    ),
+    MatchPeriod.PAST: paginate_matches(
+        SELECT_MATCH_ROWS.where(IS_USER_MATCH, ~IS_SCHEDULED), newest_first=True
+    ),
+}
+
+
 async def list_user_matches(
     session: AsyncSession, *, user_id: UUID, query: UserMatchesQuery, now: datetime
 ) -> Page[UserMatch]:
     """List the scheduled matches soonest first, or all the others newest first."""
-    is_past = query.period == MatchPeriod.PAST
-    club_ids = (await session.exec(select_user_club_ids(user_id))).all()
-    statement = select(Match).where(
-        build_club_filter(club_ids), ~IS_SCHEDULED if is_past else IS_SCHEDULED
+    parameters = {"user_id": user_id, **build_page_parameters(query)}
+    rows = await session.exec(SELECT_PAGE_BY_PERIOD[query.period], params=parameters)
+    page = build_page(
+        [build_match_summary(*row) for row in rows],
+        limit=query.limit,
+        build_item=lambda match: match,
+        build_cursor=build_match_cursor,
     )
-    page = await get_match_page(session, statement, query, newest_first=is_past)
     participants = await get_participants_by_match_id(
         session, user_id=user_id, match_ids=[match.id for match in page.items]
     )

@@ -6,6 +6,7 @@ from tappa.core.pagination import (
     PageQuery,
     TimestampCursor,
     build_page,
+    build_page_parameters,
     paginate_by_timestamp,
 )
 from tappa.matches.models import Match
@@ -29,12 +30,11 @@ async def list_rulings(
         select(Ruling, User, Match)
         .join(User, col(User.id) == Ruling.moderator_id)
         .outerjoin(Match, col(Match.id) == Ruling.match_id),
-        query,
         timestamp_column=col(Ruling.created_at),
         id_column=col(Ruling.id),
         newest_first=True,
     )
-    rows: list[RulingRow] = list(await session.exec(statement))
+    rows: list[RulingRow] = list(await session.exec(statement, params=build_page_parameters(query)))
     target_ids = [ruling.target_id for ruling, _, _ in rows if ruling.target_id]
     target_rows = await load_target_rows(session, target_ids)
     match_summaries = await load_match_summaries(session, [match for _, _, match in rows if match])

@@ -6,6 +6,7 @@ from tappa.core.pagination import (
     PageQuery,
     TimestampCursor,
     build_page,
+    build_page_parameters,
     paginate_by_timestamp,
 )
 from tappa.matches.disputes import count_disputes
@@ -27,12 +28,11 @@ async def list_reviews(
 ) -> Page[ReviewItem]:
     statement = paginate_by_timestamp(
         select(PendingReview),
-        query,
         timestamp_column=col(PendingReview.created_at),
         id_column=col(PendingReview.target_id),
         newest_first=False,
     )
-    reviews = (await session.exec(statement)).all()
+    reviews = (await session.exec(statement, params=build_page_parameters(query))).all()
     target_ids = [review.target_id for review in reviews]
     target_rows = await load_target_rows(session, target_ids)
     reports = await list_open_reports(session, *target_ids)

@@ -1,15 +1,14 @@
-from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.membership_queries import get_roles_by_club_id
-from tappa.clubs.models import CAPTAIN_ROLES, Club
-from tappa.matches.filters import IS_SCHEDULED, build_club_filter
+from tappa.clubs.membership_queries import list_captained_club_ids
+from tappa.core.statements import NOW
+from tappa.matches.filters import IS_SCHEDULED, IS_USER_MATCH, OLDEST_FIRST
 from tappa.matches.models import Match
+from tappa.matches.summaries import AwayClub, HomeClub, join_clubs
 from tappa.notification_feed.schemas import Reminder, ReminderType
 
 # Two hours before free cancellation ends.
@@ -20,16 +19,17 @@ MAX_MATCH_COUNT = 16
 # Longer than any match. It keeps the index scan out of a club's history.
 MATCH_LOOKBACK = timedelta(days=1)
 
-HomeClub = aliased(Club)
-AwayClub = aliased(Club)
+SELECT_SCHEDULED_MATCHES = (
+    join_clubs(select(Match, HomeClub.name, AwayClub.name))
+    .where(IS_USER_MATCH, IS_SCHEDULED, col(Match.start_at) > NOW - MATCH_LOOKBACK)
+    .order_by(*OLDEST_FIRST)
+    .limit(MAX_MATCH_COUNT)
+)
 
 
 async def list_reminders(session: AsyncSession, *, user_id: UUID, now: datetime) -> list[Reminder]:
-    roles_by_club_id = await get_roles_by_club_id(session, user_id)
-    captained_club_ids = {
-        club_id for club_id, role in roles_by_club_id.items() if role in CAPTAIN_ROLES
-    }
-    rows = await _list_scheduled_matches(session, roles_by_club_id.keys(), now)
+    captained_club_ids = set(await list_captained_club_ids(session, user_id))
+    rows = await session.exec(SELECT_SCHEDULED_MATCHES, params={"user_id": user_id, "now": now})
     return [
         Reminder(
             type=reminder_type,
@@ -56,17 +56,3 @@ def _calculate_trigger_times(
     if captained_club_ids.intersection(match.club_ids):
         trigger_times[ReminderType.MATCH_RESULT_DUE] = match.result_due_at
     return trigger_times
-
-
-async def _list_scheduled_matches(
-    session: AsyncSession, club_ids: Collection[UUID], now: datetime
-) -> Sequence[tuple[Match, str, str]]:
-    statement = (
-        select(Match, HomeClub.name, AwayClub.name)
-        .join(HomeClub, col(HomeClub.id) == Match.home_club_id)
-        .join(AwayClub, col(AwayClub.id) == Match.away_club_id)
-        .where(build_club_filter(club_ids), IS_SCHEDULED, Match.start_at > now - MATCH_LOOKBACK)
-        .order_by(col(Match.start_at), col(Match.id))
-        .limit(MAX_MATCH_COUNT)
-    )
-    return (await session.exec(statement)).all()

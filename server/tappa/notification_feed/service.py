@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
-from sqlmodel.sql.expression import Select
 
 from tappa.clubs.models import Club
 from tappa.clubs.schemas import ClubSummary
@@ -15,14 +14,15 @@ from tappa.core.pagination import (
     PageQuery,
     TimestampCursor,
     build_page,
+    build_page_parameters,
     paginate_by_timestamp,
 )
 from tappa.notification_feed.answers import get_answer_statuses
 from tappa.notification_feed.schemas import AnswerStatus, NotificationResponse
 from tappa.notification_feed.terms import SubjectTerms, get_terms_by_ref_id
 from tappa.notification_feed.visibility import (
+    IS_VISIBLE_NOTIFICATION,
     NOTIFICATIONS_WITH_NAMES,
-    build_notification_visibility_filter,
 )
 from tappa.notifications.models import IS_UNREAD, Notification
 from tappa.users.models import User
@@ -33,19 +33,33 @@ MAX_UNREAD_COUNT = 100
 
 NotificationRow = tuple[Notification, Club | None, User | None]
 
+SELECT_VISIBLE_NOTIFICATIONS = (
+    select(Notification, Club, User)
+    .select_from(NOTIFICATIONS_WITH_NAMES)
+    .where(IS_VISIBLE_NOTIFICATION)
+)
+SELECT_PAGE = paginate_by_timestamp(
+    SELECT_VISIBLE_NOTIFICATIONS,
+    timestamp_column=col(Notification.created_at),
+    id_column=col(Notification.id),
+    newest_first=True,
+)
+UNREAD_IDS = (
+    select(Notification.id)
+    .select_from(NOTIFICATIONS_WITH_NAMES)
+    .where(IS_UNREAD, IS_VISIBLE_NOTIFICATION)
+    .limit(MAX_UNREAD_COUNT)
+)
+SELECT_UNREAD_COUNT = select(func.count()).select_from(UNREAD_IDS.subquery())
+
 
 async def list_notifications(
     session: AsyncSession, *, viewer_id: UUID, query: PageQuery
 ) -> Page[NotificationResponse]:
-    statement = paginate_by_timestamp(
-        _select_visible_notifications(viewer_id),
-        query,
-        timestamp_column=col(Notification.created_at),
-        id_column=col(Notification.id),
-        newest_first=True,
-    )
+    parameters = {"viewer_id": viewer_id, **build_page_parameters(query)}
+    rows = (await session.exec(SELECT_PAGE, params=parameters)).all()
     return build_page(
-        await _build_responses(session, (await session.exec(statement)).all(), viewer_id),
+        await _build_responses(session, rows, viewer_id),
         limit=query.limit,
         build_item=lambda item: item,
         build_cursor=lambda item: TimestampCursor(timestamp=item.created_at, id=item.id),
@@ -55,8 +69,8 @@ async def list_notifications(
 async def get_notification(
     session: AsyncSession, *, notification_id: UUID, viewer_id: UUID
 ) -> NotificationResponse:
-    statement = _select_visible_notifications(viewer_id).where(Notification.id == notification_id)
-    row = (await session.exec(statement)).first()
+    statement = SELECT_VISIBLE_NOTIFICATIONS.where(Notification.id == notification_id)
+    row = (await session.exec(statement, params={"viewer_id": viewer_id})).first()
     if row is None:
         raise NotFoundError("notification_id does not exist")
     [response] = await _build_responses(session, [row], viewer_id)
@@ -64,21 +78,7 @@ async def get_notification(
 
 
 async def count_unread_notifications(session: AsyncSession, *, viewer_id: UUID) -> int:
-    unread_ids = (
-        select(Notification.id)
-        .select_from(NOTIFICATIONS_WITH_NAMES)
-        .where(IS_UNREAD, build_notification_visibility_filter(viewer_id))
-        .limit(MAX_UNREAD_COUNT)
-    )
-    return (await session.exec(select(func.count()).select_from(unread_ids.subquery()))).one()
-
-
-def _select_visible_notifications(viewer_id: UUID) -> Select[Notification, Club, User]:
-    return (
-        select(Notification, Club, User)
-        .select_from(NOTIFICATIONS_WITH_NAMES)
-        .where(build_notification_visibility_filter(viewer_id))
-    )
+    return (await session.exec(SELECT_UNREAD_COUNT, params={"viewer_id": viewer_id})).one()
 
 
 async def _build_responses(

@@ -1,12 +1,26 @@
 from collections.abc import Iterable
 from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from sqlmodel import col, delete, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    Uuid,
+    bindparam,
+)
+from sqlmodel import col, delete, func, insert, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_blocked_user_ids
+from tappa.core.columns import build_enum_type
 from tappa.core.errors import NotFoundError
+from tappa.core.statements import (
+    CLUB_ID,
+    NOW,
+    RAW_DML_OPTIONS,
+    USER_IDS,
+)
 from tappa.notifications.models import (
     IS_UNREAD,
     Notification,
@@ -25,6 +39,22 @@ CHANGE_EVENT_TYPES = {
     NotificationSubject.MATCH: EventType.MATCH_CHANGED,
 }
 
+NEW_NOTIFICATION_COLUMNS: dict[str, ColumnElement[Any]] = {
+    "id": func.gen_random_uuid(),
+    "user_id": func.unnest(USER_IDS),
+    "type": bindparam("type", type_=build_enum_type(NotificationType)),
+    "ref_id": bindparam("ref_id", type_=Uuid),
+    "club_id": CLUB_ID,
+    "actor_id": bindparam("actor_id", type_=Uuid),
+    "created_at": NOW,
+}
+INSERT_NOTIFICATIONS = (
+    insert(Notification)
+    .from_select(list(NEW_NOTIFICATION_COLUMNS), Select(*NEW_NOTIFICATION_COLUMNS.values()))
+    .returning(col(Notification.user_id), col(Notification.id))
+    .execution_options(**RAW_DML_OPTIONS)
+)
+
 
 async def create_notifications(
     session: AsyncSession,
@@ -40,29 +70,23 @@ async def create_notifications(
     user_ids = set(recipient_ids)
     if actor_id is not None:
         user_ids -= {actor_id, *await get_blocked_user_ids(session, actor_id)}
+    if not user_ids:
+        return
 
-    change_event_type = CHANGE_EVENT_TYPES[notification_type.subject]
-    await publish_event(session, change_event_type, user_ids=user_ids, ref_id=ref_id)
-
-    notifications = [
-        Notification(
-            user_id=user_id,
-            type=notification_type,
-            ref_id=ref_id,
-            club_id=club_id,
-            actor_id=actor_id,
-            created_at=now,
-        )
-        for user_id in user_ids
-    ]
-    session.add_all(notifications)
-    await publish_user_events(
-        session,
-        {
-            row.user_id: RealtimeEvent(type=EventType.NOTIFICATION_CREATED, ref_id=row.id)
-            for row in notifications
-        },
-    )
+    parameters = {
+        "user_ids": list(user_ids),
+        "type": notification_type,
+        "ref_id": ref_id,
+        "club_id": club_id,
+        "actor_id": actor_id,
+        "now": now,
+    }
+    creation_events = {
+        user_id: RealtimeEvent(type=EventType.NOTIFICATION_CREATED, ref_id=notification_id)
+        for user_id, notification_id in await session.exec(INSERT_NOTIFICATIONS, params=parameters)
+    }
+    change_event = RealtimeEvent(type=CHANGE_EVENT_TYPES[notification_type.subject], ref_id=ref_id)
+    await publish_user_events(session, dict.fromkeys(user_ids, change_event), creation_events)
 
 
 async def mark_notification_read(

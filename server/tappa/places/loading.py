@@ -37,7 +37,7 @@ UPSERT_CHANGED_PLACES = f"""
 async def load_places(database: Database, gazetteer_path: Path = GAZETTEER_PATH) -> int:
     """Upsert the places and rebuild the search tables in one transaction. Return the row count."""
     entries = read_gazetteer(gazetteer_path)
-    async with database.engine.begin() as sqlalchemy_connection:
+    async with database.write_engine.begin() as sqlalchemy_connection:
         pooled_connection = await sqlalchemy_connection.get_raw_connection()
         connection = cast(AsyncConnection, pooled_connection.driver_connection)
         await _stage_places(connection, entries)
@@ -61,7 +61,7 @@ async def _stage_places(connection: AsyncConnection, entries: list[GazetteerEntr
 
 async def _replace_search_names(connection: AsyncConnection, rows: list[SearchNameRow]) -> None:
     cursor = await connection.execute("SELECT source_key, id FROM places")
-    place_ids = dict(await cursor.fetchall())
+    place_ids: dict[str, int] = dict(await cursor.fetchall())
     rows_with_ids = ((place_ids[source_key], *values) for source_key, *values in rows)
 
     await connection.execute("TRUNCATE place_search_names")

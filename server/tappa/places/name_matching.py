@@ -25,7 +25,6 @@ EXACT_SCORE = 6.0
 PREFIX_SCORE = 4.5
 PHONETIC_BASE_SCORE = 3.8
 DISSIMILARITY_PENALTY = 8.0
-MIN_SIMILARITY = 0.4
 DISTANCE_PENALTY_FACTOR = 1.5
 DISTANCE_SCALE_KM = 20
 
@@ -42,7 +41,6 @@ class MatchRule(NamedTuple):
 
 
 async def list_places_by_name(session: AsyncSession, query: NameQuery) -> list[Place]:
-    await _set_similarity_threshold(session)
     rules = _build_match_rules(query.key)
     score: ColumnElement[Any] = case(*rules) + col(PlaceSearchName.weight)
     if query.origin is not None:
@@ -66,13 +64,6 @@ async def list_places_by_name(session: AsyncSession, query: NameQuery) -> list[P
         .order_by(names.c.score.desc(), col(Place.id))
     )
     return list((await session.exec(statement)).unique())[:MAX_RESULT_COUNT]
-
-
-async def _set_similarity_threshold(session: AsyncSession) -> None:
-    """Configure the % operator until the transaction ends."""
-    is_local = True
-    setting = func.set_config("pg_trgm.similarity_threshold", str(MIN_SIMILARITY), is_local)
-    await session.exec(select(setting))
 
 
 def _build_match_rules(key: str) -> list[MatchRule]:

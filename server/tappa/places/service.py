@@ -1,3 +1,4 @@
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,6 +14,14 @@ from tappa.places.models import Place
 MAX_LOCALITY_DISTANCE_KM = 100
 NEARBY_LOCALITY_COUNT = 5
 
+SELECT_NEAREST_LOCALITIES = (
+    select(Place)
+    .where(col(Place.is_locality))
+    .where(build_radius_filter(col(Place.location), MAX_LOCALITY_DISTANCE_KM))
+    .order_by(build_distance_meters(col(Place.location)))
+    .limit(bindparam("limit"))
+)
+
 
 async def has_places(session: AsyncSession) -> bool:
     return (await session.exec(select(Place.id).limit(1))).first() is not None
@@ -21,14 +30,8 @@ async def has_places(session: AsyncSession) -> bool:
 async def list_nearest_localities(
     session: AsyncSession, point: Point, limit: int = NEARBY_LOCALITY_COUNT
 ) -> list[Place]:
-    statement = (
-        select(Place)
-        .where(col(Place.is_locality))
-        .where(build_radius_filter(col(Place.location), point, MAX_LOCALITY_DISTANCE_KM))
-        .order_by(build_distance_meters(col(Place.location), point))
-        .limit(limit)
-    )
-    return list(await session.exec(statement))
+    parameters = {"lat": point.lat, "lng": point.lng, "limit": limit}
+    return list(await session.exec(SELECT_NEAREST_LOCALITIES, params=parameters))
 
 
 async def get_nearest_locality(session: AsyncSession, point: Point) -> Place:

@@ -5,10 +5,11 @@ from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_visible_player
-from tappa.clubs.membership_queries import IS_ACTIVE_MEMBER, select_captained_club_ids
+from tappa.clubs.membership_queries import SELECT_USER_CLUBS, select_captained_club_ids
 from tappa.clubs.models import Club, Membership, MembershipStatus
-from tappa.clubs.visibility import IS_LISTED_CLUB, build_club_visibility_filter
+from tappa.clubs.visibility import IS_LISTED_CLUB, IS_VISIBLE_CLUB
 from tappa.core.pagination import PageQuery
+from tappa.core.statements import USER_ID, VIEWER_ID
 from tappa.leaderboards.boards import build_board
 from tappa.leaderboards.models import LeaderboardPeriod
 from tappa.leaderboards.player_leaderboard import find_ranked_player
@@ -28,6 +29,15 @@ from tappa.users.summaries import build_player_summary
 
 RECENT_MATCHES_QUERY = PageQuery(limit=5)
 CITY_RANK_QUERY = LeaderboardQuery(scope=LeaderboardScope.CITY, period=LeaderboardPeriod.ALL_TIME)
+
+SELECT_VISIBLE_CLUBS = SELECT_USER_CLUBS.where(IS_VISIBLE_CLUB)
+# The viewer is the player to invite, and `user_id` is the captain.
+SELECT_INVITING_CLUBS = (
+    select(Club, col(Membership.status))
+    .outerjoin(Membership, and_(Membership.club_id == Club.id, Membership.user_id == VIEWER_ID))
+    .where(col(Club.id).in_(select_captained_club_ids(USER_ID)), IS_LISTED_CLUB, IS_VISIBLE_CLUB)
+    .order_by(col(Club.name_key), col(Club.id))
+)
 
 
 async def get_player_detail(
@@ -64,32 +74,20 @@ def _list_player_actions(
 async def _list_visible_clubs(
     session: AsyncSession, player_id: UUID, viewer_id: UUID
 ) -> list[PlayerClub]:
-    statement = (
-        select(Club, Membership)
-        .join(Membership)
-        .where(Membership.user_id == player_id, IS_ACTIVE_MEMBER)
-        .where(build_club_visibility_filter(viewer_id))
-        .order_by(col(Membership.joined_at), col(Club.id))
-    )
+    parameters = {"user_id": player_id, "viewer_id": viewer_id}
     return [
         PlayerClub(club=club, role=membership.role, joined_at=membership.joined_at)
-        for club, membership in await session.exec(statement)
+        for club, membership in await session.exec(SELECT_VISIBLE_CLUBS, params=parameters)
     ]
 
 
 async def _list_invite_options(
-    session: AsyncSession, player_id: UUID, viewer_id: UUID
+    session: AsyncSession, player_id: UUID, captain_id: UUID
 ) -> list[InviteOption]:
-    statement = (
-        select(Club, col(Membership.status))
-        .outerjoin(Membership, and_(Membership.club_id == Club.id, Membership.user_id == player_id))
-        .where(col(Club.id).in_(select_captained_club_ids(viewer_id)))
-        .where(IS_LISTED_CLUB, build_club_visibility_filter(player_id))
-        .order_by(col(Club.name_key), col(Club.id))
-    )
+    parameters = {"user_id": captain_id, "viewer_id": player_id}
     return [
         InviteOption(club=club, is_invited=status == MembershipStatus.INVITED)
-        for club, status in await session.exec(statement)
+        for club, status in await session.exec(SELECT_INVITING_CLUBS, params=parameters)
         if status != MembershipStatus.ACTIVE
     ]
 

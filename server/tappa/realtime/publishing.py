@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Mapping
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Text, bindparam
 from sqlmodel import func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -11,6 +12,10 @@ from tappa.realtime.schemas import EventType, RealtimeEvent
 
 # A NOTIFY payload must stay under 8,000 bytes, and one user's event takes up to 120.
 MAX_EVENTS_PER_COMMAND = 60
+
+NOTIFY_WORKERS = select(
+    func.pg_notify(CHANNEL_NAME, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 
 
 async def publish_event(
@@ -25,20 +30,25 @@ async def publish_event(
 
 
 async def publish_user_events(
-    session: AsyncSession, events_by_user_id: Mapping[UUID, RealtimeEvent]
+    session: AsyncSession, *event_mappings: Mapping[UUID, RealtimeEvent]
 ) -> None:
-    entries = list(events_by_user_id.items())
-    for start_index in range(0, len(entries), MAX_EVENTS_PER_COMMAND):
-        batch = dict(entries[start_index : start_index + MAX_EVENTS_PER_COMMAND])
-        await _publish_command(session, SendEventsCommand(events_by_user_id=batch))
+    """Send the events of each mapping, which is keyed by user id, in one statement."""
+    commands = []
+    for events_by_user_id in event_mappings:
+        entries = list(events_by_user_id.items())
+        for start_index in range(0, len(entries), MAX_EVENTS_PER_COMMAND):
+            batch = dict(entries[start_index : start_index + MAX_EVENTS_PER_COMMAND])
+            commands.append(SendEventsCommand(events_by_user_id=batch))
+    await _publish_commands(session, *commands)
 
 
 async def close_sockets(
     session: AsyncSession, *, user_id: UUID, token_hash: str | None = None
 ) -> None:
     """Close the sockets of `user_id`: all of them, or those authenticated with `token_hash`."""
-    await _publish_command(session, CloseSocketsCommand(user_id=user_id, token_hash=token_hash))
+    await _publish_commands(session, CloseSocketsCommand(user_id=user_id, token_hash=token_hash))
 
 
-async def _publish_command(session: AsyncSession, command: Command) -> None:
-    await session.exec(select(func.pg_notify(CHANNEL_NAME, command.model_dump_json())))
+async def _publish_commands(session: AsyncSession, *commands: Command) -> None:
+    if payloads := [command.model_dump_json() for command in commands]:
+        await session.exec(NOTIFY_WORKERS, params={"payloads": payloads})

@@ -15,6 +15,7 @@ from tappa.core.pagination import (
     PageQuery,
     TimestampCursor,
     build_page,
+    build_page_parameters,
     paginate_by_timestamp,
 )
 from tappa.matches.phone_sharing import end_phone_sharing_between
@@ -56,13 +57,15 @@ async def list_blocked_users(
         select(User.id, User.display_name, Block.created_at)
         .join(Block, col(Block.blocked_id) == User.id)
         .where(Block.blocker_id == blocker_id),
-        query,
         timestamp_column=col(Block.created_at),
         id_column=col(Block.blocked_id),
         newest_first=True,
     )
     return build_page(
-        [BlockedUser.model_validate(row) for row in await session.exec(statement)],
+        [
+            BlockedUser.model_validate(row)
+            for row in await session.exec(statement, params=build_page_parameters(query))
+        ],
         limit=query.limit,
         build_item=lambda user: user,
         build_cursor=lambda user: TimestampCursor(timestamp=user.created_at, id=user.id),

@@ -11,4 +11,13 @@ def build_player_summary(user: User, blocked_user_ids: Container[UUID] = ()) -> 
         return PlayerSummary(id=user.id, visibility=PlayerVisibility.DELETED)
     if user.id in blocked_user_ids:
         return PlayerSummary(id=user.id, visibility=PlayerVisibility.ANONYMOUS)
-    return PlayerSummary.model_validate(user)
+    return PlayerSummary(
+        id=user.id,
+        visibility=PlayerVisibility.VISIBLE,
+        display_name=user.display_name,
+        thumbnail_url=user.thumbnail_url,
+        role=user.role,
+        batting_style=user.batting_style,
+        bowling_style=user.bowling_style,
+        home_locality=user.home_locality,
+    )

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from tappa.challenges.lists import list_challenges_awaiting_answer
 from tappa.challenges.models import ChallengeStatus
-from tappa.challenges.visibility import build_listed_challenge_filter, select_visible_challenges
+from tappa.challenges.visibility import IS_LISTED_CHALLENGE, SELECT_VISIBLE_CHALLENGES
 from tests.challenges.factories import create_challenge
 from tests.challenges.requests import decline_challenge, list_user_challenges
 from tests.clock import START_TIME
@@ -21,9 +21,9 @@ async def list_awaiting_ids(database, user, now=START_TIME):
 
 
 async def list_listed_ids(database, viewer):
-    is_listed = build_listed_challenge_filter(viewer.id, START_TIME)
-    statement = select_visible_challenges(viewer.id).where(is_listed)
-    rows = await database.run_read(lambda session: session.exec(statement))
+    statement = SELECT_VISIBLE_CHALLENGES.where(IS_LISTED_CHALLENGE)
+    parameters = {"viewer_id": viewer.id, "now": START_TIME}
+    rows = await database.run_read(lambda session: session.exec(statement, params=parameters))
     return [challenge.id for challenge, _, _ in rows]
 
 

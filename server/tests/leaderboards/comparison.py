@@ -1,11 +1,11 @@
 from itertools import product
 
+from benchmarks.leaderboard_reference import select_club_ranks, select_player_ranks
 from tappa.leaderboards.boards import Board
 from tappa.leaderboards.models import LeaderboardPeriod
 from tappa.leaderboards.schemas import LeaderboardScope
 from tappa.places.models import Place
 from tappa.users.models import User
-from tests.leaderboards.reference_queries import select_club_ranks, select_player_ranks
 from tests.leaderboards.requests import list_ranks
 from tests.rows import get_row
 
