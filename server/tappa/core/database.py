@@ -59,7 +59,7 @@ class Database:
             },
         )
         event.listen(self.engine.sync_engine, "connect", _configure_connection)
-        self.write_engine = self.engine.execution_options(isolation_level="SERIALIZABLE")
+        self._serializable_engine = self.engine.execution_options(isolation_level="SERIALIZABLE")
 
     async def run_read(self, operation: Operation[ResultT]) -> ResultT:
         """Run `operation` without BEGIN and COMMIT. Each statement has its own snapshot."""
@@ -76,7 +76,7 @@ class Database:
             wait=wait_random_exponential(MIN_RETRY_WAIT_SECONDS, MAX_RETRY_WAIT_SECONDS),
             reraise=True,
         )
-        return await retrying(_run_transaction, self.write_engine, operation)
+        return await retrying(_run_transaction, self._serializable_engine, operation)
 
     async def aclose(self) -> None:
         await self.engine.dispose()

@@ -37,7 +37,8 @@ UPSERT_CHANGED_PLACES = f"""
 async def load_places(database: Database, gazetteer_path: Path = GAZETTEER_PATH) -> int:
     """Upsert the places and rebuild the search tables in one transaction. Return the row count."""
     entries = read_gazetteer(gazetteer_path)
-    async with database.write_engine.begin() as sqlalchemy_connection:
+    engine = database.engine.execution_options(isolation_level="READ COMMITTED")
+    async with engine.begin() as sqlalchemy_connection:
         pooled_connection = await sqlalchemy_connection.get_raw_connection()
         connection = cast(AsyncConnection, pooled_connection.driver_connection)
         await _stage_places(connection, entries)
