@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from '../dev/preview/playwright.mjs';
 import { API_ORIGIN, E2E_API_PORT, E2E_PREVIEW_PORT, PREVIEW_ORIGIN } from './support/origins.mjs';
 
-const VITE_OPTIONS = '--config dev/preview/vite.config.mjs --logLevel error';
+const VITE_COMMAND = 'npx vite --config dev/preview/vite.config.mjs';
 
 const serverOptions = {
   cwd: '..',
@@ -38,7 +38,8 @@ export default defineConfig({
     {
       ...serverOptions,
       name: 'preview',
-      command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
+      // The proxy would log an error for the WebSocket of each page that closes.
+      command: `${VITE_COMMAND} build -l error && ${VITE_COMMAND} preview -l silent`,
       url: `${PREVIEW_ORIGIN}/preview/`,
     },
   ],

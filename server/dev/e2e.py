@@ -64,7 +64,7 @@ def serve_scratch_api() -> None:
         clock = AdjustableClock()
         app = create_dev_app(settings, clock)
         app.include_router(create_e2e_router(clock))
-        serve_app(app)
+        serve_app(app, log_level="warning")
 
 
 if __name__ == "__main__":

@@ -22,6 +22,6 @@ def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
     return app
 
 
-def serve_app(app: FastAPI) -> None:
+def serve_app(app: FastAPI, *, log_level: str = "info") -> None:
     configure_logging()
-    uvicorn.run(app, host=HOST, port=PORT, **UVICORN_OPTIONS)
+    uvicorn.run(app, host=HOST, port=PORT, log_level=log_level, **UVICORN_OPTIONS)
