@@ -12,7 +12,7 @@ from tappa.core.text import build_name_key
 from tappa.users.models import BattingStyle, PlayerRole, User
 from tests.clock import START_TIME
 from tests.localities import KOTHRUD
-from tests.rows import insert_row
+from tests.rows import add_rows_in_order, insert_row
 
 sequence_numbers = count(1)
 
@@ -36,24 +36,61 @@ class Player:
 
 async def create_user(database, **columns):
     """A signed-in user with no profile."""
-
-    async def insert_user(session):
-        defaults = {
-            "phone": f"+9197{next(sequence_numbers):08}",
-            "terms_version": TERMS_VERSION,
-            "terms_accepted_at": START_TIME,
-            "created_at": START_TIME,
-        }
-        user = User(**defaults | columns)
-        session.add(user)
-        await session.flush()
-        token = create_session_token(session, user_id=user.id, now=START_TIME)
-        return Player(id=user.id, phone=user.phone, token=token)
-
-    return await database.run_write(insert_user)
+    return await _insert_signed_in_user(database, _build_user(**columns))
 
 
 async def create_player(database, *, display_name="Arjun Kale", locality=KOTHRUD, **columns):
+    return await _insert_signed_in_user(database, _build_player(display_name, locality, **columns))
+
+
+async def create_club(database, *, owner, name=None, locality=KOTHRUD, **columns):
+    club = _build_club(owner, name, locality, **columns)
+    return await insert_row(database, club, _build_owner_membership(club))
+
+
+async def create_membership(database, **columns):
+    return await insert_row(database, _build_membership(**columns))
+
+
+async def create_captain(database, *, club_name=None, locality=KOTHRUD, **club_columns):
+    """The owner of a new club."""
+    user = _build_player("Rohan Deshmukh", locality)
+    club = _build_club(user, club_name, locality, **club_columns)
+    membership = _build_owner_membership(club)
+    return await _insert_signed_in_user(database, user, club, membership, club_id=club.id)
+
+
+async def create_member(database, *, club_id, display_name="Nikhil Pawar", **membership_columns):
+    user = _build_player(display_name, KOTHRUD)
+    membership = _build_membership(club_id=club_id, user_id=user.id, **membership_columns)
+    return await _insert_signed_in_user(database, user, membership, club_id=club_id)
+
+
+async def create_block(database, *, blocker, blocked):
+    block = Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=START_TIME)
+    return await insert_row(database, block)
+
+
+async def _insert_signed_in_user(database, user, *dependent_rows, club_id=None):
+    async def add_rows(session):
+        await add_rows_in_order(session, user, *dependent_rows)
+        return create_session_token(session, user_id=user.id, now=START_TIME)
+
+    token = await database.run_write(add_rows)
+    return Player(id=user.id, phone=user.phone, token=token, club_id=club_id)
+
+
+def _build_user(**columns):
+    defaults = {
+        "phone": f"+9197{next(sequence_numbers):08}",
+        "terms_version": TERMS_VERSION,
+        "terms_accepted_at": START_TIME,
+        "created_at": START_TIME,
+    }
+    return User(**defaults | columns)
+
+
+def _build_player(display_name, locality, **columns):
     defaults = {
         "display_name": display_name,
         "name_key": build_name_key(display_name),
@@ -64,10 +101,10 @@ async def create_player(database, *, display_name="Arjun Kale", locality=KOTHRUD
         "locality_id": locality.id,
         "home_locality": locality.label,
     }
-    return await create_user(database, **defaults | columns)
+    return _build_user(**defaults | columns)
 
 
-async def create_club(database, *, owner, name=None, locality=KOTHRUD, **columns):
+def _build_club(owner, name, locality, **columns):
     name = name or f"Club {next(sequence_numbers)}"
     defaults = {
         "name": name,
@@ -80,12 +117,10 @@ async def create_club(database, *, owner, name=None, locality=KOTHRUD, **columns
         "created_by": owner.id,
         "created_at": START_TIME,
     }
-    club = await insert_row(database, Club(**defaults | columns))
-    await create_membership(database, club_id=club.id, user_id=owner.id, role=ClubRole.OWNER)
-    return club
+    return Club(**defaults | columns)
 
 
-async def create_membership(database, *, role=ClubRole.PLAYER, **columns):
+def _build_membership(*, role=ClubRole.PLAYER, **columns):
     defaults = {
         "role": role,
         "status": MembershipStatus.ACTIVE,
@@ -93,26 +128,8 @@ async def create_membership(database, *, role=ClubRole.PLAYER, **columns):
         "joined_at": START_TIME,
         "captain_since": START_TIME if role in CAPTAIN_ROLES else None,
     }
-    return await insert_row(database, Membership(**defaults | columns))
+    return Membership(**defaults | columns)
 
 
-async def create_captain(database, *, club_name=None, locality=KOTHRUD, **club_columns):
-    """The owner of a new club."""
-    captain = await create_player(database, display_name="Rohan Deshmukh", locality=locality)
-    club = await create_club(
-        database, owner=captain, name=club_name, locality=locality, **club_columns
-    )
-    captain.club_id = club.id
-    return captain
-
-
-async def create_member(database, *, club_id, display_name="Nikhil Pawar", **membership_columns):
-    member = await create_player(database, display_name=display_name)
-    await create_membership(database, club_id=club_id, user_id=member.id, **membership_columns)
-    member.club_id = club_id
-    return member
-
-
-async def create_block(database, *, blocker, blocked):
-    block = Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=START_TIME)
-    return await insert_row(database, block)
+def _build_owner_membership(club):
+    return _build_membership(club_id=club.id, user_id=club.owner_id, role=ClubRole.OWNER)

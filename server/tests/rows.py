@@ -3,12 +3,16 @@
 from sqlmodel import select
 
 
-async def insert_row(database, row):
-    async def add_row(session):
+async def add_rows_in_order(session, *rows):
+    """A row can refer to an earlier one."""
+    for row in rows:
         session.add(row)
-        return row
+        await session.flush()
 
-    return await database.run_write(add_row)
+
+async def insert_row(database, row, *dependent_rows):
+    await database.run_write(lambda session: add_rows_in_order(session, row, *dependent_rows))
+    return row
 
 
 async def get_row(database, model, primary_key):
