@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPlayerSummary, pressButtons } from '../../../../dev/testing';
+import { createCurrentUser, createPlayerSummary, pressButtons } from '../../../../dev/testing';
 import { createMatch, createOwnSide } from '../../../../dev/testing/matchFactories';
 import { mockMatchWrite, renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
 import { MatchDetailScreen } from '../MatchDetailScreen';
@@ -45,4 +45,14 @@ it.each([
 
   expect(await screen.findByText(expectedToast)).toBeOnTheScreen();
   expect(requests[0].body).toEqual({ isShared });
+});
+
+it('lets a suspended captain stop sharing', async () => {
+  const match = createContactableMatch({ isPhoneShared: true });
+  const currentUser = createCurrentUser({ suspension: { until: null, reason: 'abuse' } });
+  const { user } = await renderMatchScreen(MatchDetailScreen, match, { currentUser });
+
+  await pressButtons(user, 'Call captain');
+
+  expect(await screen.findByRole('button', { name: 'Stop sharing my number' })).toBeEnabled();
 });
