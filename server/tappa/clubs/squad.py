@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.access import get_club_access, require_club_action
+from tappa.clubs.access import require_club_action
 from tappa.clubs.actions import ClubAction, MemberAction
 from tappa.clubs.errors import PlayerUnavailableError
 from tappa.clubs.membership_queries import find_membership
@@ -20,11 +20,12 @@ from tappa.users.models import User
 async def leave_club(
     session: AsyncSession, *, club_id: UUID, current_user: User, now: datetime
 ) -> None:
-    access = await get_club_access(session, club_id, current_user)
-    if access.membership:
-        access.require_action(ClubAction.LEAVE)
-        end_membership(access.membership)
-        await notify_captains(session, NotificationType.CLUB_MEMBER_LEFT, access.membership, now)
+    # Read before the club, which a former member cannot see if it is hidden or blocked.
+    membership = await find_membership(session, club_id=club_id, user_id=current_user.id)
+    if membership:
+        await require_club_action(session, club_id, current_user, ClubAction.LEAVE)
+        end_membership(membership)
+        await notify_captains(session, NotificationType.CLUB_MEMBER_LEFT, membership, now)
 
 
 async def remove_member(

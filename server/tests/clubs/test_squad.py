@@ -35,6 +35,15 @@ async def test_repeated_leaving_notifies_the_captain_once(client, database, capt
     assert await list_notification_types(database, captain) == ["club_member_left"]
 
 
+async def test_leaving_a_blocked_owners_club_is_safe_to_repeat(client, database, captain, member):
+    await create_block(database, blocker=member, blocked=captain)
+    await leave_club(client, member)
+
+    response = await leave_club(client, member)
+
+    assert response.status_code == 204
+
+
 async def test_suspended_member_can_leave(client, database, member):
     await update_row(database, User, member.id, status=UserStatus.SUSPENDED)
 
