@@ -1096,6 +1096,12 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("match_id", "club_id", name=op.f("pk_match_submissions")),
     )
+    op.create_index(
+        op.f("ix_match_submissions_submitted_by"),
+        "match_submissions",
+        ["submitted_by"],
+        unique=False,
+    )
     op.create_table(
         "no_show_claims",
         sa.Column("match_id", sa.Uuid(), nullable=False),
@@ -1171,6 +1177,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_rulings_created_at"), table_name="rulings")
     op.drop_table("rulings")
     op.drop_table("no_show_claims")
+    op.drop_index(op.f("ix_match_submissions_submitted_by"), table_name="match_submissions")
     op.drop_table("match_submissions")
     op.drop_index(
         "uq_match_proposals_pending",

@@ -1,31 +1,50 @@
 import time
+from collections import Counter
 from datetime import timedelta
-
-from limits import RateLimitItem, RateLimitItemPerHour, RateLimitItemPerMinute
-from limits.storage import MemoryStorage
-from limits.strategies import FixedWindowRateLimiter
+from typing import NamedTuple
 
 from tappa.core.errors import RateLimitedError
 
+
+class RateLimit(NamedTuple):
+    name: str
+    max_request_count: int
+    duration: timedelta
+
+
 # Per user.
-USER_RATE_LIMIT = RateLimitItemPerMinute(1200, namespace="user")
-INVITE_CODE_RATE_LIMIT = RateLimitItemPerHour(60, namespace="invite_code")
+USER_RATE_LIMIT = RateLimit("user", 1200, timedelta(minutes=1))
+INVITE_CODE_RATE_LIMIT = RateLimit("invite_code", 60, timedelta(hours=1))
 
 # Per IP address, on routes without a session. Carriers put many phones behind one address.
-ADDRESS_RATE_LIMIT = RateLimitItemPerMinute(6000, namespace="address")
-INVITE_PAGE_RATE_LIMIT = RateLimitItemPerHour(600, namespace="invite_page")
+ADDRESS_RATE_LIMIT = RateLimit("address", 6000, timedelta(minutes=1))
+INVITE_PAGE_RATE_LIMIT = RateLimit("invite_page", 600, timedelta(hours=1))
+
+
+class Window(NamedTuple):
+    end_time: float
+    request_counts: Counter[str]
 
 
 class RateLimiter:
-    """Counts requests in the memory of one worker."""
+    """Counts requests in the memory of one worker.
+
+    All keys of a limit share one window, so expiry needs no scan of the keys.
+    """
 
     def __init__(self) -> None:
-        self._limiter = FixedWindowRateLimiter(MemoryStorage())
+        self._windows: dict[RateLimit, Window] = {}
 
-    def count_request(self, limit: RateLimitItem, key: str) -> None:
-        if not self._limiter.hit(limit, key):
-            reset_time = self._limiter.get_window_stats(limit, key).reset_time
+    def count_request(self, limit: RateLimit, key: str) -> None:
+        current_time = time.monotonic()
+        window = self._windows.get(limit)
+        if window is None or window.end_time <= current_time:
+            window = Window(current_time + limit.duration.total_seconds(), Counter())
+            self._windows[limit] = window
+
+        window.request_counts[key] += 1
+        if window.request_counts[key] > limit.max_request_count:
             raise RateLimitedError(
-                f"Request rate exceeds {limit}",
-                retry_after=timedelta(seconds=reset_time - time.time()),
+                f"Request count exceeds {limit.max_request_count} in {limit.duration}",
+                retry_after=timedelta(seconds=window.end_time - current_time),
             )

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
+from sqlmodel import or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.actions import (
@@ -14,14 +15,21 @@ from tappa.clubs.actions import (
 )
 from tappa.clubs.errors import ClubArchivedError
 from tappa.clubs.membership_queries import (
+    IS_CAPTAIN,
     count_active_members,
-    find_membership,
-    get_roles_by_club_id,
 )
-from tappa.clubs.models import CAPTAIN_ROLES, Club, ClubRole, Membership
+from tappa.clubs.models import Club, ClubRole, Membership, MembershipStatus
 from tappa.clubs.visibility import get_visible_club
 from tappa.core.errors import ForbiddenError
+from tappa.core.statements import CLUB_ID, USER_ID
 from tappa.users.models import User
+
+# The membership of this club, and those of the other clubs that the user captains.
+SELECT_MEMBERSHIPS = select(Membership).where(
+    Membership.user_id == USER_ID,
+    Membership.status != MembershipStatus.REMOVED,
+    or_(Membership.club_id == CLUB_ID, IS_CAPTAIN),
+)
 
 
 @dataclass(frozen=True)
@@ -44,16 +52,17 @@ class ClubAccess:
 
 async def get_club_access(session: AsyncSession, club_id: UUID, user: User) -> ClubAccess:
     club = await get_visible_club(session, club_id=club_id, viewer_id=user.id)
-    membership = await find_membership(session, club_id=club_id, user_id=user.id)
-    roles_by_club_id = await get_roles_by_club_id(session, user.id)
-    role = roles_by_club_id.pop(club_id, None)
+    rows = await session.exec(SELECT_MEMBERSHIPS, params={"club_id": club_id, "user_id": user.id})
+    memberships_by_club_id = {row.club_id: row for row in rows}
+    membership = memberships_by_club_id.pop(club_id, None)
+    role = membership.role if membership and membership.status == MembershipStatus.ACTIVE else None
     # Only an owner can be alone. Counting for all users would make concurrent requests conflict.
     is_only_member = role == ClubRole.OWNER and await count_active_members(session, club_id) == 1
     viewer = ClubViewer(
         status=membership.status if membership else None,
         role=role,
         is_only_member=is_only_member,
-        captains_another_club=not set(roles_by_club_id.values()).isdisjoint(CAPTAIN_ROLES),
+        captains_another_club=bool(memberships_by_club_id),
     )
     return ClubAccess(club, membership, viewer)
 

@@ -36,9 +36,6 @@ SELECT_CAPTAINED_CLUB_IDS = select_captained_club_ids(USER_ID)
 SELECT_MEMBER_IDS = select_member_ids(any_(CLUB_IDS))
 SELECT_CAPTAIN_IDS = select_captain_ids(CLUB_ID)
 SELECT_MEMBER_COUNT = select(func.count()).where(Membership.club_id == CLUB_ID, IS_ACTIVE_MEMBER)
-SELECT_USER_ROLES = select(Membership.club_id, col(Membership.role)).where(
-    Membership.user_id == USER_ID, IS_ACTIVE_MEMBER
-)
 SELECT_USER_CLUBS = (
     select(Club, Membership)
     .join(Membership)
@@ -60,10 +57,6 @@ SELECT_SQUAD = (
 
 async def list_captained_club_ids(session: AsyncSession, user_id: UUID) -> Sequence[UUID]:
     return (await session.exec(SELECT_CAPTAINED_CLUB_IDS, params={"user_id": user_id})).all()
-
-
-async def get_roles_by_club_id(session: AsyncSession, user_id: UUID) -> dict[UUID, ClubRole]:
-    return dict((await session.exec(SELECT_USER_ROLES, params={"user_id": user_id})).all())
 
 
 async def list_user_clubs(

@@ -63,7 +63,8 @@ class Database:
 
     async def run_read(self, operation: Operation[ResultT]) -> ResultT:
         """Run `operation` without BEGIN and COMMIT. Each statement has its own snapshot."""
-        return await _run_transaction(self.engine, operation)
+        async with AsyncSession(self.engine, autoflush=False) as session:
+            return await operation(session)
 
     async def run_write(self, operation: Operation[ResultT]) -> ResultT:
         """Run `operation` in a SERIALIZABLE transaction, and again after each conflict.

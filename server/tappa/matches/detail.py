@@ -19,7 +19,6 @@ from tappa.matches.participants import Participant, get_participants_by_match_id
 from tappa.matches.schemas import Attendee, HeadToHead, MatchResponse, TrustScoreChangeResponse
 from tappa.matches.state import MatchState, get_match_state
 from tappa.matches.statuses import MatchStatus
-from tappa.matches.summaries import load_match_summaries
 from tappa.matches.terms import FREE_CANCELLATION_NOTICE
 from tappa.users.models import User
 from tappa.users.summaries import build_player_summary
@@ -41,7 +40,6 @@ async def get_match_detail(
 ) -> MatchResponse:
     state = await get_match_state(session, match_id)
     match = state.match
-    summaries = await load_match_summaries(session, [match])
     participants = await get_participants_by_match_id(
         session, user_id=viewer_id, match_ids=[match_id]
     )
@@ -52,7 +50,7 @@ async def get_match_detail(
         own_side = await build_own_side(session, state, participant, blocked_user_ids, now)
 
     return MatchResponse(
-        **match.model_dump() | dict(summaries[match_id]),
+        **match.model_dump() | dict(state.summary),
         free_cancellation_ends_at=match.start_at - FREE_CANCELLATION_NOTICE,
         dispute_reason=state.dispute_reason,
         head_to_head=await _get_head_to_head(session, match),

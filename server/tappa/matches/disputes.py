@@ -24,7 +24,7 @@ from tappa.matches.results import ResultField, SubmittedResult
 from tappa.matches.schemas import NoShowClaimResponse
 from tappa.matches.state import SELECT_MATCH_STATES, MatchState, get_match_state, list_match_states
 from tappa.matches.statuses import DisputeReason, MatchEndReason, MatchStatus
-from tappa.matches.summaries import MatchSummary, load_match_summaries
+from tappa.matches.summaries import MatchSummary
 from tappa.matches.transitions import apply_due_transitions
 
 # Equivalent to `status == DISPUTED`, in a form that the partial index serves.
@@ -50,11 +50,10 @@ async def list_disputes(session: AsyncSession, query: PageQuery) -> Page[Dispute
         newest_first=False,
     )
     states = await list_match_states(session, statement, build_page_parameters(query))
-    summaries = await load_match_summaries(session, [state.match for state in states])
     return build_page(
         states,
         limit=query.limit,
-        build_item=lambda state: _build_dispute(state, summaries[state.match.id]),
+        build_item=_build_dispute,
         build_cursor=lambda state: TimestampCursor(
             timestamp=state.match.disputed_at, id=state.match.id
         ),
@@ -99,9 +98,9 @@ async def abandon_dispute(session: AsyncSession, state: MatchState, *, now: date
     await finalize_match(session, state, MatchEndReason.DISPUTE_ABANDONED, now=now)
 
 
-def _build_dispute(state: MatchState, summary: MatchSummary) -> Dispute:
+def _build_dispute(state: MatchState) -> Dispute:
     return Dispute(
-        match=summary,
+        match=state.summary,
         reason=state.dispute_reason,
         submissions=state.submitted_results,
         differing_fields=state.differing_fields,

@@ -104,7 +104,7 @@ class MatchSubmission(Table, table=True):
     away_runs: int
     away_wickets: int
     opponent_sportsmanship: int
-    submitted_by: UUID = Field(foreign_key="users.id")
+    submitted_by: UUID = Field(foreign_key="users.id", index=True)
     # The time of the club's first submission. A correction does not change it.
     submitted_at: datetime
 

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.matches.actions import is_phone_sharing_open
+from tappa.matches.actions import MatchAction, is_phone_sharing_open, list_match_actions
 from tappa.matches.availability import find_next_reminder_time
 from tappa.matches.models import Appearance, Match
 from tappa.matches.participants import Participant
@@ -28,12 +28,15 @@ async def build_own_side(
     match, club_id = state.match, participant.club_id
     can_use_phones = participant.is_captain and is_phone_sharing_open(match, now)
     contacts = await _list_opponent_contacts(session, match, participant) if can_use_phones else []
+    next_reminder_at = None
+    if MatchAction.REMIND_SQUAD in list_match_actions(state, participant, now):
+        next_reminder_at = await find_next_reminder_time(session, match.id, club_id, now)
     return OwnSide(
         club_id=club_id,
         is_captain=participant.is_captain,
         available=participant.available,
         squad=await _list_squad_players(session, match, club_id, blocked_user_ids),
-        next_reminder_at=await find_next_reminder_time(session, match.id, club_id, now),
+        next_reminder_at=next_reminder_at,
         submissions=state.submitted_results,
         differing_fields=state.differing_fields,
         own_rating=_find_own_rating(state, participant),

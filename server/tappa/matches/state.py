@@ -1,12 +1,13 @@
 from collections.abc import Mapping
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy.orm import aliased
-from sqlmodel import and_
+from sqlmodel import and_, col
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
+from tappa.clubs.models import Club
 from tappa.core.errors import NotFoundError
 from tappa.core.statements import MATCH_ID
 from tappa.matches.models import (
@@ -18,8 +19,17 @@ from tappa.matches.models import (
 )
 from tappa.matches.results import ResultField, SubmittedResult
 from tappa.matches.statuses import DisputeReason, MatchStatus
+from tappa.matches.summaries import (
+    AwayClub,
+    HomeClub,
+    MatchSummary,
+    build_match_summary,
+    join_clubs,
+)
 
-StateSelect = Select[Match, NoShowClaim, MatchProposal, MatchSubmission, MatchSubmission]
+StateSelect = Select[
+    Match, Club, Club, NoShowClaim, MatchProposal, MatchSubmission, MatchSubmission
+]
 
 HomeSubmission = aliased(MatchSubmission)
 AwaySubmission = aliased(MatchSubmission)
@@ -34,9 +44,12 @@ IS_AWAY_SUBMISSION = and_(
     AwaySubmission.match_id == Match.id, AwaySubmission.club_id == Match.away_club_id
 )
 SELECT_MATCH_STATES = (
-    StateSelect(Match, NoShowClaim, MatchProposal, HomeSubmission, AwaySubmission)
-    .select_from(Match)
-    .outerjoin(NoShowClaim)
+    join_clubs(
+        StateSelect(
+            Match, HomeClub, AwayClub, NoShowClaim, MatchProposal, HomeSubmission, AwaySubmission
+        )
+    )
+    .outerjoin(NoShowClaim, col(NoShowClaim.match_id) == Match.id)
     .outerjoin(MatchProposal, IS_PENDING_PROPOSAL)
     .outerjoin(HomeSubmission, IS_HOME_SUBMISSION)
     .outerjoin(AwaySubmission, IS_AWAY_SUBMISSION)
@@ -49,9 +62,15 @@ class MatchState:
     """A match with the rows on which its rules depend. `submissions` is keyed by club id."""
 
     match: Match
-    no_show_claim: NoShowClaim | None = None
-    pending_proposal: MatchProposal | None = None
-    submissions: dict[UUID, MatchSubmission] = field(default_factory=dict)
+    home_club: Club
+    away_club: Club
+    no_show_claim: NoShowClaim | None
+    pending_proposal: MatchProposal | None
+    submissions: dict[UUID, MatchSubmission]
+
+    @property
+    def summary(self) -> MatchSummary:
+        return build_match_summary(self.match, self.home_club, self.away_club)
 
     @property
     def has_both_submissions(self) -> bool:
@@ -89,8 +108,15 @@ async def list_match_states(
     """Run a refinement of SELECT_MATCH_STATES."""
     rows = await session.exec(statement, params=parameters)
     return [
-        MatchState(match, no_show_claim, proposal, {row.club_id: row for row in submissions if row})
-        for match, no_show_claim, proposal, *submissions in rows
+        MatchState(
+            match,
+            home_club,
+            away_club,
+            claim,
+            proposal,
+            {row.club_id: row for row in submissions if row},
+        )
+        for match, home_club, away_club, claim, proposal, *submissions in rows
     ]
 
 

@@ -3,9 +3,6 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import (
-    any_,
-)
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -14,9 +11,6 @@ from tappa.clubs.models import Club
 from tappa.clubs.schemas import ClubSummary
 from tappa.core.pagination import SelectT
 from tappa.core.schemas import Schema
-from tappa.core.statements import (
-    CLUB_IDS,
-)
 from tappa.matches.models import Match
 from tappa.matches.results import MatchResult
 from tappa.matches.statuses import MatchEndReason, MatchStatus
@@ -36,7 +30,6 @@ def join_clubs(statement: SelectT) -> SelectT:
 
 # Selects the arguments of build_match_summary.
 SELECT_MATCH_ROWS = join_clubs(select(Match, HomeClub, AwayClub))
-SELECT_CLUBS = select(Club).where(Club.id == any_(CLUB_IDS))
 
 
 class MatchSummary(Schema):
@@ -68,16 +61,7 @@ def build_match_summary(match: Match, home_club: Club, away_club: Club) -> Match
 
 
 async def load_match_summaries(
-    session: AsyncSession, matches: Sequence[Match]
+    session: AsyncSession, match_ids: Sequence[UUID]
 ) -> dict[UUID, MatchSummary]:
-    """Return the summaries by match id, in the order of `matches`."""
-    if not matches:
-        return {}
-
-    club_ids = {club_id for match in matches for club_id in match.club_ids}
-    rows = await session.exec(SELECT_CLUBS, params={"club_ids": list(club_ids)})
-    clubs = {club.id: club for club in rows}
-    return {
-        match.id: build_match_summary(match, clubs[match.home_club_id], clubs[match.away_club_id])
-        for match in matches
-    }
+    rows = await session.exec(SELECT_MATCH_ROWS.where(col(Match.id).in_(match_ids)))
+    return {match.id: build_match_summary(match, *clubs) for match, *clubs in rows}

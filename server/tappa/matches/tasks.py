@@ -16,7 +16,7 @@ from tappa.matches.filters import IS_NOT_FINAL, OLDEST_FIRST, build_club_filter
 from tappa.matches.models import ProposalKind
 from tappa.matches.participants import Participant, get_participants_by_match_id
 from tappa.matches.state import SELECT_MATCH_STATES, MatchState, list_match_states
-from tappa.matches.summaries import MatchSummary, load_match_summaries
+from tappa.matches.summaries import MatchSummary
 
 SELECT_CAPTAINED_MATCH_STATES = (
     SELECT_MATCH_STATES.where(IS_NOT_FINAL)
@@ -51,16 +51,14 @@ async def list_match_tasks(
     session: AsyncSession, *, user_id: UUID, now: datetime
 ) -> list[MatchTask]:
     states = await list_match_states(session, SELECT_CAPTAINED_MATCH_STATES, {"user_id": user_id})
-    summaries = await load_match_summaries(session, [state.match for state in states])
     participants = await get_participants_by_match_id(
-        session, user_id=user_id, match_ids=list(summaries)
+        session, user_id=user_id, match_ids=[state.match.id for state in states]
     )
     tasks = []
     for state in states:
         participant = participants.get(state.match.id)
         if participant and (kind := _find_task_kind(state, participant, now)):
-            match = summaries[state.match.id]
-            tasks.append(MatchTask(kind=kind, match=match, club_id=participant.club_id))
+            tasks.append(MatchTask(kind=kind, match=state.summary, club_id=participant.club_id))
     return tasks
 
 

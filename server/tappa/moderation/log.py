@@ -37,7 +37,9 @@ async def list_rulings(
     rows: list[RulingRow] = list(await session.exec(statement, params=build_page_parameters(query)))
     target_ids = [ruling.target_id for ruling, _, _ in rows if ruling.target_id]
     target_rows = await load_target_rows(session, target_ids)
-    match_summaries = await load_match_summaries(session, [match for _, _, match in rows if match])
+    match_summaries = await load_match_summaries(
+        session, [match.id for _, _, match in rows if match]
+    )
 
     def build_item(row: RulingRow) -> RulingItem:
         ruling, ruling_moderator, match = row

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.membership_queries import get_roles_by_club_id
+from tappa.clubs.membership_queries import select_user_club_ids
 from tappa.core.errors import ForbiddenError, NotFoundError
 from tappa.realtime.publishing import publish_event
 from tappa.realtime.schemas import EventType
@@ -23,7 +23,8 @@ class Moderator:
 async def get_moderator(session: AsyncSession, user: User) -> Moderator:
     if not user.is_moderator:
         raise ForbiddenError(f"user_id={user.id} is not a moderator")
-    return Moderator(id=user.id, club_ids=frozenset(await get_roles_by_club_id(session, user.id)))
+    club_ids = await session.exec(select_user_club_ids(user.id))
+    return Moderator(id=user.id, club_ids=frozenset(club_ids))
 
 
 async def set_moderator_role(session: AsyncSession, *, phone: str, is_moderator: bool) -> None:

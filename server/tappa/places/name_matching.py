@@ -20,6 +20,8 @@ MAX_MATCHED_NAME_COUNT = 40
 MIN_ALIAS_PREFIX_LENGTH = 4
 MIN_PHONETIC_MATCH_LENGTH = 4
 MIN_TRIGRAM_MATCH_LENGTH = 5
+# The cost of a trigram search grows with the query, and almost no name is longer.
+MAX_TRIGRAM_MATCH_LENGTH = 30
 
 EXACT_SCORE = 6.0
 PREFIX_SCORE = 4.5
@@ -79,7 +81,7 @@ def _build_match_rules(key: str) -> list[MatchRule]:
     if len(latin_key) >= MIN_PHONETIC_MATCH_LENGTH:
         is_phonetic_match = col(PlaceSearchName.phonetic_key) == build_phonetic_key(key)
         rules.append(MatchRule(is_phonetic_match, similarity + PHONETIC_BASE_SCORE))
-    if len(latin_key) >= MIN_TRIGRAM_MATCH_LENGTH:
+    if MIN_TRIGRAM_MATCH_LENGTH <= len(latin_key) <= MAX_TRIGRAM_MATCH_LENGTH:
         trigram_score = EXACT_SCORE - DISSIMILARITY_PENALTY * (1 - similarity)
         rules.append(MatchRule(name_key.bool_op("%")(latin_key), trigram_score))
     return rules

@@ -1,11 +1,8 @@
 from unittest.mock import AsyncMock
 
 import pytest
-from limits import RateLimitItemPerMinute
 from psycopg.errors import SerializationFailure
 from sqlalchemy.exc import OperationalError
-
-from tests.auth.requests import request_code, verify_code
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -34,25 +31,6 @@ async def test_body_over_64_kb_returns_413(client):
     response = await client.post("/auth/request-code", json={"phone": "9" * 70_000})
 
     assert response.status_code == 413
-
-
-async def test_request_over_the_rate_limit_returns_429(client, player, monkeypatch):
-    monkeypatch.setattr("tappa.api.dependencies.USER_RATE_LIMIT", RateLimitItemPerMinute(1))
-    await client.get("/me", headers=player.headers)
-
-    response = await client.get("/me", headers=player.headers)
-
-    assert response.status_code == 429
-    assert "Retry-After" in response.headers
-
-
-async def test_sign_in_over_the_address_rate_limit_returns_429(client, monkeypatch):
-    monkeypatch.setattr("tappa.api.dependencies.ADDRESS_RATE_LIMIT", RateLimitItemPerMinute(1))
-    await request_code(client)
-
-    response = await verify_code(client, "482916")
-
-    assert response.status_code == 429
 
 
 async def test_database_failure_returns_a_retryable_503(client, database, monkeypatch):

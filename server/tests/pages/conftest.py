@@ -22,7 +22,7 @@ async def isolated_context(app, settings):
 @pytest.fixture
 async def exhaust_rate_limit(isolated_context):
     def count_requests(limit):
-        for _ in range(limit.amount):
+        for _ in range(limit.max_request_count):
             isolated_context.rate_limiter.count_request(limit, CLIENT_ADDRESS)
 
     return count_requests
