@@ -8,6 +8,7 @@ from dev.seed.players import create_players, generate_names
 from dev.seed.specs import ClubSpec, RegionSpec
 from tappa.clubs.invites import invite_player
 from tappa.clubs.join_requests import approve_join_requests, request_to_join
+from tappa.clubs.models import Membership, MembershipStatus
 from tappa.clubs.schemas import ClubRequest
 from tappa.clubs.service import create_club
 from tappa.clubs.squad import promote_member
@@ -86,8 +87,12 @@ async def _admit_members(context: SeedContext, club: SeededClub) -> None:
     session, now = context.session, context.get_past_time(days=CLUB_AGE_DAYS - 1)
     owner, *players = club.members
     player_ids = [player.id for player in players]
-    for player in players:
-        await request_to_join(session, club_id=club.id, current_user=player, now=now)
+    # Insert the requests at once: request_to_join runs several queries per player.
+    status = MembershipStatus.REQUESTED
+    session.add_all(
+        Membership(club_id=club.id, user_id=player_id, status=status, created_at=now)
+        for player_id in player_ids
+    )
     await approve_join_requests(
         session, club_id=club.id, player_ids=player_ids, current_user=owner, now=now
     )
