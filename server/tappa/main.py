@@ -26,6 +26,8 @@ UVICORN_OPTIONS: dict[str, Any] = {
     # Compression more than doubles the memory of an idle socket.
     "ws_per_message_deflate": False,
     "timeout_graceful_shutdown": 15,
+    # With the default of 5 seconds, a busy machine kills each worker during its imports.
+    "timeout_worker_healthcheck": 60,
 }
 
 
