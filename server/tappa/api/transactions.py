@@ -11,7 +11,7 @@ READ_METHODS = ("GET", "HEAD")
 
 
 class TransactionalRoute(APIRoute):
-    """Runs the dependencies and the endpoint in one transaction, committed before the response.
+    """Runs the dependencies and the endpoint in one session. A write commits before the response.
 
     A write may run more than once. Endpoints that send an SMS or handle files therefore use a
     plain route and open their own transactions.

@@ -9,11 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.challenges.models import Challenge
 from tappa.challenges.schemas import ChallengeState, ChallengeSummary, UserChallengesQuery
 from tappa.challenges.summaries import build_challenge_summary
-from tappa.challenges.visibility import (
-    IS_UNEXPIRED,
-    SELECT_VISIBLE_CHALLENGES,
-    ChallengeRow,
-)
+from tappa.challenges.visibility import IS_UNEXPIRED, SELECT_VISIBLE_CHALLENGES, ChallengeRow
 from tappa.clubs.membership_queries import select_captained_club_ids
 from tappa.core.pagination import (
     DEFAULT_PAGE_SIZE,

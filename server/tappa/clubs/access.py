@@ -14,10 +14,7 @@ from tappa.clubs.actions import (
     list_member_actions,
 )
 from tappa.clubs.errors import ClubArchivedError
-from tappa.clubs.membership_queries import (
-    IS_CAPTAIN,
-    count_active_members,
-)
+from tappa.clubs.membership_queries import IS_CAPTAIN, count_active_members
 from tappa.clubs.models import Club, ClubRole, Membership, MembershipStatus
 from tappa.clubs.visibility import get_visible_club
 from tappa.core.errors import ForbiddenError

@@ -12,27 +12,16 @@ from sqlmodel.sql.expression import Select
 from tappa.challenges.models import Challenge
 from tappa.challenges.schemas import ChallengeSummary
 from tappa.challenges.summaries import build_challenge_summary
-from tappa.challenges.visibility import (
-    IS_LISTED_CHALLENGE,
-    SELECT_VISIBLE_CHALLENGES,
-)
+from tappa.challenges.visibility import IS_LISTED_CHALLENGE, SELECT_VISIBLE_CHALLENGES
 from tappa.clubs.models import Club
 from tappa.core.clock import IST
 from tappa.core.geography import build_radius_filter
-from tappa.core.pagination import (
-    ROW_LIMIT,
-    Page,
-    build_page,
-)
+from tappa.core.pagination import ROW_LIMIT, Page, build_page
 from tappa.discovery.area import RADIUS_KM, SearchFilters, build_area_parameters
 from tappa.discovery.grid import build_cell_filter
 from tappa.discovery.markers import MapPoints, get_map
 from tappa.discovery.name_search import build_name_filter
-from tappa.discovery.nearest import (
-    DistanceCursor,
-    build_nearest_parameters,
-    select_nearest_ids,
-)
+from tappa.discovery.nearest import DistanceCursor, build_nearest_parameters, select_nearest_ids
 from tappa.discovery.schemas import ChallengeSearchQuery, MapResponse, NearbyChallengesQuery
 
 WEEKEND_DURATION = timedelta(days=2)

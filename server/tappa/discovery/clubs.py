@@ -9,26 +9,14 @@ from sqlmodel.sql.expression import Select
 from tappa.clubs.membership_queries import IS_ACTIVE_MEMBER
 from tappa.clubs.models import Club, Membership
 from tappa.clubs.schemas import ClubSummary
-from tappa.clubs.visibility import (
-    IS_LISTED_CLUB,
-    IS_VISIBLE_CLUB,
-    VIEWER_CLUB_IDS,
-)
+from tappa.clubs.visibility import IS_LISTED_CLUB, IS_VISIBLE_CLUB, VIEWER_CLUB_IDS
 from tappa.core.geography import METERS_PER_KM, build_radius_filter, round_distance_km
-from tappa.core.pagination import (
-    ROW_LIMIT,
-    Page,
-    build_page,
-)
+from tappa.core.pagination import ROW_LIMIT, Page, build_page
 from tappa.discovery.area import RADIUS_KM, SearchFilters, build_area_parameters
 from tappa.discovery.grid import build_cell_filter
 from tappa.discovery.markers import MapPoints, get_map
 from tappa.discovery.name_search import build_name_filter
-from tappa.discovery.nearest import (
-    DistanceCursor,
-    build_nearest_parameters,
-    select_nearest_ids,
-)
+from tappa.discovery.nearest import DistanceCursor, build_nearest_parameters, select_nearest_ids
 from tappa.discovery.schemas import (
     AreaQuery,
     ClubSearchQuery,

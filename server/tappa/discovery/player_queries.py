@@ -5,10 +5,7 @@ from sqlmodel import and_, col, func, or_, select, tuple_
 from sqlmodel.sql.expression import Select
 
 from tappa.blocks.visibility import IS_VISIBLE_PLAYER
-from tappa.core.geography import (
-    build_distance_meters,
-    build_radius_filter,
-)
+from tappa.core.geography import build_distance_meters, build_radius_filter
 from tappa.core.pagination import ROW_LIMIT
 from tappa.core.statements import VIEWER_ID
 from tappa.discovery.area import RADIUS_KM, SearchFilters

@@ -7,19 +7,13 @@ from sqlalchemy import select as select_columns
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.core.geography import (
-    METERS_PER_KM,
-    round_distance_km,
-)
+from tappa.core.geography import METERS_PER_KM, round_distance_km
 from tappa.core.pagination import Page, build_page
 from tappa.discovery.area import SearchFilters, build_area_parameters
 from tappa.discovery.grid import build_cell_filter
 from tappa.discovery.markers import MapPoints, get_map
 from tappa.discovery.name_search import build_name_filter
-from tappa.discovery.nearest import (
-    FIRST_PAGE_CURSOR,
-    DistanceCursor,
-)
+from tappa.discovery.nearest import FIRST_PAGE_CURSOR, DistanceCursor
 from tappa.discovery.player_queries import (
     IS_NEARBY_LOCALITY,
     IS_OTHER_VISIBLE_PLAYER,

@@ -7,29 +7,12 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
 from tappa.clubs.models import Club
-from tappa.clubs.visibility import (
-    IS_LISTED_CLUB,
-    IS_VISIBLE_CLUB,
-    VIEWER_CLUB_IDS,
-)
+from tappa.clubs.visibility import IS_LISTED_CLUB, IS_VISIBLE_CLUB, VIEWER_CLUB_IDS
 from tappa.core.geography import build_radius_filter
-from tappa.core.statements import (
-    build_any_of,
-)
-from tappa.leaderboards.boards import (
-    CITY_KEY,
-    NEARBY_RADIUS_KM,
-    PERIOD,
-    Board,
-    build_board,
-)
+from tappa.core.statements import build_any_of
+from tappa.leaderboards.boards import CITY_KEY, NEARBY_RADIUS_KM, PERIOD, Board, build_board
 from tappa.leaderboards.models import ClubRanking
-from tappa.leaderboards.paging import (
-    decode_board_cursor,
-    keep_best_rows,
-    paginate_board,
-    rank_rows,
-)
+from tappa.leaderboards.paging import decode_board_cursor, keep_best_rows, paginate_board, rank_rows
 from tappa.leaderboards.schemas import (
     ClubLeaderboardResponse,
     LeaderboardQuery,

@@ -11,11 +11,7 @@ from sqlmodel import col, delete, func
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.core.statements import RAW_DML_OPTIONS
-from tappa.leaderboards.models import (
-    INDIA_AREA_KEY,
-    PlayerScoreCount,
-    PlayerScoreDelta,
-)
+from tappa.leaderboards.models import INDIA_AREA_KEY, PlayerScoreCount, PlayerScoreDelta
 
 BUCKET_COLUMN_NAMES = ("area_key", "period", "match_count", "win_share")
 

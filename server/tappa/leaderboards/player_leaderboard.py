@@ -2,15 +2,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.leaderboards.boards import Board, build_board
 from tappa.leaderboards.paging import decode_board_cursor, rank_rows
-from tappa.leaderboards.player_queries import (
-    select_page,
-    select_player_rank,
-)
-from tappa.leaderboards.schemas import (
-    LeaderboardQuery,
-    PlayerLeaderboardResponse,
-    RankedPlayer,
-)
+from tappa.leaderboards.player_queries import select_page, select_player_rank
+from tappa.leaderboards.schemas import LeaderboardQuery, PlayerLeaderboardResponse, RankedPlayer
 from tappa.users.models import User
 from tappa.users.service import get_home_locality
 from tappa.users.summaries import build_player_summary

@@ -10,13 +10,7 @@ from sqlmodel.sql.expression import Select
 from tappa.clubs.models import Club
 from tappa.core.errors import NotFoundError
 from tappa.core.statements import MATCH_ID
-from tappa.matches.models import (
-    Match,
-    MatchProposal,
-    MatchSubmission,
-    NoShowClaim,
-    ProposalStatus,
-)
+from tappa.matches.models import Match, MatchProposal, MatchSubmission, NoShowClaim, ProposalStatus
 from tappa.matches.results import ResultField, SubmittedResult
 from tappa.matches.statuses import DisputeReason, MatchStatus
 from tappa.matches.summaries import (

@@ -20,10 +20,7 @@ from tappa.core.pagination import (
 from tappa.notification_feed.answers import get_answer_statuses
 from tappa.notification_feed.schemas import AnswerStatus, NotificationResponse
 from tappa.notification_feed.terms import SubjectTerms, get_terms_by_ref_id
-from tappa.notification_feed.visibility import (
-    IS_VISIBLE_NOTIFICATION,
-    NOTIFICATIONS_WITH_NAMES,
-)
+from tappa.notification_feed.visibility import IS_VISIBLE_NOTIFICATION, NOTIFICATIONS_WITH_NAMES
 from tappa.notifications.models import IS_UNREAD, Notification
 from tappa.users.models import User
 from tappa.users.summaries import build_player_summary

@@ -3,24 +3,14 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    Select,
-    Uuid,
-    bindparam,
-)
+from sqlalchemy import ColumnElement, Select, Uuid, bindparam
 from sqlmodel import col, delete, func, insert, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_blocked_user_ids
 from tappa.core.columns import build_enum_type
 from tappa.core.errors import NotFoundError
-from tappa.core.statements import (
-    CLUB_ID,
-    NOW,
-    RAW_DML_OPTIONS,
-    USER_IDS,
-)
+from tappa.core.statements import CLUB_ID, NOW, RAW_DML_OPTIONS, USER_IDS
 from tappa.notifications.models import (
     IS_UNREAD,
     Notification,
