@@ -1,3 +1,4 @@
+import { i18n } from '../locales';
 import { formatDateTime } from './dates';
 import {
   isExpiringSoon,
@@ -8,6 +9,8 @@ import {
 
 const WEDNESDAY_MORNING = '2027-01-06T10:00:00+05:30';
 
+afterEach(() => i18n.changeLanguage('en'));
+
 describe('listWeekendStartTimes', () => {
   it('lists the coming weekend in IST', () => {
     expect(listWeekendStartTimes(WEDNESDAY_MORNING).map(formatDateTime)).toEqual([
@@ -16,6 +19,12 @@ describe('listWeekendStartTimes', () => {
       'Sun 10 Jan, 7:00 am',
       'Sun 10 Jan, 3:30 pm',
     ]);
+  });
+
+  it('returns ISO strings with the digits 0 to 9 in Hindi', async () => {
+    await i18n.changeLanguage('hi');
+
+    expect(listWeekendStartTimes(WEDNESDAY_MORNING)[0]).toBe('2027-01-09T01:30:00.000Z');
   });
 
   it('moves a start that would expire within 30 minutes to the next weekend', () => {

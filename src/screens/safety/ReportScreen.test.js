@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import {
   createErrorResponse,
   createNetworkError,
+  findButton,
+  getButton,
   mockRoute,
   renderScreen,
 } from '../../../dev/testing';
@@ -10,7 +12,7 @@ import { ReportScreen } from './ReportScreen';
 
 const target = { targetType: 'club', targetId: 'b1946ac9-2a5c-4c7e-9f0e-3d1f5a7c8e21' };
 
-const getSubmitButton = () => screen.getByRole('button', { name: 'Send report' });
+const getSubmitButton = () => getButton('Send report');
 
 function renderReport(options) {
   return renderScreen(ReportScreen, {
@@ -60,7 +62,7 @@ it('keeps the text after a failed request', async () => {
 
   await user.press(getSubmitButton());
 
-  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(await findButton('Retry')).toBeOnTheScreen();
   expect(screen.getByLabelText('Tell us more (optional)')).toHaveDisplayValue('Betting');
 });
 

@@ -5,13 +5,14 @@ import {
   createCurrentUser,
   createNetworkError,
   createPlayerSummary,
+  findButton,
   mockRoute,
   renderScreen,
 } from '../../../dev/testing';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
 const findField = () => screen.findByLabelText('Type DELETE to confirm');
-const findSubmitButton = () => screen.findByRole('button', { name: 'Delete my account' });
+const findSubmitButton = () => findButton('Delete my account');
 
 function renderDeletion({ ownershipChanges = [], ...options } = {}) {
   return renderScreen(DeleteAccountScreen, {
@@ -57,5 +58,5 @@ it('offers a retry after a failed deletion', async () => {
 
   await user.press(await findSubmitButton());
 
-  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(await findButton('Retry')).toBeOnTheScreen();
 });

@@ -5,14 +5,14 @@ import {
   createCurrentUser,
   createNetworkError,
   createPage,
+  findButton,
   getCurrentRoute,
+  pressButtons,
   renderScreen,
 } from '../../../dev/testing';
 import { Routes } from '../../navigation/routes';
 import { selectPreferences } from '../../store/preferencesSlice';
 import { SettingsScreen } from './SettingsScreen';
-
-const findButton = name => screen.findByRole('button', { name });
 
 it.each([
   [/Rohan Deshmukh/, Routes.PLAYER_PROFILE],
@@ -23,7 +23,7 @@ it.each([
 ])('navigates from %s to %s', async (label, expectedRouteName) => {
   const { user } = await renderScreen(SettingsScreen);
 
-  await user.press(await findButton(label));
+  await pressButtons(user, label);
 
   expect(getCurrentRoute().name).toBe(expectedRouteName);
 });
@@ -64,9 +64,9 @@ it('requests the location permission', async () => {
   const services = createFakeServices();
   services.location.setPermissionStatus('not_asked');
   const { user } = await renderScreen(SettingsScreen, { services });
-  await user.press(await findButton(/Location.*Not set up/));
+  await pressButtons(user, /Location.*Not set up/);
 
-  await user.press(await findButton('Allow location'));
+  await pressButtons(user, 'Allow location');
 
   expect(await services.location.getPermissionStatus()).toBe('granted');
 });
@@ -75,9 +75,9 @@ it('offers only the system settings when the location permission is blocked', as
   const services = createFakeServices();
   services.location.setPermissionStatus('blocked');
   const { user } = await renderScreen(SettingsScreen, { services });
-  await user.press(await findButton(/Location.*Not allowed/));
+  await pressButtons(user, /Location.*Not allowed/);
 
-  await user.press(await findButton('Open phone settings'));
+  await pressButtons(user, 'Open phone settings');
 
   expect(services.links.hasOpenedSettings()).toBe(true);
   expect(screen.queryByRole('button', { name: 'Allow location' })).not.toBeOnTheScreen();
@@ -85,7 +85,7 @@ it('offers only the system settings when the location permission is blocked', as
 
 it('disables notifications', async () => {
   const { user, store } = await renderScreen(SettingsScreen);
-  await user.press(await findButton(/Notifications.*On/));
+  await pressButtons(user, /Notifications.*On/);
 
   await user.press(await screen.findByRole('switch'));
 
@@ -96,7 +96,7 @@ it('requests the notification permission when notifications are enabled', async 
   const services = createFakeServices();
   services.localNotifications.setPermissionStatus('not_asked');
   const { user } = await renderScreen(SettingsScreen, { services });
-  await user.press(await findButton(/Notifications.*Off/));
+  await pressButtons(user, /Notifications.*Off/);
 
   await user.press(await screen.findByRole('switch'));
 
@@ -108,7 +108,7 @@ it.each([
   [/Language/, 'हिन्दी', { language: 'hi' }],
 ])('stores the choice of %s', async (label, optionLabel, expectedPreferences) => {
   const { user, store } = await renderScreen(SettingsScreen);
-  await user.press(await findButton(label));
+  await pressButtons(user, label);
 
   await user.press(await screen.findByRole('radio', { name: optionLabel }));
 
@@ -121,7 +121,7 @@ it('shares the account export as a JSON file', async () => {
     api: { 'GET /me/export': data },
   });
 
-  await user.press(await findButton(/Download my data/));
+  await pressButtons(user, /Download my data/);
 
   await waitFor(() =>
     expect(services.share.getShares()).toEqual([
@@ -135,7 +135,7 @@ it('reports a failed export', async () => {
     api: { 'GET /me/export': createNetworkError() },
   });
 
-  await user.press(await findButton(/Download my data/));
+  await pressButtons(user, /Download my data/);
 
   expect(await screen.findByText(/Couldn’t reach Tappa/)).toBeOnTheScreen();
 });

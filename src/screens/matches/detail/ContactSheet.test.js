@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCurrentUser, createPlayerSummary, pressButtons } from '../../../../dev/testing';
+import {
+  createCurrentUser,
+  createPlayerSummary,
+  findButton,
+  pressButtons,
+} from '../../../../dev/testing';
 import { createMatch, createOwnSide } from '../../../../dev/testing/matchFactories';
 import { mockMatchWrite, renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
 import { MatchDetailScreen } from '../MatchDetailScreen';
@@ -54,5 +59,5 @@ it('lets a suspended captain stop sharing', async () => {
 
   await pressButtons(user, 'Call captain');
 
-  expect(await screen.findByRole('button', { name: 'Stop sharing my number' })).toBeEnabled();
+  expect(await findButton('Stop sharing my number')).toBeEnabled();
 });
