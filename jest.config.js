@@ -20,6 +20,17 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'until-async',
 ];
 
+// A library's build only needs converting to CommonJS, which takes Babel minutes on a cold cache.
+const PREBUILT_MODULE_PATTERN = 'node_modules/.+(/(lib/module|dist)/.+\\.js|\\.mjs)$';
+const SWC_OPTIONS = {
+  sourceMaps: false,
+  jsc: {
+    target: 'es2022',
+    parser: { syntax: 'ecmascript', jsx: true },
+    transform: { react: { runtime: 'automatic' } },
+  },
+};
+
 function createProject(platform, testMatch) {
   return {
     displayName: platform,
@@ -28,10 +39,17 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
     resolver: 'react-native-reanimated/jest/resolver',
-    // Metro bundles this package from its source, so the tests run the same code.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
+    moduleNameMapper: {
+      // Metro bundles this package from its source, so the tests run the same code.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      // Gesture Handler imports from src, which would load a second copy of Reanimated.
+      '^react-native-reanimated/src/(.+)': 'react-native-reanimated/lib/module/$1',
+    },
+    transform: { [PREBUILT_MODULE_PATTERN]: ['@swc/jest', SWC_OPTIONS] },
+    transformIgnorePatterns: [
+      `node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+      '/lib/commonjs/.+\\.js$',
+    ],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
   };

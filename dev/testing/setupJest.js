@@ -24,14 +24,14 @@ performance.now = Date.now;
 // The first render in a file loads React Native's lazy modules, which exceeds the default 1 s.
 configure({ asyncUtilTimeout: 10_000 });
 
-// Screen transitions and Paper's fades set state from their own timers, which no test can wrap in
-// act(). React's warning stays on for every other component.
-const ANIMATED_COMPONENT_NAMES = ['StackView', 'BottomTabView', 'Animated(View)'];
+// Screen transitions, Paper's fades and FlatList's batches set state from their own timers, which
+// no test can wrap in act(). React's warning stays on for every other component.
+const LIBRARY_COMPONENT_NAMES = ['StackView', 'BottomTabView', 'Animated(View)', 'VirtualizedList'];
 const logError = console.error;
 
 console.error = (format, ...args) => {
   const isActWarning = String(format).includes('not wrapped in act');
-  if (!(isActWarning && ANIMATED_COMPONENT_NAMES.includes(args[0]))) {
+  if (!(isActWarning && LIBRARY_COMPONENT_NAMES.includes(args[0]))) {
     logError(format, ...args);
   }
 };
