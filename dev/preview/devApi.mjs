@@ -1,3 +1,5 @@
+const NO_CONTENT_STATUS = 204;
+
 export async function fetchJson(url, { method, token, body } = {}) {
   const response = await fetch(url, {
     method,
@@ -10,7 +12,7 @@ export async function fetchJson(url, { method, token, body } = {}) {
   if (!response.ok) {
     throw new Error(`${url} answered ${response.status}: ${await response.text()}`);
   }
-  return response.json();
+  return response.status === NO_CONTENT_STATUS ? null : response.json();
 }
 
 export async function listTestLogins(origin) {

@@ -1,7 +1,14 @@
 import { LocationStatus, PermissionStatus } from '../../src/services/statuses';
 
 const STORAGE_KEY = 'preview.deviceSettings';
-const DEFAULT_SETTINGS = { isOnline: true, location: 'kothrud' };
+const DEFAULT_SETTINGS = {
+  isOnline: true,
+  isMapAvailable: true,
+  language: 'en',
+  // A key of LOCATION_PRESETS, or { lat, lng }.
+  location: 'kothrud',
+  notificationPermission: PermissionStatus.GRANTED,
+};
 
 export const LOCATION_PRESETS = {
   kothrud: { label: 'Kothrud, Pune', position: { lat: 18.5074, lng: 73.8077 } },
@@ -14,7 +21,6 @@ export const LOCATION_PRESETS = {
   no_fix: { label: 'No position fix', failure: LocationStatus.NO_FIX },
 };
 
-/** @returns {{ isOnline: boolean, location: keyof LOCATION_PRESETS | { lat: number, lng: number } }} */
 export function loadDeviceSettings() {
   return { ...DEFAULT_SETTINGS, ...JSON.parse(window.localStorage.getItem(STORAGE_KEY)) };
 }
@@ -23,7 +29,7 @@ export function saveDeviceSettings(changes) {
   window.localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...loadDeviceSettings(), ...changes }));
 }
 
-export function applyDeviceSettings(services, { isOnline, location }) {
+export function applyDeviceSettings(services, { isOnline, location, notificationPermission }) {
   const {
     position = LOCATION_PRESETS.kothrud.position,
     permissionStatus = PermissionStatus.GRANTED,
@@ -31,6 +37,7 @@ export function applyDeviceSettings(services, { isOnline, location }) {
   } = LOCATION_PRESETS[location] ?? { position: location };
 
   services.connectivity.setOnline(isOnline);
+  services.localNotifications.setPermissionStatus(notificationPermission);
   services.location.setPermissionStatus(permissionStatus);
   if (failure) {
     services.location.setFailure(failure);

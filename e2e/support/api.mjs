@@ -8,7 +8,7 @@ const CHALLENGE_LEAD_TIME_MS = 3 * 24 * 60 * 60 * 1000;
 
 let nextPhoneNumber = 9_000_050_000;
 
-function sendRequest(route, options) {
+export function sendRequest(route, options) {
   const [method, path] = route.split(' ');
   return fetchJson(`${API_ORIGIN}${path}`, { method, ...options });
 }
@@ -17,7 +17,7 @@ export function resetServer() {
   return sendRequest('POST /dev/reset', { body: { now: TEST_START_TIME } });
 }
 
-async function advanceServerClock(durationMs) {
+export async function advanceServerClock(durationMs) {
   const body = { seconds: durationMs / 1000 };
   const { now } = await sendRequest('POST /dev/clock/advance', { body });
   return Date.parse(now);

@@ -10,6 +10,7 @@ from pydantic import AwareDatetime
 from dev.clock import AdjustableClock
 from dev.database import create_scratch_database, delete_user_data
 from dev.places import load_district_places
+from dev.seed.loading import load_seed_if_empty
 from dev.server import PUBLIC_URL, create_dev_app, serve_app
 from dev.settings import build_development_settings
 from tappa.api.dependencies import Context
@@ -18,7 +19,7 @@ from tappa.core.database import Database
 from tappa.core.schemas import Schema
 from tappa.moderation.roles import set_moderator_role
 
-DISTRICTS = ["Pune"]
+DISTRICTS = ["Barabanki", "Pune"]
 
 
 class ResetRequest(Schema):
@@ -36,6 +37,10 @@ def create_e2e_router(clock: AdjustableClock) -> APIRouter:
     async def reset_server(body: ResetRequest, context: Context) -> None:
         await delete_user_data(context.database)
         clock.set_time(body.now)
+
+    @router.post("/seed")
+    async def load_seed(context: Context) -> None:
+        await load_seed_if_empty(context.database, clock.get_time())
 
     @router.post("/moderators")
     async def grant_moderator_role(body: ModeratorRequest, context: Context) -> None:

@@ -1,0 +1,143 @@
+import {
+  abortRequests,
+  fillField,
+  fillSearch,
+  selectRadio,
+  selectTab,
+  tapButton,
+} from '../steps.mjs';
+import {
+  createNotFoundState,
+  defineScreen,
+  OFFLINE_STATE,
+  QUERY_STATES,
+  SUSPENDED_STATE,
+} from './defineScreen.mjs';
+import { selectChallenge } from './params.mjs';
+
+const submitChallenge = tapButton('Post challenge');
+const openOpponentPicker = [selectRadio('One club'), tapButton('Opponent')];
+
+const postChallenge = defineScreen(
+  'post-challenge',
+  { login: 'captain', route: 'PostChallenge' },
+  {
+    'usual-terms': { expectedText: 'Change', isPrimary: true },
+    empty: { login: 'newCaptain', expectedText: 'Choose a venue' },
+    invalid: {
+      steps: [fillField('Overs', '60'), submitChallenge],
+      expectedText: 'Overs must be 5–50.',
+    },
+    directed: {
+      getParams: ({ clubs }) => ({ toClub: clubs.kothrud }),
+      expectedText: 'Kothrud Kings',
+    },
+    'opponent-picker': {
+      steps: openOpponentPicker,
+      expectedText: /^Kothrud Kings/,
+      isPrimary: true,
+    },
+    'no-opponent': {
+      steps: [...openOpponentPicker, fillSearch('zzz')],
+      expectedText: 'No clubs found',
+    },
+    'save-failed': { steps: [abortRequests(), submitChallenge], expectedText: 'Retry' },
+    'not-captain': { login: 'member', expectedText: 'Challenges are for captains' },
+    suspended: SUSPENDED_STATE,
+    offline: OFFLINE_STATE,
+    loading: QUERY_STATES.loading,
+  },
+);
+
+const challengeDetail = defineScreen(
+  'challenge',
+  { login: 'captain', route: 'ChallengeDetail', getParams: selectChallenge('nearby') },
+  {
+    open: { expectedText: 'Accept' },
+    'not-captain': { login: 'member', expectedText: /^Only captains/ },
+    posted: { getParams: selectChallenge('posted'), expectedText: 'Clubs nearby can see this' },
+    sent: {
+      login: 'homeCaptain',
+      getParams: selectChallenge('sent'),
+      expectedText: /^Waiting for/,
+      isPrimary: true,
+    },
+    received: {
+      login: 'opponent',
+      getParams: selectChallenge('received'),
+      expectedText: 'Your turn',
+    },
+    'counter-received': {
+      getParams: selectChallenge('counterReceived'),
+      expectedText: 'Changed',
+      isPrimary: true,
+    },
+    accepted: { getParams: selectChallenge('accepted'), expectedText: 'Challenge accepted' },
+    countered: { getParams: selectChallenge('countered'), expectedText: 'Replaced by a counter' },
+    declined: { getParams: selectChallenge('declined'), expectedText: 'Declined' },
+    cancelled: {
+      login: 'homeCaptain',
+      getParams: selectChallenge('cancelled'),
+      expectedText: 'Offer withdrawn',
+    },
+    expired: {
+      login: 'homeCaptain',
+      getParams: selectChallenge('expired'),
+      expectedText: 'Not accepted in time',
+    },
+    hidden: {
+      login: 'hiddenCaptain',
+      getParams: selectChallenge('hidden'),
+      expectedText: 'Hidden from other clubs',
+    },
+    'accept-dialog': {
+      steps: [tapButton('Accept')],
+      expectedText: 'Accept challenge',
+      isPrimary: true,
+    },
+    'decline-dialog': { steps: [tapButton('Decline')], expectedText: 'Decline this offer?' },
+    'cancel-dialog': {
+      getParams: selectChallenge('posted'),
+      steps: [tapButton('Cancel challenge')],
+      expectedText: 'Cancel this challenge?',
+    },
+    suspended: SUSPENDED_STATE,
+    offline: OFFLINE_STATE,
+    'not-found': createNotFoundState('challengeId'),
+    ...QUERY_STATES,
+  },
+);
+
+const selectCounterParams = ({ challengeIds, clubs }) => ({
+  challengeId: challengeIds.nearby,
+  clubId: clubs.riverside.id,
+});
+
+const counter = defineScreen(
+  'counter',
+  { login: 'captain', route: 'CounterChallenge', getParams: selectCounterParams },
+  {
+    content: { expectedText: /^Your offer to/, isPrimary: true },
+    unchanged: { steps: [tapButton('Send counter')], expectedText: /to send a counter/ },
+    ...QUERY_STATES,
+  },
+);
+
+const userChallenges = defineScreen(
+  'user-challenges',
+  { login: 'captain', route: 'UserChallenges' },
+  {
+    open: { expectedText: 'Your turn', isPrimary: true },
+    past: { steps: [selectTab('Past')], expectedText: 'Accepted' },
+    empty: { login: 'newCaptain', expectedText: 'No open challenges' },
+    'empty-past': {
+      login: 'newCaptain',
+      steps: [selectTab('Past')],
+      expectedText: 'No past challenges',
+    },
+    offline: OFFLINE_STATE,
+    ...QUERY_STATES,
+  },
+);
+
+export const challengeStates = [postChallenge, challengeDetail, counter, userChallenges];

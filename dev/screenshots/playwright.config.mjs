@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+
+import e2eConfig from '../../e2e/playwright.config.mjs';
+
+export default defineConfig({
+  ...e2eConfig,
+  outputDir: '../../test-results',
+  globalSetup: './sampleData/globalSetup.mjs',
+  // No state changes data that another state shows.
+  fullyParallel: true,
+  workers: '50%',
+  use: {
+    ...e2eConfig.use,
+    // Phones do not hint fonts, and hinting changes the width of text.
+    launchOptions: { ...e2eConfig.use.launchOptions, args: ['--font-render-hinting=none'] },
+  },
+  webServer: e2eConfig.webServer.map(server => ({ ...server, cwd: '../..' })),
+});

@@ -1,0 +1,40 @@
+import { expect } from '@playwright/test';
+
+import { createCompletedMatch, postChallenge, scheduleMatch } from './support/api.mjs';
+import { test } from './support/fixtures.mjs';
+import { collectPageErrors, listScreenDefects } from './support/screenChecks.mjs';
+import { navigateTo } from '../dev/preview/playwright.mjs';
+
+const SMALL_PHONE = { width: 360, height: 640 };
+
+function listMainScreens({ opponent, challenge, match }) {
+  return [
+    { route: 'Home', expectedText: 'Next match' },
+    { route: 'Discover', expectedText: 'Baner Blasters' },
+    { route: 'Leaderboards', expectedText: '1st' },
+    { route: 'Notifications', expectedText: 'Today' },
+    { route: 'ClubDetail', params: { clubId: opponent.club.id }, expectedText: 'Recent matches' },
+    { route: 'PlayerProfile', params: { playerId: opponent.user.id }, expectedText: 'Bats' },
+    { route: 'ChallengeDetail', params: { challengeId: challenge.id }, expectedText: 'Accept' },
+    { route: 'MatchDetail', params: { matchId: match.id }, expectedText: 'Your squad' },
+    { route: 'PostChallenge', expectedText: 'Entry fee' },
+    { route: 'Settings', expectedText: 'Sign out' },
+  ];
+}
+
+test('the main screens pass the screen checks', async ({ openApp, captain, opponent }) => {
+  await createCompletedMatch(captain, opponent);
+  const match = await scheduleMatch(captain, opponent);
+  const challenge = await postChallenge(opponent);
+  const app = await openApp(captain);
+  await app.page.setViewportSize(SMALL_PHONE);
+  const errors = collectPageErrors(app.page);
+
+  for (const { route, params, expectedText } of listMainScreens({ opponent, challenge, match })) {
+    await navigateTo(app.page, route, params);
+    await app.getText(expectedText).first().waitFor();
+    await expect.poll(() => listScreenDefects(app.page), route).toEqual([]);
+  }
+
+  expect(errors).toEqual([]);
+});
