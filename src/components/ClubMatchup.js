@@ -66,7 +66,7 @@ function ClubSide({ club, logoSize, onPress }) {
   return (
     <Container onPress={onPress && (() => onPress(club))} style={styles.side}>
       <ClubLogo club={club} size={logoSize} />
-      <ThemedText variant={nameVariant} weight="bold" align="center">
+      <ThemedText variant={nameVariant} weight="bold" align="center" style={styles.name}>
         {club.name}
       </ThemedText>
     </Container>
@@ -93,7 +93,8 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     matchup: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
     side: { flex: 1, alignItems: 'center', gap: spacing.xs },
-    center: { minWidth: '26%', maxWidth: '40%', alignItems: 'center', justifyContent: 'center' },
+    name: { maxWidth: '100%' },
+    center: { minWidth: '14%', maxWidth: '40%', alignItems: 'center', justifyContent: 'center' },
     badge: { marginTop: spacing.sm, marginBottom: spacing.iconGap },
     openSlot: {
       aspectRatio: 1,

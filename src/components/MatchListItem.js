@@ -8,6 +8,7 @@ import { joinDetails } from '../utils/formatters';
 import { formatScoreline, getMatchOutcome, getMatchSides } from '../utils/matches';
 import { ClubLogo } from './ClubLogo';
 import { DateTile } from './DateTile';
+import { OutcomeMark } from './RecentForm';
 import { ListItem } from './ui';
 
 function formatMatchSummary(t, match, clubId) {
@@ -21,19 +22,14 @@ function formatMatchSummary(t, match, clubId) {
 }
 
 /**
- * A row that opens `match`, described from the side of `clubId`. Remaining props go to `ListItem`.
+ * A row that opens `match`, described from the side of `clubId`.
  *
  * @param {object} props
  * @param {'date' | 'logo'} [props.variant] Leads with the date or with the opponent's logo.
  * @param {boolean} [props.isClubNamed] Adds "for <club>", in lists that span several clubs.
+ * @param {React.ReactNode} [props.badge] Replaces the chevron of a match without a result.
  */
-export function MatchListItem({
-  match,
-  clubId,
-  variant = 'date',
-  isClubNamed = false,
-  ...itemProps
-}) {
+export function MatchListItem({ match, clubId, variant = 'date', isClubNamed = false, badge }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { club, opponent } = getMatchSides(match, clubId);
@@ -55,8 +51,9 @@ export function MatchListItem({
         variant === 'logo' && formatShortDate(match.startAt),
         isClubNamed && t('cricket.forClub', { club: club.name }),
       )}
+      trailing={match.result ? <OutcomeMark outcome={outcome} /> : badge}
+      hasChevron={!badge}
       onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId: match.id })}
-      {...itemProps}
     />
   );
 }

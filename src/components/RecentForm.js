@@ -31,15 +31,16 @@ export function RecentForm({ outcomes }) {
   );
 }
 
-function OutcomeMark({ outcome }) {
+/** The initial of `outcome` in a circle. The text or label beside it must name the outcome. */
+export function OutcomeMark({ outcome }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { background, foreground } = OUTCOME_TONES[outcome];
 
   return (
-    <View style={[styles.mark, { backgroundColor: colors[background] }]}>
-      <ThemedText variant="tabLabel" weight="extraBold" color={foreground}>
+    <View aria-hidden style={[styles.mark, { backgroundColor: colors[background] }]}>
+      <ThemedText variant="tabLabel" weight="extraBold" color={foreground} allowFontScaling={false}>
         {t(`cricket.outcomeInitials.${outcome}`)}
       </ThemedText>
     </View>

@@ -8,15 +8,14 @@ import { useCaptainedClubs } from '../hooks/useCaptainedClubs';
 import { useWriteRestriction } from '../hooks/useWriteRestriction';
 import { Routes } from './routes';
 
-function disableAction(action, reason) {
-  return { ...action, description: reason, disabled: true };
+function disableAction(action, description = action.description) {
+  return { ...action, description, disabled: true };
 }
 
 /** Lists the actions that the user can take first, and says why any other is disabled. */
 function useCreateActions({ isCaptain, onInvitePlayers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const restriction = useWriteRestriction();
 
   const captainActions = [
     {
@@ -46,20 +45,20 @@ function useCreateActions({ isCaptain, onInvitePlayers }) {
       onPress: () => navigation.navigate(Routes.JOIN_CLUB),
     },
   ];
-  const actions = isCaptain
+
+  return isCaptain
     ? [...captainActions, ...playerActions]
     : [
         ...playerActions,
         ...captainActions.map(action => disableAction(action, t('createActions.captainsOnly'))),
       ];
-
-  return restriction ? actions.map(action => disableAction(action, restriction)) : actions;
 }
 
 export function CreateActionsSheet({ isVisible, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const captainedClubs = useCaptainedClubs();
+  const restriction = useWriteRestriction();
   const [isChoosingClub, setIsChoosingClub] = useState(false);
 
   function openInvitePlayers(club) {
@@ -85,7 +84,8 @@ export function CreateActionsSheet({ isVisible, onClose }) {
       <ActionMenuSheet
         isVisible={isVisible}
         title={t('createActions.title')}
-        actions={actions}
+        notice={restriction}
+        actions={restriction ? actions.map(action => disableAction(action)) : actions}
         onClose={onClose}
       />
       <Sheet

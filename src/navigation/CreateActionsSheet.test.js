@@ -44,9 +44,8 @@ it('disables Post challenge for a user who captains no club', async () => {
 it('disables Post challenge offline', async () => {
   await renderSheet({ clubs: [ownedClub], isOffline: true });
 
-  expect(screen.getByRole('button', { name: 'Post challenge', disabled: true })).toHaveTextContent(
-    /Connect to post/,
-  );
+  expect(screen.getByRole('button', { name: 'Post challenge' })).toBeDisabled();
+  expect(screen.getByText('Connect to post')).toBeOnTheScreen();
 });
 
 it('opens Invite players for the only captained club', async () => {

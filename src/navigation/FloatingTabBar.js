@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { BallShape, ScalingPressable, TAB_BAR_HEIGHT, useTabBarOffset } from '../components/ui';
 import { useStyles, useTheme } from '../theme';
+import { TabBarFade } from './TabBarFade';
 import { TabBarItem } from './TabBarItem';
 
 const BALL_SIZE = 52;
@@ -37,13 +38,16 @@ export function FloatingTabBar({ state, descriptors, navigation, onCreatePress }
   const middleIndex = tabs.length / 2;
 
   return (
-    <View style={[styles.container, isCompact && styles.compact, { bottom }]}>
-      <View role="tablist" style={styles.bar}>
-        <View style={styles.half}>{tabs.slice(0, middleIndex)}</View>
-        <View style={styles.half}>{tabs.slice(middleIndex)}</View>
+    <>
+      <TabBarFade />
+      <View style={[styles.container, isCompact && styles.compact, { bottom }]}>
+        <View role="tablist" style={styles.bar}>
+          <View style={styles.half}>{tabs.slice(0, middleIndex)}</View>
+          <View style={styles.half}>{tabs.slice(middleIndex)}</View>
+        </View>
+        <CreateButton onPress={onCreatePress} />
       </View>
-      <CreateButton onPress={onCreatePress} />
-    </View>
+    </>
   );
 }
 

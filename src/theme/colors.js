@@ -10,7 +10,6 @@ const fixedColors = {
   inverseOnSurface: '#FFFFFF',
   inverseError: '#FCA5A5',
   onClub: '#FFFFFF',
-  switchThumb: '#FFFFFF',
   shadow: '#000000',
   gold: '#D9A514',
   silver: '#8B95A3',

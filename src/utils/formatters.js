@@ -23,6 +23,11 @@ export function formatDistance(distanceKm) {
   return i18n.t('formats.distance', { distance });
 }
 
+/** "Baner" from the label "Baner, Pune". */
+export function formatLocalityName(localityLabel) {
+  return localityLabel.split(', ')[0];
+}
+
 /** "164/6" */
 export function formatScore(runs, wickets) {
   return `${runs}/${wickets}`;

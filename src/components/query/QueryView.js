@@ -1,4 +1,5 @@
-import { DetailPlaceholder } from '../ui';
+import { DetailPlaceholder, HeroPlaceholder } from '../ui';
+import { LoadingView } from './LoadingView';
 import { hasQueryContent, QueryFallback } from './QueryFallback';
 
 /**
@@ -9,17 +10,27 @@ import { hasQueryContent, QueryFallback } from './QueryFallback';
  * @param {React.ReactNode} [props.fallbackHeader] Shown above every state but content, for a
  *   screen whose own header needs the data.
  * @param {React.ReactNode} [props.placeholder] Shaped like the content.
+ * @param {boolean} [props.hasHero] The content is a `HeroLayout`, so it loads on green.
  * @param {string} [props.notFoundTitle]
  */
 export function QueryView({
   query,
   fallbackHeader,
   placeholder = <DetailPlaceholder />,
+  hasHero = false,
   notFoundTitle,
   children,
 }) {
   if (hasQueryContent(query)) {
     return children(query.currentData);
+  }
+
+  if (hasHero && !query.isError) {
+    return (
+      <LoadingView>
+        <HeroPlaceholder header={fallbackHeader} />
+      </LoadingView>
+    );
   }
 
   return (

@@ -1,3 +1,4 @@
+import { Banner } from './Banner';
 import { IconTile } from './IconTile';
 import { ListItem } from './ListItem';
 import { Sheet } from './Sheet';
@@ -11,9 +12,9 @@ function getActionTone({ disabled, isDestructive }) {
 
 /**
  * A menu of `actions`, each `{ label, icon, onPress, description?, isDestructive?, disabled? }`.
- * A press calls `onClose` first, then the action.
+ * A press calls `onClose` first, then the action. `notice` is a message about all of them.
  */
-export function ActionMenuSheet({ isVisible, title, actions, onClose }) {
+export function ActionMenuSheet({ isVisible, title, notice, actions, onClose }) {
   function runAction(action) {
     onClose();
     action.onPress();
@@ -21,6 +22,7 @@ export function ActionMenuSheet({ isVisible, title, actions, onClose }) {
 
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+      {notice && <Banner tone="warning" message={notice} />}
       {actions.map(action => (
         <ListItem
           key={action.label}

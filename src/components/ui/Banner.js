@@ -29,21 +29,23 @@ export function Banner({
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size="lg" color={foreground} />
-      <View
-        accessible
-        role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.content}
-      >
-        <BannerText title={title} message={message} color={foreground} />
+      <View style={styles.body}>
+        <View
+          accessible
+          role={tone === 'error' ? 'alert' : undefined}
+          aria-live="polite"
+          style={styles.content}
+        >
+          <BannerText title={title} message={message} color={foreground} />
+        </View>
+        {actionLabel && (
+          <ScalingPressable onPress={onAction} style={styles.action}>
+            <ThemedText variant="label" color={foreground} style={styles.underlined}>
+              {actionLabel}
+            </ThemedText>
+          </ScalingPressable>
+        )}
       </View>
-      {actionLabel && (
-        <ScalingPressable onPress={onAction} style={styles.action}>
-          <ThemedText variant="label" color={foreground} style={!title && styles.underlined}>
-            {actionLabel}
-          </ThemedText>
-        </ScalingPressable>
-      )}
     </View>
   );
 }
@@ -78,13 +80,23 @@ const createStyles = ({ radii, sizes, spacing }) =>
       paddingHorizontal: spacing.md,
       borderRadius: radii.field,
     },
-    content: { flex: 1, paddingVertical: spacing.md },
+    body: {
+      flex: 1,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: spacing.sm,
+      paddingVertical: spacing.md,
+    },
+    // An action that needs more than the remaining width wraps below the text.
+    content: { flexGrow: 1, flexBasis: '68%' },
     action: {
       minWidth: sizes.touchTarget,
       minHeight: sizes.touchTarget,
-      maxWidth: '35%',
-      alignItems: 'flex-end',
+      maxWidth: '100%',
+      alignItems: 'center',
       justifyContent: 'center',
+      marginVertical: -spacing.md,
     },
     underlined: { textDecorationLine: 'underline' },
   });

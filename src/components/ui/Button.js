@@ -45,7 +45,9 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const { background, foreground } = getButtonColors(variant, disabled && !isBusy);
+  const isDimmed = disabled && !isBusy;
+  const hasBorder = variant === 'outline' || (isDimmed && variant !== 'text');
+  const { background, foreground } = getButtonColors(variant, isDimmed);
   const fillStyle = { backgroundColor: colors[background] };
 
   return (
@@ -56,7 +58,9 @@ export function Button({
       style={[styles.target, style]}
       {...pressableProps}
     >
-      <View style={[styles.pill, styles[size], styles[variant], fillStyle]}>
+      <View
+        style={[styles.pill, styles[size], styles[variant], hasBorder && styles.border, fillStyle]}
+      >
         {isBusy && <Spinner color={foreground} />}
         {icon && !isBusy && <Icon name={icon} color={foreground} />}
         <ThemedText
@@ -86,7 +90,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     },
     large: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
     small: { minHeight: sizes.smallButton, paddingHorizontal: spacing.cardPadding },
-    outline: { borderWidth: sizes.border, borderColor: colors.outline },
+    border: { borderWidth: sizes.border, borderColor: colors.outline },
     text: { paddingHorizontal: 0 },
     label: { flexShrink: 1 },
   });

@@ -3,6 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../theme';
 import { Illustration } from './illustrations/Illustration';
 import { ThemedText } from './ThemedText';
+import { useIsShortWindow } from './useIsShortWindow';
+
+// Keeps the buttons above the tab bar on a short screen.
+const COMPACT_ILLUSTRATION_SCALE = 0.72;
 
 /**
  * Explains why there is no content. `children` are the buttons for the next step.
@@ -12,11 +16,17 @@ import { ThemedText } from './ThemedText';
  */
 export function EmptyView({ illustration = 'stumps', title, message, children }) {
   const styles = useStyles(createStyles);
+  const isCompact = useIsShortWindow();
 
   return (
-    <View style={styles.container}>
-      <Illustration name={illustration} />
-      <ThemedText role="heading" variant="title" align="center" style={styles.title}>
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <Illustration name={illustration} scale={isCompact ? COMPACT_ILLUSTRATION_SCALE : 1} />
+      <ThemedText
+        role="heading"
+        variant="title"
+        align="center"
+        style={[styles.title, isCompact && styles.compactTitle]}
+      >
         {title}
       </ThemedText>
       {message && (
@@ -37,6 +47,8 @@ const createStyles = ({ spacing }) =>
       justifyContent: 'center',
       padding: spacing.xxxl,
     },
+    compactContainer: { paddingVertical: spacing.md, paddingHorizontal: spacing.xxl },
     title: { marginTop: spacing.xxxl, marginBottom: spacing.iconGap },
+    compactTitle: { marginTop: spacing.lg },
     actions: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.xxl },
   });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../theme';
+import { BadgeRow } from './StatusBadge';
 import { ThemedText } from './ThemedText';
 
 /** The `avatar` and `name` at the top of a `HeroLayout`. `children` are its status badges. */
@@ -17,7 +18,7 @@ export function HeroIdentity({ avatar, name, subtitle, children }) {
         <ThemedText variant="subtitle" color="onSurfaceMuted">
           {subtitle}
         </ThemedText>
-        <View style={styles.badges}>{children}</View>
+        <BadgeRow style={styles.badges}>{children}</BadgeRow>
       </View>
     </View>
   );
@@ -27,5 +28,5 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     text: { flex: 1 },
-    badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.iconGap },
+    badges: { marginTop: spacing.iconGap },
   });

@@ -6,13 +6,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { HeroThemeProvider, useStyles, useTheme } from '../../theme';
+import { useStyles, useTheme } from '../../theme';
 import { ActionBar } from './ActionBar';
 import { HeroSurface } from './HeroSurface';
 import { LightStatusBar } from './LightStatusBar';
+import { PinnedHeader } from './PinnedHeader';
 import { Screen } from './Screen';
 
-const HEADER_FADE_DISTANCE = 16;
 const OVERSCROLL_HEIGHT = 1000;
 
 /**
@@ -51,22 +51,6 @@ export function HeroLayout({ header, hero, footer, isRefreshing = false, onRefre
   );
 }
 
-function PinnedHeader({ scrollOffset, children }) {
-  const styles = useStyles(createStyles);
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(Math.max(scrollOffset.get() / HEADER_FADE_DISTANCE, 0), 1),
-  }));
-
-  return (
-    <View style={styles.header}>
-      <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
-        <HeroSurface style={StyleSheet.absoluteFill} />
-      </Animated.View>
-      <HeroThemeProvider>{children}</HeroThemeProvider>
-    </View>
-  );
-}
-
 // Keeps green behind the white header while iOS pulls the content below its top edge.
 function OverscrollFill({ scrollOffset }) {
   const styles = useStyles(createStyles);
@@ -79,7 +63,6 @@ function OverscrollFill({ scrollOffset }) {
 
 const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
-    header: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
     overscrollFill: {
       position: 'absolute',
       top: -OVERSCROLL_HEIGHT,

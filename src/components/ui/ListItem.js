@@ -34,7 +34,13 @@ export function ListItem({
     <View style={[styles.row, style]}>
       <Content onPress={onPress} style={styles.content} {...pressableProps}>
         {leading}
-        <ItemLabel title={title} subtitle={subtitle} icon={icon} isDestructive={isDestructive} />
+        <ItemLabel
+          title={title}
+          subtitle={subtitle}
+          icon={icon}
+          isDestructive={isDestructive}
+          isDisabled={pressableProps.disabled}
+        />
         {Boolean(value) && (
           <ThemedText variant="subtitle" color="onSurfaceMuted" align="right" style={styles.value}>
             {value}
@@ -48,8 +54,9 @@ export function ListItem({
   );
 }
 
-function ItemLabel({ title, subtitle, icon, isDestructive }) {
+function ItemLabel({ title, subtitle, icon, isDestructive, isDisabled }) {
   const styles = useStyles(createStyles);
+  const enabledColor = isDestructive ? 'error' : 'onSurface';
 
   return (
     <>
@@ -57,7 +64,7 @@ function ItemLabel({ title, subtitle, icon, isDestructive }) {
       <View style={styles.text}>
         <ThemedText
           variant="rowTitle"
-          color={isDestructive ? 'error' : 'onSurface'}
+          color={isDisabled ? 'onSurfaceMuted' : enabledColor}
           numberOfLines={2}
         >
           {title}

@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { avatarSizes, useStyles } from '../../theme';
 import { Card } from './Card';
+import { HeroLayout } from './HeroLayout';
 import { Placeholder, PlaceholderBlock } from './Placeholder';
 
-const DEFAULT_ITEM_COUNT = 6;
+const DEFAULT_ITEM_COUNTS = { row: 10, card: 5 };
 
 /** @param {{ variant?: 'row' | 'card', count?: number }} props */
-export function ListPlaceholder({ variant = 'row', count = DEFAULT_ITEM_COUNT }) {
+export function ListPlaceholder({ variant = 'row', count = DEFAULT_ITEM_COUNTS[variant] }) {
   const styles = useStyles(createStyles);
   const Item = variant === 'card' ? CardShape : RowShape;
 
@@ -27,21 +28,46 @@ export function DetailPlaceholder() {
   return (
     <Placeholder style={styles.list}>
       <PlaceholderBlock height={168} radius="heroCard" />
+      <DetailShapes />
+    </Placeholder>
+  );
+}
+
+/** The shape of a `HeroLayout`, already on green. */
+export function HeroPlaceholder({ header }) {
+  const styles = useStyles(createStyles);
+  const hero = (
+    <Placeholder style={styles.card}>
+      <RowShape avatarSize={avatarSizes.hero} />
+      <PlaceholderBlock height={60} radius="card" />
+    </Placeholder>
+  );
+
+  return (
+    <HeroLayout header={header} hero={hero}>
+      <DetailShapes />
+    </HeroLayout>
+  );
+}
+
+function DetailShapes() {
+  return (
+    <>
       <CardShape />
       <PlaceholderBlock width="40%" height={20} />
       <RowShape />
       <RowShape />
       <RowShape />
-    </Placeholder>
+    </>
   );
 }
 
-function RowShape() {
+function RowShape({ avatarSize = avatarSizes.lg }) {
   const styles = useStyles(createStyles);
 
   return (
     <View style={styles.row}>
-      <PlaceholderBlock width={avatarSizes.lg} height={avatarSizes.lg} radius="card" />
+      <PlaceholderBlock width={avatarSize} height={avatarSize} radius="card" />
       <View style={styles.lines}>
         <PlaceholderBlock width="55%" height={14} />
         <PlaceholderBlock width="75%" height={11} />

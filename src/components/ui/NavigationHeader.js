@@ -7,6 +7,7 @@ import { useStyles } from '../../theme';
 import { IconButton } from './IconButton';
 import { ThemedText } from './ThemedText';
 
+const MIN_TITLE_SCALE = 0.7;
 const LEADING_ICONS = { back: 'arrow-left', close: 'close' };
 
 /**
@@ -30,7 +31,13 @@ export function NavigationHeader({ title, variant = 'back', actions, trailing })
       />
       <View style={styles.title}>
         {title && (
-          <ThemedText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          <ThemedText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={MIN_TITLE_SCALE}
+          >
             {title}
           </ThemedText>
         )}

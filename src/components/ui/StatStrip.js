@@ -23,14 +23,17 @@ export function StatStrip({ stats }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     strip: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
+      gap: spacing.sm,
+      paddingHorizontal: spacing.sm,
       paddingTop: spacing.sm,
       paddingBottom: spacing.md,
       borderRadius: radii.card,
       backgroundColor: colors.surfaceVariant,
     },
-    stat: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xxs },
+    stat: { flexGrow: 1, minWidth: sizes.touchTarget, alignItems: 'center' },
   });

@@ -20,6 +20,12 @@ export function StatusBadge({ label, icon, tone = 'primary', style, ...viewProps
   );
 }
 
+export function BadgeRow({ style, children }) {
+  const styles = useStyles(createStyles);
+
+  return <View style={[styles.row, style]}>{children}</View>;
+}
+
 const createStyles = ({ radii, sizes, spacing }) =>
   StyleSheet.create({
     badge: {
@@ -31,5 +37,6 @@ const createStyles = ({ radii, sizes, spacing }) =>
       paddingHorizontal: spacing.sm + sizes.border,
       borderRadius: radii.full,
     },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
     label: { flexShrink: 1 },
   });

@@ -1,14 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
-import { useStyles, useTheme } from '../../theme';
+import { useStyles } from '../../theme';
 import { ListCard } from './ListCard';
 import { ListItem } from './ListItem';
+import { SwitchIndicator } from './SwitchIndicator';
 import { useSelectionHandler } from './useSelectionHandler';
 
 /** A card whose whole surface toggles `value`. */
 export function SwitchField({ label, description, value, onChange }) {
-  const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const handleChange = useSelectionHandler(onChange);
 
@@ -22,17 +21,7 @@ export function SwitchField({ label, description, value, onChange }) {
         subtitle={description}
 
         onPress={() => handleChange(!value)}
-        trailing={
-          <View aria-hidden style={styles.indicator}>
-            <Switch
-              value={value}
-
-              color={colors.switchThumb}
-              thumbColor={colors.switchThumb}
-              trackColor={{ true: colors.primary, false: colors.onSurfaceMuted }}
-            />
-          </View>
-        }
+        trailing={<SwitchIndicator isOn={value} />}
       />
     </ListCard>
   );
@@ -41,5 +30,4 @@ export function SwitchField({ label, description, value, onChange }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     card: { paddingVertical: spacing.sm },
-    indicator: { pointerEvents: 'none' },
   });

@@ -12,7 +12,7 @@ import { TrustCard } from './detail/TrustCard';
 
 export function ClubDetailScreen({ route }) {
   return (
-    <ClubLoader clubId={route.params.clubId}>
+    <ClubLoader clubId={route.params.clubId} hasHero>
       {(club, query) => <ClubOverview club={club} query={query} />}
     </ClubLoader>
   );

@@ -5,7 +5,7 @@ import { NavigationHeader, Screen } from '../../components/ui';
 import { useGetClubQuery } from '../../services/api';
 
 /** The root of a club's screens: `children(club, query)`, or the query's state below `title`. */
-export function ClubLoader({ clubId, title, placeholder, children }) {
+export function ClubLoader({ clubId, title, children, ...queryViewProps }) {
   const { t } = useTranslation();
   const query = useGetClubQuery({ clubId });
 
@@ -14,8 +14,8 @@ export function ClubLoader({ clubId, title, placeholder, children }) {
       <QueryView
         query={query}
         fallbackHeader={<NavigationHeader title={title} />}
-        placeholder={placeholder}
         notFoundTitle={t('clubs.notFound')}
+        {...queryViewProps}
       >
         {club => children(club, query)}
       </QueryView>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { FormPlaceholder } from '../../components/form';
 import { useUpdateClubMutation } from '../../services/api';
 import { ClubLoader } from './ClubLoader';
 import { ClubForm } from './form/ClubForm';
@@ -10,7 +11,11 @@ export function EditClubScreen({ route }) {
   const { t } = useTranslation();
 
   return (
-    <ClubLoader clubId={route.params.clubId} title={t('clubs.form.editTitle')}>
+    <ClubLoader
+      clubId={route.params.clubId}
+      title={t('clubs.form.editTitle')}
+      placeholder={<FormPlaceholder />}
+    >
       {club => <EditClubForm club={club} />}
     </ClubLoader>
   );

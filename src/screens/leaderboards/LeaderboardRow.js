@@ -6,7 +6,7 @@ import { joinDetails } from '../../utils/formatters';
 import { useEntryButtonProps } from './useEntryButtonProps';
 
 /** The row of a `LeaderboardEntry`. `detail` starts the subtitle. */
-export function LeaderboardRow({ entry, detail = entry.locality, rankColor = 'onSurfaceMuted' }) {
+export function LeaderboardRow({ entry, detail, rankColor = 'onSurfaceMuted' }) {
   const styles = useStyles(createStyles);
   const buttonProps = useEntryButtonProps(entry);
 

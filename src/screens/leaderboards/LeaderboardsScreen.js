@@ -7,6 +7,7 @@ import { PagedList } from '../../components/query';
 import { Screen, TabHeader } from '../../components/ui';
 import { LeaderboardPeriod, LeaderboardScope } from '../../services/api';
 import { useStyles } from '../../theme';
+import { formatLocalityName } from '../../utils/formatters';
 import { EmptyLeaderboardView } from './EmptyLeaderboardView';
 import { splitTopEntries } from './entries';
 import { LeaderboardFilters } from './LeaderboardFilters';
@@ -22,7 +23,10 @@ const INITIAL_FILTERS = {
   period: LeaderboardPeriod.ALL_TIME,
 };
 
-const renderRow = ({ item }) => <LeaderboardRow entry={item} />;
+const renderNationalRow = ({ item }) => <LeaderboardRow entry={item} detail={item.locality} />;
+const renderLocalRow = ({ item }) => (
+  <LeaderboardRow entry={item} detail={formatLocalityName(item.locality)} />
+);
 
 export function LeaderboardsScreen() {
   const { t } = useTranslation();
@@ -44,7 +48,7 @@ export function LeaderboardsScreen() {
         key={JSON.stringify(filters)}
         query={query}
         data={otherEntries}
-        renderItem={renderRow}
+        renderItem={filters.scope === LeaderboardScope.INDIA ? renderNationalRow : renderLocalRow}
         ListHeaderComponent={
           <>
             {filters.scope === LeaderboardScope.NEARBY && <LocationBanner style={styles.banner} />}

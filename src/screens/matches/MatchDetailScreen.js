@@ -25,7 +25,7 @@ export function MatchDetailScreen({ route }) {
   const { matchId, isNewlyAccepted = false } = route.params;
 
   return (
-    <MatchLoader matchId={matchId}>
+    <MatchLoader matchId={matchId} hasHero>
       {(match, query) => (
         <MatchOverview
           match={match}

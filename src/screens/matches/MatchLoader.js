@@ -5,7 +5,7 @@ import { NavigationHeader, Screen } from '../../components/ui';
 import { useGetMatchQuery } from '../../services/api';
 
 /** A screen that renders `children(match, query)` once the match has loaded. */
-export function MatchLoader({ matchId, placeholder, children }) {
+export function MatchLoader({ matchId, children, ...queryViewProps }) {
   const { t } = useTranslation();
   const query = useGetMatchQuery({ matchId });
 
@@ -14,8 +14,8 @@ export function MatchLoader({ matchId, placeholder, children }) {
       <QueryView
         query={query}
         fallbackHeader={<NavigationHeader title={t('matches.detail.title')} />}
-        placeholder={placeholder}
         notFoundTitle={t('matches.detail.notFound')}
+        {...queryViewProps}
       >
         {match => children(match, query)}
       </QueryView>

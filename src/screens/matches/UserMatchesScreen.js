@@ -22,7 +22,6 @@ import { api, MatchPeriod, MatchStatus } from '../../services/api';
 import { useStyles } from '../../theme';
 import { formatMonthYear } from '../../utils/dates';
 import { getAvailabilityState } from './availabilityStates';
-import { OutcomeBadge } from './OutcomeBadge';
 
 export function UserMatchesScreen() {
   const { t } = useTranslation();
@@ -67,28 +66,21 @@ function MonthHeader({ match, previousMatch }) {
 
 function UserMatchItem({ userMatch }) {
   const { clubs } = useSignedInUser();
-  const { match, clubId } = userMatch;
+  const { match, clubId, available } = userMatch;
+  const isAnswerShown = match.status === MatchStatus.SCHEDULED && available !== null;
 
   return (
     <MatchListItem
       match={match}
       clubId={clubId}
       isClubNamed={clubs.length > 1}
-      trailing={<UserMatchBadge userMatch={userMatch} />}
+      badge={isAnswerShown && <AvailabilityBadge available={available} />}
     />
   );
 }
 
-function UserMatchBadge({ userMatch: { match, clubId, available } }) {
+function AvailabilityBadge({ available }) {
   const { t } = useTranslation();
-
-  if (match.result) {
-    return <OutcomeBadge result={match.result} clubId={clubId} />;
-  }
-  if (match.status !== MatchStatus.SCHEDULED) {
-    return null;
-  }
-
   const { key, tone } = getAvailabilityState(available);
   return <StatusBadge label={t(`matches.squad.states.${key}`)} tone={tone} />;
 }

@@ -21,6 +21,7 @@ export function PlayerDetailScreen({ route }) {
       <QueryView
         query={query}
         fallbackHeader={<NavigationHeader />}
+        hasHero
         notFoundTitle={t('players.detail.notFound')}
       >
         {player => <PlayerOverview player={player} query={query} />}

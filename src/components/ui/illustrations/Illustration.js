@@ -11,6 +11,9 @@ import {
   TrophyScene,
 } from './scenes';
 
+const WIDTH = 240;
+const HEIGHT = 132;
+
 const SCENES = {
   stumps: StumpsScene,
   search: SearchScene,
@@ -21,12 +24,17 @@ const SCENES = {
   notFound: BowledScene,
 };
 
-export function Illustration({ name }) {
+export function Illustration({ name, scale }) {
   const { colors } = useTheme();
   const Scene = SCENES[name];
 
   return (
-    <Svg aria-hidden width={240} height={132}>
+    <Svg
+      aria-hidden
+      width={WIDTH * scale}
+      height={HEIGHT * scale}
+      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+    >
       <Path d="M68.2 128 A72 72 0 1 1 171.8 128 Z" fill={colors.primaryContainer} />
       <G
         fill={colors.surface}

@@ -1,14 +1,19 @@
 import { Trans, useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TappaWordmark } from '../../../components/TappaWordmark';
-import { HeroSurface, LightStatusBar, TextSpan, ThemedText } from '../../../components/ui';
+import {
+  HeroSurface,
+  LightStatusBar,
+  TextSpan,
+  ThemedText,
+  useIsShortWindow,
+} from '../../../components/ui';
 import { useStyles } from '../../../theme';
 import { BouncingBallScene } from './BouncingBallScene';
 
-const TALL_WINDOW_MIN_HEIGHT = 760;
 const HEADLINE_MAX_WIDTH = 290;
 
 /** Shrinks to the wordmark while the keyboard is open, so that the form fits above it. */
@@ -35,12 +40,12 @@ export function SignInHero() {
 
 function Headline() {
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const styles = useStyles(createStyles);
 
   return (
     <View style={styles.headline}>
-      <ThemedText variant={height >= TALL_WINDOW_MIN_HEIGHT ? 'display' : 'score'}>
+      <ThemedText variant={isShortWindow ? 'score' : 'display'}>
         <Trans
           t={t}
           i18nKey="auth.headline"

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton, MoreOptionsButton, NavigationHeader } from '../../../components/ui';
+import {
+  IconButton,
+  MoreOptionsButton,
+  NavigationHeader,
+  useIsHeroCollapsed,
+} from '../../../components/ui';
 import { useShareLink } from '../../../hooks/useShareLink';
 import { ClubAction } from '../../../services/api';
 import { buildClubLink } from '../../../utils/links';
@@ -8,9 +13,11 @@ import { useClubMenuActions } from './useClubMenuActions';
 
 export function ClubHeader({ club }) {
   const menuActions = useClubMenuActions(club);
+  const isHeroCollapsed = useIsHeroCollapsed();
 
   return (
     <NavigationHeader
+      title={isHeroCollapsed ? club.name : null}
       actions={
         <>
           {club.allowedActions.includes(ClubAction.SHARE) && <ShareClubButton club={club} />}

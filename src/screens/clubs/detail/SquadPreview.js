@@ -9,8 +9,8 @@ import { ClubRole } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { getPlayerName, isPlayerVisible } from '../../../utils/players';
 
-const TILE_MIN_WIDTH = 60;
-const TILE_MAX_WIDTH = 112;
+const TILE_MIN_WIDTH = 84;
+const TILE_MAX_WIDTH = 128;
 
 export function SquadPreview({ club }) {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ function MemberTile({ member: { player, role } }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     list: { marginHorizontal: -spacing.screenMargin },
-    tiles: { gap: spacing.md, paddingHorizontal: spacing.screenMargin },
+    tiles: { gap: spacing.lg, paddingHorizontal: spacing.screenMargin },
     tile: { minWidth: TILE_MIN_WIDTH, maxWidth: TILE_MAX_WIDTH, alignItems: 'center' },
     name: { marginTop: spacing.iconGap },
   });

@@ -27,7 +27,7 @@ export function InviteLookup({ code, onEnterCode }) {
 
   return (
     <Screen>
-      <QueryView query={query} fallbackHeader={header}>
+      <QueryView query={query} fallbackHeader={header} hasHero>
         {club => <ClubInvitation club={club} />}
       </QueryView>
     </Screen>

@@ -27,6 +27,9 @@ export function HeadToHeadSection({ match: { homeClub, awayClub, headToHead } })
       <Card style={styles.card}>
         <View style={styles.sides}>
           <WinCount club={homeClub} count={homeWins} />
+          <ThemedText aria-hidden color="onSurfaceMuted">
+            –
+          </ThemedText>
           <WinCount club={awayClub} count={awayWins} isMirrored />
         </View>
         <View style={styles.bar}>
@@ -62,7 +65,7 @@ function WinCount({ club, count, isMirrored = false }) {
       >
         {club.name}
       </ThemedText>
-      <ThemedText variant="sectionTitle" isTabular>
+      <ThemedText variant="title" isTabular>
         {count}
       </ThemedText>
     </View>
@@ -72,10 +75,10 @@ function WinCount({ club, count, isMirrored = false }) {
 const createStyles = ({ radii, spacing }) =>
   StyleSheet.create({
     card: { gap: spacing.sm },
-    sides: { flexDirection: 'row', gap: spacing.lg },
-    side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    sides: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
     mirrored: { flexDirection: 'row-reverse' },
-    name: { flexShrink: 1 },
+    name: { flex: 1 },
     bar: { flexDirection: 'row', gap: spacing.xs },
     segment: { height: spacing.sm, borderRadius: radii.full },
   });

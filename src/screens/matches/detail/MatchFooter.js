@@ -17,11 +17,15 @@ export function MatchFooter({ match, onContactPress }) {
   const canRematch = isActionAllowed(match, MatchAction.REMATCH);
   const canContact = isActionAllowed(match, MatchAction.SHARE_PHONE);
   const canSubmitResult = isActionAllowed(match, MatchAction.SUBMIT_RESULT);
+  const rematchButton = canRematch && (
+    <RematchButton match={match} disabled={restriction !== null} />
+  );
 
+  // The main action comes last. Without a result, that is the rematch.
   return (
     <>
       <ButtonRow>
-        {canRematch && <RematchButton match={match} disabled={restriction !== null} />}
+        {match.result && rematchButton}
         {canContact && !canRematch && (
           <Button
             label={t('matches.contact.open')}
@@ -35,6 +39,7 @@ export function MatchFooter({ match, onContactPress }) {
         ) : (
           <ShareButton match={match} />
         )}
+        {!match.result && rematchButton}
       </ButtonRow>
       {(canRematch || canSubmitResult) && <RestrictionNote restriction={restriction} />}
     </>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { InlineNote, SectionHeader, StatusBadge } from '../../../components/ui';
+import { BadgeRow, InlineNote, SectionHeader, StatusBadge } from '../../../components/ui';
 import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { MatchAction } from '../../../services/api';
@@ -10,6 +10,13 @@ import { AVAILABILITY_STATES } from '../availabilityStates';
 import { MatchActionButton } from '../MatchActionButton';
 import { isActionAllowed } from '../matchSelectors';
 import { MarkableSquadItem, SquadItem } from './squadItems';
+
+function countPlayersByState(squad) {
+  return AVAILABILITY_STATES.map(state => ({
+    ...state,
+    playerCount: squad.filter(({ available }) => available === state.value).length,
+  })).filter(({ playerCount }) => playerCount > 0);
+}
 
 export function SquadSection({ match }) {
   const { t } = useTranslation();
@@ -24,17 +31,15 @@ export function SquadSection({ match }) {
         title={t('matches.squad.title')}
         trailing={isActionAllowed(match, MatchAction.REMIND_SQUAD) && <Reminder match={match} />}
       />
-      <View style={styles.counts}>
-        {AVAILABILITY_STATES.map(({ key, value, tone }) => (
+      <BadgeRow style={styles.counts}>
+        {countPlayersByState(squad).map(({ key, tone, playerCount }) => (
           <StatusBadge
             key={key}
             tone={tone}
-            label={t(`matches.squad.counts.${key}`, {
-              playerCount: squad.filter(({ available }) => available === value).length,
-            })}
+            label={t(`matches.squad.counts.${key}`, { playerCount })}
           />
         ))}
-      </View>
+      </BadgeRow>
       {canMark && <InlineNote>{restriction ?? t('matches.squad.markHint')}</InlineNote>}
       {squad.map(squadPlayer =>
         canMark ? (
@@ -66,10 +71,5 @@ function Reminder({ match }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    counts: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      gap: spacing.iconGap,
-      marginBottom: spacing.sm,
-    },
+    counts: { marginBottom: spacing.sm },
   });

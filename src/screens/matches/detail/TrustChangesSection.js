@@ -30,7 +30,12 @@ export function TrustChangesSection({ match }) {
       <SectionHeader title={t('matches.trust.title')} />
       <View style={styles.cards}>
         {clubChanges.map(({ club, change }) => (
-          <TrustChangeCard key={club.id} club={club} change={change} />
+          <TrustChangeCard
+            key={club.id}
+            club={club}
+            change={change}
+            isClubNamed={clubChanges.length === 1}
+          />
         ))}
       </View>
       {clubChanges.some(({ club }) => club.isNew) && (
@@ -42,7 +47,7 @@ export function TrustChangesSection({ match }) {
   );
 }
 
-function TrustChangeCard({ club, change }) {
+function TrustChangeCard({ club, change, isClubNamed }) {
   const styles = useStyles(createStyles);
   const score = formatTrustScore({ ...club, trustScore: change.trustScore });
   const badge = club.isNew ? null : getDifferenceBadge(change.difference);
@@ -50,7 +55,12 @@ function TrustChangeCard({ club, change }) {
   return (
     <Card accessible aria-label={joinDetails(club.name, score, badge?.label)} style={styles.card}>
       <ClubLogo club={club} size="sm" />
-      <ThemedText variant="headline" isTabular style={styles.score}>
+      {isClubNamed && (
+        <ThemedText variant="rowTitle" numberOfLines={2} style={styles.name}>
+          {club.name}
+        </ThemedText>
+      )}
+      <ThemedText variant="headline" isTabular style={!isClubNamed && styles.score}>
         {score}
       </ThemedText>
       {badge && <StatusBadge {...badge} />}
@@ -68,6 +78,7 @@ const createStyles = ({ spacing }) =>
       alignItems: 'center',
       gap: spacing.iconGap,
     },
+    name: { flex: 1, marginLeft: spacing.xs },
     score: { flexGrow: 1 },
     note: { marginTop: spacing.sm },
   });

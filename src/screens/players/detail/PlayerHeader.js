@@ -1,16 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, MoreOptionsButton, NavigationHeader } from '../../../components/ui';
+import {
+  Button,
+  MoreOptionsButton,
+  NavigationHeader,
+  useIsHeroCollapsed,
+} from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
 import { PlayerAction } from '../../../services/api';
 import { usePlayerMenuActions } from './usePlayerMenuActions';
 
 export function PlayerHeader({ player }) {
+  const title = useIsHeroCollapsed() ? player.displayName : null;
+
   return player.allowedActions.includes(PlayerAction.EDIT) ? (
-    <NavigationHeader trailing={<EditButton />} />
+    <NavigationHeader title={title} trailing={<EditButton />} />
   ) : (
-    <NavigationHeader actions={<PlayerMenuButton player={player} />} />
+    <NavigationHeader title={title} actions={<PlayerMenuButton player={player} />} />
   );
 }
 
