@@ -46,7 +46,7 @@ export class ScreenshotPage extends AppPage {
     if (state.isLoading) {
       await this.waitForLoadingState(true);
     } else {
-      await this.getText(state.expectedText).first().waitFor();
+      await this.page.getByText(state.expectedText, { exact: true }).last().waitFor();
       await this.waitUntilLoaded();
     }
   }

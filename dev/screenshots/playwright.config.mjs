@@ -6,7 +6,7 @@ export default defineConfig({
   ...e2eConfig,
   outputDir: '../../test-results',
   globalSetup: './sampleData/globalSetup.mjs',
-  // No state changes data that another state shows.
+  // No state resets the server or depends on another state.
   fullyParallel: true,
   workers: '50%',
   use: {

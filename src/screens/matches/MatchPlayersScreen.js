@@ -12,12 +12,17 @@ import { OutcomeBadge } from './OutcomeBadge';
 
 export function MatchPlayersScreen({ route }) {
   const { t } = useTranslation();
+  const header = <NavigationHeader title={t('matches.players.title')} />;
 
   return (
-    <MatchLoader matchId={route.params.matchId} placeholder={<ListPlaceholder />}>
+    <MatchLoader
+      matchId={route.params.matchId}
+      fallbackHeader={header}
+      placeholder={<ListPlaceholder />}
+    >
       {(match, query) => (
         <>
-          <NavigationHeader title={t('matches.players.title')} />
+          {header}
           <AttendeeList match={match} query={query} />
         </>
       )}

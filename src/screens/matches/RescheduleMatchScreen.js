@@ -21,7 +21,11 @@ export function RescheduleMatchScreen({ route }) {
   const { matchId } = route.params;
 
   return (
-    <MatchLoader matchId={matchId} placeholder={<FormPlaceholder />}>
+    <MatchLoader
+      matchId={matchId}
+      fallbackHeader={<RescheduleHeader />}
+      placeholder={<FormPlaceholder />}
+    >
       {match =>
         isActionAllowed(match, MatchAction.PROPOSE_RESCHEDULE) ? (
           <RescheduleForm match={match} />
@@ -35,6 +39,12 @@ export function RescheduleMatchScreen({ route }) {
       }
     </MatchLoader>
   );
+}
+
+function RescheduleHeader() {
+  const { t } = useTranslation();
+
+  return <NavigationHeader title={t('matches.reschedule.title')} variant="close" />;
 }
 
 function useRescheduleForm(match) {
@@ -66,7 +76,7 @@ function RescheduleForm({ match }) {
 
   return (
     <FormLayout
-      header={<NavigationHeader title={t('matches.reschedule.title')} variant="close" />}
+      header={<RescheduleHeader />}
       footer={<SubmitButton form={form} label={t('matches.reschedule.submit')} />}
     >
       <Banner

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormPlaceholder } from '../../components/form';
+import { NavigationHeader } from '../../components/ui';
 import { MatchAction } from '../../services/api';
 import { formatDateTime } from '../../utils/dates';
 import { FormUnavailableView } from './FormUnavailableView';
@@ -17,8 +18,14 @@ function getUnavailableReason({ ownSide, endReason }) {
 }
 
 export function SubmitResultScreen({ route }) {
+  const { t } = useTranslation();
+
   return (
-    <MatchLoader matchId={route.params.matchId} placeholder={<FormPlaceholder />}>
+    <MatchLoader
+      matchId={route.params.matchId}
+      fallbackHeader={<NavigationHeader variant="close" title={t('matches.result.modes.submit')} />}
+      placeholder={<FormPlaceholder />}
+    >
       {match =>
         isActionAllowed(match, MatchAction.SUBMIT_RESULT) ? (
           // The key reinitializes the form when a newer result arrives; the draft keeps any edits.

@@ -81,6 +81,7 @@ function ScoreInput({ form, club, unit, name, nextName }) {
       aria-label={t(`matches.result.inputLabels.${unit}`, { club: club.name })}
       error={undefined}
       isInvalid={name in errors}
+      placeholder="–"
       isProminent
       align="center"
       keyboardType="number-pad"
