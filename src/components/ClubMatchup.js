@@ -93,8 +93,9 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     matchup: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
     side: { flex: 1, alignItems: 'center', gap: spacing.xs },
-    name: { maxWidth: '100%' },
-    center: { minWidth: '14%', maxWidth: '40%', alignItems: 'center', justifyContent: 'center' },
+    // Also spans the gaps beside its column, so that a long word is not split in large text.
+    name: { alignSelf: 'stretch', marginHorizontal: -spacing.sm },
+    center: { minWidth: '14%', maxWidth: '34%', alignItems: 'center', justifyContent: 'center' },
     badge: { marginTop: spacing.sm, marginBottom: spacing.iconGap },
     openSlot: {
       aspectRatio: 1,

@@ -16,6 +16,7 @@ const devanagariFonts = {
 
 export const MAX_FONT_SCALE = 1.6;
 
+const DEVANAGARI_MIN_FONT_SIZE = 12;
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 
 const TEXT_VARIANTS = {
@@ -43,9 +44,11 @@ const TEXT_VARIANTS = {
 
 // Vowel signs need taller lines, and letter spacing breaks the stroke that joins a word.
 function adaptToDevanagari(textStyle) {
+  const fontSize = Math.max(textStyle.fontSize, DEVANAGARI_MIN_FONT_SIZE);
   return {
     ...textStyle,
-    lineHeight: Math.round(textStyle.fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
+    fontSize,
+    lineHeight: Math.round(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
     letterSpacing: 0,
   };
 }

@@ -65,7 +65,7 @@ function ItemLabel({ title, subtitle, icon, isDestructive, isDisabled }) {
         <ThemedText
           variant="rowTitle"
           color={isDisabled ? 'onSurfaceMuted' : enabledColor}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {title}
         </ThemedText>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
 import { motion, useStyles } from '../../theme';
 import { ScalingPressable } from './ScalingPressable';
@@ -8,11 +8,24 @@ import { useSelectionHandler } from './useSelectionHandler';
 
 const INDICATOR_INSET = 3;
 const FULL_WIDTH_PERCENT = 100;
+const MIN_SEGMENT_WEIGHT = 8;
+const MAX_SEGMENT_WEIGHT = 12;
 
 const ROLE_ATTRIBUTES = {
   tab: { groupRole: 'tablist', stateAttribute: 'aria-selected' },
   radio: { groupRole: 'radiogroup', stateAttribute: 'aria-checked' },
 };
+
+// A third of a narrow screen is too small for a long label in large text, so it gets a larger share.
+function computeSegmentWeights(options) {
+  return options.map(({ label }) =>
+    options.length > 2 ? clamp(label.length, MIN_SEGMENT_WEIGHT, MAX_SEGMENT_WEIGHT) : 1,
+  );
+}
+
+function sumWeights(weights) {
+  return weights.reduce((total, weight) => total + weight, 0);
+}
 
 /**
  * @param {object} props
@@ -23,18 +36,19 @@ export function SegmentedTabs({ options, value, onChange, role = 'tab', style })
   const styles = useStyles(createStyles);
   const handleChange = useSelectionHandler(onChange);
   const selectedIndex = options.findIndex(option => option.value === value);
+  const weights = computeSegmentWeights(options);
   const { groupRole, stateAttribute } = ROLE_ATTRIBUTES[role];
 
   return (
     <View role={groupRole} style={[styles.track, style]}>
-      {selectedIndex >= 0 && <Indicator index={selectedIndex} segmentCount={options.length} />}
+      {selectedIndex >= 0 && <Indicator index={selectedIndex} weights={weights} />}
       {options.map((option, index) => (
         <ScalingPressable
           key={option.value}
           role={role}
           {...{ [stateAttribute]: index === selectedIndex }}
           onPress={() => handleChange(option.value)}
-          style={styles.segment}
+          style={[styles.segment, { flex: weights[index] }]}
         >
           <ThemedText
             variant="bodySmall"
@@ -42,6 +56,7 @@ export function SegmentedTabs({ options, value, onChange, role = 'tab', style })
             color={index === selectedIndex ? 'onPrimary' : 'onSurfaceVariant'}
             align="center"
             numberOfLines={2}
+            style={styles.label}
           >
             {option.label}
           </ThemedText>
@@ -51,11 +66,13 @@ export function SegmentedTabs({ options, value, onChange, role = 'tab', style })
   );
 }
 
-function Indicator({ index, segmentCount }) {
+function Indicator({ index, weights }) {
   const styles = useStyles(createStyles);
-  const widthPercent = FULL_WIDTH_PERCENT / segmentCount;
+  const percentPerWeight = FULL_WIDTH_PERCENT / sumWeights(weights);
+  const leftPercent = sumWeights(weights.slice(0, index)) * percentPerWeight;
+  const widthPercent = weights[index] * percentPerWeight;
   const positionStyle = useAnimatedStyle(() => ({
-    left: withSpring(`${index * widthPercent}%`, motion.spring),
+    left: withSpring(`${leftPercent}%`, motion.spring),
     width: `${widthPercent}%`,
   }));
 
@@ -74,12 +91,11 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       backgroundColor: colors.surfaceVariant,
     },
     segment: {
-      flex: 1,
       justifyContent: 'center',
       minHeight: sizes.touchTarget,
       paddingVertical: spacing.iconGap,
-      paddingHorizontal: spacing.sm,
     },
+    label: { paddingHorizontal: spacing.sm },
     indicator: { position: 'absolute', top: 0, bottom: 0, padding: INDICATOR_INSET },
     indicatorFill: { flex: 1, borderRadius: radii.full, backgroundColor: colors.primary },
   });

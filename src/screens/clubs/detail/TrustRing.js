@@ -42,7 +42,7 @@ export function TrustRing({ club }) {
       <ThemedText variant={club.isNew ? 'title' : 'headline'} isTabular>
         {formatTrustScore(club)}
       </ThemedText>
-      <ThemedText variant="overline" color="onSurfaceMuted">
+      <ThemedText variant="overline" color="onSurfaceMuted" allowFontScaling={false}>
         {t('clubs.trust.label')}
       </ThemedText>
     </View>
