@@ -1,3 +1,6 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import { expect } from '@playwright/test';
 
 import { getServerTime } from '../../e2e/support/api.mjs';
@@ -21,14 +24,17 @@ import {
 } from './pageScripts.mjs';
 import { interceptApiRequests } from './requestHandlers.mjs';
 
+const TEXT_SIZE_STYLES_PATH = path.join(import.meta.dirname, 'textSize.css');
 const LAUNCH_VIEWPORT = { width: 390, height: 844 };
 
 /** One browser page, on which the app is relaunched for each state of the catalogue. */
 export class ScreenshotPage extends AppPage {
   async loadPreview() {
     this.errors = collectPageErrors(this.page);
+    this.devTools = await this.page.context().newCDPSession(this.page);
     await this.page.addInitScript(setCurrentTime, await getServerTime());
     await launchApp(this.page, { origin: PREVIEW_ORIGIN });
+    await this.page.addStyleTag({ path: TEXT_SIZE_STYLES_PATH });
     await this.page.evaluate(disableLongTimers);
     await this.page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
   }
@@ -59,6 +65,7 @@ export class ScreenshotPage extends AppPage {
     await this.page.setViewportSize(LAUNCH_VIEWPORT);
     const options = { session: sessions[login], deviceSettings: device };
     await this.page.evaluate(value => window.preview.resetApp(value), options);
+    this.language = 'en';
   }
 
   async openRoute({ route, getParams, canGoBack }, sampleData) {
@@ -75,7 +82,11 @@ export class ScreenshotPage extends AppPage {
     await this.page.emulateMedia({ colorScheme });
     await this.page.setViewportSize(viewport);
     await this.page.evaluate(setTextSize, textPercentage);
-    await updateDeviceSettings(this.page, { language });
+    // A change of device settings renders the whole app again.
+    if (language !== this.language) {
+      await updateDeviceSettings(this.page, { language });
+      this.language = language;
+    }
     await this.page.evaluate(waitForStableDom);
   }
 
@@ -86,6 +97,13 @@ export class ScreenshotPage extends AppPage {
       await this.page.evaluate(waitForStableDom);
     }
     return hasScrolled;
+  }
+
+  /** Takes half the time of `page.screenshot`, which compresses the image more. */
+  async saveImage(filePath) {
+    const { data } = await this.devTools.send('Page.captureScreenshot', { optimizeForSpeed: true });
+    await mkdir(path.dirname(filePath), { recursive: true });
+    await writeFile(filePath, data, 'base64');
   }
 
   /** Returns the console errors and uncaught errors since the previous call. */

@@ -23,19 +23,8 @@ export function disableLongTimers() {
     delayMs > MAX_DELAY_MS ? undefined : setTimeout(callback, delayMs, ...args);
 }
 
-/**
- * Scales text as the phone's font size setting does. The DOM does not show `allowFontScaling`, so
- * the second rule lists the text that sets it to false: decorative text and the tab bar's labels.
- */
 export function setTextSize(percentage) {
-  const styleSheet = new window.CSSStyleSheet();
-  styleSheet.replaceSync(`
-    #root * { text-size-adjust: ${percentage}%; }
-    #root :is([aria-hidden=true], [aria-hidden=true] *, [role=tablist] > * > [role=tab] *) {
-      text-size-adjust: 100%;
-    }
-  `);
-  document.adoptedStyleSheets = [styleSheet];
+  document.body.style.textSizeAdjust = `${percentage}%`;
 }
 
 /** Reuses the key of the current route, so that the stack runs no transition. */

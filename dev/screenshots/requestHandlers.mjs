@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 const API_URL_PATTERN = /^http:\/\/[^/]+\/(?!preview\/|media\/)/;
 const OPENAPI_URL = new URL('../../server/openapi.json', import.meta.url);
+const EMPTY_VALUES = { items: [], reviewCount: 0, disputeCount: 0 };
 const NAME_PADDING = ' Chhatrapati Shahu Mahavidyalaya Mandal';
 
 const { schemas } = JSON.parse(readFileSync(OPENAPI_URL)).components;
@@ -37,6 +38,7 @@ export function padResponseNames(route) {
   return transformResponse(route, padName);
 }
 
+/** Empties the moderation lists, which every moderator shares. */
 export function removeResponseItems(route) {
-  return transformResponse(route, (key, value) => (key === 'items' ? [] : value));
+  return transformResponse(route, (key, value) => EMPTY_VALUES[key] ?? value);
 }

@@ -23,9 +23,9 @@ const test = baseTest.extend({
   ],
 });
 
-async function captureScreen({ page }, imageName) {
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${imageName}.png`) });
-  expect.soft(await listScreenDefects(page), imageName).toEqual([]);
+async function captureScreen(app, imageName) {
+  await app.saveImage(path.join(OUTPUT_DIRECTORY, `${imageName}.png`));
+  expect.soft(await listScreenDefects(app.page), imageName).toEqual([]);
 }
 
 async function captureLaterPages(app, imageName) {

@@ -34,7 +34,9 @@ function describeElements(controlSelector) {
       isInsideHorizontalScroller(parentElement));
   const getOwnText = ({ childNodes }) => [...childNodes].map(node => node.nodeValue).join('');
 
-  return [...document.querySelectorAll('#root :not([aria-hidden=true], [aria-hidden=true] *)')]
+  const elements = [
+    ...document.querySelectorAll('#root :not([aria-hidden=true], [aria-hidden=true] *)'),
+  ]
     .filter(element => element.matches(controlSelector) || element.ariaLabel || getOwnText(element))
     .filter(element => element.checkVisibility({ opacityProperty: true }))
     .map(element => ({
@@ -45,6 +47,8 @@ function describeElements(controlSelector) {
       isInline: window.getComputedStyle(element).display === 'inline',
       canScrollSideways: isInsideHorizontalScroller(element),
     }));
+  // A string crosses to Node several times faster than the same objects.
+  return JSON.stringify(elements);
 }
 
 function isUnlabelledControl({ isControl, label }) {
@@ -75,7 +79,7 @@ const CHECKS = {
 
 /** Returns one description per failed check of an element on the current screen. */
 export async function listScreenDefects(page) {
-  const elements = await page.evaluate(describeElements, CONTROL_SELECTOR);
+  const elements = JSON.parse(await page.evaluate(describeElements, CONTROL_SELECTOR));
 
   return Object.entries(CHECKS).flatMap(([description, hasDefect]) =>
     elements
