@@ -41,7 +41,9 @@ export function SubmissionTable({ match, submissions, differingFields, getColumn
         {submissions.map(submission => (
           <ThemedText
             key={submission.clubId}
-            variant="overline"
+            variant="caption"
+            weight="bold"
+            numberOfLines={3}
             color="onSurfaceMuted"
             align="right"
             style={styles.cell}

@@ -109,11 +109,13 @@ function Handle() {
   return <View style={styles.handle} />;
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     closing: { pointerEvents: 'none' },
     backdrop: { flex: 1, backgroundColor: colors.scrim },
     background: {
+      borderTopWidth: sizes.border,
+      borderColor: colors.outline,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
       backgroundColor: colors.surface,

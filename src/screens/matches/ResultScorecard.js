@@ -72,7 +72,12 @@ function ScoreRow({ club, runs, wickets, isMuted, onPress }) {
         {club.name}
       </ThemedText>
       <View style={styles.score}>
-        <ThemedText variant="score" color={isMuted ? 'onSurfaceMuted' : 'onSurface'} isTabular>
+        <ThemedText
+          variant="score"
+          allowFontScaling={false}
+          color={isMuted ? 'onSurfaceMuted' : 'onSurface'}
+          isTabular
+        >
           {runs}
         </ThemedText>
         <ThemedText
