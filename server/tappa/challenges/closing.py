@@ -11,12 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.challenges.access import get_challenge_access
 from tappa.challenges.actions import ChallengeAction
 from tappa.challenges.chains import get_chain
-from tappa.challenges.models import (
-    IS_OPEN_CHALLENGE,
-    Challenge,
-    ChallengeDecline,
-    ChallengeStatus,
-)
+from tappa.challenges.models import IS_OPEN_CHALLENGE, Challenge, ChallengeDecline, ChallengeStatus
 from tappa.challenges.notifications import notify_clubs
 from tappa.challenges.reposting import is_repost_due, repost_original
 from tappa.clubs.membership_queries import select_captained_club_ids

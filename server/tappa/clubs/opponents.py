@@ -13,12 +13,12 @@ from tappa.clubs.visibility import IS_LISTED_CLUB
 from tappa.core.statements import CLUB_ID
 
 CAPTAIN_IDS = select_captain_ids(CLUB_ID)
-BLOCKED_USER_IDS = union_all(
+USER_IDS_BLOCKED_WITH_CAPTAINS = union_all(
     select(Block.blocked_id).where(col(Block.blocker_id).in_(CAPTAIN_IDS)),
     select(Block.blocker_id).where(col(Block.blocked_id).in_(CAPTAIN_IDS)),
 )
 SELECT_BLOCKED_CLUB_IDS = select(Membership.club_id).where(
-    IS_CAPTAIN, col(Membership.user_id).in_(BLOCKED_USER_IDS)
+    IS_CAPTAIN, col(Membership.user_id).in_(USER_IDS_BLOCKED_WITH_CAPTAINS)
 )
 
 

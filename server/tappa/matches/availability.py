@@ -3,11 +3,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.matches.access import (
-    MatchActor,
-    get_captain_access,
-    get_member_access,
-)
+from tappa.matches.access import MatchActor, get_captain_access, get_member_access
 from tappa.matches.actions import MatchAction
 from tappa.matches.models import AvailabilityReminder
 from tappa.matches.notifications import notify_side

@@ -6,9 +6,7 @@ from uuid import UUID
 from sqlmodel import and_, case, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.membership_queries import (
-    select_captained_club_ids,
-)
+from tappa.clubs.membership_queries import select_captained_club_ids
 from tappa.clubs.models import Membership, MembershipStatus
 from tappa.notification_feed.schemas import AnswerStatus
 from tappa.notifications.models import Notification, NotificationType
