@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { navigateTo } from '../dev/preview/playwright.mjs';
 import { createCompletedMatch, postChallenge, scheduleMatch } from './support/api.mjs';
 import { test } from './support/fixtures.mjs';
 import { collectPageErrors, listScreenDefects } from './support/screenChecks.mjs';
-import { navigateTo } from '../dev/preview/playwright.mjs';
 
 const SMALL_PHONE = { width: 360, height: 640 };
 
@@ -37,4 +37,24 @@ test('the main screens pass the screen checks', async ({ openApp, captain, oppon
   }
 
   expect(errors).toEqual([]);
+});
+
+test('the screen checks report each kind of defect', async ({ page }) => {
+  await page.setContent(`
+    <div id="root">
+      <div role="button" style="width: 44px; height: 44px"></div>
+      <div role="button" style="height: 43px">Accept</div>
+      <div style="width: 400px">Riverside XI</div>
+      <div>matches.detail.title</div>
+      <div>all_rounder</div>
+    </div>
+  `);
+
+  expect(await listScreenDefects(page)).toEqual([
+    'Control without a label: ""',
+    'Touch target under 44: "Accept"',
+    'Horizontal overflow: "Riverside XI"',
+    'Raw key or value: "matches.detail.title"',
+    'Raw key or value: "all_rounder"',
+  ]);
 });

@@ -13,7 +13,13 @@ export function StatusBadge({ label, icon, tone = 'primary', style, ...viewProps
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]} {...viewProps}>
       {icon && <Icon name={icon} size="xs" color={foreground} />}
-      <ThemedText variant="caption" weight="bold" color={foreground} style={styles.label}>
+      <ThemedText
+        variant="caption"
+        weight="bold"
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </ThemedText>
     </View>
