@@ -40,9 +40,13 @@ async def moderating_captain(database, captain):
     return captain
 
 
+# Without a pytest parameter, all operations get one node id, and --dist=loadfile runs only one.
+@pytest.mark.parametrize("checks", [CHECKS], ids=["all_checks"])
 @schema.parametrize()
 @settings(max_examples=5, suppress_health_check=list(HealthCheck), database=None)
-async def test_response_matches_the_schema(case, client, moderating_captain, path_parameters):
+async def test_response_matches_the_schema(
+    case, client, moderating_captain, path_parameters, checks
+):
     # Random ids would give only 404s.
     case.path_parameters = {name: str(path_parameters[name]) for name in case.path_parameters}
     options = case.as_transport_kwargs(str(client.base_url), moderating_captain.headers)
@@ -55,4 +59,4 @@ async def test_response_matches_the_schema(case, client, moderating_captain, pat
         content=request.body,
     )
 
-    case.validate_response(response, checks=CHECKS)
+    case.validate_response(response, checks=checks)
