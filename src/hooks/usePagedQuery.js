@@ -14,6 +14,8 @@ export function usePagedQuery(endpoint, args, options) {
   const query = api.useGetPagesInfiniteQuery({ endpointName: endpoint.name, args }, options);
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+  // Pull to refresh and Retry both happen at the top of the list.
+  const refetchFirstPage = () => query.refetch({ refetchCachedPages: false });
 
-  return { ...query, items, firstPage: pages?.[0] };
+  return { ...query, items, firstPage: pages?.[0], refetch: refetchFirstPage };
 }

@@ -1,5 +1,8 @@
 import { generatedApi } from './generated/endpoints';
 
+// A refetch requests the loaded pages one after another, so a deeper list is truncated first.
+const MAX_REFETCHED_PAGE_COUNT = 5;
+
 const generatedDefinitions = new Map();
 
 function enhanceDefinition(endpointName, definition) {
@@ -23,6 +26,16 @@ export function getEndpointTag(endpointName) {
   return generatedDefinitions.get(endpointName).tag;
 }
 
+function truncatePagesOnRefetch(args, { getCacheEntry, updateCachedData }) {
+  const { data, isFetchingNextPage } = getCacheEntry();
+  if (!isFetchingNextPage && data?.pages.length > MAX_REFETCHED_PAGE_COUNT) {
+    updateCachedData(({ pages, pageParams }) => {
+      pages.splice(MAX_REFETCHED_PAGE_COUNT);
+      pageParams.splice(MAX_REFETCHED_PAGE_COUNT);
+    });
+  }
+}
+
 export const api = generatedApi.injectEndpoints({
   endpoints: build => ({
     // Pages through any generated endpoint that takes `cursor` and returns `nextCursor`.
@@ -34,6 +47,7 @@ export const api = generatedApi.injectEndpoints({
         initialPageParam: null,
         getNextPageParam: lastPage => lastPage.nextCursor,
       },
+      onQueryStarted: truncatePagesOnRefetch,
       // A reopened list starts from its first page instead of refetching every page seen before.
       keepUnusedDataFor: 0,
     }),
