@@ -20,8 +20,13 @@ class Suspension(Schema):
     reason: ViolationReason | None
 
 
+class OwnClubSummary(ClubSummary):
+    lat: float
+    lng: float
+
+
 class OwnClub(Schema):
-    club: ClubSummary
+    club: OwnClubSummary
     role: ClubRole
 
 
@@ -60,7 +65,7 @@ async def build_current_user_response(
     if user.has_profile:
         response.home_place = PlaceResponse.model_validate(await get_home_locality(session, user))
         response.clubs = [
-            OwnClub(club=ClubSummary.model_validate(club), role=membership.role)
+            OwnClub(club=OwnClubSummary.model_validate(club), role=membership.role)
             for club, membership in await list_user_clubs(session, user.id)
         ]
     return response

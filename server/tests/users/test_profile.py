@@ -82,3 +82,11 @@ async def test_me_lists_the_clubs_with_the_role(client, captain):
 
     [own_club] = response.json()["clubs"]
     assert (own_club["club"]["name"], own_club["role"]) == ("Riverside XI", "owner")
+
+
+async def test_me_gives_the_position_of_each_club(client, captain):
+    response = await client.get("/me", headers=captain.headers)
+
+    own_club = response.json()["clubs"][0]["club"]
+    club = (await client.get(f"/clubs/{own_club['id']}", headers=captain.headers)).json()
+    assert (own_club["lat"], own_club["lng"]) == (club["lat"], club["lng"])

@@ -1,9 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
+  createCurrentUser,
   createNetworkError,
   createPage,
   createPlayerSummary,
+  delayForever,
   mockRoute,
   pressButtons,
   waitForStoredText,
@@ -14,8 +16,13 @@ import { InvitePlayersScreen } from './InvitePlayersScreen';
 
 const player = createPlayerSummary({ displayName: 'Arjun Kale' });
 
+function createOwner(club) {
+  return createCurrentUser({ clubs: [{ club, role: 'owner' }] });
+}
+
 function renderInvitePlayers(club, nearbyPlayers = [player]) {
   return renderClubScreen(InvitePlayersScreen, club, {
+    currentUser: createOwner(club),
     api: { 'GET /discover/players': createPage(nearbyPlayers) },
   });
 }
@@ -29,6 +36,18 @@ it('searches by name within 50 km of the club', async () => {
 
   expect(await screen.findByText('Nobody by that name nearby')).toBeOnTheScreen();
   expect(requests[0].query).toEqual({ q: 'Tejas', lat: '18.15', lng: '74.55', radiusKm: '50' });
+});
+
+it('requests the players before the club has loaded', async () => {
+  const club = createOwnedClub();
+  const requests = mockRoute('GET /discover/players', createPage([player]));
+
+  await renderClubScreen(InvitePlayersScreen, club, {
+    currentUser: createOwner(club),
+    api: { 'GET /clubs/:clubId': delayForever },
+  });
+
+  await waitFor(() => expect(requests).toHaveLength(1));
 });
 
 it('invites a nearby player', async () => {
@@ -71,8 +90,10 @@ it('explains why a viewer without the invite action cannot invite', async () => 
 it('does not show the stored players of another club’s area', async () => {
   const { services } = await renderInvitePlayers(createOwnedClub());
   await waitForStoredText(services, 'offlineCache', 'Arjun Kale');
+  const otherClub = createOwnedClub({ lat: 26.93, lng: 81.19 });
 
-  await renderClubScreen(InvitePlayersScreen, createOwnedClub({ lat: 26.93, lng: 81.19 }), {
+  await renderClubScreen(InvitePlayersScreen, otherClub, {
+    currentUser: createOwner(otherClub),
     services,
     api: { 'GET /discover/players': createNetworkError() },
   });

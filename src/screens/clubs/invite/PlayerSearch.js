@@ -1,33 +1,24 @@
-import { useState } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '../../../components/query';
 import { Banner, Button, EmptyView, SearchField, SectionHeader } from '../../../components/ui';
-import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import { useSearchTerm } from '../../../hooks/useSearchTerm';
-import { api } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { isClubFull } from '../isClubFull';
 import { CandidateListItem } from './CandidateListItem';
 import { InviteLinkCard } from './InviteLinkCard';
+import { SEARCH_RADIUS_KM } from './useCandidateSearch';
 import { useShareInviteLink } from './useShareInviteLink';
 
-const SEARCH_RADIUS_KM = 50;
-
-export function PlayerSearch({ club }) {
+export function PlayerSearch({ club, search }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [searchText, setSearchText] = useState('');
-  const searchTerm = useSearchTerm(searchText);
-  const query = usePagedQuery(api.endpoints.listNearbyPlayers, {
-    // Not sent: the offline cache omits lat and lng, so clubId separates the lists of two clubs.
-    clubId: club.id,
-    lat: club.lat,
-    lng: club.lng,
-    radiusKm: SEARCH_RADIUS_KM,
-    q: searchTerm,
-  });
+  const { query, searchText, searchTerm, setSearchText } = search;
+  const renderRow = useCallback(
+    ({ item }) => <CandidateListItem club={club} player={item} />,
+    [club],
+  );
 
   return (
     <>
@@ -46,7 +37,7 @@ export function PlayerSearch({ club }) {
             <SectionHeader title={t('clubs.invite.nearby', { radiusKm: SEARCH_RADIUS_KM })} />
           </View>
         }
-        renderItem={({ item }) => <CandidateListItem club={club} player={item} />}
+        renderItem={renderRow}
         emptyView={<NoPlayersView club={club} isSearching={Boolean(searchTerm)} />}
       />
     </>
