@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,9 +27,18 @@ export function OpponentPickerScreen({ navigation, route }) {
     q: searchTerm,
   });
 
-  function pickOpponent(pickedOpponent) {
-    navigation.popTo(Routes.POST_CHALLENGE, { pickedOpponent }, { merge: true });
-  }
+  const renderRow = useCallback(
+    ({ item: club }) => (
+      <ClubListItem
+        club={club}
+        detail={formatDistance(club.distanceKm)}
+        onPress={() =>
+          navigation.popTo(Routes.POST_CHALLENGE, { pickedOpponent: club }, { merge: true })
+        }
+      />
+    ),
+    [navigation],
+  );
 
   return (
     <Screen>
@@ -50,13 +59,7 @@ export function OpponentPickerScreen({ navigation, route }) {
       <PagedList
         query={query}
         data={query.items.filter(club => club.id !== route.params.fromClubId)}
-        renderItem={({ item: club }) => (
-          <ClubListItem
-            club={club}
-            detail={formatDistance(club.distanceKm)}
-            onPress={() => pickOpponent(club)}
-          />
-        )}
+        renderItem={renderRow}
         emptyView={
           <EmptyView
             illustration="search"

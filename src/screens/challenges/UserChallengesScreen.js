@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,7 +21,9 @@ function getDisplayedClub({ fromClub, toClub }, captainedClubs) {
   return isSentByUser && toClub ? toClub : fromClub;
 }
 
-export function UserChallengesScreen({ navigation }) {
+const renderRow = ({ item }) => <UserChallengeCard challenge={item} />;
+
+export function UserChallengesScreen() {
   const { t } = useTranslation();
   const isCaptain = useCaptainedClubs().length > 0;
 
@@ -29,9 +32,7 @@ export function UserChallengesScreen({ navigation }) {
       <NavigationHeader title={t('challenges.list.title')} />
       {isCaptain ? (
         <>
-          <ChallengeList
-            onOpen={({ id }) => navigation.navigate(Routes.CHALLENGE_DETAIL, { challengeId: id })}
-          />
+          <ChallengeList />
           <ActionBar>
             <PostChallengeButton />
           </ActionBar>
@@ -43,10 +44,9 @@ export function UserChallengesScreen({ navigation }) {
   );
 }
 
-function ChallengeList({ onOpen }) {
+function ChallengeList() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const captainedClubs = useCaptainedClubs();
   const [state, setState] = useState(ChallengeState.OPEN);
   const query = usePagedQuery(api.endpoints.listUserChallenges, { state });
   const stateOptions = Object.values(ChallengeState).map(value => ({
@@ -60,14 +60,7 @@ function ChallengeList({ onOpen }) {
       <PagedList
         query={query}
         variant="card"
-        renderItem={({ item: challenge }) => (
-          <ChallengeCard
-            challenge={challenge}
-            club={getDisplayedClub(challenge, captainedClubs)}
-            badge={<ChallengeStatusBadge challenge={challenge} />}
-            onPress={() => onOpen(challenge)}
-          />
-        )}
+        renderItem={renderRow}
         emptyView={
           <EmptyView
             illustration="stumps"
@@ -77,6 +70,20 @@ function ChallengeList({ onOpen }) {
         }
       />
     </>
+  );
+}
+
+function UserChallengeCard({ challenge }) {
+  const navigation = useNavigation();
+  const captainedClubs = useCaptainedClubs();
+
+  return (
+    <ChallengeCard
+      challenge={challenge}
+      club={getDisplayedClub(challenge, captainedClubs)}
+      badge={<ChallengeStatusBadge challenge={challenge} />}
+      onPress={() => navigation.navigate(Routes.CHALLENGE_DETAIL, { challengeId: challenge.id })}
+    />
   );
 }
 

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MatchListItem } from '../../components/MatchListItem';
@@ -10,13 +11,17 @@ export function ClubMatchesScreen({ route }) {
   const { t } = useTranslation();
   const { clubId } = route.params;
   const query = usePagedQuery(api.endpoints.listClubMatches, { clubId });
+  const renderRow = useCallback(
+    ({ item }) => <MatchListItem match={item} clubId={clubId} variant="logo" />,
+    [clubId],
+  );
 
   return (
     <Screen>
       <NavigationHeader title={t('clubs.matches.title')} />
       <PagedList
         query={query}
-        renderItem={({ item }) => <MatchListItem match={item} clubId={clubId} variant="logo" />}
+        renderItem={renderRow}
         emptyView={
           <EmptyView
             title={t('common.noMatchesPlayed')}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScalingPressable, ThemedText } from '../../components/ui';
@@ -13,7 +14,7 @@ export function TopThreeRanks({ entries }) {
   return (
     <View style={styles.row}>
       {[second, first, third].filter(Boolean).map(entry => (
-        <TopRank key={entry.id} entry={entry} />
+        <MemoizedTopRank key={entry.id} entry={entry} />
       ))}
     </View>
   );
@@ -33,6 +34,8 @@ function TopRank({ entry }) {
     </ScalingPressable>
   );
 }
+
+const MemoizedTopRank = memo(TopRank);
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({

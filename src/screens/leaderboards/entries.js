@@ -1,3 +1,5 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { ClubLogo } from '../../components/ClubLogo';
 import { ProfileAvatar } from '../../components/ProfileAvatar';
 import { Routes } from '../../navigation/routes';
@@ -48,15 +50,15 @@ export function buildPlayerEntry(t, { rank, player, matchCount, winShare }) {
   };
 }
 
+const buildTopEntry = weakMapMemoize((entry, isTied) => ({ ...entry, isTied }));
+
 /** Splits off at most three entries ranked 1 to 3. Ranks repeat on ties and skip hidden rows. */
 export function splitTopEntries(entries) {
+  const isTied = entry => entries.some(other => other !== entry && other.rank === entry.rank);
   const topEntries = entries
     .slice(0, TOP_RANK_COUNT)
     .filter(entry => entry.rank <= TOP_RANK_COUNT)
-    .map(entry => ({
-      ...entry,
-      isTied: entries.some(other => other !== entry && other.rank === entry.rank),
-    }));
+    .map(entry => buildTopEntry(entry, isTied(entry)));
 
   return { topEntries, otherEntries: entries.slice(topEntries.length) };
 }

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,14 +10,15 @@ import { buildClubEntry, buildPlayerEntry } from './entries';
 
 export const LeaderboardSegment = Object.freeze({ CLUBS: 'clubs', PLAYERS: 'players' });
 
+// A row keeps its entry object when a page is appended, so the list does not render it again.
 const SEGMENT_SOURCES = {
   [LeaderboardSegment.CLUBS]: {
     endpoint: api.endpoints.getClubLeaderboard,
-    buildEntry: buildClubEntry,
+    buildEntry: weakMapMemoize(buildClubEntry),
   },
   [LeaderboardSegment.PLAYERS]: {
     endpoint: api.endpoints.getPlayerLeaderboard,
-    buildEntry: buildPlayerEntry,
+    buildEntry: weakMapMemoize(buildPlayerEntry),
   },
 };
 

@@ -6,6 +6,8 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api } from '../../services/api';
 import { RulingCard } from './RulingCard';
 
+const renderRow = ({ item }) => <RulingCard key={item.id} ruling={item} />;
+
 export function ModerationLogScreen() {
   const { t } = useTranslation();
   const query = usePagedQuery(api.endpoints.listRulings);
@@ -16,7 +18,7 @@ export function ModerationLogScreen() {
       <PagedList
         query={query}
         variant="card"
-        renderItem={({ item }) => <RulingCard key={item.id} ruling={item} />}
+        renderItem={renderRow}
         emptyView={
           <EmptyView
             illustration="shield"

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,6 +15,9 @@ import { groupNotifications } from './groupNotifications';
 import { NotificationListItem } from './NotificationListItem';
 import { PermissionBanner } from './PermissionBanner';
 
+// The grouped rows are new objects on each render, but their notifications are not.
+const MemoizedListItem = memo(NotificationListItem);
+
 const getRowType = row => (row.dayGroup ? 'dayGroup' : 'notification');
 
 export function NotificationsScreen({ navigation }) {
@@ -25,7 +29,7 @@ export function NotificationsScreen({ navigation }) {
     return dayGroup ? (
       <DayGroupHeading dayGroup={dayGroup} />
     ) : (
-      <NotificationListItem notification={notification} now={now} />
+      <MemoizedListItem notification={notification} now={now} />
     );
   }
 

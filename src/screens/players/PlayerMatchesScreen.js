@@ -6,6 +6,10 @@ import { EmptyView, NavigationHeader, Screen } from '../../components/ui';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { api } from '../../services/api';
 
+const renderRow = ({ item }) => (
+  <MatchListItem match={item.match} clubId={item.clubId} isClubNamed />
+);
+
 export function PlayerMatchesScreen({ route }) {
   const { t } = useTranslation();
   const query = usePagedQuery(api.endpoints.listPlayerMatches, { playerId: route.params.playerId });
@@ -16,9 +20,7 @@ export function PlayerMatchesScreen({ route }) {
       <PagedList
         query={query}
         keyExtractor={item => item.match.id}
-        renderItem={({ item }) => (
-          <MatchListItem match={item.match} clubId={item.clubId} isClubNamed />
-        )}
+        renderItem={renderRow}
         emptyView={
           <EmptyView
             title={t('common.noMatchesPlayed')}

@@ -10,6 +10,8 @@ import { api } from '../../services/api';
 import { useStyles } from '../../theme';
 import { BlockedUserListItem } from './BlockedUserListItem';
 
+const renderRow = ({ item }) => <BlockedUserListItem key={item.id} blockedUser={item} />;
+
 export function BlockedUsersScreen() {
   const { t } = useTranslation();
   const query = usePagedQuery(api.endpoints.listBlockedUsers);
@@ -20,7 +22,7 @@ export function BlockedUsersScreen() {
       <PagedList
         query={query}
         ListHeaderComponent={query.items.length > 0 ? ListHeader : null}
-        renderItem={({ item }) => <BlockedUserListItem key={item.id} blockedUser={item} />}
+        renderItem={renderRow}
         emptyView={
           <EmptyView
             illustration="shield"
