@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from typing import Any
@@ -17,6 +18,8 @@ from tappa.jobs.scheduler import run_scheduler
 from tappa.media.storage import PhotoStorage
 from tappa.realtime.listener import run_listener
 from tappa.realtime.subscriptions import SubscriptionRegistry
+
+GC_ALLOCATION_THRESHOLD = 10_000
 
 UVICORN_OPTIONS: dict[str, Any] = {
     # The access log would print query strings, and with them the device location.
@@ -57,7 +60,14 @@ def create_app(settings: Settings, sms_gateway: SmsGateway, clock: Clock) -> Fas
     return app
 
 
+def configure_garbage_collector() -> None:
+    """With the defaults, collections take a tenth of a busy worker's CPU time."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+
+
 def create_production_app() -> FastAPI:
     configure_logging()
+    configure_garbage_collector()
     sms_gateway = HttpSmsGateway(SmsSettings(), httpx2.AsyncClient())
     return create_app(Settings(), sms_gateway, SystemClock())

@@ -1,9 +1,12 @@
-from collections.abc import Awaitable, Callable
+import asyncio
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
 from typing import TypeVar
 
 from psycopg.errors import DeadlockDetected, SerializationFailure
 from sqlalchemy import URL, AdaptedConnection, event, make_url
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 from tenacity import AsyncRetrying, retry_if_exception, stop_after_attempt, wait_random_exponential
@@ -60,10 +63,12 @@ class Database:
         )
         event.listen(self.engine.sync_engine, "connect", _configure_connection)
         self._serializable_engine = self.engine.execution_options(isolation_level="SERIALIZABLE")
+        # The pool lets new requests overtake waiting ones, which then time out. This queue is FIFO.
+        self._connection_slots = asyncio.Semaphore(pool_size)
 
     async def run_read(self, operation: Operation[ResultT]) -> ResultT:
         """Run `operation` without BEGIN and COMMIT. Each statement has its own snapshot."""
-        async with AsyncSession(self.engine, autoflush=False) as session:
+        async with self._open_session(self.engine) as session:
             return await operation(session)
 
     async def run_write(self, operation: Operation[ResultT]) -> ResultT:
@@ -77,15 +82,30 @@ class Database:
             wait=wait_random_exponential(MIN_RETRY_WAIT_SECONDS, MAX_RETRY_WAIT_SECONDS),
             reraise=True,
         )
-        return await retrying(_run_transaction, self._serializable_engine, operation)
+        return await retrying(self._run_transaction, operation)
 
     async def aclose(self) -> None:
         await self.engine.dispose()
 
+    async def _run_transaction(self, operation: Operation[ResultT]) -> ResultT:
+        async with self._open_session(self._serializable_engine) as session, session.begin():
+            return await operation(session)
 
-async def _run_transaction(engine: AsyncEngine, operation: Operation[ResultT]) -> ResultT:
-    async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
-        return await operation(session)
+    @asynccontextmanager
+    async def _open_session(self, engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
+        try:
+            async with asyncio.timeout(CONNECTION_TIMEOUT_SECONDS):
+                await self._connection_slots.acquire()
+        except TimeoutError as error:
+            raise PoolTimeoutError(
+                f"No connection within {CONNECTION_TIMEOUT_SECONDS} s"
+            ) from error
+
+        try:
+            async with AsyncSession(engine, expire_on_commit=False) as session:
+                yield session
+        finally:
+            self._connection_slots.release()
 
 
 def _configure_connection(connection: AdaptedConnection, _pool_entry: object) -> None:
