@@ -3,34 +3,41 @@ from contextlib import aclosing
 from functools import partial
 
 import pytest
+from anyio.lowlevel import checkpoint
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from tappa.core.database import Database
+
+READ_COUNT = 300
 
 
 @pytest.fixture
 async def database(database_url):
     async with aclosing(Database(database_url, pool_size=1)) as database:
+        await database.run_read(lambda session: session.connection())
         yield database
 
 
-async def record_connection(session, *, name, served_names):
+async def record_connection(session, *, index, served_indexes):
     await session.connection()
-    served_names.append(name)
+    served_indexes.append(index)
 
 
-async def read_twice(database, name, served_names):
-    operation = partial(record_connection, name=name, served_names=served_names)
-    await database.run_read(operation)
-    await database.run_read(operation)
+async def start_one_read_per_loop_iteration(database):
+    """Return the indexes of the reads in the order in which they got the connection."""
+    served_indexes = []
+    async with asyncio.TaskGroup() as tasks:
+        for index in range(READ_COUNT):
+            operation = partial(record_connection, index=index, served_indexes=served_indexes)
+            tasks.create_task(database.run_read(operation))
+            await checkpoint()
+    return served_indexes
 
 
-async def test_operations_get_the_connection_in_order_of_arrival(database):
-    served_names = []
+async def test_reads_get_the_connection_in_order_of_arrival(database):
+    served_indexes = await start_one_read_per_loop_iteration(database)
 
-    await asyncio.gather(*(read_twice(database, name, served_names) for name in "abc"))
-
-    assert served_names == list("abcabc")
+    assert served_indexes == list(range(READ_COUNT))
 
 
 async def test_waiting_for_a_connection_times_out(database, monkeypatch):
