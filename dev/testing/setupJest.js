@@ -1,4 +1,6 @@
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+
+import { cleanup, configure } from '@testing-library/react-native';
 
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 jest.mock('react-native-keyboard-controller', () =>
@@ -20,6 +22,9 @@ jest.mock('react-native-reanimated/lib/module/common/logger', () => {
 
 // The preset's mock records every call, and React makes several for each component that it renders.
 performance.now = Date.now;
+
+// The automatic cleanup first yields to timers, whose state updates would then be outside act().
+afterEach(cleanup);
 
 // The first render in a file loads React Native's lazy modules, which exceeds the default 1 s.
 configure({ asyncUtilTimeout: 10_000 });
