@@ -10,7 +10,6 @@ import { resumeSession } from './devApi.mjs';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 const TOKEN_DIRECTORY = path.join(tmpdir(), 'tappa-preview-tokens');
 const DEFAULT_ORIGIN = `http://127.0.0.1:${process.env.PREVIEW_PORT ?? 5173}`;
-const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 // Vite bundles the dependencies during the first page load.
 const STARTUP_TIMEOUT_MS = 120_000;
 
@@ -72,35 +71,4 @@ export async function navigateTo(page, route, params) {
 /** Changes `isOnline` or `location`. The change also applies after `page.reload()`. */
 export function updateDeviceSettings(page, changes) {
   return page.evaluate(value => window.preview.updateDeviceSettings(value), changes);
-}
-
-/**
- * Opens the app in a new browser context, as on a phone of its own, and returns the page.
- *
- * @param {object} [options]
- * @param {string} [options.phone] Signs in with this number. Without it the app opens signed out.
- * @param {string} [options.route] With `params`, the arguments of `navigateTo`.
- * @param {string} [options.link] The deep link that launches the app.
- * @param {'light' | 'dark'} [options.colorScheme]
- * @param {'en' | 'hi'} [options.language]
- * @param {string | { lat: number, lng: number }} [options.location] See `LOCATION_PRESETS`.
- * @param {boolean} [options.isOnline]
- */
-export async function openPreview(browser, options = {}) {
-  const {
-    origin = DEFAULT_ORIGIN,
-    viewport = DEFAULT_VIEWPORT,
-    colorScheme,
-    link,
-    route,
-  } = options;
-  const session = options.phone && (await getSession(options.phone, origin));
-  const storageState = createStorageState({ ...options, origin, session });
-  const page = await browser.newPage({ viewport, colorScheme, storageState });
-
-  await launchApp(page, { origin, link });
-  if (route) {
-    await navigateTo(page, route, options.params);
-  }
-  return page;
 }

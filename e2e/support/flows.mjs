@@ -3,7 +3,7 @@ import { getLastSms } from '../../dev/preview/devApi.mjs';
 import { generatePhone } from './api.mjs';
 import { API_ORIGIN } from './origins.mjs';
 
-async function pickPlace(app, fieldLabel, placeName) {
+async function selectSearchResult(app, fieldLabel, placeName) {
   await app.tapButton(fieldLabel);
   await app.getByRole('searchbox').fill(placeName);
   await app.tapButton(new RegExp(`^${placeName} Pune`));
@@ -19,7 +19,7 @@ export async function signUp(app, displayName) {
 
   await app.fillField('Name', displayName);
   await app.selectRadio('All-rounder');
-  await pickPlace(app, 'Home locality', 'Kothrud');
+  await selectSearchResult(app, 'Home locality', 'Kothrud');
   await app.tapButton('Save and continue');
 }
 
@@ -38,7 +38,7 @@ export async function submitNewClub(app, name) {
 /** Fills in the open Post challenge form, with a venue in Kothrud. */
 export async function submitChallengeForm(app, { overs, entryFee }) {
   await app.fillField('Overs', overs);
-  await pickPlace(app, 'Venue', 'Kothrud');
+  await selectSearchResult(app, 'Venue', 'Kothrud');
   await app.fillField('Venue name', 'MIT College Ground');
   await app.tapButton('Use this venue');
   await app.fillField('Entry fee', entryFee);

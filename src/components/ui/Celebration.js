@@ -41,13 +41,13 @@ export function Celebration() {
   return (
     <View aria-hidden testID="celebration" style={[StyleSheet.absoluteFill, styles.overlay]}>
       {Array.from({ length: PARTICLE_COUNT }, (_, index) => (
-        <ConfettiParticle key={index} index={index} progress={progress} />
+        <BurstParticle key={index} index={index} progress={progress} />
       ))}
     </View>
   );
 }
 
-function ConfettiParticle({ index, progress }) {
+function BurstParticle({ index, progress }) {
   const { colors } = useTheme();
   const kind = PARTICLE_KINDS[index % PARTICLE_KINDS.length];
   const angle = index * GOLDEN_ANGLE_RADIANS;
