@@ -3,8 +3,6 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { chromium } from '@playwright/test';
-
 import { resumeSession } from './devApi.mjs';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -21,10 +19,6 @@ export function findChromium() {
     throw new Error(`None of ${CHROMIUM_COMMANDS.join(', ')} is on PATH. Install Chromium.`);
   }
   return executablePath;
-}
-
-export function launchBrowser() {
-  return chromium.launch({ executablePath: findChromium() });
 }
 
 /** Returns `{ token, user }` for `phone`, reusing the token of an earlier run when it is valid. */
