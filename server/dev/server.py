@@ -4,9 +4,9 @@ import uvicorn
 from fastapi import FastAPI
 
 from dev.clock import AdjustableClock
+from dev.logging import configure_development_logging
 from dev.routes import create_dev_router
 from dev.sms import ConsoleSmsGateway
-from tappa.core.logging import configure_logging
 from tappa.core.settings import Settings
 from tappa.main import UVICORN_OPTIONS, create_app
 
@@ -23,5 +23,5 @@ def create_dev_app(settings: Settings, clock: AdjustableClock) -> FastAPI:
 
 
 def serve_app(app: FastAPI, *, log_level: str = "info") -> None:
-    configure_logging()
+    configure_development_logging()
     uvicorn.run(app, host=HOST, port=PORT, log_level=log_level, **UVICORN_OPTIONS)
