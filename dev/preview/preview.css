@@ -19,6 +19,19 @@ textarea {
   outline: none;
 }
 
+/*
+ * On a phone an inactive screen keeps its layout. In a browser react-native-screens hides it with
+ * display: none, so its lists would measure a width of 0 and lose their scroll position.
+ */
+div[style='display: none;'] {
+  display: flex !important;
+}
+
+div[style='display: none;'],
+div[style='display: none;'] * {
+  visibility: hidden !important;
+}
+
 .desktop-layout {
   display: flex;
   flex: 1;
