@@ -5,16 +5,16 @@ import { useInviteAnswers, useJoinRequestAnswers } from '../hooks/useMembershipA
 import { useStyles } from '../theme';
 import { RestrictionNote, WriteButton } from './form';
 
-export function InviteAnswerButtons({ club }) {
+export function InviteAnswerButtons({ club, onAnswered }) {
   const { t } = useTranslation();
-  const answers = useInviteAnswers(club);
+  const answers = useInviteAnswers(club, onAnswered);
 
   return <AnswerButtons acceptLabel={t('common.accept')} {...answers} />;
 }
 
-export function JoinRequestAnswerButtons({ club, player }) {
+export function JoinRequestAnswerButtons({ club, player, onAnswered }) {
   const { t } = useTranslation();
-  const answers = useJoinRequestAnswers(club, player);
+  const answers = useJoinRequestAnswers(club, player, onAnswered);
 
   return <AnswerButtons acceptLabel={t('common.approve')} {...answers} />;
 }

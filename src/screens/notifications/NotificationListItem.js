@@ -13,6 +13,7 @@ import { buildTextSegments } from '../../services/notifications';
 import { avatarSizes, useStyles } from '../../theme';
 import { formatTimeSince } from '../../utils/dates';
 import { joinDetails } from '../../utils/formatters';
+import { useMarkNotificationRead } from './useMarkNotificationRead';
 import { useOpenNotification } from './useOpenNotification';
 
 const UNREAD_DOT_SIZE = 9;
@@ -27,6 +28,7 @@ export function NotificationListItem({ notification, now }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const openNotification = useOpenNotification();
+  const markRead = useMarkNotificationRead();
   const { id, type, read, club, player, answerStatus } = notification;
   const AnswerButtons = ANSWER_BUTTONS_BY_TYPE[type];
 
@@ -44,7 +46,12 @@ export function NotificationListItem({ notification, now }) {
       {answerStatus === AnswerStatus.PENDING && (
         <View style={styles.actions}>
           {/* The key keeps a busy state out of the row that recycles this one. */}
-          <AnswerButtons key={id} club={club} player={player} />
+          <AnswerButtons
+            key={id}
+            club={club}
+            player={player}
+            onAnswered={() => markRead(notification)}
+          />
         </View>
       )}
     </View>

@@ -105,11 +105,24 @@ it.each([
   ['Decline', invite, 'invite/decline', 'Invite declined'],
 ])('answers from the row with %s (case %#)', async (label, notification, path, expectedMessage) => {
   mockRoute(`POST /clubs/${notification.club.id}/${path}`, null);
-  const { user } = await renderNotifications([notification]);
+  const { user } = await renderNotifications([{ ...notification, read: true }]);
 
   await pressButtons(user, label);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it.each([
+  ['Accept', invite, 'invite/accept'],
+  ['Decline', joinRequest, 'join-requests/:playerId/decline'],
+])('marks a row read after %s', async (label, notification, path) => {
+  mockRoute(`POST /clubs/:clubId/${path}`, null);
+  const requests = mockRoute('PUT /notifications/:id/read', null);
+  const { user } = await renderNotifications([notification]);
+
+  await pressButtons(user, label);
+
+  await waitFor(() => expect(requests).toMatchObject([{ params: { id: notification.id } }]));
 });
 
 it('shows the outcome of an answered invite instead of its buttons', async () => {

@@ -1,24 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useDispatch } from 'react-redux';
 
-import { api } from '../../services/api';
 import { getNotificationRoute } from '../../services/notifications';
+import { useMarkNotificationRead } from './useMarkNotificationRead';
 
-/** Returns `openNotification`, for a row or a local notification's data. A reminder has no `id`. */
+/** Returns `openNotification`, for a row or a local notification's data. */
 export function useOpenNotification() {
-  const dispatch = useDispatch();
   const navigation = useNavigation();
+  const markRead = useMarkNotificationRead();
 
   return useCallback(
-    ({ id, read, ...target }) => {
-      const { name, params } = getNotificationRoute(target);
+    notification => {
+      const { name, params } = getNotificationRoute(notification);
       navigation.push(name, params);
-      if (id && !read) {
-        const { markNotificationRead } = api.endpoints;
-        dispatch(markNotificationRead.initiate({ notificationId: id }, { track: false }));
-      }
+      markRead(notification);
     },
-    [dispatch, navigation],
+    [markRead, navigation],
   );
 }
