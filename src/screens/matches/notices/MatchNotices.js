@@ -19,7 +19,7 @@ export function MatchNotices({ match, isNewlyAccepted }) {
 
   return (
     <>
-      {isNewlyAccepted && <AcceptanceNotice match={match} />}
+      {isNewlyAccepted && !ownSide?.proposal && <AcceptanceNotice match={match} />}
       {ownSide?.noShowClaim && <NoShowNotice match={match} />}
       {ownSide?.proposal && <ProposalNotice match={match} />}
       {!hasOnlyNoShowClaim && <StatusNotice match={match} />}

@@ -98,6 +98,15 @@ it('says when a no-show claim was denied', async () => {
   expect(await screen.findByText('Kothrud Kings say they were there.')).toBeOnTheScreen();
 });
 
+it('replaces the acceptance notice with a proposal', async () => {
+  const match = createMatch({ ownSide: createOwnSide({ proposal: createProposal(OPPONENT) }) });
+
+  await renderMatchScreen(MatchDetailScreen, match, { params: { isNewlyAccepted: true } });
+
+  expect(await screen.findByText('Kothrud Kings want to call off')).toBeOnTheScreen();
+  expect(screen.queryByText('Match on!')).not.toBeOnTheScreen();
+});
+
 it('shows a proposed start time beside the current one', async () => {
   const proposal = createProposal(OPPONENT, {
     kind: 'reschedule',
