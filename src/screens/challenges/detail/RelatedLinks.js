@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubListItem } from '../../../components/ClubListItem';
 import { IconTile, ListCard, ListItem } from '../../../components/ui';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsOwnClub } from '../../../hooks/useIsOwnClub';
 import { Routes } from '../../../navigation/routes';
-import { formatDateTime } from '../../../utils/dates';
+import { formatTimeSince } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/formatters';
 
 /** Links to the opposing club, with its trust score, and to the offer that a counter replaced. */
 export function RelatedLinks({ challenge: { fromClub, toClub, parent } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const now = useCurrentTime();
   const isFromOwnClub = useIsOwnClub(fromClub.id);
   const opponent = isFromOwnClub ? toClub : fromClub;
 
@@ -30,7 +32,7 @@ export function RelatedLinks({ challenge: { fromClub, toClub, parent } }) {
         <ListItem
           leading={<IconTile icon="history" tone="neutral" />}
           title={t('challenges.detail.previousOffer')}
-          subtitle={joinDetails(toClub.name, formatDateTime(parent.createdAt))}
+          subtitle={joinDetails(toClub.name, formatTimeSince(parent.createdAt, now))}
           onPress={() => navigation.push(Routes.CHALLENGE_DETAIL, { challengeId: parent.id })}
         />
       )}
