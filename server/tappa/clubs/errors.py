@@ -6,6 +6,11 @@ class ClubNameTakenError(ConflictError):
     field = "name"
 
 
+class OwnClubNameTakenError(ConflictError):
+    code = "own_club_name_taken"
+    field = "name"
+
+
 class ClubLimitReachedError(RateLimitedError):
     code = "club_limit_reached"
 

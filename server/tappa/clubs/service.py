@@ -9,7 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.access import require_club_action
 from tappa.clubs.actions import ClubAction
-from tappa.clubs.errors import ClubLimitReachedError, ClubNameTakenError
+from tappa.clubs.errors import ClubLimitReachedError, ClubNameTakenError, OwnClubNameTakenError
 from tappa.clubs.models import Club, ClubRole, Membership, MembershipStatus
 from tappa.clubs.notifications import publish_club_change
 from tappa.clubs.schemas import ClubRequest
@@ -28,7 +28,7 @@ async def create_club(
 ) -> Club:
     creation_times = select(Club.created_at).where(Club.created_by == current_user.id)
     await enforce_quota(session, CLUB_QUOTA, creation_times, now)
-    await _require_available_name(session, request)
+    await _require_available_name(session, request, current_user.id)
 
     club = Club(
         **await _build_club_columns(session, request),
@@ -56,7 +56,7 @@ async def update_club(
     session: AsyncSession, *, club_id: UUID, request: ClubRequest, current_user: User
 ) -> Club:
     access = await require_club_action(session, club_id, current_user, ClubAction.EDIT)
-    await _require_available_name(session, request, excluded_club_id=club_id)
+    await _require_available_name(session, request, current_user.id, excluded_club_id=club_id)
 
     access.club.sqlmodel_update(await _build_club_columns(session, request))
     await publish_club_change(session, club_id)
@@ -74,15 +74,19 @@ async def replace_logo(
 
 
 async def _require_available_name(
-    session: AsyncSession, request: ClubRequest, excluded_club_id: UUID | None = None
+    session: AsyncSession, request: ClubRequest, user_id: UUID, excluded_club_id: UUID | None = None
 ) -> None:
-    statement = select(Club.id).where(
+    statement = select(Club.owner_id).where(
         Club.name_key == build_name_key(request.name),
         Club.id != excluded_club_id,
         col(Club.archived_at).is_(None),
         build_radius_filter(col(Club.location), UNIQUE_NAME_RADIUS_KM),
     )
-    if (await session.exec(statement, params={"lat": request.lat, "lng": request.lng})).first():
+    center = {"lat": request.lat, "lng": request.lng}
+    owner_ids = (await session.exec(statement, params=center)).all()
+    if user_id in owner_ids:
+        raise OwnClubNameTakenError(f"name belongs to a club that user_id={user_id} owns")
+    if owner_ids:
         raise ClubNameTakenError(f"name belongs to a club within {UNIQUE_NAME_RADIUS_KM} km")
 
 

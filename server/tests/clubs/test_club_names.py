@@ -44,6 +44,13 @@ async def test_name_is_unique_within_10_km(client, player, distance_km, expected
     assert response.status_code == expected_status
 
 
+async def test_name_of_an_owned_club_has_its_own_error(client, captain):
+    response = await post_club(client, captain, name="Riverside XI")
+
+    assert response.status_code == 409
+    assert response.json()["fieldErrors"] == {"name": "own_club_name_taken"}
+
+
 async def test_archived_club_frees_its_name(client, database, player):
     await create_captain(database, club_name="Riverside XI", archived_at=START_TIME)
 

@@ -102,7 +102,7 @@ it('replaces an expired code with a new one', async () => {
   mockRoute('POST /auth/request-code', { phone: PHONE, resendAfterSeconds: 30 });
   const { user } = await renderVerifyCode();
   await user.paste(getCodeInput(), '482916');
-  await screen.findByText('That code has expired. Send a new one.');
+  await screen.findByText('That code has expired or was already used. Send a new one.');
 
   await pressButtons(user, 'Send a new code');
 
