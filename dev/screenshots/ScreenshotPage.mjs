@@ -25,6 +25,7 @@ import {
 import { interceptApiRequests } from './requestHandlers.mjs';
 
 const TEXT_SIZE_STYLES_PATH = path.join(import.meta.dirname, 'textSize.css');
+const CATALOGUE_LANGUAGE = 'en';
 const LAUNCH_VIEWPORT = { width: 390, height: 844 };
 
 /** One browser page, on which the app is relaunched for each state of the catalogue. */
@@ -39,33 +40,44 @@ export class ScreenshotPage extends AppPage {
     await this.page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
   }
 
-  /** @param {import('./catalogue/index.mjs').ScreenState} state */
-  async openState(state, sampleData) {
-    await this.resetApp(state, sampleData);
+  /**
+   * The catalogue names controls in English, so only the last step runs in `language`.
+   *
+   * @param {import('./catalogue/index.mjs').ScreenState} state
+   */
+  async openState({ steps = [], ...state }, sampleData, language = CATALOGUE_LANGUAGE) {
+    await this.resetApp(state, sampleData, steps.length > 0 ? CATALOGUE_LANGUAGE : language);
     if (state.route) {
       await this.openRoute(state, sampleData);
     }
-    for (const runStep of state.steps ?? []) {
+    for (const runStep of steps) {
       await this.waitUntilLoaded();
-      await runStep(this);
+      await runStep(this, runStep === steps.at(-1) ? language : CATALOGUE_LANGUAGE);
     }
-    if (state.isLoading) {
-      await this.waitForLoadingState(true);
-    } else {
-      await this.page.getByText(state.expectedText, { exact: true }).last().waitFor();
-      await this.waitUntilLoaded();
-    }
+    await this.waitForState(state);
   }
 
-  async resetApp({ login, device, handleRequest }, { sessions }) {
+  async waitForState({ isLoading, expectedText }) {
+    if (isLoading) {
+      await this.waitForLoadingState(true);
+      return;
+    }
+    if (this.language === CATALOGUE_LANGUAGE) {
+      await this.page.getByText(expectedText, { exact: true }).last().waitFor();
+    }
+    await this.waitUntilLoaded();
+  }
+
+  async resetApp({ login, device, handleRequest }, { sessions }, language) {
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
     if (handleRequest) {
       await interceptApiRequests(this.page, handleRequest);
     }
     await this.page.setViewportSize(LAUNCH_VIEWPORT);
-    const options = { session: sessions[login], deviceSettings: device };
+    const options = { session: sessions[login], deviceSettings: { ...device, language } };
     await this.page.evaluate(value => window.preview.resetApp(value), options);
-    this.language = 'en';
+    await waitUntilReady(this.page);
+    this.language = language;
   }
 
   async openRoute({ route, getParams, canGoBack }, sampleData) {
@@ -73,7 +85,6 @@ export class ScreenshotPage extends AppPage {
     if (canGoBack) {
       await navigateTo(this.page, route, params);
     } else {
-      await waitUntilReady(this.page);
       await this.page.evaluate(replaceRootRoute, { name: route, params });
     }
   }
@@ -82,6 +93,11 @@ export class ScreenshotPage extends AppPage {
     await this.page.emulateMedia({ colorScheme });
     await this.page.setViewportSize(viewport);
     await this.page.evaluate(setTextSize, textPercentage);
+    await this.setLanguage(language);
+  }
+
+  /** Resolves when the screen has rendered. */
+  async setLanguage(language) {
     // A change of device settings renders the whole app again.
     if (language !== this.language) {
       await updateDeviceSettings(this.page, { language });

@@ -37,7 +37,7 @@ export function replaceRootRoute(route) {
 /** Ignores the spinner at the end of a paged list while it is below the screen. */
 export function isLoadingIndicatorVisible() {
   const container = document.querySelector('[role=dialog]') ?? document.body;
-  const indicators = container.querySelectorAll('[aria-label=Loading]:not([aria-hidden=true] *)');
+  const indicators = container.querySelectorAll('[role=progressbar]:not([aria-hidden=true] *)');
   return [...indicators].some(element => element.getBoundingClientRect().top < window.innerHeight);
 }
 

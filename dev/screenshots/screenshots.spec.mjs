@@ -35,6 +35,20 @@ async function captureLaterPages(app, imageName) {
   await app.scrollToPage(0);
 }
 
+async function captureVariants(app, state, variants) {
+  for (const variant of variants) {
+    const imageName = `${variant.name}/${state.name}`;
+    if (state.hasEventText && variant.language !== app.language) {
+      await app.openState(state, readSampleData(), variant.language);
+    }
+    await app.applyVariant(variant);
+    await captureScreen(app, imageName);
+    if (state.isPrimary && variant.isScrolled) {
+      await captureLaterPages(app, imageName);
+    }
+  }
+}
+
 function declareCapture(title, state, variants) {
   if (variants.length === 0) {
     return;
@@ -42,14 +56,7 @@ function declareCapture(title, state, variants) {
   test(title, async ({ app }) => {
     await app.openState(state, readSampleData());
 
-    for (const variant of variants) {
-      const imageName = `${variant.name}/${state.name}`;
-      await app.applyVariant(variant);
-      await captureScreen(app, imageName);
-      if (state.isPrimary && variant.isScrolled) {
-        await captureLaterPages(app, imageName);
-      }
-    }
+    await captureVariants(app, state, variants);
 
     expect(app.takeErrors()).toEqual([]);
   });

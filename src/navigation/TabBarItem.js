@@ -62,14 +62,15 @@ function CountBadge({ count }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     tab: {
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.xxs,
-      minWidth: sizes.touchTarget,
+      // Of its half of the bar. A narrower tab would put its indicator under the create button.
+      minWidth: '48%',
     },
     indicator: {
       width: INDICATOR_WIDTH,

@@ -25,6 +25,7 @@ const postChallenge = defineScreen(
     'usual-terms': { expectedText: 'Change', isPrimary: true },
     empty: { login: 'newCaptain', expectedText: 'Choose a venue' },
     invalid: {
+      hasEventText: true,
       steps: [fillField('Overs', '60'), submitChallenge],
       expectedText: 'Overs must be 5–50.',
     },
@@ -91,12 +92,18 @@ const challengeDetail = defineScreen(
       expectedText: 'Hidden from other clubs',
     },
     'accept-dialog': {
+      hasEventText: true,
       steps: [tapButton('Accept')],
       expectedText: 'Accept challenge',
       isPrimary: true,
     },
-    'decline-dialog': { steps: [tapButton('Decline')], expectedText: 'Decline this offer?' },
+    'decline-dialog': {
+      hasEventText: true,
+      steps: [tapButton('Decline')],
+      expectedText: 'Decline this offer?',
+    },
     'cancel-dialog': {
+      hasEventText: true,
       getParams: selectChallenge('posted'),
       steps: [tapButton('Cancel challenge')],
       expectedText: 'Cancel this challenge?',
@@ -118,7 +125,11 @@ const counter = defineScreen(
   { login: 'captain', route: 'CounterChallenge', getParams: selectCounterParams },
   {
     content: { expectedText: /^Your offer to/, isPrimary: true },
-    unchanged: { steps: [tapButton('Send counter')], expectedText: /to send a counter/ },
+    unchanged: {
+      hasEventText: true,
+      steps: [tapButton('Send counter')],
+      expectedText: /to send a counter/,
+    },
     ...QUERY_STATES,
   },
 );

@@ -55,12 +55,14 @@ const clubDetail = defineScreen(
       expectedText: 'Edit club',
     },
     'leave-dialog': {
+      hasEventText: true,
       login: 'member',
       getParams: selectClub('riverside'),
       steps: [openMenu, tapDialogButton(/^Leave club/)],
       expectedText: /^Leave Riverside/,
     },
     'archive-dialog': {
+      hasEventText: true,
       login: 'newCaptain',
       getParams: selectClub('new'),
       steps: [openMenu, tapDialogButton(/^Archive club/)],
@@ -81,7 +83,11 @@ const createClub = defineScreen(
   { login: 'newPlayer', route: 'CreateClub' },
   {
     empty: { expectedText: 'Add a logo' },
-    'name-taken': { steps: [fillName, submitClub], expectedText: /^That name is taken/ },
+    'name-taken': {
+      hasEventText: true,
+      steps: [fillName, submitClub],
+      expectedText: /^That name is taken/,
+    },
     saving: { steps: [fillName, stallRequests(), submitClub], isLoading: true },
     'save-failed': { steps: [fillName, abortRequests(), submitClub], expectedText: 'Retry' },
     suspended: SUSPENDED_STATE,

@@ -23,10 +23,15 @@ const home = defineScreen(
     'empty-captain': { login: 'newCaptain', expectedText: 'Find an opponent' },
     hidden: { login: 'hiddenCaptain', expectedText: 'Your profile is hidden' },
     'notification-prompt': {
+      hasEventText: true,
       device: { notificationPermission: 'not_asked' },
       expectedText: 'Remind you before the match?',
     },
-    'error-toast': { steps: [abortRequests(), tapButton('I’m in')], expectedText: /reach/ },
+    'error-toast': {
+      hasEventText: true,
+      steps: [abortRequests(), tapButton('I’m in')],
+      expectedText: /reach/,
+    },
     suspended: SUSPENDED_STATE,
     offline: OFFLINE_STATE,
     ...QUERY_STATES,

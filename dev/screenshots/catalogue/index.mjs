@@ -25,6 +25,8 @@ import { settingsStates } from './settings.mjs';
  * @property {Function[]} [steps] The user's actions after the route has opened.
  * @property {string | RegExp} [expectedText] Shows that the state was reached.
  * @property {boolean} [isLoading] Expects a loading indicator instead of `expectedText`.
+ * @property {boolean} [hasEventText] Shows a dialog, toast or field error. Its text is translated
+ *   once, so the state is opened again for each language.
  * @property {boolean} [isPrimary] Also captures the state scrolled, and with the longest names.
  */
 

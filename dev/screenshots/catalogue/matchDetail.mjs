@@ -43,9 +43,18 @@ const scheduled = defineScreen('match', DEFAULTS, {
     expectedText: 'Contact their captain',
     isPrimary: true,
   },
-  'call-off-dialog': { steps: chooseAction(/^Call off/), expectedText: 'Send request' },
-  'cancel-dialog': { steps: chooseAction(/^Cancel match/), expectedText: 'Yes, cancel it' },
+  'call-off-dialog': {
+    hasEventText: true,
+    steps: chooseAction(/^Call off/),
+    expectedText: 'Send request',
+  },
+  'cancel-dialog': {
+    hasEventText: true,
+    steps: chooseAction(/^Cancel match/),
+    expectedText: 'Yes, cancel it',
+  },
   'late-cancel-dialog': {
+    hasEventText: true,
     login: 'homeCaptain',
     getParams: selectMatch('startingSoon'),
     steps: chooseAction(/^Cancel match/),

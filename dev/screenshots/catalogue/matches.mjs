@@ -33,13 +33,18 @@ const submitResult = defineScreen(
   {
     empty: { expectedText: 'Who won?', isPrimary: true },
     filled: { steps: [...fillScores, selectRadio('Kothrud Kings')], expectedText: 'Who won?' },
-    invalid: { steps: [submitForm], expectedText: /^Choose the winner/ },
+    invalid: {
+      hasEventText: true,
+      steps: [submitForm],
+      expectedText: /^Choose the winner/,
+    },
     'attendance-sheet': {
       steps: [tapButton(/^Who played for you/)],
       expectedText: 'Done',
       isPrimary: true,
     },
     'winner-dialog': {
+      hasEventText: true,
       steps: [...fillScores, selectRadio(/^Shri/), submitForm],
       expectedText: 'Yes, that’s right',
     },

@@ -18,6 +18,7 @@ const members = defineScreen(
     },
     menu: { steps: [manageMember], expectedText: 'Make captain' },
     'remove-dialog': {
+      hasEventText: true,
       steps: [manageMember, tapDialogButton(/^Remove from club/)],
       expectedText: /^Remove Nikhil/,
     },
@@ -32,7 +33,11 @@ const invitePlayers = defineScreen(
   {
     content: { expectedText: 'Invite', isPrimary: true },
     'no-match': { steps: [fillSearch('zzz')], expectedText: 'Nobody by that name nearby' },
-    'reset-dialog': { steps: [tapButton('Reset link')], expectedText: 'Reset the link and code?' },
+    'reset-dialog': {
+      hasEventText: true,
+      steps: [tapButton('Reset link')],
+      expectedText: 'Reset the link and code?',
+    },
     'not-captain': { login: 'member', expectedText: /^You can’t invite/ },
     offline: OFFLINE_STATE,
     ...QUERY_STATES,

@@ -10,7 +10,11 @@ const queue = defineScreen(
   {
     reports: { expectedText: 'Auto-hidden', isPrimary: true },
     'comments-sheet': { steps: [tapButton(/\d more/)], expectedText: 'What reporters said' },
-    'hide-dialog': { steps: [tapButton('Hide')], expectedText: 'Hide it' },
+    'hide-dialog': {
+      hasEventText: true,
+      steps: [tapButton('Hide')],
+      expectedText: 'Hide it',
+    },
     'suspension-sheet': {
       steps: [tapButton('Suspend')],
       expectedText: 'For 7 days',
@@ -38,7 +42,11 @@ const log = defineScreen(
   { login: 'moderator', route: 'ModerationLog' },
   {
     content: { expectedText: 'Hidden', isPrimary: true },
-    'undo-dialog': { steps: [tapButton('Undo')], expectedText: 'Show again' },
+    'undo-dialog': {
+      hasEventText: true,
+      steps: [tapButton('Undo')],
+      expectedText: 'Show again',
+    },
     empty: { handleRequest: removeResponseItems, expectedText: 'No actions yet' },
     ...QUERY_STATES,
   },

@@ -10,6 +10,7 @@ const localityPicker = defineScreen(
   {
     empty: { steps: [openLocalityPicker], expectedText: 'Where do you play?' },
     'location-blocked': {
+      hasEventText: true,
       device: { location: 'blocked' },
       steps: [openLocalityPicker, tapButton(/^Use my current location/)],
       expectedText: 'Location is off for Tappa',

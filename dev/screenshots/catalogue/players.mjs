@@ -13,7 +13,11 @@ const profileSetup = defineScreen(
   { login: 'userWithoutProfile' },
   {
     empty: { expectedText: 'Your player card', isPrimary: true },
-    invalid: { steps: [tapButton('Save and continue')], expectedText: 'Choose your role.' },
+    invalid: {
+      hasEventText: true,
+      steps: [tapButton('Save and continue')],
+      expectedText: 'Choose your role.',
+    },
     'photo-sheet': { steps: [tapButton('Add photo')], expectedText: 'Take a photo' },
     'bowling-sheet': { steps: [tapButton('Bowling')], expectedText: 'Left-arm orthodox' },
     offline: OFFLINE_STATE,
@@ -32,6 +36,8 @@ const editProfile = defineScreen(
       expectedText: 'Achievements',
     },
     'discard-dialog': {
+      hasEventText: true,
+      canGoBack: true,
       steps: [changeName, tapButton('Close')],
       expectedText: 'Discard your changes?',
     },
@@ -58,6 +64,7 @@ const playerProfile = defineScreen(
     },
     menu: { steps: [tapButton('More options')], expectedText: 'Block', isPrimary: true },
     'block-dialog': {
+      hasEventText: true,
       steps: [tapButton('More options'), tapDialogButton('Block')],
       expectedText: /^Block Sameer/,
       isPrimary: true,

@@ -18,7 +18,11 @@ const settings = defineScreen(
     },
     'language-sheet': { steps: [tapButton(/^Language/)], expectedText: 'हिन्दी' },
     'appearance-sheet': { steps: [tapButton(/^Appearance/)], expectedText: 'Dark' },
-    'sign-out-dialog': { steps: [tapButton('Sign out')], expectedText: 'Sign out of Tappa?' },
+    'sign-out-dialog': {
+      hasEventText: true,
+      steps: [tapButton('Sign out')],
+      expectedText: 'Sign out of Tappa?',
+    },
     suspended: SUSPENDED_STATE,
     offline: OFFLINE_STATE,
   },
@@ -49,7 +53,11 @@ const blockedUsers = defineScreen(
   { login: 'captain', route: 'BlockedUsers' },
   {
     content: { expectedText: 'Unblock', isPrimary: true },
-    'unblock-dialog': { steps: [tapButton(/^Unblock/)], expectedText: /^Unblock Sunny/ },
+    'unblock-dialog': {
+      hasEventText: true,
+      steps: [tapButton(/^Unblock/)],
+      expectedText: /^Unblock Sunny/,
+    },
     empty: { login: 'newPlayer', expectedText: 'You haven’t blocked anyone' },
     ...QUERY_STATES,
   },
@@ -66,7 +74,11 @@ const report = defineScreen(
   { login: 'newPlayer', route: 'Report', getParams: selectReportedClub },
   {
     empty: { expectedText: 'What’s wrong?', isPrimary: true },
-    invalid: { steps: [tapButton('Send report')], expectedText: 'Choose a reason.' },
+    invalid: {
+      hasEventText: true,
+      steps: [tapButton('Send report')],
+      expectedText: 'Choose a reason.',
+    },
     received: {
       steps: [selectRadio(/^Spam/), tapButton('Send report')],
       expectedText: 'Report received',

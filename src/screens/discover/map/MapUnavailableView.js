@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, EmptyView, useTabBarInset } from '../../../components/ui';
 
@@ -8,7 +8,7 @@ export function MapUnavailableView({ onShowList }) {
   const tabBarInset = useTabBarInset();
 
   return (
-    <ScrollView contentContainerStyle={{ paddingBottom: tabBarInset }}>
+    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}>
       <EmptyView
         illustration="offline"
         title={t('discover.map.unavailableTitle')}
@@ -19,3 +19,7 @@ export function MapUnavailableView({ onShowList }) {
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -59,6 +59,8 @@ function RoleOption({ playerRole, isSelected, onPress }) {
         variant="bodySmall"
         weight={isSelected ? 'bold' : 'semiBold'}
         color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.label}
       >
         {label}
@@ -72,8 +74,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     option: {
       flexGrow: 1,
-      minWidth: '46%',
-      maxWidth: '100%',
+      flexBasis: '40%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
