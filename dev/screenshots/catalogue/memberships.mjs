@@ -3,7 +3,7 @@ import { defineScreen, OFFLINE_STATE, QUERY_STATES, SUSPENDED_STATE } from './de
 import { selectClub } from './params.mjs';
 
 const DEFAULTS = { login: 'captain', getParams: selectClub('riverside') };
-const manageMember = tapButton(/^Manage Nikhil/);
+const openMemberMenu = tapButton(/^Manage Nikhil/);
 
 const members = defineScreen(
   'members',
@@ -16,10 +16,10 @@ const members = defineScreen(
       getParams: selectClub('new'),
       expectedText: 'Bring your whole team',
     },
-    menu: { steps: [manageMember], expectedText: 'Make captain' },
+    menu: { steps: [openMemberMenu], expectedText: 'Make captain' },
     'remove-dialog': {
       hasEventText: true,
-      steps: [manageMember, tapDialogButton(/^Remove from club/)],
+      steps: [openMemberMenu, tapDialogButton(/^Remove from club/)],
       expectedText: /^Remove Nikhil/,
     },
     offline: OFFLINE_STATE,
