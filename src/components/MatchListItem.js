@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Routes } from '../navigation/routes';
-import { MatchStatus } from '../services/api';
+import { MatchEndReason, MatchStatus } from '../services/api';
 import { formatShortDate, formatTime } from '../utils/dates';
 import { joinDetails } from '../utils/formatters';
 import { formatScoreline, getMatchOutcome, getMatchSides } from '../utils/matches';
@@ -11,12 +11,18 @@ import { DateTile } from './DateTile';
 import { OutcomeMark } from './RecentForm';
 import { ListItem } from './ui';
 
+const PENALIZED_END_REASONS = [MatchEndReason.LATE_CANCELLATION, MatchEndReason.NO_SHOW];
+
 function formatMatchSummary(t, match, clubId) {
   if (match.result) {
     return formatScoreline(match, clubId);
   }
   if (match.status === MatchStatus.SCHEDULED) {
     return joinDetails(formatTime(match.startAt), match.venueName);
+  }
+  if (PENALIZED_END_REASONS.includes(match.endReason)) {
+    const { club: penalizedClub } = getMatchSides(match, match.cancelledByClubId);
+    return t(`matches.endReasons.titles.${match.endReason}`, { club: penalizedClub.name });
   }
   return t(`cricket.matchStatuses.${match.status}`);
 }

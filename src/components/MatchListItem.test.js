@@ -39,3 +39,13 @@ it('shows the status of a past match without a result', async () => {
 
   expect(screen.getByText('Awaiting result')).toBeOnTheScreen();
 });
+
+it('names the club that cancelled late', async () => {
+  await renderMatch(homeClub, {
+    status: 'cancelled',
+    endReason: 'late_cancellation',
+    cancelledByClubId: awayClub.id,
+  });
+
+  expect(screen.getByText('Deccan CC cancelled late')).toBeOnTheScreen();
+});
