@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -48,7 +48,7 @@ export function UserMatchesScreen() {
         renderItem={({ item, index }) => (
           <>
             <MonthHeader match={item.match} previousMatch={query.items[index - 1]?.match} />
-            <UserMatchItem userMatch={item} />
+            <MemoizedUserMatchItem userMatch={item} />
           </>
         )}
         emptyView={<EmptyPeriodView period={period} />}
@@ -78,6 +78,8 @@ function UserMatchItem({ userMatch }) {
     />
   );
 }
+
+const MemoizedUserMatchItem = memo(UserMatchItem);
 
 function AvailabilityBadge({ available }) {
   const { t } = useTranslation();
