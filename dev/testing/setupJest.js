@@ -29,9 +29,16 @@ afterEach(cleanup);
 // The first render in a file loads React Native's lazy modules, which exceeds the default 1 s.
 configure({ asyncUtilTimeout: 10_000 });
 
-// Screen transitions, Paper's fades and FlatList's batches set state from their own timers, which
+// Screen transitions, Paper's fades and list layout set state from their own timers, which
 // no test can wrap in act(). React's warning stays on for every other component.
-const LIBRARY_COMPONENT_NAMES = ['StackView', 'BottomTabView', 'Animated(View)', 'VirtualizedList'];
+const LIBRARY_COMPONENT_NAMES = [
+  'StackView',
+  'BottomTabView',
+  'Animated(View)',
+  'VirtualizedList',
+  'ForwardRef(FlashList)',
+  'ViewHolderCollection',
+];
 const logError = console.error;
 
 console.error = (format, ...args) => {
