@@ -65,7 +65,7 @@ test('results with different winners go to the moderation queue', async ({
   await moderatorApp.tapButton('Settings');
   await moderatorApp.tapButton(/^Moderation/);
   await moderatorApp.selectTab(/^Disputes/);
-  await expect(moderatorApp.getText('Sent by Riverside XI')).toBeVisible();
-  await expect(moderatorApp.getText('Sent by Baner Blasters')).toBeVisible();
+  await expect(moderatorApp.getText('Riverside XI sent')).toBeVisible();
+  await expect(moderatorApp.getText('Baner Blasters sent')).toBeVisible();
   await expect(moderatorApp.getText('Results differ')).toBeVisible();
 });
