@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, func, select, update
+from sqlmodel import col, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.moderation.actions import ReviewAction, require_review_action
@@ -27,8 +27,8 @@ async def dismiss_reports(
     review, target = await _get_review(session, target_id, moderator, ReviewAction.DISMISS)
     if review.is_auto_hidden:
         await unhide_target(session, target)
-    _log_ruling(session, RulingType.DISMISS, review, moderator, now)
-    await close_review(session, review, status=ReportStatus.DISMISSED, now=now)
+    ruling = _log_ruling(session, RulingType.DISMISS, review, moderator, now)
+    await close_review(session, review, status=ReportStatus.DISMISSED, ruling_id=ruling.id, now=now)
 
 
 async def hide_content(
@@ -38,8 +38,8 @@ async def hide_content(
         return
 
     review, target = await _get_review(session, target_id, moderator, ReviewAction.HIDE)
-    await _hide_and_log(session, review, target, moderator, now)
-    await close_review(session, review, status=ReportStatus.ACTIONED, now=now)
+    ruling = await _hide_and_log(session, review, target, moderator, now)
+    await close_review(session, review, status=ReportStatus.ACTIONED, ruling_id=ruling.id, now=now)
 
 
 async def suspend_author(
@@ -60,7 +60,7 @@ async def suspend_author(
     elif review.is_auto_hidden:
         await unhide_target(session, target)
 
-    await suspend_user(
+    ruling = await suspend_user(
         session,
         user_id=get_author_id(target),
         is_permanent=request.is_permanent,
@@ -68,7 +68,7 @@ async def suspend_author(
         moderator=moderator,
         now=now,
     )
-    await close_review(session, review, status=ReportStatus.ACTIONED, now=now)
+    await close_review(session, review, status=ReportStatus.ACTIONED, ruling_id=ruling.id, now=now)
 
 
 async def _is_repeated(
@@ -77,13 +77,14 @@ async def _is_repeated(
     """Tell whether such a ruling by `moderator` closed the latest reports on the target."""
     if await session.get(PendingReview, target_id):
         return False
-    closed_at = select(func.max(Report.closed_at)).where(Report.target_id == target_id)
-    statement = select(Ruling.id).where(
-        Ruling.created_at == closed_at.scalar_subquery(),
-        Ruling.type == ruling_type,
-        Ruling.moderator_id == moderator.id,
+    statement = (
+        select(Ruling.type, Ruling.moderator_id)
+        .join(Report)
+        .where(Report.target_id == target_id)
+        .order_by(col(Report.closed_at).desc())
+        .limit(1)
     )
-    return (await session.exec(statement)).first() is not None
+    return (await session.exec(statement)).first() == (ruling_type, moderator.id)
 
 
 async def _get_review(
@@ -104,7 +105,7 @@ async def _hide_and_log(
     target: Target,
     moderator: Moderator,
     now: datetime,
-) -> None:
+) -> Ruling:
     """This hide replaces an earlier one, so that a target has one hide to undo."""
     await hide_target(session, target, reason=review.reason, now=now)
     await session.exec(
@@ -112,7 +113,7 @@ async def _hide_and_log(
         .where(col(Ruling.target_id) == target.id, col(Ruling.type) == RulingType.HIDE)
         .values(is_undoable=False)
     )
-    _log_ruling(session, RulingType.HIDE, review, moderator, now)
+    return _log_ruling(session, RulingType.HIDE, review, moderator, now)
 
 
 def _log_ruling(
@@ -121,14 +122,14 @@ def _log_ruling(
     review: PendingReview,
     moderator: Moderator,
     now: datetime,
-) -> None:
-    session.add(
-        Ruling(
-            type=ruling_type,
-            moderator_id=moderator.id,
-            target_type=review.target_type,
-            target_id=review.target_id,
-            is_undoable=ruling_type == RulingType.HIDE,
-            created_at=now,
-        )
+) -> Ruling:
+    ruling = Ruling(
+        type=ruling_type,
+        moderator_id=moderator.id,
+        target_type=review.target_type,
+        target_id=review.target_id,
+        is_undoable=ruling_type == RulingType.HIDE,
+        created_at=now,
     )
+    session.add(ruling)
+    return ruling

@@ -30,7 +30,7 @@ async def suspend_user(
     reason: ViolationReason,
     moderator: Moderator,
     now: datetime,
-) -> None:
+) -> Ruling:
     """Suspend the user from `now`. This replaces an earlier suspension."""
     user = await session.get_one(User, user_id)
     if user.suspension_id:
@@ -56,6 +56,7 @@ async def suspend_user(
     )
     if is_permanent:
         await release_owned_clubs(session, owner_id=user_id, now=now)
+    return ruling
 
 
 async def end_suspension(session: AsyncSession, suspension_id: UUID) -> None:

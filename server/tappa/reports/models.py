@@ -6,8 +6,9 @@ import sqlalchemy
 from sqlalchemy import CheckConstraint, Index
 from sqlmodel import Field, col
 
+from tappa.clubs.models import Club
 from tappa.core.columns import Table, build_enum_column
-from tappa.users.models import ViolationReason
+from tappa.users.models import User, ViolationReason
 
 
 class TargetType(StrEnum):
@@ -26,6 +27,7 @@ class Report(Table, table=True):
     __tablename__ = "reports"
     __table_args__ = (
         CheckConstraint("(status = 'open') = (closed_at IS NULL)", name="closed_unless_open"),
+        CheckConstraint("(status = 'open') = (ruling_id IS NULL)", name="ruled_unless_open"),
         Index(
             "uq_reports_open",
             "target_id",
@@ -46,6 +48,8 @@ class Report(Table, table=True):
     )
     created_at: datetime
     closed_at: datetime | None = None
+    # The ruling that closed the report. For a suspension with a hide, it is the suspension.
+    ruling_id: UUID | None = Field(default=None, foreign_key="rulings.id")
 
 
 IS_OPEN_REPORT = col(Report.closed_at).is_(None)
@@ -62,3 +66,11 @@ class PendingReview(Table, table=True):
     reason: ViolationReason = Field(sa_column=build_enum_column(ViolationReason))
     is_auto_hidden: bool = False
     created_at: datetime = Field(index=True)
+
+
+IS_HIDDEN_USER = col(User.hidden_reason).is_not(None)
+IS_HIDDEN_CLUB = col(Club.hidden_reason).is_not(None)
+
+# Every request for a photo looks its id up among the hidden targets.
+Index("ix_users_hidden_photo", col(User.photo_id), postgresql_where=IS_HIDDEN_USER)
+Index("ix_clubs_hidden_logo", col(Club.logo_id), postgresql_where=IS_HIDDEN_CLUB)

@@ -43,11 +43,17 @@ async def queue_review(session: AsyncSession, report: Report, target: Target) ->
 
 
 async def close_review(
-    session: AsyncSession, review: PendingReview, *, status: ReportStatus, now: datetime
+    session: AsyncSession,
+    review: PendingReview,
+    *,
+    status: ReportStatus,
+    ruling_id: UUID,
+    now: datetime,
 ) -> None:
     for report in await list_open_reports(session, review.target_id):
         report.status = status
         report.closed_at = now
+        report.ruling_id = ruling_id
     await session.delete(review)
 
 

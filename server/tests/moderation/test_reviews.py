@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.challenges.factories import create_challenge
-from tests.factories import create_block, create_membership
+from tests.factories import create_block, create_membership, create_player
 from tests.moderation.requests import list_items, rule_on_review, undo_ruling
 from tests.reports.requests import create_reports, is_visible, post_report
 
@@ -81,6 +81,29 @@ async def test_different_ruling_on_a_reviewed_item_returns_409(client, database,
     response = await rule_on_review(client, moderator, player.id, "hide")
 
     assert response.json()["code"] == "already_reviewed"
+
+
+async def test_simultaneous_ruling_on_another_item_is_not_a_repetition(
+    client, database, moderator, player, captain
+):
+    await create_reports(client, database, player.id)
+    await create_reports(client, database, captain.id)
+    await rule_on_review(client, moderator, player.id, "dismiss")
+    await rule_on_review(client, moderator, captain.id, "hide")
+
+    response = await rule_on_review(client, moderator, player.id, "hide")
+
+    assert response.status_code == 409
+
+
+async def test_same_ruling_by_a_second_moderator_returns_409(client, database, moderator, player):
+    second_moderator = await create_player(database, is_moderator=True)
+    await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "dismiss")
+
+    response = await rule_on_review(client, second_moderator, player.id, "dismiss")
+
+    assert response.status_code == 409
 
 
 async def test_dismissal_ends_an_auto_hide(client, database, moderator, player, captain):
