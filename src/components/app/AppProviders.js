@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useLayoutEffect } from 'react';
+import { useCallback, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -50,15 +51,17 @@ function RehydrationGate({ children }) {
 function PresentationProviders({ children }) {
   const { haptics } = useServices();
   const { appearance, language } = usePreferences();
+  // The theme changes after i18n, so a component that only formats values renders them translated.
+  const activeLanguage = useTranslation().i18n.language;
   const playSelectionHaptic = useCallback(() => haptics.playFeedback('selection'), [haptics]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
 
   return (
     <SelectionHapticsContext value={playSelectionHaptic}>
-      <ThemeProvider appearance={appearance} language={language}>
+      <ThemeProvider appearance={appearance} language={activeLanguage}>
         {children}
         <ToastOutlet />
       </ThemeProvider>
