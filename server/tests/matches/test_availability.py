@@ -1,7 +1,9 @@
 from dataclasses import replace
 from datetime import datetime, timedelta
 
-from tappa.notifications.models import NotificationType
+import pytest
+
+from tappa.notifications.models import Notification, NotificationType
 from tests.factories import create_block, create_member, create_membership
 from tests.matches.requests import (
     answer_availability,
@@ -11,8 +13,7 @@ from tests.matches.requests import (
     post_match_action,
 )
 from tests.notifications.queries import list_recipient_ids
-
-REMINDER = NotificationType.MATCH_AVAILABILITY_REQUESTED
+from tests.rows import list_rows
 
 
 async def test_answer_fills_the_captains_list(client, match, captain, member):
@@ -106,7 +107,8 @@ async def test_reminder_reaches_only_members_who_have_not_answered(
 
     await post_match_action(client, match, captain, "remind")
 
-    assert await list_recipient_ids(database, REMINDER) == [member.id]
+    reminder_type = NotificationType.MATCH_AVAILABILITY_REQUESTED
+    assert await list_recipient_ids(database, reminder_type) == [member.id]
 
 
 async def test_reminder_response_says_when_the_next_is_allowed(client, clock, match, captain):
@@ -116,23 +118,17 @@ async def test_reminder_response_says_when_the_next_is_allowed(client, clock, ma
     assert next_reminder_at == clock.get_time() + timedelta(days=1)
 
 
-async def test_second_reminder_within_a_day_sends_nothing(
-    client, database, clock, match, captain, member
+@pytest.mark.parametrize(
+    ("elapsed", "expected_count"), [(timedelta(days=1, seconds=-1), 0), (timedelta(days=1), 1)]
+)
+async def test_second_reminder_is_sent_only_after_a_day(
+    client, database, clock, match, captain, member, elapsed, expected_count
 ):
     await post_match_action(client, match, captain, "remind")
-    clock.advance_time(timedelta(days=1, seconds=-1))
+    clock.advance_time(elapsed)
 
     await post_match_action(client, match, captain, "remind")
 
-    assert await list_recipient_ids(database, REMINDER) == [member.id]
-
-
-async def test_reminder_can_be_sent_again_after_a_day(
-    client, database, clock, match, captain, member
-):
-    await post_match_action(client, match, captain, "remind")
-    clock.advance_time(timedelta(days=1))
-
-    await post_match_action(client, match, captain, "remind")
-
-    assert await list_recipient_ids(database, REMINDER) == [member.id, member.id]
+    is_new = Notification.created_at == clock.get_time()
+    reminders = await list_rows(database, Notification, Notification.user_id == member.id, is_new)
+    assert len(reminders) == expected_count
