@@ -23,7 +23,6 @@ async def receive_message(websocket: WebSocket, message_class: type[MessageT]) -
 
 async def exchange_messages(websocket: WebSocket, subscription: Subscription) -> None:
     """Run until either direction fails, then raise its error in an ExceptionGroup."""
-    subscription.enqueue_event(RealtimeEvent(type=EventType.READY))
     async with asyncio.TaskGroup() as task_group:
         task_group.create_task(_send_events(websocket, subscription))
         await _answer_pings(websocket, subscription)

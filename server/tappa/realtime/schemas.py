@@ -21,6 +21,7 @@ class EventType(StrEnum):
     CLUB_CHANGED = "club_changed"
     CHALLENGE_CHANGED = "challenge_changed"
     MATCH_CHANGED = "match_changed"
+    AVAILABILITY_CHANGED = "availability_changed"
 
 
 class RealtimeEvent(Schema):
@@ -28,6 +29,12 @@ class RealtimeEvent(Schema):
 
     type: EventType
     ref_id: UUID | None = None
+
+
+class ReadyEvent(RealtimeEvent):
+    """No event was published for the user in the last `idle_ms`, so newer data is current."""
+
+    idle_ms: int
 
 
 class AuthenticateMessage(Schema):

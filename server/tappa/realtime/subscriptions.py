@@ -6,7 +6,8 @@ from contextlib import contextmanager
 from uuid import UUID
 
 from tappa.realtime.commands import CloseSocketsCommand, Command, SendEventsCommand
-from tappa.realtime.schemas import EventType, RealtimeEvent
+from tappa.realtime.idle_times import IdleTimeTracker
+from tappa.realtime.schemas import EventType, ReadyEvent, RealtimeEvent
 
 MAX_QUEUED_EVENT_COUNT = 100
 RESYNC_EVENT = RealtimeEvent(type=EventType.RESYNC)
@@ -46,6 +47,7 @@ class Subscription:
 class SubscriptionRegistry:
     def __init__(self) -> None:
         self._subscriptions_by_user_id: dict[UUID, list[Subscription]] = {}
+        self._idle_times = IdleTimeTracker()
 
     @contextmanager
     def subscribe_user(self, user_id: UUID, *, token_hash: str) -> Iterator[Subscription]:
@@ -59,6 +61,9 @@ class SubscriptionRegistry:
             if not user_subscriptions:
                 del self._subscriptions_by_user_id[user_id]
 
+    def build_ready_event(self, user_id: UUID) -> ReadyEvent:
+        return ReadyEvent(type=EventType.READY, idle_ms=self._idle_times.get_idle_ms(user_id))
+
     def execute_command(self, command: Command) -> None:
         if isinstance(command, SendEventsCommand):
             self._send_events(command.events_by_user_id)
@@ -66,10 +71,12 @@ class SubscriptionRegistry:
             self._close_sockets(command)
 
     def broadcast_resync(self) -> None:
+        self._idle_times = IdleTimeTracker()
         self._send_events(dict.fromkeys(self._subscriptions_by_user_id, RESYNC_EVENT))
 
     def _send_events(self, events_by_user_id: dict[UUID, RealtimeEvent]) -> None:
         for user_id, event in events_by_user_id.items():
+            self._idle_times.record_event(user_id)
             for subscription in self._subscriptions_by_user_id.get(user_id, []):
                 subscription.enqueue_event(event)
 

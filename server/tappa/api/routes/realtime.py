@@ -11,7 +11,7 @@ from tappa.api.dependencies import Context, get_detached_user
 from tappa.auth.hashing import hash_token
 from tappa.core.errors import RateLimitedError, UnauthenticatedError
 from tappa.realtime.messaging import exchange_messages, receive_message
-from tappa.realtime.schemas import AuthenticateMessage, CloseCode, RealtimeEvent
+from tappa.realtime.schemas import AuthenticateMessage, CloseCode, ReadyEvent, RealtimeEvent
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 
@@ -22,7 +22,7 @@ event_router = APIRouter()
 
 
 @event_router.post("realtime-event")
-def receive_realtime_event(event: RealtimeEvent) -> None:
+def receive_realtime_event(event: RealtimeEvent | ReadyEvent) -> None:
     """Sent on the WebSocket `/realtime`, after `{"type": "authenticate", "token": "..."}`."""
 
 
@@ -51,6 +51,7 @@ async def _serve_socket(websocket: WebSocket, context: AppContext) -> None:
     user_id = (await get_detached_user(context, token, context.clock.get_time())).id
     token_hash = hash_token(token)
     with context.subscriptions.subscribe_user(user_id, token_hash=token_hash) as subscription:
+        subscription.enqueue_event(context.subscriptions.build_ready_event(user_id))
         await exchange_messages(websocket, subscription)
 
 
