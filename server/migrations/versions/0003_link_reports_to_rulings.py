@@ -1,4 +1,4 @@
-"""Link each closed report to its ruling, and index the photos of hidden users and clubs."""
+"""Link reports to their rulings, index hidden photos and add the hash of an idempotent request."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -38,9 +38,11 @@ def upgrade() -> None:
     )
     op.create_index("ix_users_hidden_photo", "users", ["photo_id"], postgresql_where=IS_HIDDEN)
     op.create_index("ix_clubs_hidden_logo", "clubs", ["logo_id"], postgresql_where=IS_HIDDEN)
+    op.add_column("idempotency_records", sa.Column("body_hash", sa.String(), nullable=True))
 
 
 def downgrade() -> None:
+    op.drop_column("idempotency_records", "body_hash")
     op.drop_index("ix_clubs_hidden_logo", table_name="clubs")
     op.drop_index("ix_users_hidden_photo", table_name="users")
     op.drop_column("reports", "ruling_id")

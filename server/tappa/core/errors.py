@@ -48,6 +48,10 @@ class ConflictError(DomainError):
     code = "conflict"
 
 
+class IdempotencyKeyReusedError(ConflictError):
+    code = "idempotency_key_reused"
+
+
 class InvalidInputError(DomainError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_input"

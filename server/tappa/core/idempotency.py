@@ -1,3 +1,4 @@
+import hashlib
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -6,6 +7,7 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tappa.core.errors import IdempotencyKeyReusedError
 from tappa.core.models import IdempotencyRecord
 
 IDEMPOTENCY_KEY_LIFETIME = timedelta(days=7)
@@ -24,12 +26,14 @@ class IdempotentRequest:
     path: str
     key: str | None
     now: datetime
+    body: bytes = b""
 
     async def create_once(self, create_resource: Callable[[], Awaitable[Resource]]) -> UUID:
         """Return the id stored under `key`, or call `create_resource` and store its id."""
         if self.key is None:
             return (await create_resource()).id
 
+        body_hash = hashlib.sha256(self.body).hexdigest()
         record = await self.session.get(IdempotencyRecord, (self.user_id, self.path, self.key))
         if record is None:
             resource = await create_resource()
@@ -37,8 +41,11 @@ class IdempotentRequest:
                 user_id=self.user_id,
                 path=self.path,
                 key=self.key,
+                body_hash=body_hash,
                 resource_id=resource.id,
                 created_at=self.now,
             )
             self.session.add(record)
+        elif record.body_hash not in (None, body_hash):
+            raise IdempotencyKeyReusedError("Idempotency-Key was used with a different body")
         return record.resource_id
