@@ -39,15 +39,9 @@ export function ConfirmationDialog({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-
             onPress={onConfirm}
           />
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="outline"
-
-            onPress={onCancel}
-          />
+          <Button label={cancelLabel ?? t('common.cancel')} variant="outline" onPress={onCancel} />
         </View>
       </Modal>
     </Portal>

@@ -25,7 +25,6 @@ export function IconButton({
       iconColor={colors[color]}
       size={iconSizes.lg}
       accessibilityLabel={label}
-
       onPress={onPress}
       style={[styles.button, styles[variant], style]}
     />

@@ -11,12 +11,7 @@ export function ProgressBar({ progress, style }) {
 
   return (
     <View aria-hidden style={[styles.bar, style]}>
-      <PaperProgressBar
-        progress={progress}
-
-        style={styles.bar}
-        fillStyle={styles.bar}
-      />
+      <PaperProgressBar progress={progress} style={styles.bar} fillStyle={styles.bar} />
     </View>
   );
 }

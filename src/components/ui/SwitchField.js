@@ -19,7 +19,6 @@ export function SwitchField({ label, description, value, onChange }) {
         aria-checked={value}
         title={label}
         subtitle={description}
-
         onPress={() => handleChange(!value)}
         trailing={<SwitchIndicator isOn={value} />}
       />
