@@ -6,22 +6,26 @@ import Animated, {
   useAnimatedStyle,
   useReducedMotion,
   useSharedValue,
+  withDelay,
   withTiming,
 } from 'react-native-reanimated';
 
 import { useTheme } from '../../theme';
 import { BallGraphic } from './BallGraphic';
 
+// Lets the stack transition finish first.
+const START_DELAY_MS = 350;
 const DURATION_MS = 1800;
 const PARTICLE_COUNT = 42;
 const BALL_SIZE = 20;
 const BURST_RADIUS = 230;
 const FALL_DISTANCE = 320;
-const FADE_START = 0.7;
+const FADE_IN_END = 0.01;
+const FADE_OUT_START = 0.7;
 const MAX_ROTATION_DEGREES = 900;
 // Successive multiples of the golden angle spread particles evenly without random numbers.
 const GOLDEN_ANGLE_RADIANS = 2.39996;
-const PARTICLE_KINDS = ['highlight', 'gold', 'stumps', 'highlight', 'primary', 'bronze', 'ball'];
+const PARTICLE_KINDS = ['highlight', 'gold', 'stumps', 'highlight', 'gold', 'bronze', 'ball'];
 
 const easeOut = Easing.out(Easing.exp);
 
@@ -31,7 +35,8 @@ export function Celebration() {
   const progress = useSharedValue(0);
 
   useEffect(() => {
-    progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.linear }));
+    const burst = withTiming(1, { duration: DURATION_MS, easing: Easing.linear });
+    progress.set(withDelay(START_DELAY_MS, burst));
   }, [progress]);
 
   if (isMotionReduced) {
@@ -57,7 +62,7 @@ function BurstParticle({ index, progress }) {
     const time = progress.get();
     const distance = maxDistance * easeOut(time);
     return {
-      opacity: interpolate(time, [0, FADE_START, 1], [1, 1, 0]),
+      opacity: interpolate(time, [0, FADE_IN_END, FADE_OUT_START, 1], [0, 1, 1, 0]),
       transform: [
         { translateX: Math.cos(angle) * distance },
         { translateY: Math.sin(angle) * distance + FALL_DISTANCE * time * time },
