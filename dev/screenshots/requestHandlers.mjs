@@ -18,9 +18,20 @@ function padName(key, value) {
   return isName ? value.padEnd(MAX_NAME_LENGTHS[key], NAME_PADDING) : value;
 }
 
-async function transformResponse(route, reviveValue) {
+export async function transformResponse(route, reviveValue) {
   const response = await route.fetch();
   await route.fulfill({ response, json: JSON.parse(await response.text(), reviveValue) });
+}
+
+/** Returns a handler that replaces the JSON of `pathname` with `editBody(json, route)`. */
+export function editResponse(pathname, editBody) {
+  return async route => {
+    if (new URL(route.request().url()).pathname !== pathname) {
+      return route.continue();
+    }
+    const response = await route.fetch();
+    return route.fulfill({ response, json: await editBody(await response.json(), route) });
+  };
 }
 
 export function interceptApiRequests(page, handleRequest) {
