@@ -24,8 +24,8 @@ IS_INVITE = col(Notification.type) == NotificationType.CLUB_INVITE_RECEIVED
 IS_ANNOUNCED_MEMBERSHIP = and_(
     Membership.club_id == Notification.club_id,
     Membership.user_id == case((IS_INVITE, Notification.user_id), else_=Notification.actor_id),
-    # A later invite or request of the same player has its own notification.
-    Membership.created_at <= Notification.created_at,
+    # An invite and a request of the same player share one row, but not one notification.
+    col(Membership.invited_by).is_not(None) == IS_INVITE,
 )
 
 

@@ -1,10 +1,11 @@
 from collections.abc import Iterable
 from datetime import datetime, timedelta
 from typing import Any
-from uuid import UUID
+from uuid import UUID, uuid5
 
-from sqlalchemy import ColumnElement, Select, Uuid, bindparam
-from sqlmodel import col, delete, func, insert, select, update
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, bindparam, false
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, delete, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_blocked_user_ids
@@ -21,6 +22,7 @@ from tappa.realtime.publishing import publish_event, publish_user_events
 from tappa.realtime.schemas import EventType, RealtimeEvent
 
 NOTIFICATION_LIFETIME = timedelta(days=90)
+MIN_REPEAT_INTERVAL = timedelta(hours=1)
 
 CHANGE_EVENT_TYPES = {
     NotificationSubject.USER: EventType.USER_CHANGED,
@@ -30,7 +32,7 @@ CHANGE_EVENT_TYPES = {
 }
 
 NEW_NOTIFICATION_COLUMNS: dict[str, ColumnElement[Any]] = {
-    "id": func.gen_random_uuid(),
+    "id": func.unnest(bindparam("notification_ids", type_=ARRAY(Uuid()))),
     "user_id": func.unnest(USER_IDS),
     "type": bindparam("type", type_=build_enum_type(NotificationType)),
     "ref_id": bindparam("ref_id", type_=Uuid),
@@ -38,9 +40,14 @@ NEW_NOTIFICATION_COLUMNS: dict[str, ColumnElement[Any]] = {
     "actor_id": bindparam("actor_id", type_=Uuid),
     "created_at": NOW,
 }
-INSERT_NOTIFICATIONS = (
+UPSERT_NOTIFICATIONS = (
     insert(Notification)
     .from_select(list(NEW_NOTIFICATION_COLUMNS), Select(*NEW_NOTIFICATION_COLUMNS.values()))
+    .on_conflict_do_update(
+        index_elements=["id"],
+        set_={"read": false(), "created_at": NOW},
+        where=or_(~IS_UNREAD, col(Notification.created_at) <= NOW - MIN_REPEAT_INTERVAL),
+    )
     .returning(col(Notification.user_id), col(Notification.id))
     .execution_options(**RAW_DML_OPTIONS)
 )
@@ -56,14 +63,20 @@ async def create_notifications(
     actor_id: UUID | None = None,
     now: datetime,
 ) -> None:
-    """Notify `recipient_ids`, except `actor_id` and the users who share a block with the actor."""
+    """Notify `recipient_ids`, except `actor_id` and the users who share a block with the actor.
+
+    A repeat has the id of the earlier notification and replaces it. It is dropped while that one is
+    unread and newer than MIN_REPEAT_INTERVAL, so that undoing and redoing an action floods nobody.
+    """
     user_ids = set(recipient_ids)
     if actor_id is not None:
         user_ids -= {actor_id, *await get_blocked_user_ids(session, actor_id)}
     if not user_ids:
         return
 
+    deduplication_key = f"{notification_type}:{ref_id}:{club_id}:{actor_id}"
     parameters = {
+        "notification_ids": [uuid5(user_id, deduplication_key) for user_id in user_ids],
         "user_ids": list(user_ids),
         "type": notification_type,
         "ref_id": ref_id,
@@ -73,7 +86,7 @@ async def create_notifications(
     }
     creation_events = {
         user_id: RealtimeEvent(type=EventType.NOTIFICATION_CREATED, ref_id=notification_id)
-        for user_id, notification_id in await session.exec(INSERT_NOTIFICATIONS, params=parameters)
+        for user_id, notification_id in await session.exec(UPSERT_NOTIFICATIONS, params=parameters)
     }
     change_event = RealtimeEvent(type=CHANGE_EVENT_TYPES[notification_type.subject], ref_id=ref_id)
     await publish_user_events(session, dict.fromkeys(user_ids, change_event), creation_events)

@@ -73,11 +73,20 @@ async def test_request_is_closed_for_a_demoted_captain(client, captain, player, 
     assert await list_answer_statuses(client, co_captain) == ["closed"]
 
 
-async def test_repeated_request_does_not_reopen_the_declined_one(client, clock, captain, player):
+async def test_repeated_request_replaces_the_declined_one(client, clock, captain, player):
     await request_to_join(client, captain.club_id, player)
     await decline_join_request(client, captain, player)
     clock.advance_time(timedelta(days=30))
 
     await request_to_join(client, captain.club_id, player)
 
-    assert await list_answer_statuses(client, captain) == ["pending", "closed"]
+    assert await list_answer_statuses(client, captain) == ["pending"]
+
+
+async def test_request_does_not_reopen_a_withdrawn_invite(client, captain, player):
+    await invite_player(client, captain, player)
+    await withdraw_invite(client, captain, player)
+
+    await request_to_join(client, captain.club_id, player)
+
+    assert await list_answer_statuses(client, player) == ["closed"]

@@ -1,11 +1,15 @@
+from datetime import timedelta
+
+import pytest
+
 from tappa.notifications.models import Notification, NotificationType
 from tappa.notifications.service import CHANGE_EVENT_TYPES, create_notifications
 from tests.clock import START_TIME
 from tests.factories import create_block
-from tests.rows import list_rows
+from tests.rows import list_rows, update_row
 
 
-async def notify_users(database, *recipients, actor):
+async def notify_users(database, *recipients, actor, now=START_TIME):
     await database.run_write(
         lambda session: create_notifications(
             session,
@@ -14,7 +18,7 @@ async def notify_users(database, *recipients, actor):
             ref_id=actor.club_id,
             club_id=actor.club_id,
             actor_id=actor.id,
-            now=START_TIME,
+            now=now,
         )
     )
 
@@ -53,3 +57,36 @@ async def test_user_whom_the_actor_blocked_is_not_notified(database, captain, op
     await notify_users(database, opponent, player, actor=captain)
 
     assert await list_notified_user_ids(database) == [player.id]
+
+
+@pytest.mark.parametrize(
+    ("elapsed", "expected_offset"),
+    [(timedelta(hours=1, seconds=-1), timedelta()), (timedelta(hours=1), timedelta(hours=1))],
+)
+async def test_repeat_replaces_an_unread_notification_only_after_an_hour(
+    database, captain, player, elapsed, expected_offset
+):
+    await notify_users(database, player, actor=captain)
+
+    await notify_users(database, player, actor=captain, now=START_TIME + elapsed)
+
+    [notification] = await list_rows(database, Notification)
+    assert notification.created_at == START_TIME + expected_offset
+
+
+async def test_repeat_makes_a_read_notification_unread(database, captain, player):
+    await notify_users(database, player, actor=captain)
+    [notification] = await list_rows(database, Notification)
+    await update_row(database, Notification, notification.id, read=True)
+
+    await notify_users(database, player, actor=captain)
+
+    assert [row.read for row in await list_rows(database, Notification)] == [False]
+
+
+async def test_notification_from_another_actor_is_no_repeat(database, captain, co_captain, player):
+    await notify_users(database, player, actor=captain)
+
+    await notify_users(database, player, actor=co_captain)
+
+    assert await list_notified_user_ids(database) == [player.id, player.id]
