@@ -7,10 +7,10 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from tappa.core.clock import Clock
 from tappa.core.database import Database
 from tappa.core.logging import log_error
-from tappa.jobs import challenges, leaderboards, matches, notifications, purge
+from tappa.jobs import challenges, leaderboards, matches, purge
 from tappa.jobs.job import Job
 
-JOBS = [*challenges.JOBS, *matches.JOBS, *leaderboards.JOBS, *notifications.JOBS, *purge.JOBS]
+JOBS = [*challenges.JOBS, *matches.JOBS, *leaderboards.JOBS, *purge.JOBS]
 
 # Spreads the runs of workers that started together.
 JITTER_SECONDS = 10

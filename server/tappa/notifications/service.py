@@ -5,7 +5,7 @@ from uuid import UUID, uuid5
 
 from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, bindparam, false
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete, func, or_, select, update
+from sqlmodel import col, delete, func, or_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.visibility import get_blocked_user_ids
@@ -113,15 +113,3 @@ async def mark_all_notifications_read(session: AsyncSession, *, user_id: UUID) -
 
 async def delete_user_notifications(session: AsyncSession, *, user_id: UUID) -> None:
     await session.exec(delete(Notification).where(col(Notification.user_id) == user_id))
-
-
-async def delete_expired_notifications(session: AsyncSession, *, limit: int, now: datetime) -> int:
-    """Delete at most `limit` notifications older than NOTIFICATION_LIFETIME; return the count."""
-    expired_ids = (
-        select(Notification.id)
-        .where(Notification.created_at < now - NOTIFICATION_LIFETIME)
-        .order_by(col(Notification.created_at))
-        .limit(limit)
-    )
-    result = await session.exec(delete(Notification).where(col(Notification.id).in_(expired_ids)))
-    return result.rowcount
