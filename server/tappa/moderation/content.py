@@ -4,12 +4,14 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
+from pydantic import SecretStr
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.challenges.models import Challenge
 from tappa.clubs.models import Club
 from tappa.clubs.schemas import ClubSummary
+from tappa.moderation.photos import build_signed_photo_url
 from tappa.moderation.schemas import ReportedContent
 from tappa.reports.models import TargetType
 from tappa.reports.targets import Target
@@ -47,15 +49,15 @@ async def load_target_rows(
     return {row.target.id: row for row in rows}
 
 
-def build_reported_content(row: TargetRow) -> ReportedContent:
+def build_reported_content(row: TargetRow, secret_key: SecretStr) -> ReportedContent:
     target = row.target
     match target:
         case User():
-            target_type, photo_url, texts = TargetType.USER, target.photo_url, target.achievements
+            target_type, photo_id, texts = TargetType.USER, target.photo_id, target.achievements
         case Club():
-            target_type, photo_url, texts = TargetType.CLUB, target.logo_url, [target.description]
+            target_type, photo_id, texts = TargetType.CLUB, target.logo_id, [target.description]
         case Challenge():
-            target_type, photo_url = TargetType.CHALLENGE, None
+            target_type, photo_id = TargetType.CHALLENGE, None
             texts = [target.venue_name, target.note]
 
     return ReportedContent(
@@ -63,7 +65,7 @@ def build_reported_content(row: TargetRow) -> ReportedContent:
         target_id=target.id,
         author=build_player_summary(row.author),
         club=ClubSummary.model_validate(row.club) if row.club else None,
-        photo_url=photo_url,
+        photo_url=build_signed_photo_url(photo_id, secret_key) if photo_id else None,
         texts=[text for text in texts if text],
         created_at=target.created_at,
     )

@@ -1,3 +1,4 @@
+from pydantic import SecretStr
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,7 +25,7 @@ async def count_queue_items(session: AsyncSession) -> QueueCounts:
 
 
 async def list_reviews(
-    session: AsyncSession, *, moderator: Moderator, query: PageQuery
+    session: AsyncSession, *, moderator: Moderator, query: PageQuery, secret_key: SecretStr
 ) -> Page[ReviewItem]:
     statement = paginate_by_timestamp(
         select(PendingReview),
@@ -41,7 +42,7 @@ async def list_reviews(
         row = target_rows[review.target_id]
         return ReviewItem(
             id=review.target_id,
-            content=build_reported_content(row),
+            content=build_reported_content(row, secret_key),
             reason=review.reason,
             reports=[
                 ReportSummary.model_validate(report)

@@ -7,8 +7,14 @@ from tappa.core.errors import NotFoundError
 from tappa.moderation.actions import require_no_conflict_of_interest
 from tappa.moderation.models import Ruling, RulingType
 from tappa.moderation.roles import Moderator
-from tappa.moderation.suspensions import end_suspension
+from tappa.moderation.suspensions import TEMPORARY_SUSPENSION_DURATION, end_suspension
 from tappa.reports.targets import TARGET_MODELS, Target, unhide_target
+
+
+def is_undoable(ruling: Ruling, now: datetime) -> bool:
+    is_temporary = ruling.type == RulingType.SUSPEND_FOR_7_DAYS
+    has_expired = is_temporary and ruling.created_at + TEMPORARY_SUSPENSION_DURATION <= now
+    return ruling.is_undoable and not has_expired
 
 
 async def undo_ruling(
@@ -20,7 +26,7 @@ async def undo_ruling(
         raise NotFoundError("ruling_id does not exist or has no target")
     target: Target = await session.get_one(TARGET_MODELS[ruling.target_type], ruling.target_id)
     require_no_conflict_of_interest(target, moderator)
-    if not ruling.is_undoable:
+    if not is_undoable(ruling, now):
         return
 
     is_hide = ruling.type == RulingType.HIDE

@@ -96,6 +96,15 @@ async def test_undo_ends_a_suspension(client, database, moderator, player):
     assert await get_suspension(client, player) is None
 
 
+async def test_expired_suspension_offers_no_undo(client, database, clock, moderator, player):
+    await suspend_player(client, database, moderator, player)
+    clock.advance_time(timedelta(days=7))
+
+    [ruling] = await list_items(client, moderator, "rulings")
+
+    assert ruling["isUndoable"] is False
+
+
 async def test_suspension_survives_registering_again(
     client, database, sms_gateway, moderator, player
 ):

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
-from tappa.api.dependencies import Now, PostingUser, Session
+from tappa.api.dependencies import Context, Now, PostingUser, Session
 from tappa.api.transactions import TransactionalRoute
 from tappa.core.pagination import Page, PageQuery
 from tappa.moderation import dispute_rulings, log, queue, report_rulings, undo
@@ -35,9 +35,14 @@ async def get_moderation_counts(session: Session, _moderator: CurrentModerator) 
 
 @router.get("/reviews")
 async def list_reviews(
-    query: Annotated[PageQuery, Query()], session: Session, moderator: CurrentModerator
+    query: Annotated[PageQuery, Query()],
+    session: Session,
+    moderator: CurrentModerator,
+    context: Context,
 ) -> Page[ReviewItem]:
-    return await queue.list_reviews(session, moderator=moderator, query=query)
+    return await queue.list_reviews(
+        session, moderator=moderator, query=query, secret_key=context.settings.secret_key
+    )
 
 
 @router.post("/reviews/{target_id}/dismiss", status_code=HTTPStatus.NO_CONTENT)
@@ -109,9 +114,15 @@ async def abandon_match(
 
 @router.get("/rulings")
 async def list_rulings(
-    query: Annotated[PageQuery, Query()], session: Session, moderator: CurrentModerator
+    query: Annotated[PageQuery, Query()],
+    session: Session,
+    moderator: CurrentModerator,
+    context: Context,
+    now: Now,
 ) -> Page[RulingItem]:
-    return await log.list_rulings(session, moderator=moderator, query=query)
+    return await log.list_rulings(
+        session, moderator=moderator, query=query, secret_key=context.settings.secret_key, now=now
+    )
 
 
 @router.post("/rulings/{ruling_id}/undo", status_code=HTTPStatus.NO_CONTENT)
