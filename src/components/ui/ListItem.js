@@ -15,6 +15,7 @@ import { ThemedText } from './ThemedText';
  */
 export function ListItem({
   title,
+  titleLineCount = 3,
   subtitle,
   icon,
   leading,
@@ -36,6 +37,7 @@ export function ListItem({
         {leading}
         <ItemLabel
           title={title}
+          titleLineCount={titleLineCount}
           subtitle={subtitle}
           icon={icon}
           isDestructive={isDestructive}
@@ -54,7 +56,7 @@ export function ListItem({
   );
 }
 
-function ItemLabel({ title, subtitle, icon, isDestructive, isDisabled }) {
+function ItemLabel({ title, titleLineCount, subtitle, icon, isDestructive, isDisabled }) {
   const styles = useStyles(createStyles);
   const enabledColor = isDestructive ? 'error' : 'onSurface';
 
@@ -65,7 +67,7 @@ function ItemLabel({ title, subtitle, icon, isDestructive, isDisabled }) {
         <ThemedText
           variant="rowTitle"
           color={isDisabled ? 'onSurfaceMuted' : enabledColor}
-          numberOfLines={3}
+          numberOfLines={titleLineCount}
         >
           {title}
         </ThemedText>
