@@ -40,5 +40,10 @@ const createStyles = ({ colors, radii, shadows, sizes }) =>
       borderRadius: radii.full,
     },
     tonal: { backgroundColor: colors.primaryContainer },
-    floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+    floating: {
+      borderWidth: sizes.border,
+      borderColor: colors.outline,
+      backgroundColor: colors.surface,
+      boxShadow: shadows.floating,
+    },
   });

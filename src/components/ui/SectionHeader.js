@@ -26,5 +26,5 @@ const createStyles = ({ sizes, spacing }) =>
       gap: spacing.md,
       minHeight: sizes.touchTarget,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: spacing.xs },
   });
