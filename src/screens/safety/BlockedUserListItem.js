@@ -6,9 +6,10 @@ import { useWriteAction } from '../../hooks/useWriteAction';
 import { api } from '../../services/api';
 import { formatShortDate } from '../../utils/dates';
 
+/** @param {{ blockedUser: import('../../services/api/generated/types').BlockedUser }} props */
 export function BlockedUserListItem({ blockedUser }) {
   const { t } = useTranslation();
-  const { id: userId, displayName: name, blockedAt } = blockedUser;
+  const { id: userId, displayName: name, createdAt } = blockedUser;
   const label = t('safety.blocked.unblock');
   const unblock = useWriteAction(api.endpoints.unblockUser, {
     confirmation: {
@@ -23,7 +24,7 @@ export function BlockedUserListItem({ blockedUser }) {
   return (
     <PlayerListItem
       player={blockedUser}
-      detail={t('safety.blocked.blockedOn', { date: formatShortDate(blockedAt) })}
+      detail={t('safety.blocked.blockedOn', { date: formatShortDate(createdAt) })}
       action={
         <WriteButton
           action={unblock}

@@ -13,9 +13,15 @@ import { BlockedUsersScreen } from './BlockedUsersScreen';
 const blockedUser = {
   id: '5d41402a-bc4b-4a76-b971-9d911017c592',
   displayName: 'Vicky R',
-  blockedAt: '2027-01-03T04:30:00Z',
+  createdAt: '2025-01-03T04:30:00Z',
 };
 const api = { 'GET /blocks': createPage([blockedUser]) };
+
+it('shows the date of each block', async () => {
+  await renderScreen(BlockedUsersScreen, { api });
+
+  expect(await screen.findByText('Blocked on 3 Jan 2025')).toBeOnTheScreen();
+});
 
 it('removes a player from the list after a confirmed unblock', async () => {
   const requests = mockRoute('DELETE /blocks/:userId', null);
