@@ -1,6 +1,7 @@
 import { createCaptain, createPlayer, generatePhone } from '../../../e2e/support/api.mjs';
 import { API_ORIGIN } from '../../../e2e/support/origins.mjs';
 import { signIn } from '../../preview/devApi.mjs';
+import { createMultiClubCaptain } from './multiClubCaptain.mjs';
 
 /** Returns a session for each `login` of the catalogue. */
 export async function createAccounts() {
@@ -20,5 +21,6 @@ export async function createAccounts() {
     homeCaptain: await createCaptain({ displayName: 'Aditya Rane', clubName: 'Erandwane Eagles' }),
     awayCaptain: await createCaptain({ displayName: 'Zaid Inamdar', clubName: 'Pashan Pirates' }),
     hiddenCaptain: await createCaptain({ displayName: 'Bunty Lad', clubName: 'Prime Punters' }),
+    multiClubCaptain: await createMultiClubCaptain(),
   };
 }
