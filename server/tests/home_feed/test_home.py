@@ -7,6 +7,7 @@ from tests.factories import create_block, create_captain, create_member, create_
 from tests.localities import BANER, HADAPSAR
 from tests.matches.factories import create_match
 from tests.matches.requests import answer_availability
+from tests.matches.scenarios import play_match
 
 
 async def get_home(client, viewer, **params):
@@ -19,7 +20,9 @@ async def test_home_of_new_player_is_empty(client, player):
 
     assert home == {
         "upcomingMatches": [],
+        "recentMatches": [],
         "invites": [],
+        "requestedClubs": [],
         "joinRequests": [],
         "receivedChallenges": [],
         "matchTasks": [],
@@ -47,6 +50,35 @@ async def test_upcoming_match_has_availability_of_user(client, database, captain
     home = await get_home(client, member)
 
     assert home["upcomingMatches"][0]["available"] is True
+
+
+async def test_recent_matches_are_listed_without_an_upcoming_match(
+    client, database, captain, opponent
+):
+    match = await play_match(client, database, home=captain, away=opponent)
+
+    home = await get_home(client, captain)
+
+    assert [item["match"]["id"] for item in home["recentMatches"]] == [str(match.id)]
+
+
+async def test_upcoming_match_replaces_recent_matches(client, database, captain, opponent):
+    await play_match(client, database, home=captain, away=opponent)
+    await create_match(database, home=captain, away=opponent)
+
+    home = await get_home(client, captain)
+
+    assert home["recentMatches"] == []
+
+
+async def test_player_sees_own_join_request(client, database, captain):
+    requester = await create_member(
+        database, club_id=captain.club_id, status=MembershipStatus.REQUESTED
+    )
+
+    home = await get_home(client, requester)
+
+    assert [club["name"] for club in home["requestedClubs"]] == ["Riverside XI"]
 
 
 async def test_player_sees_pending_invite(client, database, player, captain):
