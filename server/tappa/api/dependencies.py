@@ -100,7 +100,12 @@ async def get_idempotent_request(
     key: Annotated[str | None, Header(alias="Idempotency-Key", pattern="^[ -~]{1,255}$")] = None,
 ) -> IdempotentRequest:
     return IdempotentRequest(
-        session=session, user_id=current_user.id, path=request.url.path, key=key, now=now
+        session=session,
+        user_id=current_user.id,
+        path=request.url.path,
+        key=key,
+        body=await request.body(),
+        now=now,
     )
 
 
