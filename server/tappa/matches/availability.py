@@ -1,11 +1,12 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.matches.access import MatchActor, get_captain_access, get_member_access
 from tappa.matches.actions import MatchAction
-from tappa.matches.models import AvailabilityReminder
+from tappa.matches.models import Appearance, AvailabilityReminder
 from tappa.matches.notifications import notify_side
 from tappa.matches.squads import Squad, get_or_create_appearance, get_squad
 from tappa.notifications.models import NotificationType
@@ -67,6 +68,12 @@ async def find_next_reminder_time(
     return reminder.sent_at + REMINDER_INTERVAL
 
 
+async def reset_availability(session: AsyncSession, match_id: UUID) -> None:
+    """Delete the answers for a previous date, and let the captains ask again at once."""
+    for table in (Appearance, AvailabilityReminder):
+        await session.exec(delete(table).where(col(table.match_id) == match_id))
+
+
 async def _set_availability(
     session: AsyncSession, squad: Squad, player_id: UUID, *, available: bool, is_final: bool
 ) -> None:
@@ -76,4 +83,6 @@ async def _set_availability(
     appearance.is_marked_by_captain = is_final
 
     user_ids = [player.id for player in squad.players]
-    await publish_event(session, EventType.MATCH_CHANGED, user_ids=user_ids, ref_id=squad.match_id)
+    await publish_event(
+        session, EventType.AVAILABILITY_CHANGED, user_ids=user_ids, ref_id=squad.match_id
+    )

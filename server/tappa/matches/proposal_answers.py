@@ -3,16 +3,16 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.core.clock import IST
 from tappa.core.errors import NotFoundError
 from tappa.matches.access import MatchActor, get_captain_access
 from tappa.matches.actions import MatchAction
+from tappa.matches.availability import reset_availability
 from tappa.matches.errors import MatchActionUnavailableError
 from tappa.matches.finalization import finalize_match
-from tappa.matches.models import Appearance, MatchProposal, ProposalKind, ProposalStatus
+from tappa.matches.models import MatchProposal, ProposalKind, ProposalStatus
 from tappa.matches.notifications import (
     notify_members,
     notify_opposing_captains,
@@ -88,9 +88,8 @@ async def _reschedule_match(
     now: datetime,
 ) -> None:
     match = state.match
-    # The players' answers were for the previous date.
     if schedule.start_at.astimezone(IST).date() != match.start_at.astimezone(IST).date():
-        await session.exec(delete(Appearance).where(col(Appearance.match_id) == match.id))
+        await reset_availability(session, match.id)
     if schedule.start_at != match.start_at:
         match.status = MatchStatus.SCHEDULED
 

@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.clubs.models import CAPTAIN_ROLES
 from tappa.matches.finalization import finalize_match
 from tappa.matches.models import Match
-from tappa.matches.notifications import notify_members
+from tappa.matches.notifications import notify_members, publish_match_change
 from tappa.matches.state import MatchState, get_match_state
 from tappa.matches.statuses import MatchEndReason, MatchStatus
 from tappa.notifications.models import NotificationType
@@ -93,6 +93,9 @@ async def _apply_transition(
 async def _request_result(session: AsyncSession, state: MatchState, now: datetime) -> None:
     state.match.status = MatchStatus.AWAITING_RESULT
     schedule_next_transition(state)
-    await notify_members(
-        session, state.match, NotificationType.MATCH_RESULT_DUE, roles=CAPTAIN_ROLES, now=now
-    )
+    if state.no_show_claim:
+        await publish_match_change(session, state.match)
+    else:
+        await notify_members(
+            session, state.match, NotificationType.MATCH_RESULT_DUE, roles=CAPTAIN_ROLES, now=now
+        )
