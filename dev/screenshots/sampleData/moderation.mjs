@@ -1,4 +1,12 @@
-import { postChallenge, sendRequest } from '../../../e2e/support/api.mjs';
+import { createPlayer, postChallenge, sendRequest } from '../../../e2e/support/api.mjs';
+
+function sendReport({ token }, body) {
+  return sendRequest('POST /reports', { token, body });
+}
+
+function reportPlayer(reporter, { user }, reason, text) {
+  return sendReport(reporter, { targetType: 'user', targetId: user.id, reason, text });
+}
 
 /** Hides the profile, the club and a challenge of `hiddenCaptain`. Returns the challenge's id. */
 export async function createHiddenContent({ hiddenCaptain, opponent, moderator }) {
@@ -6,9 +14,25 @@ export async function createHiddenContent({ hiddenCaptain, opponent, moderator }
   const targets = { challenge, club: hiddenCaptain.club, user: hiddenCaptain.user };
 
   for (const [targetType, { id: targetId }] of Object.entries(targets)) {
-    const body = { targetType, targetId, reason: 'spam' };
-    await sendRequest('POST /reports', { token: opponent.token, body });
+    await sendReport(opponent, { targetType, targetId, reason: 'spam' });
     await sendRequest(`POST /moderation/reviews/${targetId}/hide`, { token: moderator.token });
   }
   return challenge.id;
+}
+
+/** Queues reports on a photo, the moderator and a deleted account, and suspends one player. */
+export async function createReviews(sessions) {
+  const { villageCaptain, playerWithPhoto, permanentlySuspendedPlayer, moderator } = sessions;
+  await reportPlayer(villageCaptain, playerWithPhoto, 'fake', 'This is my cousin’s photo.');
+  await reportPlayer(villageCaptain, moderator, 'other', 'She ruled against us unfairly.');
+
+  const deletedPlayer = await createPlayer({ displayName: 'Pintu Gaikwad' });
+  await reportPlayer(villageCaptain, deletedPlayer, 'abuse', 'Abused our umpire.');
+  await sendRequest('DELETE /me', { token: deletedPlayer.token });
+
+  await reportPlayer(villageCaptain, permanentlySuspendedPlayer, 'fake');
+  await sendRequest(`POST /moderation/reviews/${permanentlySuspendedPlayer.user.id}/suspend`, {
+    token: moderator.token,
+    body: { isPermanent: true },
+  });
 }
