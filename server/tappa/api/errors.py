@@ -1,11 +1,11 @@
-"""Converts every failure to the API's one error format."""
+"""Converts every failure to the API's one error format, or to a page for a browser."""
 
 from collections.abc import Mapping
 from datetime import timedelta
 from http import HTTPStatus
 from typing import Any
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import Field
@@ -13,6 +13,7 @@ from sqlalchemy.exc import DBAPIError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from tappa.api.page_responses import is_page_request, render_error_page, render_not_found_page
 from tappa.core.errors import (
     DomainError,
     InvalidInputError,
@@ -55,7 +56,9 @@ def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(Exception)(_handle_unexpected_error)
 
 
-async def _handle_domain_error(_request: Request, error: DomainError) -> JSONResponse:
+async def _handle_domain_error(request: Request, error: DomainError) -> Response:
+    if is_page_request(request):
+        return render_error_page(request, error)
     body = ErrorResponse(
         code=error.code,
         message=str(error),
@@ -63,13 +66,12 @@ async def _handle_domain_error(_request: Request, error: DomainError) -> JSONRes
         retry_after_seconds=error.retry_after_seconds,
         remaining_attempt_count=error.remaining_attempt_count,
     )
-    headers = {"Retry-After": str(error.retry_after_seconds)} if error.retry_after_seconds else None
-    return _build_response(error.status, body, headers)
+    return _build_response(error.status, body, error.headers)
 
 
-async def _handle_validation_error(
-    _request: Request, error: RequestValidationError
-) -> JSONResponse:
+async def _handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+    if is_page_request(request):
+        return render_not_found_page(request)
     # A location is (source, field, ...), for example ("body", "achievements", 2).
     failures = {".".join(map(str, item["loc"][1:])) or "body": item for item in error.errors()}
     body = ErrorResponse(
@@ -80,20 +82,22 @@ async def _handle_validation_error(
     return _build_response(InvalidInputError.status, body)
 
 
-async def _handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+async def _handle_http_error(request: Request, error: HTTPException) -> Response:
+    if is_page_request(request) and error.status_code == HTTPStatus.NOT_FOUND:
+        return render_not_found_page(request)
     error_class = NotFoundError if error.status_code == HTTPStatus.NOT_FOUND else InvalidInputError
     body = ErrorResponse(code=error_class.code, message=error.detail, field_errors={})
     return _build_response(error.status_code, body, error.headers)
 
 
-async def _handle_database_unavailable(request: Request, error: Exception) -> JSONResponse:
+async def _handle_database_unavailable(request: Request, error: Exception) -> Response:
     log_error("database_unavailable", error)
     return await _handle_domain_error(
         request, UnavailableError("Database is busy or down", retry_after=DATABASE_RETRY_DELAY)
     )
 
 
-async def _handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+async def _handle_unexpected_error(request: Request, error: Exception) -> Response:
     log_error("unexpected_error", error)
     return await _handle_domain_error(request, DomainError("Internal server error"))
 

@@ -27,6 +27,10 @@ class DomainError(Exception):
         self.retry_after_seconds = math.ceil(retry_after.total_seconds()) if retry_after else None
         self.remaining_attempt_count = remaining_attempt_count
 
+    @property
+    def headers(self) -> dict[str, str]:
+        return {"Retry-After": str(self.retry_after_seconds)} if self.retry_after_seconds else {}
+
 
 class UnauthenticatedError(DomainError):
     status = HTTPStatus.UNAUTHORIZED

@@ -5,6 +5,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from tappa.core.settings import Settings
 from tappa.pages.formatting import TEMPLATE_FILTERS
+from tappa.pages.localization import Catalog
 
 environment = Environment(
     loader=PackageLoader("tappa.pages"),
@@ -29,8 +30,11 @@ CONTENT_SECURITY_POLICY = (
 )
 
 
-def render_template(template_name: str, settings: Settings, **values: object) -> str:
+def render_template(
+    template_name: str, settings: Settings, catalog: Catalog, **values: object
+) -> str:
     return environment.get_template(template_name).render(
+        text=catalog,
         origin=str(settings.public_url).rstrip("/"),
         operator_name=settings.operator_name,
         operator_email=settings.operator_email,

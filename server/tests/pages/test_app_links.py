@@ -41,5 +41,5 @@ async def test_share_page_links_only_to_configured_stores(client, captain, isola
 
     response = await client.get(f"/c/{captain.club_id}")
 
-    assert 'href="https://store.example/tappa">Google Play' in response.text
+    assert 'href="https://store.example/tappa">Get it on Google Play' in response.text
     assert "App Store" not in response.text

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tappa.api.routes.share_pages import INVITE_PAGE_RATE_LIMIT
+from tappa.api.rate_limits import INVITE_PAGE_RATE_LIMIT
 from tappa.users.models import ViolationReason
 from tests.challenges.factories import create_challenge
 from tests.clock import START_TIME

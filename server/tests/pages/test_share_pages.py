@@ -11,7 +11,25 @@ from tests.matches.factories import create_match
 from tests.rows import update_row
 
 INVITE_CODE = "K7MPQ4XD"
-PAGE_NAMES = ["club", "invite", "challenge", "match"]
+PAGE_NAMES = ["club", "invite", "challenge", "match", "result"]
+
+
+async def create_result_path(database, home, away, *, winner_club_id):
+    match = await create_match(database, home=home, away=away)
+    await update_row(
+        database,
+        Match,
+        match.id,
+        status=MatchStatus.COMPLETED,
+        finalized_at=START_TIME,
+        next_transition_at=None,
+        winner_club_id=winner_club_id,
+        home_runs=151,
+        home_wickets=9,
+        away_runs=152,
+        away_wickets=0,
+    )
+    return f"/m/{match.id}"
 
 
 async def create_page_paths(database, opponent, *, club_name="Riverside XI", text=""):
@@ -26,6 +44,9 @@ async def create_page_paths(database, opponent, *, club_name="Riverside XI", tex
         "invite": f"/join/{INVITE_CODE}",
         "challenge": f"/ch/{challenge.id}",
         "match": f"/m/{match.id}",
+        "result": await create_result_path(
+            database, captain, opponent, winner_club_id=captain.club_id
+        ),
     }
 
 
@@ -96,21 +117,16 @@ async def test_expired_challenge_is_shown_as_closed(client, database, clock, cap
 
 
 async def test_completed_match_shows_result(client, database, captain, opponent):
-    match = await create_match(database, home=captain, away=opponent)
-    await update_row(
-        database,
-        Match,
-        match.id,
-        status=MatchStatus.COMPLETED,
-        finalized_at=START_TIME,
-        next_transition_at=None,
-        winner_club_id=opponent.club_id,
-        home_runs=151,
-        home_wickets=9,
-        away_runs=152,
-        away_wickets=0,
-    )
+    path = await create_result_path(database, captain, opponent, winner_club_id=opponent.club_id)
 
-    response = await client.get(f"/m/{match.id}")
+    response = await client.get(path)
 
     assert "Baner Blasters won · 151/9 v 152/0" in response.text
+
+
+async def test_drawn_match_names_no_winner(client, database, captain, opponent):
+    path = await create_result_path(database, captain, opponent, winner_club_id=None)
+
+    response = await client.get(path)
+
+    assert "Match drawn · 151/9 v 152/0" in response.text

@@ -3,19 +3,17 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import Form
+from fastapi import Form, Request
 from fastapi.responses import HTMLResponse
 from pydantic import ValidationError
 
 from tappa.account.deletion import delete_account
-from tappa.api.context import AppContext
 from tappa.api.dependencies import ClientAddress, Context, Now
-from tappa.api.page_responses import create_page_router, render_error, render_page
+from tappa.api.page_responses import create_page_router, get_catalog, render_error, render_page
 from tappa.auth.code_requests import send_sign_in_code
 from tappa.auth.code_verification import consume_code
 from tappa.auth.schemas import RequestCodeRequest, VerifyCodeRequest
 from tappa.core.errors import DomainError, RateLimitedError
-from tappa.pages.error_messages import INVALID_CODE_MESSAGE, INVALID_PHONE_MESSAGE
 from tappa.users.service import find_user_by_phone
 
 PHONE_TEMPLATE = "deletion/phone.html"
@@ -26,14 +24,20 @@ FormText = Annotated[str, Form()]
 router = create_page_router()
 
 
+# A browser that restores a tab repeats the address of a submitted form as a GET.
+@router.get("/delete-account/confirm")
 @router.get("/delete-account")
-async def get_deletion_page(context: Context) -> HTMLResponse:
-    return render_page(context, PHONE_TEMPLATE, phone="", error_message=None)
+async def get_deletion_page(request: Request) -> HTMLResponse:
+    return render_page(request, PHONE_TEMPLATE, phone="", error_message=None)
 
 
 @router.post("/delete-account")
 async def request_deletion_code(
-    context: Context, client_address: ClientAddress, now: Now, phone: FormText = ""
+    request: Request,
+    context: Context,
+    client_address: ClientAddress,
+    now: Now,
+    phone: FormText = "",
 ) -> HTMLResponse:
     try:
         phone = RequestCodeRequest(phone=phone).phone
@@ -46,18 +50,18 @@ async def request_deletion_code(
             now=now,
         )
     except ValidationError:
-        return _render_invalid_form(context, PHONE_TEMPLATE, INVALID_PHONE_MESSAGE, phone)
+        return _render_invalid_form(request, PHONE_TEMPLATE, "invalid_phone", phone)
     except RateLimitedError as error:
         # An earlier code can still be valid.
-        return render_error(context, CODE_TEMPLATE, error, phone=phone)
+        return render_error(request, CODE_TEMPLATE, error, phone=phone)
     except DomainError as error:
-        return render_error(context, PHONE_TEMPLATE, error, phone=phone)
-    return render_page(context, CODE_TEMPLATE, phone=phone, error_message=None)
+        return render_error(request, PHONE_TEMPLATE, error, phone=phone)
+    return render_page(request, CODE_TEMPLATE, phone=phone, error_message=None)
 
 
 @router.post("/delete-account/confirm")
 async def confirm_deletion(
-    context: Context, now: Now, phone: FormText = "", code: FormText = ""
+    request: Request, context: Context, now: Now, phone: FormText = "", code: FormText = ""
 ) -> HTMLResponse:
     database, secret_key = context.database, context.settings.secret_key
     try:
@@ -66,16 +70,16 @@ async def confirm_deletion(
             database, phone=form.phone, code=form.code, secret_key=secret_key, now=now
         )
     except ValidationError:
-        return _render_invalid_form(context, CODE_TEMPLATE, INVALID_CODE_MESSAGE, phone)
+        return _render_invalid_form(request, CODE_TEMPLATE, "invalid_code", phone)
     except DomainError as error:
-        return render_error(context, CODE_TEMPLATE, error, phone=phone)
+        return render_error(request, CODE_TEMPLATE, error, phone=phone)
 
     user = await database.run_read(lambda session: find_user_by_phone(session, form.phone))
     if user:
         await delete_account(
             database, context.photo_storage, user_id=user.id, secret_key=secret_key, now=now
         )
-    return render_page(context, "deletion/done.html")
+    return render_page(request, "deletion/done.html")
 
 
 def _extract_ascii_digits(text: str) -> str:
@@ -84,7 +88,8 @@ def _extract_ascii_digits(text: str) -> str:
 
 
 def _render_invalid_form(
-    context: AppContext, template_name: str, error_message: str, phone: str
+    request: Request, template_name: str, message_key: str, phone: str
 ) -> HTMLResponse:
+    error_message = get_catalog(request)["errors"][message_key]
     status = HTTPStatus.UNPROCESSABLE_ENTITY
-    return render_page(context, template_name, status, error_message=error_message, phone=phone)
+    return render_page(request, template_name, status, error_message=error_message, phone=phone)

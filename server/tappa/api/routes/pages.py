@@ -1,12 +1,14 @@
 from pathlib import Path
 from typing import Literal
 
+from fastapi import Request
 from fastapi.responses import FileResponse, HTMLResponse, JSONResponse
 
 from tappa import pages
 from tappa.api.dependencies import Context
 from tappa.api.page_responses import create_page_router, render_page
 from tappa.pages.app_links import build_android_association, build_apple_association
+from tappa.pages.localization import CATALOGS
 from tappa.pages.policies import POLICY_VALUES
 
 STATIC_DIRECTORY = Path(pages.__file__).parent / "static"
@@ -17,6 +19,7 @@ StaticFileName = Literal[
     "archivo-800.woff2",
     "ball.svg",
     "link-preview.jpg",
+    "noto-sans-devanagari-400.woff2",
     "noto-sans-devanagari-700.woff2",
 ]
 
@@ -24,23 +27,23 @@ router = create_page_router()
 
 
 @router.get("/terms")
-async def get_terms_page(context: Context) -> HTMLResponse:
-    return render_page(context, "legal/terms.html", policy=POLICY_VALUES)
+async def get_terms_page(request: Request) -> HTMLResponse:
+    return _render_legal_page(request, "legal/terms.html")
 
 
 @router.get("/privacy")
-async def get_privacy_page(context: Context) -> HTMLResponse:
-    return render_page(context, "legal/privacy.html", policy=POLICY_VALUES)
+async def get_privacy_page(request: Request) -> HTMLResponse:
+    return _render_legal_page(request, "legal/privacy.html")
 
 
 @router.get("/credits")
-async def get_credits_page(context: Context) -> HTMLResponse:
-    return render_page(context, "legal/credits.html")
+async def get_credits_page(request: Request) -> HTMLResponse:
+    return _render_legal_page(request, "legal/credits.html")
 
 
 @router.get("/contact")
-async def get_contact_page(context: Context) -> HTMLResponse:
-    return render_page(context, "legal/contact.html")
+async def get_contact_page(request: Request) -> HTMLResponse:
+    return render_page(request, "contact.html")
 
 
 @router.get("/static/{file_name}")
@@ -56,3 +59,8 @@ async def get_android_association(context: Context) -> JSONResponse:
 @router.get("/.well-known/apple-app-site-association")
 async def get_apple_association(context: Context) -> JSONResponse:
     return JSONResponse(build_apple_association(context.settings))
+
+
+def _render_legal_page(request: Request, template_name: str) -> HTMLResponse:
+    """The legal texts exist only in English."""
+    return render_page(request, template_name, catalog=CATALOGS["en"], policy=POLICY_VALUES)

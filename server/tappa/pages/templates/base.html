@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="en">
+<html lang="{{ text.language }}">
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -23,13 +23,13 @@
   </main>
   <footer>
     <div class="column">
-      <nav aria-label="About Tappa">
-        <a href="/terms">Terms</a>
-        <a href="/privacy">Privacy</a>
-        <a href="/contact">Contact</a>
-        <a href="/delete-account">Delete account</a>
+      <nav aria-label="{{ text.footer.label }}">
+        <a href="/terms">{{ text.footer.terms }}</a>
+        <a href="/privacy">{{ text.footer.privacy }}</a>
+        <a href="/contact">{{ text.footer.contact }}</a>
+        <a href="/delete-account">{{ text.footer.deletion }}</a>
       </nav>
-      <p class="note">Tappa is run by {{ operator_name }}.</p>
+      <p class="note">{{ text.footer.operator.format(operator=operator_name) }}</p>
     </div>
   </footer>
 </body>

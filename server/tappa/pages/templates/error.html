@@ -1,5 +1,5 @@
-{% extends "base.html" %}
-{% block title %}Please try again{% endblock %}
-{% block content %}
-<p>{{ error_message }}</p>
-{% endblock %}
+{% extends "message.html" %}
+{% set illustration = "rain" %}
+{% block title %}{{ text.errors.title }}{% endblock %}
+{% block message %}{{ error_message }}{% endblock %}
+{% block actions %}<a class="button" href="">{{ text.errors.retry }}</a>{% endblock %}

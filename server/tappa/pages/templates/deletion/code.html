@@ -1,13 +1,15 @@
 {% extends "base.html" %}
 {% from "deletion/macros.html" import render_field %}
-{% block title %}Enter the code{% endblock %}
+{% block title %}{{ text.deletion.code_title }}{% endblock %}
 {% block content %}
-<p>Use the latest code sent to <strong>{{ phone }}</strong>. <a href="/delete-account">Change number</a></p>
+<p>{{ text.deletion.code_instructions.format(phone=phone[:3] ~ " " ~ phone[3:8] ~ " " ~ phone[8:]) }} <a class="inline-action" href="/delete-account">{{ text.deletion.change_phone }}</a></p>
 <form method="post" action="/delete-account/confirm">
   <input type="hidden" name="phone" value="{{ phone }}">
-  {{ render_field("code", "6-digit code", error_message, inputmode="numeric", autocomplete="one-time-code") }}
-  <p><strong>This can’t be undone.</strong> The account is deleted straight away.</p>
-  <button class="button danger">Delete my account</button>
-  <button class="button tonal" formaction="/delete-account" formnovalidate>Send a new code</button>
+  {{ render_field("code", text.deletion.code_label, error_message, inputmode="numeric", autocomplete="one-time-code") }}
+  <p class="warning">{{ text.deletion.warning }}</p>
+  <div class="buttons">
+    <button class="button danger">{{ text.deletion.confirm }}</button>
+    <button class="button" formaction="/delete-account" formnovalidate>{{ text.deletion.resend }}</button>
+  </div>
 </form>
 {% endblock %}

@@ -1,12 +1,12 @@
 {% extends "base.html" %}
 {% from "deletion/macros.html" import render_field %}
-{% block title %}Delete your account{% endblock %}
+{% block title %}{{ text.deletion.title }}{% endblock %}
 {% block content %}
-<p>You don’t need the app for this. We’ll send a code by SMS to check that the number is yours.</p>
+<p>{{ text.deletion.introduction }}</p>
 <form method="post" action="/delete-account">
-  {{ render_field("phone", "Mobile number", error_message, type="tel", autocomplete="tel", value=phone) }}
-  <button class="button">Send code</button>
+  {{ render_field("phone", text.deletion.phone_label, error_message, type="tel", autocomplete="tel", value=phone) }}
+  <button class="button">{{ text.deletion.send_code }}</button>
 </form>
-<h2>What happens</h2>
+<h2>{{ text.deletion.effects_heading }}</h2>
 {% include "deletion/effects.html" %}
 {% endblock %}

@@ -26,7 +26,7 @@
 
 <h2>Who sees what</h2>
 <ul>
-  <li><strong>Signed-in players</strong> see your profile, clubs, match history and rank. Maps and distances use the centre of your locality. A block hides each of you from the other. Your photo has an unguessable address, and anyone given that address can open it.</li>
+  <li><strong>Signed-in players</strong> see your profile, clubs, match history and rank. Maps and distances use the centre of your locality. A block hides each of you from the other. Your photo has an unguessable address, and anyone given that address can open it unless your profile is hidden.</li>
   <li><strong>Opposing captains</strong> see your number only if you share it for a match. That ends when you withdraw it, on a cancellation or a block, or {{ policy.phone_sharing_hours }} hours after the match is final.</li>
   <li><strong>Opponents</strong> aren’t shown the rating you give them, but may work it out from their trust score.</li>
   <li><strong>Moderators</strong> see reports and the content reported. The person you report isn’t told who you are.</li>

@@ -1,8 +1,10 @@
 {% extends "share/club.html" %}
-{% block title %}Join {{ club.name }}{% endblock %}
+{% set overline = text.invite.heading %}
+{% block title %}{{ text.invite.title.format(club=club.name) }}{% endblock %}
 {% block details %}
 <div class="card tinted centered">
-  <strong class="invite-code">{{ code[:4] }} {{ code[4:] }}</strong>
-  <p>New to Tappa? Install it, then tap the link again or type this invite code in the app.</p>
+  <dl><dt>{{ text.invite.code }}</dt><dd class="invite-code">{{ code[:4] }} {{ code[4:] }}</dd></dl>
+  <p>{{ text.invite.instructions }}</p>
 </div>
 {% endblock %}
+{% block prompt %}{% endblock %}

@@ -14,6 +14,11 @@
 {% endblock %}
 {% block content %}
 {% block details %}{% endblock %}
-<a class="button" href="tappa://{{ link_path }}">Open in Tappa</a>
-{% include "share/store_links.html" %}
+{% block prompt %}
+<div class="centered prompt">
+  <h2>{% block prompt_title %}{{ text.app.headline }}{% endblock %}</h2>
+  <p class="note">{{ text.app.summary }}</p>
+</div>
+{% endblock %}
+{% include "share/app_buttons.html" %}
 {% endblock %}

@@ -1,8 +1,16 @@
-{% macro render_monogram(club) %}
-<svg class="club-color-{{ club.id | color_index }}" width="80" height="80" viewBox="0 0 100 100" aria-hidden="true">
-  <path d="M50 3 91 26.5v47L50 97 9 73.5v-47z" fill="currentColor" stroke="#fff" stroke-width="4" stroke-linejoin="round"/>
-  <text x="50" y="61" fill="#fff" font-size="30" font-weight="800" text-anchor="middle">{{ club.name | initials }}</text>
-</svg>
+{% from "graphics.html" import render_club_logo, render_icon_tile %}
+
+{# The caller supplies the badges. #}
+{% macro render_identity(club, overline=none) %}
+{% if overline %}<p class="overline">{{ overline }}</p>{% endif %}
+<div class="row">
+  {{ render_club_logo(club) }}
+  <div class="identity">
+    <h1>{{ club.name }}</h1>
+    <p>{{ club.locality }}</p>
+    {{ caller() }}
+  </div>
+</div>
 {% endmacro %}
 
 {% macro render_stats(values_by_label) %}
@@ -15,18 +23,30 @@
 
 {# In the macros below, `terms` is a challenge or a match. #}
 {% macro render_term_stats(terms) %}
-{{ render_stats({"Overs": terms.overs, "Ball": terms.ball_type | capitalize, "Entry": terms.entry_fee_inr | entry_fee}) }}
+{{ render_stats({
+  text.terms.overs: terms.overs,
+  text.terms.ball: text.terms.balls[terms.ball_type],
+  text.terms.entry_fee: terms.entry_fee_inr | entry_fee(text.formats),
+}) }}
 {% endmacro %}
 
-{% macro format_start(terms) %}{{ terms.start_at | date }}, {{ terms.start_at | time }}{% endmacro %}
+{% macro render_detail(icon_name, label, value) %}
+<div class="row">{{ render_icon_tile(icon_name) }}<dl><dt>{{ label }}</dt><dd>{{ value }}</dd></dl></div>
+{% endmacro %}
 
 {% macro render_schedule(terms) %}
-<dl class="card">
-  <div><dt>When</dt><dd>{{ format_start(terms) }}</dd></div>
-  <div><dt>Where</dt><dd>{{ terms.venue_name }}</dd></div>
-</dl>
+<div class="card">
+  {{ render_detail("calendar", text.terms.start, terms.start_at | date_time(text.formats)) }}
+  {{ render_detail("map-marker", text.terms.venue, terms.venue_name) }}
+</div>
 {% endmacro %}
 
 {% macro describe_terms(terms) -%}
-{{ format_start(terms) }} · {{ terms.overs }} overs · {{ terms.ball_type | capitalize }} ball · {{ terms.venue_name }} · {{ terms.entry_fee_inr | entry_fee }} entry
+{{ text.terms.summary.format(
+  start=terms.start_at | date_time(text.formats),
+  overs=terms.overs,
+  ball=text.terms.balls[terms.ball_type],
+  venue=terms.venue_name,
+  fee=terms.entry_fee_inr | entry_fee(text.formats),
+) }}
 {%- endmacro %}
