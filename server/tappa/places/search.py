@@ -1,6 +1,5 @@
 """Interprets a query as a PIN code, a name, or a name followed by the area that contains it."""
 
-import re
 from collections import defaultdict
 
 from sqlmodel import col, select
@@ -9,13 +8,10 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.core.geography import Point
 from tappa.places.models import Place, PlaceSearchArea, PlaceSearchName
 from tappa.places.name_matching import MAX_RESULT_COUNT, NameQuery, list_places_by_name
+from tappa.places.query_parsing import PIN_CODE_LENGTH, find_pin_code, split_into_keys
 from tappa.places.schemas import MIN_QUERY_LENGTH
-from tappa.places.search_keys import build_search_key
+from tappa.places.search_keys import build_phonetic_key, build_search_key
 
-PIN_CODE_LENGTH = 6
-PIN_CODE_PATTERN = re.compile(r"(?<!\d)\d{3} ?\d{3}(?!\d)")
-COUNTRY_KEY = "india"
-WORD_SEPARATOR_PATTERN = re.compile(r"[\s,(-]+")
 MAX_AREA_WORD_COUNT = 4
 
 
@@ -25,8 +21,8 @@ async def search_places(session: AsyncSession, *, text: str, origin: Point | Non
         return []
     if key.isdecimal() and len(key) < PIN_CODE_LENGTH:
         return await _list_places_by_pin_prefix(session, key)
-    if pin_match := PIN_CODE_PATTERN.search(text):
-        return await _list_places_by_pin_code(session, build_search_key(pin_match[0]), key)
+    if pin_code := find_pin_code(text):
+        return await _list_places_by_pin_code(session, pin_code, key)
 
     name_query = await _parse_name_query(session, text, origin)
     places = await list_places_by_name(session, name_query)
@@ -61,7 +57,7 @@ async def _list_places_by_pin_code(
 
 async def _parse_name_query(session: AsyncSession, text: str, origin: Point | None) -> NameQuery:
     """Remove areas from the end of `text` until a known name remains, and keep the innermost."""
-    words = _split_into_keys(text)
+    words = split_into_keys(text)
     name_query = NameQuery("".join(words), origin)
 
     while len(words) > 1 and not await _is_known_name(session, name_query.key):
@@ -73,13 +69,9 @@ async def _parse_name_query(session: AsyncSession, text: str, origin: Point | No
     return name_query
 
 
-def _split_into_keys(text: str) -> list[str]:
-    keys = [key for key in map(build_search_key, WORD_SEPARATOR_PATTERN.split(text)) if key]
-    return keys[:-1] if len(keys) > 1 and keys[-1] == COUNTRY_KEY else keys
-
-
 async def _is_known_name(session: AsyncSession, key: str) -> bool:
-    statement = select(PlaceSearchName.key).where(PlaceSearchName.key == key).limit(1)
+    is_same_name = PlaceSearchName.phonetic_key == build_phonetic_key(key)
+    statement = select(PlaceSearchName.key).where(is_same_name).limit(1)
     return (await session.exec(statement)).first() is not None
 
 
@@ -88,12 +80,22 @@ async def _split_trailing_area(
 ) -> tuple[list[str], list[PlaceSearchArea]]:
     """Return the words before the longest ending that names areas, and those areas."""
     first_index = max(1, len(words) - MAX_AREA_WORD_COUNT)
-    start_indexes = {"".join(words[index:]): index for index in range(first_index, len(words))}
-    statement = select(PlaceSearchArea).where(col(PlaceSearchArea.key).in_(start_indexes))
+    start_indexes = {
+        build_phonetic_key("".join(words[index:])): index
+        for index in range(first_index, len(words))
+    }
+    # Every area's key is also a search name, which holds its phonetic key. The index of the areas
+    # serves the join only in the default collation.
+    statement = (
+        select(PlaceSearchArea, PlaceSearchName.phonetic_key)
+        .join(PlaceSearchName, col(PlaceSearchName.key).collate("default") == PlaceSearchArea.key)
+        .where(col(PlaceSearchName.phonetic_key).in_(start_indexes))
+        .distinct()
+    )
 
     areas_by_start_index = defaultdict(list)
-    for area in await session.exec(statement):
-        areas_by_start_index[start_indexes[area.key]].append(area)
+    for area, phonetic_key in await session.exec(statement):
+        areas_by_start_index[start_indexes[phonetic_key]].append(area)
 
     start_index = min(areas_by_start_index, default=len(words))
     return words[:start_index], areas_by_start_index[start_index]

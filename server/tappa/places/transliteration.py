@@ -19,7 +19,7 @@ INDIAN_SCRIPTS = (
 )
 
 # (pattern, replacement) pairs, applied in order to ISO 15919 text.
-COMMON_SPELLING_RULES = [("(?:ṁ|m̐)(?=[^pbm])", "n"), ("r̥", "ri"), ("ṛ", "d"), ("c", "ch")]
+COMMON_SPELLING_RULES = [("(?:ṁ|m̐)(?=[^pbm])", "n"), ("r̥", "ri"), ("ṛ(?!h)", "d"), ("c", "ch")]
 SCRIPT_SPELLING_RULES = {
     sanscript.BENGALI: [("v", "b")],
     # Tamil has one letter for k and g, and so on. It is voiceless when initial or doubled.

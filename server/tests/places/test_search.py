@@ -63,10 +63,26 @@ async def test_name_followed_by_its_area_is_found_from_another_city(gazetteer, t
 
 
 @pytest.mark.parametrize(
+    "text",
+    [
+        "Fatehpur, Barabanki, UP",
+        "Fatehpur barabnki",
+        "Village Fatehpur, Dist. Barabanki",
+        "ग्राम फतेहपुर जिला बाराबंकी",
+    ],
+)
+async def test_village_with_its_district_outranks_a_city_of_that_name(gazetteer, text):
+    places = await run_search(gazetteer, text)
+
+    assert places[0].label == "Fatehpur, Barabanki"
+
+
+@pytest.mark.parametrize(
     ("text", "origin", "expected_label"),
     [
         ("कोथरूड", PUNE, "Kothrud, Pune"),
         ("बाणेर", PUNE, "Baner, Pune"),
+        ("हैदरगढ़", None, "Haidargarh, Vidisha"),
         ("வேளச்சேரி", CHENNAI, "Velacheri, Chennai"),
         ("বেহালা", KOLKATA, "Behala, Kolkata"),
         ("ಜಯನಗರ", BENGALURU, "Jayanagar, Bengaluru"),
@@ -78,7 +94,7 @@ async def test_indian_script_matches_latin_name(gazetteer, text, origin, expecte
     assert places[0].label == expected_label
 
 
-@pytest.mark.parametrize("text", ["560038", "560 038", "५६००३८", "PIN 560038"])
+@pytest.mark.parametrize("text", ["560038", "56 00 38", "५६००३८", "PIN 560 038", "PIN 560-038"])
 async def test_pin_code_finds_its_locality(gazetteer, text):
     places = await run_search(gazetteer, text)
 
