@@ -3,31 +3,43 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../theme';
 import { formatDate, formatTime } from '../utils/dates';
-import { formatDistance, formatEntryFee, joinDetails } from '../utils/formatters';
+import { formatDistance, formatEntryFee } from '../utils/formatters';
 import { ClubCardHeader } from './ClubCardHeader';
 import { Card, ThemedText } from './ui';
+
+const MIN_TERM_WIDTH = 58;
 
 /**
  * @param {object} props
  * @param {object} [props.club] The club to show; by default the one that posted `challenge`.
+ * @param {string} [props.title] Replaces the club's name.
  * @param {React.ReactNode} [props.badge] Replaces the trust badge.
  */
-export function ChallengeCard({ challenge, club = challenge.fromClub, badge, onPress }) {
+export function ChallengeCard({ challenge, club = challenge.fromClub, title, badge, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const venue = joinDetails(challenge.venueName, formatDistance(challenge.distanceKm));
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <ClubCardHeader club={club} subtitle={venue} badge={badge} />
+      <ClubCardHeader
+        club={club}
+        title={title}
+        subtitle={challenge.venueName}
+        detail={formatDistance(challenge.distanceKm)}
+        badge={badge}
+      />
       <View style={styles.terms}>
-        <Term label={formatDate(challenge.startAt)} value={formatTime(challenge.startAt)} />
-        <Term label={t('cricket.terms.overs')} value={challenge.overs} />
-        <Term
-          label={t('cricket.terms.ball')}
-          value={t(`cricket.ballTypes.${challenge.ballType}`)}
-        />
-        <Term label={t('cricket.terms.entry')} value={formatEntryFee(challenge.entryFeeInr)} />
+        <View style={[styles.termPair, styles.firstPair]}>
+          <Term label={formatDate(challenge.startAt)} value={formatTime(challenge.startAt)} />
+          <Term label={t('cricket.terms.overs')} value={challenge.overs} />
+        </View>
+        <View style={[styles.termPair, styles.secondPair]}>
+          <Term
+            label={t('cricket.terms.ball')}
+            value={t(`cricket.ballTypes.${challenge.ballType}`)}
+          />
+          <Term label={t('cricket.terms.entry')} value={formatEntryFee(challenge.entryFeeInr)} />
+        </View>
       </View>
     </Card>
   );
@@ -54,12 +66,20 @@ const createStyles = ({ colors, radii, spacing }) =>
     terms: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      justifyContent: 'space-between',
-      gap: spacing.sm,
+      rowGap: spacing.xs,
       paddingVertical: spacing.sm,
       paddingHorizontal: spacing.md,
       borderRadius: radii.field,
       backgroundColor: colors.surfaceVariant,
     },
-    term: { gap: spacing.xxs, paddingVertical: spacing.xxs },
+    // The minimum widths align the columns of all cards. Large text wraps the second pair.
+    termPair: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      justifyContent: 'space-between',
+      gap: spacing.iconGap,
+    },
+    firstPair: { minWidth: '55%' },
+    secondPair: { minWidth: '44%' },
+    term: { minWidth: MIN_TERM_WIDTH, gap: spacing.xxs, paddingVertical: spacing.xxs },
   });

@@ -8,45 +8,58 @@ import { Card, StatusBadge, ThemedText } from '../../../components/ui';
 import { useIsOwnClub } from '../../../hooks/useIsOwnClub';
 import { Routes } from '../../../navigation/routes';
 import { useStyles } from '../../../theme';
-import { joinDetails } from '../../../utils/formatters';
-import { formatNearbyPlace } from './formatNearbyPlace';
+import { formatLocalityName, joinDetails } from '../../../utils/formatters';
+import { formatLocalityDistance } from './formatLocalityDistance';
 
 /** @param {{ club: import('../../../services/api/generated/types').NearbyClub }} props */
 export function NearbyClubCard({ club }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const subtitle = joinDetails(
-    formatNearbyPlace(club.locality, club.distanceKm),
-    t('cricket.playerCount', { count: club.memberCount }),
-  );
+  const badgeProps = useSquadBadgeProps(club);
+  const matchCount = club.recentForm.length;
 
   return (
     <Card
       onPress={() => navigation.navigate(Routes.CLUB_DETAIL, { clubId: club.id })}
       style={styles.card}
     >
-      <ClubCardHeader club={club} subtitle={subtitle} />
-      <View style={styles.footer}>
-        {club.recentForm.length > 0 ? (
-          <RecentForm outcomes={club.recentForm} />
-        ) : (
-          <ThemedText variant="subtitle" color="onSurfaceMuted">
-            {t('discover.cards.noMatches')}
-          </ThemedText>
+      <ClubCardHeader
+        club={club}
+        subtitle={formatLocalityName(club.locality)}
+        detail={joinDetails(
+          formatLocalityDistance(club.distanceKm),
+          t('cricket.playerCount', { count: club.memberCount }),
         )}
-        <SquadBadge club={club} />
+      />
+      <View style={styles.footer}>
+        <RecentForm outcomes={club.recentForm} />
+        {/* A narrow row has no width for the form, its caption and the badge together. */}
+        {(matchCount === 0 || !badgeProps) && <FormCaption matchCount={matchCount} />}
+        {badgeProps && <StatusBadge style={styles.badge} {...badgeProps} />}
       </View>
     </Card>
   );
 }
 
-function SquadBadge({ club: { id, recruiting, recruitingRoles } }) {
+function FormCaption({ matchCount }) {
+  const { t } = useTranslation();
+
+  return (
+    <ThemedText variant="subtitle" color="onSurfaceMuted">
+      {matchCount === 0
+        ? t('discover.cards.noMatches')
+        : t('discover.cards.lastMatches', { count: matchCount })}
+    </ThemedText>
+  );
+}
+
+function useSquadBadgeProps({ id, recruiting, recruitingRoles }) {
   const { t } = useTranslation();
   const isOwnClub = useIsOwnClub(id);
 
   if (isOwnClub) {
-    return <StatusBadge tone="solid" label={t('common.yourClub')} />;
+    return { tone: 'solid', label: t('common.yourClub') };
   }
   if (!recruiting) {
     return null;
@@ -57,7 +70,7 @@ function SquadBadge({ club: { id, recruiting, recruitingRoles } }) {
       ? t(`clubs.detail.neededRoles.${recruitingRoles[0]}`)
       : t('common.recruiting');
 
-  return <StatusBadge icon="account-plus" label={label} />;
+  return { icon: 'account-plus', label };
 }
 
 const createStyles = ({ sizes, spacing }) =>
@@ -68,8 +81,8 @@ const createStyles = ({ sizes, spacing }) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       alignContent: 'center',
-      justifyContent: 'space-between',
-      gap: spacing.xs,
+      gap: spacing.sm,
       minHeight: sizes.badge,
     },
+    badge: { marginLeft: 'auto' },
   });

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CardHeader } from '../../../components/CardHeader';
 import { ProfileAvatar } from '../../../components/ProfileAvatar';
-import { Card, InlineNote, StatusBadge, ThemedText } from '../../../components/ui';
+import { Card, InlineNote, StatusBadge } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
 import { useStyles } from '../../../theme';
-import { formatNearbyPlace } from './formatNearbyPlace';
+import { formatLocalityName } from '../../../utils/formatters';
+import { formatLocalityDistance } from './formatLocalityDistance';
 
 /** @param {{ player: import('../../../services/api/generated/types').NearbyPlayer }} props */
 export function NearbyPlayerCard({ player }) {
@@ -19,18 +21,13 @@ export function NearbyPlayerCard({ player }) {
       onPress={() => navigation.navigate(Routes.PLAYER_PROFILE, { playerId: player.id })}
       style={styles.card}
     >
-      <View style={styles.header}>
-        <ProfileAvatar player={player} size="lg" />
-        <View style={styles.identity}>
-          <ThemedText weight="bold" numberOfLines={2}>
-            {player.displayName}
-          </ThemedText>
-          <ThemedText variant="subtitle" color="onSurfaceMuted">
-            {formatNearbyPlace(player.homeLocality, player.distanceKm)}
-          </ThemedText>
-        </View>
-        <StatusBadge label={t(`cricket.roles.${player.role}`)} />
-      </View>
+      <CardHeader
+        leading={<ProfileAvatar player={player} size="lg" />}
+        title={player.displayName}
+        subtitle={formatLocalityName(player.homeLocality)}
+        detail={formatLocalityDistance(player.distanceKm)}
+        badge={<StatusBadge label={t(`cricket.roles.${player.role}`)} />}
+      />
       <View style={styles.playingStyles}>
         <InlineNote icon="cricket" color="onSurfaceVariant" weight="semiBold">
           {t(`cricket.battingStyles.${player.battingStyle}`)}
@@ -48,8 +45,6 @@ export function NearbyPlayerCard({ player }) {
 const createStyles = ({ colors, radii, spacing }) =>
   StyleSheet.create({
     card: { gap: spacing.md },
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    identity: { flex: 1 },
     playingStyles: {
       flexDirection: 'row',
       flexWrap: 'wrap',
