@@ -7,39 +7,56 @@ import { RestrictionNote } from './form';
 import { Button } from './ui';
 
 /** Opens Post challenge with the route's `params`. Remaining props go to `Button`. */
-export function PostChallengeButton({ params, ...buttonProps }) {
+export function PostChallengeButton(props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
     <RestrictedButton
       label={t('common.postChallenge')}
       icon="cricket"
-      onPress={() => navigation.navigate(Routes.POST_CHALLENGE, params)}
-      {...buttonProps}
+      routeName={Routes.POST_CHALLENGE}
+      {...props}
     />
   );
 }
 
 export function CreateClubButton({ variant }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
     <RestrictedButton
       label={t('common.createClub')}
       variant={variant}
-      onPress={() => navigation.navigate(Routes.CREATE_CLUB)}
+      routeName={Routes.CREATE_CLUB}
     />
   );
 }
 
-function RestrictedButton(buttonProps) {
+export function InvitePlayersButton({ clubId, variant }) {
+  const { t } = useTranslation();
+
+  return (
+    <RestrictedButton
+      label={t('common.invitePlayers')}
+      variant={variant}
+      routeName={Routes.INVITE_PLAYERS}
+      params={{ clubId }}
+    />
+  );
+}
+
+/** Opens `routeName`, unless the user cannot post. */
+function RestrictedButton({ routeName, params, ...buttonProps }) {
+  const navigation = useNavigation();
   const restriction = useWriteRestriction();
 
   return (
     <>
-      <Button disabled={restriction !== null} {...buttonProps} />
+      <Button
+        disabled={restriction !== null}
+        onPress={() => navigation.navigate(routeName, params)}
+        {...buttonProps}
+      />
       <RestrictionNote restriction={restriction} />
     </>
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
-import { pressButtons, renderScreen } from '../../../dev/testing';
+import { createNearestPage, pressButtons, renderScreen } from '../../../dev/testing';
 import { LocationStatus, PermissionStatus } from '../../services/statuses';
 import { LocationBanner } from './LocationBanner';
 
@@ -27,6 +27,13 @@ it.each([
   await renderScreen(LocationBanner, { services });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('offers no action for a position outside India', async () => {
+  await renderScreen(LocationBanner, { api: { 'GET /places/nearest': createNearestPage([]) } });
+
+  expect(await screen.findByText(/You’re outside India/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button')).not.toBeOnTheScreen();
 });
 
 it('disappears once the permission is granted', async () => {

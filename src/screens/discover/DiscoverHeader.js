@@ -1,17 +1,33 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Chip, IconButton, SearchField, TabHeader } from '../../components/ui';
+import {
+  Button,
+  Chip,
+  IconButton,
+  SearchField,
+  TabHeader,
+  useHardwareBack,
+} from '../../components/ui';
 import { useStyles } from '../../theme';
 
 export function DiscoverHeader({ search, isMapVisible, onToggleMap }) {
   const { t } = useTranslation();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const isFocused = useIsFocused();
+  const { setText } = search;
+  const cancelSearch = useCallback(() => {
+    setText('');
+    setIsSearchOpen(false);
+  }, [setText]);
+
+  useHardwareBack(isSearchOpen && isFocused, cancelSearch);
 
   if (isSearchOpen) {
-    return <SearchHeader search={search} onClose={() => setIsSearchOpen(false)} />;
+    return <SearchHeader search={search} onCancel={cancelSearch} />;
   }
 
   return (
@@ -26,15 +42,10 @@ export function DiscoverHeader({ search, isMapVisible, onToggleMap }) {
   );
 }
 
-function SearchHeader({ search, onClose }) {
+function SearchHeader({ search, onCancel }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
-
-  function cancelSearch() {
-    search.setText('');
-    onClose();
-  }
 
   return (
     <View style={[styles.searchHeader, { marginTop: insets.top }]}>
@@ -45,7 +56,7 @@ function SearchHeader({ search, onClose }) {
         onChangeText={search.setText}
         style={styles.searchField}
       />
-      <Button label={t('common.cancel')} variant="text" size="small" onPress={cancelSearch} />
+      <Button label={t('common.cancel')} variant="text" size="small" onPress={onCancel} />
     </View>
   );
 }

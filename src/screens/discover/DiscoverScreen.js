@@ -20,7 +20,7 @@ export function DiscoverScreen({ navigation, route }) {
   const defaultSegment = isCaptain ? DiscoverSegment.CHALLENGES : DiscoverSegment.CLUBS;
   const segment = route.params?.segment ?? defaultSegment;
   const search = useNearbySearch(segment);
-  const [view, setView] = useState({ isMap: false });
+  const [isMapVisible, setIsMapVisible] = useState(false);
   useDeferredRefetch('discover');
 
   const segmentOptions = Object.values(DiscoverSegment).map(value => ({
@@ -28,32 +28,30 @@ export function DiscoverScreen({ navigation, route }) {
     label: t(`discover.segments.${value}`),
   }));
 
+  function toggleMap() {
+    search.setLocalityMarker(null);
+    setIsMapVisible(!isMapVisible);
+  }
+
+  function showLocality(marker) {
+    search.setLocalityMarker(marker);
+    setIsMapVisible(false);
+  }
+
   return (
     <Screen>
-      <DiscoverHeader
-        search={search}
-        isMapVisible={view.isMap}
-        onToggleMap={() => setView({ isMap: !view.isMap })}
-      />
+      <DiscoverHeader search={search} isMapVisible={isMapVisible} onToggleMap={toggleMap} />
       <SegmentedTabs
         options={segmentOptions}
         value={segment}
         onChange={value => navigation.setParams({ segment: value })}
         style={styles.tabs}
       />
-      <LocationBanner style={styles.banner} />
-      {view.isMap ? (
-        <NearbyMap
-          search={search}
-          onShowList={() => setView({ isMap: false })}
-          onShowLocality={localityMarker => setView({ isMap: false, localityMarker })}
-        />
+      {isMapVisible && <LocationBanner style={styles.banner} />}
+      {isMapVisible ? (
+        <NearbyMap search={search} onShowList={toggleMap} onShowLocality={showLocality} />
       ) : (
-        <NearbyList
-          search={search}
-          localityMarker={segment === DiscoverSegment.PLAYERS ? view.localityMarker : undefined}
-          onClearLocality={() => setView({ isMap: false })}
-        />
+        <NearbyList search={search} />
       )}
     </Screen>
   );

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
 import {
@@ -65,7 +66,7 @@ describe('results', () => {
       }),
     ]);
 
-    expect(await screen.findByText('Karve Nagar · 1.8 km · 18 players')).toBeOnTheScreen();
+    expect(await findButton(/Karve Nagar · 1.8 km · 18 players/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Recent form: Won, Lost')).toBeOnTheScreen();
     expect(screen.getByText('Needs a keeper')).toBeOnTheScreen();
   });
@@ -127,6 +128,14 @@ describe('search area', () => {
     await expectLastQuery(requests, { radiusKm: '10' });
   });
 
+  it('offers 5, 10, 25 and 50 km', async () => {
+    const { user } = await renderSegment('clubs', []);
+
+    await pressButtons(user, '25 km');
+
+    expect(await screen.findAllByRole('radio', { name: /^(5|10|25|50) km/ })).toHaveLength(4);
+  });
+
   it('stores the chosen radius', async () => {
     const { user, store } = await renderSegment('clubs', []);
 
@@ -173,13 +182,16 @@ describe('filters', () => {
     await expectLastQuery(requests, { q: expectedTerm });
   });
 
-  it('drops the name when the search is cancelled', async () => {
+  it.each([
+    ['Cancel', user => pressButtons(user, 'Cancel')],
+    ['Android’s back button', () => act(() => DeviceEventEmitter.emit('hardwareBackPress'))],
+  ])('ends the search on %s', async (_, cancelSearch) => {
     const { user } = await renderSegment('clubs', []);
     await pressButtons(user, 'Search');
     await user.paste(screen.getByLabelText('Search clubs by name'), 'Kings');
     await screen.findByText('No matching clubs within 25 km');
 
-    await pressButtons(user, 'Cancel');
+    await cancelSearch(user);
 
     expect(await screen.findByText('No clubs within 25 km')).toBeOnTheScreen();
   });
@@ -203,11 +215,15 @@ describe('without results', () => {
     expect(screen.getByRole('checkbox', { name: 'Recruiting' })).not.toBeChecked();
   });
 
-  it('offers a captain to post a challenge', async () => {
-    const { user } = await renderSegment('challenges', [], { currentUser: captain });
+  it.each([
+    ['players', 'Invite players', { name: Routes.INVITE_PLAYERS, params: { clubId: ownClub.id } }],
+    ['clubs', 'Create a club', { name: Routes.CREATE_CLUB }],
+    ['challenges', 'Post challenge', { name: Routes.POST_CHALLENGE }],
+  ])('leads a captain from no %s to "%s"', async (segment, buttonName, expectedRoute) => {
+    const { user } = await renderSegment(segment, [], { currentUser: captain });
 
-    await pressButtons(user, 'Post challenge');
+    await pressButtons(user, buttonName);
 
-    expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
+    expect(getCurrentRoute()).toEqual(expectedRoute);
   });
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChipRow, DropdownChip } from '../../components/ui';
+import { Chip, ChipRow, DropdownChip } from '../../components/ui';
 import { DiscoverSegment } from '../../navigation/routes';
 import { BallType, PlayerRole, RadiusKm } from '../../services/api';
 import { useStyles } from '../../theme';
@@ -14,8 +14,7 @@ const FILTERS_BY_SEGMENT = {
   [DiscoverSegment.CHALLENGES]: ChallengeFilters,
 };
 
-/** The radius and the segment's filters, followed by the chips in `children`. */
-export function NearbyFilters({ search, children }) {
+export function NearbyFilters({ search }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const SegmentFilters = FILTERS_BY_SEGMENT[search.segment];
@@ -37,8 +36,15 @@ export function NearbyFilters({ search, children }) {
           value={search.radiusKm}
           onChange={search.setRadiusKm}
         />
+        {search.localityMarker && (
+          <Chip
+            isSelected
+            icon="close"
+            label={search.localityMarker.placeName}
+            onPress={() => search.setLocalityMarker(null)}
+          />
+        )}
         <SegmentFilters search={search} />
-        {children}
       </ChipRow>
     </View>
   );

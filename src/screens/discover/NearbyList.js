@@ -1,16 +1,18 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { LocationBanner } from '../../components/places';
 import { PagedList } from '../../components/query';
-import { Chip } from '../../components/ui';
+import { useStyles } from '../../theme';
 import { ResultCard } from './cards/ResultCard';
 import { NearbyFilters } from './NearbyFilters';
 import { NoResultsView } from './NoResultsView';
 import { useNearbyListQuery } from './queries';
 
-/** `localityMarker` narrows the list to the players of one map marker. */
-export function NearbyList({ search, localityMarker, onClearLocality }) {
-  const { segment } = search;
+export function NearbyList({ search }) {
+  const { segment, radiusKm, term, filters, localityMarker } = search;
+  const styles = useStyles(createStyles);
   const listRef = useRef(null);
   const query = useNearbyListQuery(search, localityMarker?.cell);
   const renderItem = useCallback(
@@ -22,25 +24,22 @@ export function NearbyList({ search, localityMarker, onClearLocality }) {
 
   return (
     <>
-      <NearbyFilters search={search}>
-        {localityMarker && (
-          <Chip
-            isSelected
-            icon="close"
-            label={localityMarker.placeName}
-            onPress={onClearLocality}
-          />
-        )}
-      </NearbyFilters>
+      <NearbyFilters search={search} />
       <PagedList
         // Each search starts at the top of its own list.
-        key={JSON.stringify([segment, search.radiusKm, search.term, search.filters])}
+        key={JSON.stringify([segment, radiusKm, term, filters, localityMarker])}
         ref={listRef}
         query={query}
         variant="card"
         renderItem={renderItem}
+        ListHeaderComponent={<LocationBanner style={styles.banner} />}
         emptyView={<NoResultsView search={search} />}
       />
     </>
   );
 }
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    banner: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.md },
+  });

@@ -1,4 +1,8 @@
-import { CreateClubButton, PostChallengeButton } from '../../components/CreateButtons';
+import {
+  CreateClubButton,
+  InvitePlayersButton,
+  PostChallengeButton,
+} from '../../components/CreateButtons';
 import { Button, EmptyView } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
 import { DiscoverSegment } from '../../navigation/routes';
@@ -12,16 +16,24 @@ export function NoResultsView({ search }) {
       {actions.map((action, index) => (
         <Button key={action.label} variant={index === 0 ? 'primary' : 'tonal'} {...action} />
       ))}
-      {isAreaEmpty && <NextStepButton segment={search.segment} />}
+      {isAreaEmpty && (
+        <NextStepButton
+          segment={search.segment}
+          variant={actions.length === 0 ? 'primary' : 'tonal'}
+        />
+      )}
     </EmptyView>
   );
 }
 
-function NextStepButton({ segment }) {
-  const isCaptain = useCaptainedClubs().length > 0;
+function NextStepButton({ segment, variant }) {
+  const [captainedClub] = useCaptainedClubs();
 
-  if (!isCaptain) {
-    return <CreateClubButton variant="tonal" />;
+  if (!captainedClub || segment === DiscoverSegment.CLUBS) {
+    return <CreateClubButton variant={variant} />;
   }
-  return segment === DiscoverSegment.CHALLENGES ? <PostChallengeButton variant="tonal" /> : null;
+  if (segment === DiscoverSegment.PLAYERS) {
+    return <InvitePlayersButton clubId={captainedClub.id} variant={variant} />;
+  }
+  return <PostChallengeButton variant={variant} />;
 }

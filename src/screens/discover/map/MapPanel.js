@@ -34,10 +34,18 @@ export function MapPanel({ search, mapQuery, selectedMarker, onShowLocality }) {
 }
 
 function NoResultsCard({ search }) {
-  const { title, actions } = useNoResultsContent(search);
+  const { title, message, actions } = useNoResultsContent(search);
   const [action] = actions;
 
-  return <PanelCard title={title} action={action && <Button size="small" {...action} />} />;
+  return (
+    <PanelCard
+      leading={<IconTile icon="magnify" tone="neutral" />}
+      title={title}
+      subtitle={action ? undefined : message}
+    >
+      {action && <Button size="small" {...action} />}
+    </PanelCard>
+  );
 }
 
 function TotalCard({ search: { segment, radiusKm }, markers }) {
@@ -60,8 +68,8 @@ function LocalityCard({ marker, onPress }) {
     <PanelCard
       leading={<IconTile icon="account-group" />}
       title={t('discover.map.aroundPlace', { place: marker.placeName })}
-      subtitle={t('cricket.playerCount', { count: marker.itemCount })}
-      action={<Button label={t('discover.map.seePlayers')} size="small" onPress={onPress} />}
+      subtitle={t('discover.map.showPlayers', { count: marker.itemCount })}
+      onPress={onPress}
     />
   );
 }

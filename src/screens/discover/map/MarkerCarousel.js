@@ -25,7 +25,7 @@ export function MarkerCarousel({ search, marker }) {
       horizontal
       data={query.items}
       renderItem={({ item }) => (
-        <View style={{ width: cardWidth }}>
+        <View style={[styles.card, { width: cardWidth }]}>
           <ResultCard segment={search.segment} item={item} />
         </View>
       )}
@@ -33,17 +33,22 @@ export function MarkerCarousel({ search, marker }) {
       snapToInterval={cardWidth + spacing.sm}
       decelerationRate="fast"
       showsHorizontalScrollIndicator={false}
+      style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
 }
 
-const createStyles = ({ spacing }) =>
+const createStyles = ({ radii, shadows, spacing }) =>
   StyleSheet.create({
+    // The list clips its content, so its bottom padding holds the cards' shadow.
+    list: { marginBottom: spacing.sm - spacing.xxxl },
     content: {
       alignItems: 'flex-end',
       gap: spacing.sm,
-      paddingVertical: spacing.sm,
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.xxxl,
       paddingHorizontal: spacing.screenMargin,
     },
+    card: { borderRadius: radii.card, boxShadow: shadows.floating },
   });

@@ -66,7 +66,7 @@ it('shows the card of a selected club', async () => {
 
   await pressButtons(user, 'Riverside XI');
 
-  expect(await screen.findByText('Karve Nagar · 1.8 km · 18 players')).toBeOnTheScreen();
+  expect(await findButton(/Karve Nagar · 1.8 km · 18 players/)).toBeOnTheScreen();
   expect(requests.at(-1).query.cell).toBe(marker.cell);
 });
 
@@ -84,10 +84,19 @@ it('leads from a locality’s marker to the list of its players', async () => {
   await pressButtons(user, 'Baner · 12 players');
   const requests = mockRoute('GET /discover/players', createPage([createNearbyPlayer()]));
 
-  await pressButtons(user, 'See players');
+  await pressButtons(user, /See 12 players/);
 
   expect(await screen.findByText('Imran Shaikh')).toBeOnTheScreen();
   expect(requests.at(-1).query.cell).toBe(banerMarker.cell);
+});
+
+it('clears a locality like any other filter', async () => {
+  const user = await openMap('players', { markers: [banerMarker] });
+  await pressButtons(user, 'Baner · 12 players', /See 12 players/);
+
+  await pressButtons(user, 'Clear filters');
+
+  expect(screen.queryByRole('checkbox', { name: 'Baner' })).not.toBeOnTheScreen();
 });
 
 it('offers a wider radius on an empty map', async () => {

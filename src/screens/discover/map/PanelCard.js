@@ -1,18 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, IconTile, ListCard, ListItem, Spinner } from '../../../components/ui';
+import { Button, Card, IconTile, ListItem, Spinner } from '../../../components/ui';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { useStyles } from '../../../theme';
 
-/** A `ListItem` that floats over the map. */
-export function PanelCard(itemProps) {
+/** A `ListItem` that floats over the map, with `children` below it. */
+export function PanelCard({ children, ...itemProps }) {
   const styles = useStyles(createStyles);
 
   return (
-    <ListCard style={styles.card}>
+    <Card isPadded={false} style={styles.card}>
       <ListItem {...itemProps} />
-    </ListCard>
+      {children && <View style={styles.footer}>{children}</View>}
+    </Card>
   );
 }
 
@@ -47,6 +48,8 @@ const createStyles = ({ shadows, spacing }) =>
       marginVertical: spacing.sm,
       marginHorizontal: spacing.screenMargin,
       paddingVertical: spacing.iconGap,
+      paddingHorizontal: spacing.cardPadding,
       boxShadow: shadows.floating,
     },
+    footer: { paddingBottom: spacing.xs },
   });
