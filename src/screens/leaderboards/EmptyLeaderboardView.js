@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyView } from '../../components/ui';
-import { Routes } from '../../navigation/routes';
+import { DiscoverSegment, Routes } from '../../navigation/routes';
 import { LeaderboardPeriod, LeaderboardScope } from '../../services/api';
 
 /** Offers a longer period, then a wider scope, and otherwise Discover. */
@@ -25,7 +25,7 @@ export function EmptyLeaderboardView({ filters: { segment, scope, period }, onCh
     }
     return {
       label: t('leaderboards.empty.findMatch'),
-      onPress: () => navigation.navigate(Routes.DISCOVER),
+      onPress: () => navigation.navigate(Routes.DISCOVER, { segment: DiscoverSegment.CHALLENGES }),
     };
   }
 

@@ -34,8 +34,9 @@ export function LeaderboardFilters({ filters, onChange }) {
 
 function ScopeChip({ value, onChange }) {
   const { t } = useTranslation();
-  const { city } = useSignedInUser().homePlace;
-  const { label: center } = useSearchCenter();
+  const { city, label: homeLocality } = useSignedInUser().homePlace;
+  const { devicePosition } = useSearchCenter();
+  const center = devicePosition ? t('leaderboards.deviceCenter') : homeLocality;
   const formatScope = scope => t(`leaderboards.scopes.${scope}`, { city });
   const options = Object.values(LeaderboardScope).map(scope => ({
     value: scope,

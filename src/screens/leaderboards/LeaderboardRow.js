@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ListItem, ThemedText } from '../../components/ui';
+import { ListItem, StatusBadge, ThemedText } from '../../components/ui';
 import { useStyles } from '../../theme';
 import { joinDetails } from '../../utils/formatters';
 import { useEntryButtonProps } from './useEntryButtonProps';
 
 /** The row of a `LeaderboardEntry`. `detail` starts the subtitle. */
-export function LeaderboardRow({ entry, detail, rankColor = 'onSurfaceMuted' }) {
+export function LeaderboardRow({ entry, detail, isPinned = false }) {
   const styles = useStyles(createStyles);
   const buttonProps = useEntryButtonProps(entry);
 
@@ -15,8 +15,8 @@ export function LeaderboardRow({ entry, detail, rankColor = 'onSurfaceMuted' }) 
       leading={
         <View style={styles.leading}>
           <ThemedText
-            variant="label"
-            color={rankColor}
+            variant={isPinned ? 'sectionTitle' : 'label'}
+            color={isPinned ? 'highlight' : 'onSurfaceMuted'}
             align="center"
             isTabular
             style={styles.rank}
@@ -27,14 +27,30 @@ export function LeaderboardRow({ entry, detail, rankColor = 'onSurfaceMuted' }) 
         </View>
       }
       title={entry.name}
+      titleLineCount={isPinned ? 1 : 2}
       subtitle={joinDetails(detail, entry.tieBreaker)}
-      trailing={
-        <ThemedText variant="sectionTitle" isTabular>
-          {entry.score}
-        </ThemedText>
-      }
+      trailing={<Score entry={entry} />}
       {...buttonProps}
     />
+  );
+}
+
+function Score({ entry: { score, scoreUnit } }) {
+  const styles = useStyles(createStyles);
+
+  if (!scoreUnit) {
+    return <StatusBadge tone="neutral" label={score} />;
+  }
+
+  return (
+    <View style={styles.score}>
+      <ThemedText variant="sectionTitle" isTabular>
+        {score}
+      </ThemedText>
+      <ThemedText variant="caption" color="onSurfaceMuted" style={styles.scoreUnit}>
+        {scoreUnit}
+      </ThemedText>
+    </View>
   );
 }
 
@@ -42,4 +58,6 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     leading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     rank: { minWidth: spacing.xxl },
+    score: { alignItems: 'flex-end' },
+    scoreUnit: { marginTop: -spacing.xxs },
   });

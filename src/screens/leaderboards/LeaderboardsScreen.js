@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +15,7 @@ import { LeaderboardFilters } from './LeaderboardFilters';
 import { LeaderboardRow } from './LeaderboardRow';
 import { OwnRankBar } from './OwnRankBar';
 import { RankingExplanationButton } from './RankingExplanationButton';
-import { TopThreeRanks } from './TopThreeRanks';
+import { TopThreePlaceholder, TopThreeRanks } from './TopThreeRanks';
 import { LeaderboardSegment, useLeaderboard } from './useLeaderboard';
 
 const INITIAL_FILTERS = {
@@ -31,11 +32,15 @@ const renderLocalRow = ({ item }) => (
 export function LeaderboardsScreen() {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const listRef = useRef(null);
   const [filters, setFilters] = useState(INITIAL_FILTERS);
   const { query, entries, ownEntry } = useLeaderboard(filters);
   const { topEntries, otherEntries } = splitTopEntries(entries);
+  const isLoaded = Boolean(query.firstPage);
   const isEmpty = entries.length === 0;
   const updateFilters = changes => setFilters({ ...filters, ...changes });
+
+  useScrollToTop(listRef);
 
   return (
     <Screen>
@@ -46,25 +51,34 @@ export function LeaderboardsScreen() {
       <PagedList
         // Each leaderboard opens at its top.
         key={JSON.stringify(filters)}
+        ref={listRef}
         query={query}
         data={otherEntries}
         renderItem={filters.scope === LeaderboardScope.INDIA ? renderNationalRow : renderLocalRow}
         ListHeaderComponent={
           <>
             {filters.scope === LeaderboardScope.NEARBY && <LocationBanner style={styles.banner} />}
-            <TopThreeRanks entries={topEntries} />
+            {isLoaded || query.isError ? (
+              <TopThreeRanks entries={topEntries} />
+            ) : (
+              <TopThreePlaceholder />
+            )}
           </>
         }
         emptyView={
           isEmpty ? <EmptyLeaderboardView filters={filters} onChange={updateFilters} /> : null
         }
       />
-      {query.firstPage && <OwnRankBar segment={filters.segment} entry={ownEntry} />}
+      {isLoaded && <OwnRankBar segment={filters.segment} entry={ownEntry} />}
     </Screen>
   );
 }
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    banner: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.md },
+    banner: {
+      marginHorizontal: spacing.screenMargin,
+      marginTop: spacing.xs,
+      marginBottom: spacing.sm,
+    },
   });

@@ -64,7 +64,7 @@ it('ranks players by their matches', async () => {
 
   await user.press(screen.getByRole('tab', { name: 'Players' }));
 
-  expect(await findButton('Rank 1, K. Ravi, 12 matches, 50% club wins')).toBeOnTheScreen();
+  expect(await findButton('Rank 1, K. Ravi, 12 matches, Club won 50%')).toBeOnTheScreen();
 });
 
 it.each([
@@ -100,6 +100,22 @@ it('says when the user is not ranked', async () => {
   await renderLeaderboards(createLeaderboard([topRankedClub], { ownRow: null }));
 
   expect(await screen.findByText('Not ranked yet')).toBeOnTheScreen();
+});
+
+it('leads an unranked user without a club to the clubs nearby', async () => {
+  const { user } = await renderLeaderboards(createLeaderboard([topRankedClub]));
+
+  await pressButtons(user, /Not ranked yet/);
+
+  expect(getCurrentRoute()).toEqual({ name: Routes.DISCOVER, params: { segment: 'clubs' } });
+});
+
+it('explains the ranking', async () => {
+  const { user } = await renderLeaderboards(createLeaderboard([]));
+
+  await pressButtons(user, 'How ranking works');
+
+  expect(await screen.findByText('Clubs: trust score, then wins')).toBeOnTheScreen();
 });
 
 it('centres on the home locality when location is denied', async () => {

@@ -7,19 +7,19 @@ import { Icon, ThemedText } from '../../components/ui';
 import { useStyles, useTheme } from '../../theme';
 
 const MEDALS_BY_RANK = {
-  1: { medal: 'gold', minHeight: 92 },
-  2: { medal: 'silver', minHeight: 72 },
-  3: { medal: 'bronze', minHeight: 60 },
+  1: { medal: 'gold', paddingBottom: 40 },
+  2: { medal: 'silver', paddingBottom: 20 },
+  3: { medal: 'bronze', paddingBottom: 8 },
 };
 
 /** The block below a top entry, with its score and its medal. */
 export function MedalStep({ entry }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { medal, minHeight } = MEDALS_BY_RANK[entry.rank];
+  const { medal, paddingBottom } = MEDALS_BY_RANK[entry.rank];
 
   return (
-    <View style={[styles.step, { minHeight }]}>
+    <View style={[styles.step, { paddingBottom }]}>
       <GradientFill color={medal} />
       <View style={styles.score}>
         <ThemedText variant="headline" isTabular>

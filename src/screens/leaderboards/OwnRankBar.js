@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { HeroSurface, IconTile, ListItem, useTabBarInset } from '../../components/ui';
+import { useSignedInUser } from '../../hooks/useSignedInUser';
+import { DiscoverSegment, Routes } from '../../navigation/routes';
 import { useStyles } from '../../theme';
 import { LeaderboardRow } from './LeaderboardRow';
 
@@ -14,19 +17,28 @@ export function OwnRankBar({ segment, entry }) {
   return (
     <HeroSurface style={[styles.bar, { marginBottom: tabBarInset }]}>
       {entry ? (
-        <LeaderboardRow
-          entry={entry}
-          detail={t(`leaderboards.ownLabels.${segment}`)}
-          rankColor="highlight"
-        />
+        <LeaderboardRow isPinned entry={entry} detail={t(`leaderboards.ownLabels.${segment}`)} />
       ) : (
-        <ListItem
-          leading={<IconTile icon="podium" />}
-          title={t('leaderboards.notRanked')}
-          subtitle={t(`leaderboards.notRankedHints.${segment}`)}
-        />
+        <NotRankedRow />
       )}
     </HeroSurface>
+  );
+}
+
+function NotRankedRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasClub = useSignedInUser().clubs.length > 0;
+  const openNearbyClubs = () =>
+    navigation.navigate(Routes.DISCOVER, { segment: DiscoverSegment.CLUBS });
+
+  return (
+    <ListItem
+      leading={<IconTile icon="podium" />}
+      title={t('leaderboards.notRanked')}
+      subtitle={hasClub ? t('leaderboards.noMatchHint') : t('leaderboards.noClubHint')}
+      onPress={hasClub ? undefined : openNearbyClubs}
+    />
   );
 }
 

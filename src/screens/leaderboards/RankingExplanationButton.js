@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { IconButton, IconTile, ListItem, Sheet } from '../../components/ui';
+import { useStyles } from '../../theme';
 
 const RANKING_RULES = [
   { name: 'clubs', icon: 'shield-check-outline' },
@@ -12,6 +14,7 @@ const RANKING_RULES = [
 
 export function RankingExplanationButton() {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const title = t('leaderboards.explanation.title');
 
@@ -21,6 +24,7 @@ export function RankingExplanationButton() {
         icon="information-outline"
         label={title}
         onPress={() => setIsSheetVisible(true)}
+        style={styles.button}
       />
       <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
         {RANKING_RULES.map(({ name, icon }) => (
@@ -35,3 +39,9 @@ export function RankingExplanationButton() {
     </>
   );
 }
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    // Aligns the icon, not its touch target, with the screen margin.
+    button: { marginRight: -spacing.md },
+  });

@@ -1,10 +1,12 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ScalingPressable, ThemedText } from '../../components/ui';
-import { useStyles } from '../../theme';
+import { Placeholder, PlaceholderBlock, ScalingPressable, ThemedText } from '../../components/ui';
+import { avatarSizes, useStyles } from '../../theme';
 import { MedalStep } from './MedalStep';
 import { useEntryButtonProps } from './useEntryButtonProps';
+
+const PLACEHOLDER_STEP_HEIGHTS = [74, 94, 62];
 
 /** Up to three `entries` in rank order, drawn with the first in the middle. */
 export function TopThreeRanks({ entries }) {
@@ -17,6 +19,22 @@ export function TopThreeRanks({ entries }) {
         <MemoizedTopRank key={entry.id} entry={entry} />
       ))}
     </View>
+  );
+}
+
+export function TopThreePlaceholder() {
+  const styles = useStyles(createStyles);
+
+  return (
+    <Placeholder style={styles.row}>
+      {PLACEHOLDER_STEP_HEIGHTS.map(height => (
+        <View key={height} style={[styles.column, styles.placeholderColumn]}>
+          <PlaceholderBlock width={avatarSizes.xl} height={avatarSizes.xl} radius="full" />
+          <PlaceholderBlock width="70%" height={14} />
+          <PlaceholderBlock width="100%" height={height} radius="card" />
+        </View>
+      ))}
+    </Placeholder>
   );
 }
 
@@ -47,5 +65,6 @@ const createStyles = ({ spacing }) =>
       paddingHorizontal: spacing.screenMargin,
     },
     column: { flex: 1, maxWidth: '40%', gap: spacing.iconGap },
+    placeholderColumn: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.iconGap },
     avatar: { alignItems: 'center', marginTop: spacing.xs },
   });

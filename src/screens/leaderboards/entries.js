@@ -12,7 +12,7 @@ import { formatPercentage, formatTrustScore } from '../../utils/formatters';
  * @property {string} name
  * @property {string} locality
  * @property {string} score The figure that decides the rank.
- * @property {string} scoreUnit
+ * @property {string} scoreUnit Empty when `score` is "New".
  * @property {string} tieBreaker The figure that orders equal scores, with its unit.
  * @property {{ name: string, params: object }} route The entry's detail screen.
  * @property {(size: string) => React.ReactNode} renderAvatar

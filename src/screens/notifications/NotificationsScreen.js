@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -22,8 +23,11 @@ const getRowType = row => (row.dayGroup ? 'dayGroup' : 'notification');
 
 export function NotificationsScreen({ navigation }) {
   const { t } = useTranslation();
+  const listRef = useRef(null);
   const now = useCurrentTime();
   const query = usePagedQuery(api.endpoints.listNotifications);
+
+  useScrollToTop(listRef);
 
   function renderRow({ item: { dayGroup, notification } }) {
     return dayGroup ? (
@@ -39,6 +43,7 @@ export function NotificationsScreen({ navigation }) {
         <MarkAllReadButton />
       </TabHeader>
       <PagedList
+        ref={listRef}
         query={query}
         data={groupNotifications(query.items, now)}
         getItemType={getRowType}
