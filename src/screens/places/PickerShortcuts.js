@@ -6,7 +6,7 @@ import { usePositionRequest } from '../../hooks/usePositionRequest';
 import { useStyles } from '../../theme';
 
 /** The alternatives to searching. They always show, because the gazetteer lacks many villages. */
-export function PickerShortcuts({ isCompact, onOpenMap, onPosition }) {
+export function PickerShortcuts({ kind, isCompact, onOpenMap, onPosition }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const positionRequest = usePositionRequest(onPosition);
@@ -18,6 +18,7 @@ export function PickerShortcuts({ isCompact, onOpenMap, onPosition }) {
         <Chip
           label={positionRequest.isBusy ? t('places.locating') : t('places.picker.myLocation')}
           icon="crosshairs-gps"
+          disabled={positionRequest.isBusy}
           onPress={positionRequest.run}
         />
       </ChipRow>
@@ -28,7 +29,7 @@ export function PickerShortcuts({ isCompact, onOpenMap, onPosition }) {
     <View style={styles.shortcuts}>
       <ListItem
         title={t('places.useCurrentLocation')}
-        subtitle={t('places.picker.locationReason')}
+        subtitle={t(`places.picker.locationHints.${kind}`)}
         leading={<IconTile icon="crosshairs-gps" />}
         trailing={positionRequest.isBusy ? <Spinner /> : null}
         disabled={positionRequest.isBusy}

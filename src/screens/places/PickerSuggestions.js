@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyView, IconTile, ListItem, SectionHeader } from '../../components/ui';
 import { useStyles } from '../../theme';
 
+const getVenueKey = venue => venue && [venue.name, venue.lat, venue.lng].join();
+
 /** The picker's content before the user types. */
 export function PickerSuggestions({
   kind,
@@ -14,6 +16,9 @@ export function PickerSuggestions({
 }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const otherVenues = recentVenues.filter(
+    venue => getVenueKey(venue) !== getVenueKey(currentVenue),
+  );
 
   if (!currentVenue && recentVenues.length === 0) {
     return (
@@ -34,10 +39,10 @@ export function PickerSuggestions({
           onPress={() => onEditVenue(currentVenue)}
         />
       )}
-      {recentVenues.length > 0 && <SectionHeader title={t('places.picker.recentVenues')} />}
-      {recentVenues.map(venue => (
+      {otherVenues.length > 0 && <SectionHeader title={t('places.picker.recentVenues')} />}
+      {otherVenues.map(venue => (
         <ListItem
-          key={[venue.name, venue.lat, venue.lng].join()}
+          key={getVenueKey(venue)}
           title={venue.name}
           leading={<IconTile icon="history" tone="neutral" />}
           hasChevron={false}

@@ -27,11 +27,16 @@ export function PinMap({ origin, pin, onPinChange }) {
   const { MapView } = useServices();
   const mapRef = useRef(null);
   const [area, setArea] = useState(() => getInitialArea(pin, origin));
+  const [zoom, setZoom] = useState(null);
   // With a pin, a panel lies between the map and the home bar.
   const bottomInset = pin ? 0 : insets.bottom;
 
   const handleMapPress = useSelectionHandler(position => {
     Keyboard.dismiss();
+    // The first pin opens the panel, which can cover it. `zoom` is rounded down.
+    if (!pin) {
+      mapRef.current.moveCamera({ center: position, zoom: zoom + 1 });
+    }
     onPinChange(position);
   });
 
@@ -48,6 +53,7 @@ export function PinMap({ origin, pin, onPinChange }) {
       {...area}
       markers={pin ? [createPinMarker(pin)] : []}
       onPress={handleMapPress}
+      onZoomChange={setZoom}
       fallback={<MapUnavailableNotice hasPin={pin !== null} onPosition={onPinChange} />}
       accessibilityLabel={t('common.map')}
       bottomInset={bottomInset}
@@ -67,7 +73,7 @@ export function PinMap({ origin, pin, onPinChange }) {
   );
 }
 
-const createStyles = ({ colors, radii, shadows, spacing }) =>
+const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
   StyleSheet.create({
     map: { flex: 1 },
     hint: {
@@ -76,6 +82,8 @@ const createStyles = ({ colors, radii, shadows, spacing }) =>
       alignSelf: 'center',
       paddingVertical: spacing.sm,
       paddingHorizontal: spacing.cardPadding,
+      borderWidth: sizes.border,
+      borderColor: colors.outline,
       borderRadius: radii.full,
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,

@@ -14,6 +14,7 @@ import {
 import { renderPlaceField } from '../../../dev/testing/renderPlaceField';
 import { LocalityField, VenueField } from '../../components/places';
 
+const MAP_CENTER_Y = 280;
 const KOTHRUD = createPlace();
 const KARVE_NAGAR = createPlace({ id: 2, name: 'Karve Nagar', lat: 18.4898, lng: 73.8203 });
 
@@ -58,6 +59,18 @@ it('selects the nearest locality again after the pin moves', async () => {
   await dropPin(400);
 
   expect(await screen.findByRole('radio', { name: /Warje/ })).toBeChecked();
+});
+
+it('centres the map on the first pin', async () => {
+  const { user, onChange } = await openMap(VenueField);
+  const requests = mockRoute('GET /places/nearest', createNearestPage());
+  await dropPin();
+  await user.paste(await screen.findByLabelText('Venue name'), 'Oval');
+
+  await dropPin(MAP_CENTER_Y);
+
+  await pressButtons(user, 'Use this venue');
+  expect(onChange.mock.lastCall[0].lat).toBeCloseTo(Number(requests[0].query.lat), 5);
 });
 
 it('repeats a failed lookup on Retry', async () => {

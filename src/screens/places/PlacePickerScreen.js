@@ -49,6 +49,7 @@ export function PlacePickerScreen({ navigation, route }) {
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <PickerShortcuts
+          kind={kind}
           isCompact={Boolean(searchTerm)}
           onOpenMap={() => openMap({ initialName: text })}
           onPosition={position => openMap({ initialName: text, initialPin: position })}

@@ -77,6 +77,15 @@ it('opens the current venue for renaming', async () => {
   expect(await screen.findByLabelText('Venue name')).toHaveDisplayValue(RECENT_VENUE.name);
 });
 
+it('lists a current venue that is also recent once', async () => {
+  const props = { value: RECENT_VENUE, recentVenues: [RECENT_VENUE] };
+  const { user } = await renderPlaceField(VenueField, { props });
+
+  await pressButtons(user, 'Place');
+
+  expect(await screen.findAllByText(RECENT_VENUE.name)).toHaveLength(1);
+});
+
 it('offers the map when nothing matches', async () => {
   const api = { 'GET /places': createPage([]) };
   const { user } = await renderPlaceField(LocalityField, { api });
