@@ -8,50 +8,41 @@ import { useCaptainedClubs } from '../hooks/useCaptainedClubs';
 import { useWriteRestriction } from '../hooks/useWriteRestriction';
 import { Routes } from './routes';
 
-function disableAction(action, description = action.description) {
-  return { ...action, description, disabled: true };
-}
+const disableAction = action => ({ ...action, disabled: true });
 
-/** Lists the actions that the user can take first, and says why any other is disabled. */
 function useCreateActions({ isCaptain, onInvitePlayers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  const captainActions = [
-    {
-      label: t('common.postChallenge'),
-      description: t('createActions.postChallengeHint'),
-      icon: 'cricket',
-      onPress: () => navigation.navigate(Routes.POST_CHALLENGE),
-    },
-    {
-      label: t('common.invitePlayers'),
-      description: t('createActions.invitePlayersHint'),
-      icon: 'account-plus-outline',
-      onPress: onInvitePlayers,
-    },
-  ];
-  const playerActions = [
-    {
-      label: t('common.createClub'),
-      description: t('createActions.createClubHint'),
-      icon: 'shield-plus-outline',
-      onPress: () => navigation.navigate(Routes.CREATE_CLUB),
-    },
-    {
-      label: t('createActions.joinWithCode'),
-      description: t('createActions.joinWithCodeHint'),
-      icon: 'ticket-confirmation-outline',
-      onPress: () => navigation.navigate(Routes.JOIN_CLUB),
-    },
-  ];
+  const postChallengeAction = {
+    label: t('common.postChallenge'),
+    description: isCaptain ? t('createActions.postChallengeHint') : t('createActions.captainsOnly'),
+    icon: 'cricket',
+    disabled: !isCaptain,
+    onPress: () => navigation.navigate(Routes.POST_CHALLENGE),
+  };
+  const invitePlayersAction = {
+    label: t('common.invitePlayers'),
+    description: t('createActions.invitePlayersHint'),
+    icon: 'account-plus-outline',
+    onPress: onInvitePlayers,
+  };
+  const createClubAction = {
+    label: t('common.createClub'),
+    description: t('createActions.createClubHint'),
+    icon: 'shield-plus-outline',
+    onPress: () => navigation.navigate(Routes.CREATE_CLUB),
+  };
+  const joinClubAction = {
+    label: t('createActions.joinWithCode'),
+    description: t('createActions.joinWithCodeHint'),
+    icon: 'ticket-confirmation-outline',
+    onPress: () => navigation.navigate(Routes.JOIN_CLUB),
+  };
 
   return isCaptain
-    ? [...captainActions, ...playerActions]
-    : [
-        ...playerActions,
-        ...captainActions.map(action => disableAction(action, t('createActions.captainsOnly'))),
-      ];
+    ? [postChallengeAction, invitePlayersAction, createClubAction, joinClubAction]
+    : [joinClubAction, createClubAction, postChallengeAction];
 }
 
 export function CreateActionsSheet({ isVisible, onClose }) {
@@ -85,7 +76,7 @@ export function CreateActionsSheet({ isVisible, onClose }) {
         isVisible={isVisible}
         title={t('createActions.title')}
         notice={restriction}
-        actions={restriction ? actions.map(action => disableAction(action)) : actions}
+        actions={restriction ? actions.map(disableAction) : actions}
         onClose={onClose}
       />
       <Sheet

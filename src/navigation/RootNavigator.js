@@ -1,5 +1,5 @@
-import { useSignedInUser } from '../hooks/useSignedInUser';
 import { useServices } from '../hooks/useServices';
+import { useSignedInUser } from '../hooks/useSignedInUser';
 import { api } from '../services/api';
 import { useLinkListener } from './deepLinks';
 import { ScreenStack } from './ScreenStack';
