@@ -45,7 +45,9 @@ export function createUpcomingMatch(overrides = {}) {
 export function createHomeResponse(overrides) {
   return {
     upcomingMatches: [],
+    recentMatches: [],
     invites: [],
+    requestedClubs: [],
     joinRequests: [],
     receivedChallenges: [],
     matchTasks: [],

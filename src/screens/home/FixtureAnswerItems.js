@@ -11,10 +11,10 @@ import { getMatchSides } from '../../utils/matches';
 
 const RESULT_FORM_TASK_KINDS = [MatchTaskKind.SUBMIT_RESULT, MatchTaskKind.CONFIRM_RESULT];
 
-export function ChallengeAnswerItem({ challenge }) {
+export function ChallengeAnswerItem({ challenge, isClubNamed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, fromClub, parentChallengeId, startAt, overs } = challenge;
+  const { id, fromClub, toClub, parentChallengeId, startAt, overs } = challenge;
 
   return (
     <ListItem
@@ -24,17 +24,24 @@ export function ChallengeAnswerItem({ challenge }) {
           ? t('home.pending.counter', { club: fromClub.name })
           : t('home.pending.challenge', { club: fromClub.name })
       }
-      subtitle={joinDetails(formatDateTime(startAt), t('cricket.overCount', { count: overs }))}
+      subtitle={joinDetails(
+        formatDateTime(startAt),
+        t('cricket.overCount', { count: overs }),
+        isClubNamed && t('cricket.forClub', { club: toClub.name }),
+      )}
       onPress={() => navigation.navigate(Routes.CHALLENGE_DETAIL, { challengeId: id })}
     />
   );
 }
 
-/** @param {{ task: import('../../services/api/generated/types').MatchTask }} props */
-export function MatchTaskItem({ task: { kind, match, clubId } }) {
+/**
+ * @param {object} props
+ * @param {import('../../services/api/generated/types').MatchTask} props.task
+ */
+export function MatchTaskItem({ task: { kind, match, clubId }, isClubNamed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { opponent } = getMatchSides(match, clubId);
+  const { club, opponent } = getMatchSides(match, clubId);
   const routeName = RESULT_FORM_TASK_KINDS.includes(kind)
     ? Routes.SUBMIT_RESULT
     : Routes.MATCH_DETAIL;
@@ -46,6 +53,7 @@ export function MatchTaskItem({ task: { kind, match, clubId } }) {
       subtitle={joinDetails(
         t('cricket.matchTitles.undecided', { opponent: opponent.name }),
         formatDate(match.startAt),
+        isClubNamed && t('cricket.forClub', { club: club.name }),
       )}
       onPress={() => navigation.navigate(routeName, { matchId: match.id })}
     />

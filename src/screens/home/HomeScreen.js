@@ -11,6 +11,7 @@ import { useGetHomeQuery } from '../../services/api';
 import { useStyles } from '../../theme';
 import { HomeFeed } from './HomeFeed';
 import { HomeHeader } from './HomeHeader';
+import { HomePlaceholder } from './HomePlaceholder';
 
 export function HomeScreen() {
   const styles = useStyles(createStyles);
@@ -31,7 +32,9 @@ export function HomeScreen() {
         contentContainerStyle={[styles.content, { paddingBottom: tabBarInset }]}
       >
         <AccountBanners style={styles.banner} />
-        <QueryView query={query}>{home => <HomeFeed home={home} />}</QueryView>
+        <QueryView query={query} placeholder={<HomePlaceholder />}>
+          {home => <HomeFeed home={home} />}
+        </QueryView>
       </ScrollView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createChallengeSummary,
@@ -16,12 +16,14 @@ import {
 } from '../../../dev/testing';
 import { createHomeResponse, createUpcomingMatch } from '../../../dev/testing/discoverFactories';
 import { Routes } from '../../navigation/routes';
+import { updatePreferences } from '../../store/preferencesSlice';
 import { HomeScreen } from './HomeScreen';
 
 const EMPTY_MESSAGE = 'No matches yet – find a club or post a challenge.';
 
 const club = createClubSummary({ name: 'Deccan CC' });
 const captain = createCurrentUser({ clubs: [{ club, role: 'owner' }] });
+const member = createCurrentUser({ clubs: [{ club, role: 'player' }] });
 
 function renderHome(home, options) {
   return renderScreen(HomeScreen, { api: { 'GET /home': createHomeResponse(home) }, ...options });
@@ -59,6 +61,14 @@ describe('without matches', () => {
     expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
   });
 
+  it('leads a member to the challenges nearby', async () => {
+    const { user } = await renderHome({}, { currentUser: member });
+
+    await pressButtons(user, 'Find a challenge');
+
+    expect(getCurrentRoute()).toEqual({ name: Routes.DISCOVER, params: { segment: 'challenges' } });
+  });
+
   it('offers Retry in place of the empty message after a failed load', async () => {
     await renderScreen(HomeScreen, {
       api: { 'GET /home': createErrorResponse(500, 'internal_error') },
@@ -69,7 +79,35 @@ describe('without matches', () => {
   });
 });
 
-describe('with matches', () => {
+describe('with only past matches', () => {
+  const match = createMatchSummary({ homeClub: club, status: 'awaiting_result' });
+  const recentMatches = [{ match, clubId: club.id }];
+
+  it('lists them instead of the empty message', async () => {
+    await renderHome({ recentMatches }, { currentUser: member });
+
+    expect(await screen.findByText('vs Kothrud Kings')).toBeOnTheScreen();
+    expect(screen.queryByText(EMPTY_MESSAGE)).not.toBeOnTheScreen();
+  });
+
+  it('leads to all past matches', async () => {
+    const { user } = await renderHome({ recentMatches }, { currentUser: member });
+
+    await pressButtons(user, 'See all');
+
+    expect(getCurrentRoute()).toEqual({ name: Routes.USER_MATCHES, params: { period: 'past' } });
+  });
+
+  it('leads a captain to Post challenge', async () => {
+    const { user } = await renderHome({ recentMatches }, { currentUser: captain });
+
+    await pressButtons(user, 'Post challenge');
+
+    expect(getCurrentRoute().name).toBe(Routes.POST_CHALLENGE);
+  });
+});
+
+describe('with upcoming matches', () => {
   it.each([
     ['I’m in', true, 'You’re playing'],
     ['Can’t play', false, 'You’re not playing'],
@@ -149,6 +187,23 @@ it.each([
   await pressButtons(user, name);
 
   expect(getCurrentRoute()).toEqual(expectedRoute);
+});
+
+it('opens a club that the user has asked to join', async () => {
+  const { user } = await renderHome({ requestedClubs: [club] });
+
+  await pressButtons(user, /Deccan CC.*Waiting for the captain/);
+
+  expect(getCurrentRoute()).toEqual({ name: Routes.CLUB_DETAIL, params: { clubId: club.id } });
+});
+
+it('searches within the radius saved in Discover', async () => {
+  const requests = mockRoute('GET /home', createHomeResponse());
+  const { store } = await renderScreen(HomeScreen);
+
+  await act(() => store.dispatch(updatePreferences({ discoverRadiusKm: 10 })));
+
+  await waitFor(() => expect(requests.at(-1).query.radiusKm).toBe('10'));
 });
 
 it('tells a suspended user why and until when', async () => {

@@ -9,7 +9,6 @@ import {
   JoinRequestAnswerButtons,
 } from '../../components/MembershipAnswerButtons';
 import { ListItem } from '../../components/ui';
-import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
 import { Routes } from '../../navigation/routes';
 import { avatarSizes, useStyles } from '../../theme';
 
@@ -33,10 +32,9 @@ export function InviteItem({ club }) {
   );
 }
 
-export function JoinRequestItem({ club, player }) {
+export function JoinRequestItem({ club, player, isClubNamed }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const isClubNamed = useCaptainedClubs().length > 1;
 
   return (
     <>

@@ -12,6 +12,10 @@ export function NearbyChallenges({ challenges }) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
 
+  if (challenges.length === 0) {
+    return null;
+  }
+
   return (
     <View>
       <SectionHeader

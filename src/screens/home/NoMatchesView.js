@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CreateClubButton, PostChallengeButton } from '../../components/CreateButtons';
 import { Button, EmptyView } from '../../components/ui';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { DiscoverSegment, Routes } from '../../navigation/routes';
 import { formatDistance } from '../../utils/formatters';
 
@@ -11,16 +12,29 @@ export function NoMatchesView({ isCaptain, recruitingClubCount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const radius = formatDistance(usePreferences().discoverRadiusKm);
-
-  function openNearbyClubs() {
-    navigation.navigate(Routes.DISCOVER, { segment: DiscoverSegment.CLUBS });
-  }
+  const hasClub = useSignedInUser().clubs.length > 0;
+  const openDiscover = segment => navigation.navigate(Routes.DISCOVER, { segment });
 
   if (isCaptain) {
     return (
       <EmptyView title={t('home.empty.title')} message={t('home.empty.captainHint')}>
         <PostChallengeButton />
-        <Button label={t('home.empty.findOpponent')} variant="tonal" onPress={openNearbyClubs} />
+        <Button
+          label={t('home.empty.findOpponent')}
+          variant="tonal"
+          onPress={() => openDiscover(DiscoverSegment.CLUBS)}
+        />
+      </EmptyView>
+    );
+  }
+
+  if (hasClub) {
+    return (
+      <EmptyView title={t('home.empty.title')} message={t('home.empty.memberHint')}>
+        <Button
+          label={t('home.empty.findChallenge')}
+          onPress={() => openDiscover(DiscoverSegment.CHALLENGES)}
+        />
       </EmptyView>
     );
   }
@@ -32,7 +46,7 @@ export function NoMatchesView({ isCaptain, recruitingClubCount }) {
 
   return (
     <EmptyView title={t('home.empty.title')} message={message}>
-      <Button label={t('common.findClub')} onPress={openNearbyClubs} />
+      <Button label={t('common.findClub')} onPress={() => openDiscover(DiscoverSegment.CLUBS)} />
       <CreateClubButton variant="tonal" />
     </EmptyView>
   );

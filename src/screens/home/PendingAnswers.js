@@ -3,21 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListCard, SectionHeader } from '../../components/ui';
+import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
 import { ChallengeAnswerItem, MatchTaskItem } from './FixtureAnswerItems';
 import { InviteItem, JoinRequestItem } from './MembershipAnswerItems';
 
 const COLLAPSED_ITEM_COUNT = 3;
 
 // Items with a deadline come first.
-function renderItems({ receivedChallenges, matchTasks, invites, joinRequests }) {
+function renderItems({ receivedChallenges, matchTasks, invites, joinRequests }, isClubNamed) {
   return [
     ...receivedChallenges.map(challenge => (
-      <ChallengeAnswerItem key={challenge.id} challenge={challenge} />
+      <ChallengeAnswerItem key={challenge.id} challenge={challenge} isClubNamed={isClubNamed} />
     )),
-    ...matchTasks.map(task => <MatchTaskItem key={task.match.id} task={task} />),
+    ...matchTasks.map(task => (
+      <MatchTaskItem key={task.match.id} task={task} isClubNamed={isClubNamed} />
+    )),
     ...invites.map(({ club }) => <InviteItem key={club.id} club={club} />),
     ...joinRequests.map(({ club, player }) => (
-      <JoinRequestItem key={`${club.id}/${player.id}`} club={club} player={player} />
+      <JoinRequestItem
+        key={`${club.id}/${player.id}`}
+        club={club}
+        player={player}
+        isClubNamed={isClubNamed}
+      />
     )),
   ];
 }
@@ -25,7 +33,8 @@ function renderItems({ receivedChallenges, matchTasks, invites, joinRequests }) 
 export function PendingAnswers({ home }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const items = renderItems(home);
+  const isClubNamed = useCaptainedClubs().length > 1;
+  const items = renderItems(home, isClubNamed);
 
   if (items.length === 0) {
     return null;

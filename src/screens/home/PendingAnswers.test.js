@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createChallengeSummary,
   createClubSummary,
+  createCurrentUser,
   createMatchSummary,
   createPlayerSummary,
   getCurrentRoute,
@@ -16,9 +17,9 @@ import { PendingAnswers } from './PendingAnswers';
 
 const club = createClubSummary();
 
-function renderPendingAnswers(overrides) {
+function renderPendingAnswers(overrides, options) {
   const home = createHomeResponse(overrides);
-  return renderScreen(() => <PendingAnswers home={home} />);
+  return renderScreen(() => <PendingAnswers home={home} />, options);
 }
 
 it('approves a join request in one tap', async () => {
@@ -68,6 +69,24 @@ it.each([
   await user.press(screen.getByText(title));
 
   expect(getCurrentRoute()).toEqual({ name: expectedRouteName, params: { matchId: match.id } });
+});
+
+it.each([
+  ['receivedChallenges', createChallengeSummary({ toClub: club })],
+  [
+    'matchTasks',
+    { kind: 'submit_result', match: createMatchSummary({ homeClub: club }), clubId: club.id },
+  ],
+  ['joinRequests', { club, player: createPlayerSummary() }],
+])('names the club in %s for a captain of two', async (listName, item) => {
+  const clubs = [
+    { club, role: 'owner' },
+    { club: createClubSummary({ name: 'Deccan CC' }), role: 'captain' },
+  ];
+
+  await renderPendingAnswers({ [listName]: [item] }, { currentUser: createCurrentUser({ clubs }) });
+
+  expect(screen.getByText(/Riverside XI/)).toBeOnTheScreen();
 });
 
 describe('with five items', () => {

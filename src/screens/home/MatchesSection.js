@@ -7,17 +7,22 @@ import { ListCard, SectionHeader } from '../../components/ui';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { Routes } from '../../navigation/routes';
 
-export function LaterMatches({ userMatches }) {
+/** The first `userMatches` of a `period`, with a link to all of them. */
+export function MatchesSection({ period, userMatches }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { clubs } = useSignedInUser();
 
+  if (userMatches.length === 0) {
+    return null;
+  }
+
   return (
     <View>
       <SectionHeader
-        title={t('home.later')}
+        title={t(`home.matchPeriods.${period}`)}
         actionLabel={t('common.seeAll')}
-        onAction={() => navigation.navigate(Routes.USER_MATCHES)}
+        onAction={() => navigation.navigate(Routes.USER_MATCHES, { period })}
       />
       <ListCard>
         {userMatches.map(({ match, clubId }) => (
