@@ -15,6 +15,10 @@ describe('Hindi', () => {
     expect(moment('2027-01-14').format('dddd D MMMM')).toBe('गुरुवार 14 जनवरी');
   });
 
+  it('shortens a month without a full stop', () => {
+    expect(moment('2027-01-24').format('ddd D MMM')).toBe('रवि 24 जन');
+  });
+
   it.each([
     ['03:59', 'रात 3:59'],
     ['07:00', 'सुबह 7:00'],
