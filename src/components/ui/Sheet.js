@@ -5,7 +5,8 @@ import { SheetPanel } from './SheetPanel';
 
 /**
  * A bottom sheet sized to its content. `onClose` is called on a backdrop press, a downward swipe
- * and Android's back button. `children` render in a portal, outside the screen's route.
+ * and Android's back button. `children` render in a portal, outside the screen's route, and scroll
+ * under `title` and `toolbar`.
  */
 export function Sheet({ isVisible, ...panelProps }) {
   // The panel stays mounted until its closing animation ends.

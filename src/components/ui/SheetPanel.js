@@ -11,7 +11,7 @@ import { useHardwareBack } from './useHardwareBack';
 
 const HANDLE_WIDTH = 40;
 
-export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
+export function SheetPanel({ isVisible, title, toolbar, onClose, onHidden, children }) {
   const { sizes } = useTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
@@ -59,15 +59,19 @@ export function SheetPanel({ isVisible, title, onClose, onHidden, children }) {
         onChange={() => setHasOpened(true)}
         onClose={handleClosed}
       >
-        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
-          <View style={styles.content}>
+        <BottomSheetScrollView
+          stickyHeaderIndices={[0]}
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
+        >
+          <View style={styles.header}>
             {title && (
               <ThemedText role="heading" variant="title" style={styles.title}>
                 {title}
               </ThemedText>
             )}
-            {children}
+            {toolbar}
           </View>
+          <View style={styles.content}>{children}</View>
         </BottomSheetScrollView>
       </BottomSheet>
     </View>
@@ -129,6 +133,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       borderRadius: radii.full,
       backgroundColor: colors.outline,
     },
+    header: { paddingHorizontal: spacing.screenMargin, backgroundColor: colors.surface },
     content: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.lg },
     title: { marginBottom: spacing.sm },
   });
