@@ -3,13 +3,14 @@ import { createAccounts } from './accounts.mjs';
 import { createChallenges, findSeededChallenges } from './challenges.mjs';
 import { createArchivedClub, findSeededClubs } from './clubs.mjs';
 import { createMatches, findSeededMatches } from './matches.mjs';
-import { createHiddenContent } from './moderation.mjs';
+import { createHiddenContent, createReviews } from './moderation.mjs';
 
 /** Loads the seed, adds the states that it lacks, and returns the sessions and ids by name. */
 async function createSampleData() {
   await resetServer();
   await sendRequest('POST /dev/seed');
   const sessions = await createAccounts();
+  await createReviews(sessions);
 
   const challengeIds = {
     ...(await findSeededChallenges(sessions)),
