@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,6 +10,9 @@ import { ThemedText } from './ThemedText';
 import { useHardwareBack } from './useHardwareBack';
 
 const HANDLE_WIDTH = 40;
+
+// The library renders `handleComponent` above the scroll view, without props from its caller.
+const HeaderContext = createContext(null);
 
 export function SheetPanel({ isVisible, title, toolbar, onClose, onHidden, children }) {
   const { sizes } = useTheme();
@@ -47,33 +50,24 @@ export function SheetPanel({ isVisible, title, toolbar, onClose, onHidden, child
       style={[StyleSheet.absoluteFill, !isVisible && styles.closing]}
     >
       <Backdrop isVisible={isVisible} onPress={onClose} />
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        enablePanDownToClose
-        topInset={insets.top + sizes.header}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        onChange={() => setHasOpened(true)}
-        onClose={handleClosed}
-      >
-        <BottomSheetScrollView
-          stickyHeaderIndices={[0]}
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
+      <HeaderContext value={{ title, toolbar }}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top + sizes.header}
+          backgroundComponent={Background}
+          handleComponent={Header}
+          onChange={() => setHasOpened(true)}
+          onClose={handleClosed}
         >
-          <View style={styles.header}>
-            {title && (
-              <ThemedText role="heading" variant="title" style={styles.title}>
-                {title}
-              </ThemedText>
-            )}
-            {toolbar}
-          </View>
-          <View style={styles.content}>{children}</View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+            <View style={styles.content}>{children}</View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </HeaderContext>
     </View>
   );
 }
@@ -107,10 +101,21 @@ function Background({ style }) {
   return <View style={[style, styles.background]} />;
 }
 
-function Handle() {
+function Header() {
+  const { title, toolbar } = useContext(HeaderContext);
   const styles = useStyles(createStyles);
 
-  return <View style={styles.handle} />;
+  return (
+    <View style={styles.header}>
+      <View style={styles.handle} />
+      {title && (
+        <ThemedText role="heading" variant="title" style={styles.title}>
+          {title}
+        </ThemedText>
+      )}
+      {toolbar}
+    </View>
+  );
 }
 
 const createStyles = ({ colors, radii, sizes, spacing }) =>
@@ -125,6 +130,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       backgroundColor: colors.surface,
       pointerEvents: 'none',
     },
+    header: { paddingHorizontal: spacing.screenMargin },
     handle: {
       alignSelf: 'center',
       width: HANDLE_WIDTH,
@@ -133,7 +139,6 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       borderRadius: radii.full,
       backgroundColor: colors.outline,
     },
-    header: { paddingHorizontal: spacing.screenMargin, backgroundColor: colors.surface },
     content: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.lg },
     title: { marginBottom: spacing.sm },
   });
