@@ -41,8 +41,10 @@ const createStyles = ({ colors, radii, shadows, sizes }) =>
     },
     tonal: { backgroundColor: colors.primaryContainer },
     floating: {
-      borderWidth: sizes.border,
-      borderColor: colors.outline,
+      // A border would shrink the touch target inside it.
+      outlineWidth: sizes.border,
+      outlineStyle: 'solid',
+      outlineColor: colors.outline,
       backgroundColor: colors.surface,
       boxShadow: shadows.floating,
     },
