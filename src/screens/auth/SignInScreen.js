@@ -2,9 +2,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ChoiceChips } from '../../components/ui';
-import { usePreferences } from '../../hooks/usePreferences';
-import { LANGUAGE_OPTIONS } from '../../locales';
 import { useStyles } from '../../theme';
 import { PhoneForm } from './signIn/PhoneForm';
 import { SignInHero } from './signIn/SignInHero';
@@ -14,7 +11,6 @@ import { TermsNotice } from './signIn/TermsNotice';
 export function SignInScreen() {
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
-  const { language, updatePreferences } = usePreferences();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -27,14 +23,7 @@ export function SignInScreen() {
         <View style={styles.panel}>
           <SignOutReasonBanner />
           <PhoneForm />
-          <View style={styles.footer}>
-            <TermsNotice />
-            <ChoiceChips
-              options={LANGUAGE_OPTIONS}
-              value={language}
-              onChange={value => updatePreferences({ language: value })}
-            />
-          </View>
+          <TermsNotice />
         </View>
       </ScrollView>
     </KeyboardAvoidingView>
@@ -49,10 +38,9 @@ const createStyles = ({ colors, radii, spacing }) =>
       gap: spacing.lg,
       marginTop: -radii.sheet,
       padding: spacing.xxl,
-      paddingBottom: spacing.md,
+      paddingBottom: spacing.lg,
       borderTopLeftRadius: radii.sheet,
       borderTopRightRadius: radii.sheet,
       backgroundColor: colors.surface,
     },
-    footer: { alignItems: 'center', gap: spacing.sm },
   });

@@ -18,9 +18,9 @@ const LOCKOUT_TEXT = /Try again in \d:\d\d/;
 
 const getCodeInput = () => screen.getByLabelText('6-digit code');
 
-function renderVerifyCode() {
+function renderVerifyCode(options) {
   const params = { phone: PHONE, resendTime: 0, isLimitReached: false };
-  return renderScreen(VerifyCodeScreen, { currentUser: null, params });
+  return renderScreen(VerifyCodeScreen, { currentUser: null, params, ...options });
 }
 
 function mockCodeRefusal(code, details) {
@@ -58,6 +58,16 @@ it('shows the tries left after a wrong code', async () => {
   expect(await screen.findByText('2 tries left')).toBeOnTheScreen();
 });
 
+it('disables Verify for a code that the server refused', async () => {
+  mockCodeRefusal('code_incorrect', { remainingAttemptCount: 2 });
+  const { user } = await renderVerifyCode();
+
+  await user.paste(getCodeInput(), '482916');
+
+  await screen.findByText('Code incorrect');
+  expect(await screen.findByRole('button', { name: 'Verify', busy: false })).toBeDisabled();
+});
+
 it('clears the error when the wrong code is edited', async () => {
   mockCodeRefusal('code_incorrect', { remainingAttemptCount: 2 });
   const { user } = await renderVerifyCode();
@@ -70,7 +80,7 @@ it('clears the error when the wrong code is edited', async () => {
   expect(getCodeInput()).toHaveDisplayValue('7');
 });
 
-it('sends no code during the wait that the third wrong code starts', async () => {
+it('sends no code during the lockout that the third wrong code starts', async () => {
   const requests = mockCodeRefusal('code_incorrect', {
     remainingAttemptCount: 0,
     retryAfterSeconds: 60,
@@ -85,7 +95,7 @@ it('sends no code during the wait that the third wrong code starts', async () =>
   expect(requests).toHaveLength(1);
 });
 
-it('shows a wait that began before the screen opened', async () => {
+it('shows a lockout that began before the screen opened', async () => {
   mockRoute(
     VERIFY_ROUTE,
     createErrorResponse(429, 'verification_locked', { retryAfterSeconds: 45 }),
@@ -108,6 +118,13 @@ it('replaces an expired code with a new one', async () => {
 
   expect(await screen.findByText(/Send a new code in 0:\d\d/)).toBeOnTheScreen();
   expect(getCodeInput()).toHaveDisplayValue('');
+});
+
+it('disables the resend while offline', async () => {
+  await renderVerifyCode({ isOffline: true });
+
+  await screen.findByText('Connect to post');
+  expect(getButton('Send a new code')).toBeDisabled();
 });
 
 it('keeps the code and offers Retry when the server is unreachable', async () => {

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Ellipse, G, Path } from 'react-native-svg';
 
 import { BallShape } from '../../../components/ui';
-import { useTheme } from '../../../theme';
+import { useStyles, useTheme } from '../../../theme';
 
+const GROUND_OPACITY = 0.08;
 const MIN_HEIGHT = 64;
 const MAX_HEIGHT = 210;
 // The scene's share of the hero's free height, against the headline's share of 1.
@@ -12,6 +13,7 @@ const FLEX_GROW = 5;
 /** The ground and the trajectory extend left of the view box, to fill a short, wide frame. */
 export function BouncingBallScene() {
   const { colors } = useTheme();
+  const styles = useStyles(createStyles);
 
   return (
     <View aria-hidden style={styles.frame}>
@@ -23,9 +25,9 @@ export function BouncingBallScene() {
         style={StyleSheet.absoluteFill}
       >
         <Path
-          d="M-700 300 Q195 -26 1090 300 Z"
+          d="M-900 176 H-160 Q195 94 550 176 V190 H-900 Z"
           fill={colors.onHero}
-          fillOpacity={0.08}
+          fillOpacity={GROUND_OPACITY}
           stroke={colors.onHero}
           strokeOpacity={0.2}
           strokeWidth={2}
@@ -47,10 +49,22 @@ export function BouncingBallScene() {
         </G>
         <BallShape cx={254} cy={78} radius={21} />
       </Svg>
+      <View style={styles.groundExtension} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { flexGrow: FLEX_GROW, minHeight: MIN_HEIGHT, maxHeight: MAX_HEIGHT },
-});
+const createStyles = ({ colors, radii }) =>
+  StyleSheet.create({
+    frame: { flexGrow: FLEX_GROW, minHeight: MIN_HEIGHT, maxHeight: MAX_HEIGHT },
+    // Continues the ground behind the rounded corners of the form's panel.
+    groundExtension: {
+      position: 'absolute',
+      right: 0,
+      bottom: -radii.sheet,
+      left: 0,
+      height: radii.sheet,
+      backgroundColor: colors.onHero,
+      opacity: GROUND_OPACITY,
+    },
+  });

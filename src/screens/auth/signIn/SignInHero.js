@@ -5,18 +5,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TappaWordmark } from '../../../components/TappaWordmark';
 import {
+  ChoiceChips,
   HeroSurface,
   LightStatusBar,
   TextSpan,
   ThemedText,
   useIsShortWindow,
 } from '../../../components/ui';
+import { usePreferences } from '../../../hooks/usePreferences';
+import { LANGUAGE_OPTIONS } from '../../../locales';
 import { useStyles } from '../../../theme';
 import { BouncingBallScene } from './BouncingBallScene';
 
 const HEADLINE_MAX_WIDTH = 290;
 
-/** Shrinks to the wordmark while the keyboard is open, so that the form fits above it. */
+/** Shrinks to its first row while the keyboard is open, so that the form fits above it. */
 export function SignInHero() {
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
@@ -25,8 +28,9 @@ export function SignInHero() {
   return (
     <HeroSurface style={[styles.hero, { paddingTop: insets.top }]}>
       <LightStatusBar />
-      <View style={styles.wordmark}>
+      <View style={styles.header}>
         <TappaWordmark />
+        <LanguageChips />
       </View>
       {!isKeyboardVisible && (
         <>
@@ -38,6 +42,19 @@ export function SignInHero() {
   );
 }
 
+function LanguageChips() {
+  const { language, updatePreferences } = usePreferences();
+
+  return (
+    <ChoiceChips
+      options={LANGUAGE_OPTIONS}
+      value={language}
+      onChange={value => updatePreferences({ language: value })}
+    />
+  );
+}
+
+// The text is already large, and scaling it would push the form below the screen.
 function Headline() {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
@@ -45,7 +62,7 @@ function Headline() {
 
   return (
     <View style={styles.headline}>
-      <ThemedText variant={isShortWindow ? 'score' : 'display'}>
+      <ThemedText variant={isShortWindow ? 'score' : 'display'} allowFontScaling={false}>
         <Trans
           t={t}
           i18nKey="auth.headline"
@@ -60,7 +77,14 @@ const createStyles = ({ radii, spacing }) =>
   StyleSheet.create({
     // The form's panel overlaps the bottom padding.
     hero: { flexGrow: 1, paddingBottom: radii.sheet },
-    wordmark: { paddingVertical: spacing.lg, paddingHorizontal: spacing.xxl },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.sm,
+      paddingVertical: spacing.md,
+      paddingHorizontal: spacing.xxl,
+    },
     headline: {
       flexGrow: 1,
       justifyContent: 'center',

@@ -23,7 +23,7 @@ export function TermsNotice() {
 
 function InlineLink({ url, children }) {
   const { t } = useTranslation();
-  const openUrl = useOpenUrl(t('auth.pageFailed'));
+  const openUrl = useOpenUrl(t('common.pageFailed'));
 
   return (
     <TextSpan role="link" color="primary" onPress={() => openUrl(url)}>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, TextSpan, ThemedText } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { useIsOffline } from '../../../hooks/useIsOffline';
 import { getErrorMessage } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { useRemainingTime } from '../countdown';
@@ -13,6 +14,7 @@ export function ResendCodeButton({ phone, resendTime, onRequested }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { showError } = useFeedback();
+  const isOffline = useIsOffline();
   const { sendCode, isSending } = useCodeRequest();
   const remainingTime = useRemainingTime(resendTime);
 
@@ -26,6 +28,7 @@ export function ResendCodeButton({ phone, resendTime, onRequested }) {
         style={styles.countdown}
       >
         <Trans
+          t={t}
           i18nKey="auth.code.resendCountdown"
           values={{ remainingTime }}
           components={{ b: <TextSpan /> }}
@@ -40,6 +43,7 @@ export function ResendCodeButton({ phone, resendTime, onRequested }) {
       size="small"
       label={t('auth.code.resend')}
       isBusy={isSending}
+      disabled={isOffline}
       onPress={() => sendCode(phone).then(onRequested, error => showError(getErrorMessage(error)))}
     />
   );

@@ -47,7 +47,8 @@ export function useVerificationForm(phone) {
     inputRef: field.ref,
     code: field.value,
     error: fieldState.error?.message,
-    canSubmit: canSubmitCode(field.value),
+    // Sending a refused code again would only use another attempt.
+    canSubmit: canSubmitCode(field.value) && !fieldState.error,
     remainingAttemptCount: lastError?.remainingAttemptCount,
     remainingLockoutTime,
     changeCode,
