@@ -1,43 +1,52 @@
 import { useTranslation } from 'react-i18next';
 
+import { useOpenUrl } from '../hooks/useOpenUrl';
 import { useSignedInUser } from '../hooks/useSignedInUser';
 import { ViolationReason } from '../services/api';
 import { formatDateTime } from '../utils/dates';
+import { CONTACT_URL } from '../utils/links';
 import { Banner } from './ui';
 
 /** Says why the signed-in user is suspended or hidden. `style` applies to each banner. */
 export function AccountBanners({ style }) {
   const { t } = useTranslation();
   const { suspension, hiddenReason } = useSignedInUser();
+  const openUrl = useOpenUrl(t('common.pageFailed'));
+  const bannerProps = {
+    actionLabel: t('accountBanners.appeal'),
+    onAction: () => openUrl(CONTACT_URL),
+    style,
+  };
 
   return (
     <>
-      {suspension && (
-        <Banner
-          tone="error"
-          icon="account-cancel-outline"
-          title={
-            suspension.until
-              ? t('accountBanners.suspension.titleUntil', {
-                  until: formatDateTime(suspension.until),
-                })
-              : t('accountBanners.suspension.title')
-          }
-          message={t(
-            `accountBanners.suspension.reasons.${suspension.reason ?? ViolationReason.OTHER}`,
-          )}
-          style={style}
-        />
-      )}
+      {suspension && <SuspensionBanner suspension={suspension} {...bannerProps} />}
       {hiddenReason && (
         <Banner
           tone="warning"
           icon="eye-off-outline"
           title={t('accountBanners.hiddenProfile.title')}
           message={t(`accountBanners.hiddenProfile.reasons.${hiddenReason}`)}
-          style={style}
+          {...bannerProps}
         />
       )}
     </>
+  );
+}
+
+function SuspensionBanner({ suspension: { until, reason }, ...bannerProps }) {
+  const { t } = useTranslation();
+  const title = until
+    ? t('accountBanners.suspension.titleUntil', { until: formatDateTime(until) })
+    : t('accountBanners.suspension.title');
+
+  return (
+    <Banner
+      tone="error"
+      icon="account-cancel-outline"
+      title={title}
+      message={t(`accountBanners.suspension.reasons.${reason ?? ViolationReason.OTHER}`)}
+      {...bannerProps}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useImagePicker } from '../hooks/useImagePicker';
 import { useStyles } from '../theme';
@@ -41,14 +41,13 @@ export function PhotoField({
     },
   ].filter(Boolean);
 
-  function openMenu() {
-    Keyboard.dismiss();
-    setIsMenuVisible(true);
-  }
-
   return (
     <>
-      <ScalingPressable aria-label={label} onPress={openMenu} style={styles.button}>
+      <ScalingPressable
+        aria-label={label}
+        onPress={() => setIsMenuVisible(true)}
+        style={styles.button}
+      >
         {renderPhoto(imageUrl)}
         <ThemedText variant="bodySmall" weight="bold" color="primary">
           {label}

@@ -8,6 +8,7 @@ import {
   mockRoute,
   pressButtons,
   renderScreen,
+  waitForStoredText,
 } from '../../../dev/testing';
 import { EditProfileScreen } from './EditProfileScreen';
 
@@ -108,6 +109,37 @@ it('refuses an achievement that is too long', async () => {
 
   expect(await screen.findByText('Keep it to 120 characters.')).toBeOnTheScreen();
   expect(requests).toEqual([]);
+});
+
+it('removes the saved photo', async () => {
+  const removals = mockRoute('DELETE /me/photo', null);
+  const { user } = await renderEditProfile({ photoUrl: '/media/photo.webp' });
+  await pressButtons(user, 'Change photo', 'Remove');
+
+  await pressButtons(user, 'Save');
+
+  await screen.findByText('Profile saved');
+  expect(removals).toHaveLength(1);
+});
+
+it('says why the server refused a photo', async () => {
+  mockRoute('PUT /me/photo', createErrorResponse(422, 'invalid_image'));
+  const { user } = await renderEditProfile();
+  await pressButtons(user, 'Add photo', 'Choose from gallery');
+
+  await pressButtons(user, 'Save');
+
+  expect(await screen.findByText(/We couldn’t read that photo/)).toBeOnTheScreen();
+});
+
+it('restores the draft after a restart', async () => {
+  const { user, services } = await renderEditProfile();
+  await user.paste(screen.getByLabelText('Name'), 'K. Ravi');
+  await waitForStoredText(services, 'drafts', 'K. Ravi');
+
+  await renderScreen(EditProfileScreen, { services });
+
+  expect(await screen.findByDisplayValue('K. Ravi')).toBeOnTheScreen();
 });
 
 it('retries a failed photo upload', async () => {

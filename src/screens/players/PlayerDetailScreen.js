@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { AccountBanners } from '../../components/AccountBanners';
 import { QueryView } from '../../components/query';
 import { HeroLayout, NavigationHeader, Screen } from '../../components/ui';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
-import { useGetPlayerQuery } from '../../services/api';
+import { PlayerAction, useGetPlayerQuery } from '../../services/api';
 import { AchievementsSection } from './detail/AchievementsSection';
 import { ClubsSection } from './detail/ClubsSection';
 import { InviteToClubButton } from './detail/InviteToClubButton';
@@ -33,17 +34,22 @@ export function PlayerDetailScreen({ route }) {
 /** @param {{ player: import('../../services/api/generated/types').PlayerResponse }} props */
 function PlayerOverview({ player, query }) {
   const refreshProps = useQueryRefresh(query);
+  const { achievements, allowedActions } = player;
+  const isOwnProfile = allowedActions.includes(PlayerAction.EDIT);
 
   return (
     <HeroLayout
-      header={<PlayerHeader player={player} />}
+      header={<PlayerHeader player={player} isOwnProfile={isOwnProfile} />}
       hero={<PlayerHero player={player} />}
       footer={player.inviteOptions.length > 0 && <InviteToClubButton player={player} />}
       {...refreshProps}
     >
+      {isOwnProfile && <AccountBanners />}
       <StyleCards player={player} />
-      {player.achievements.length > 0 && <AchievementsSection achievements={player.achievements} />}
-      <ClubsSection player={player} />
+      {(achievements.length > 0 || isOwnProfile) && (
+        <AchievementsSection achievements={achievements} />
+      )}
+      <ClubsSection memberships={player.clubs} isOwnProfile={isOwnProfile} />
       <MatchHistorySection player={player} />
     </HeroLayout>
   );

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createClubSummary,
+  createCurrentUser,
   createErrorResponse,
   findButton,
   getCurrentRoute,
@@ -23,11 +24,12 @@ const STATS = {
   recentForm: ['win'],
 };
 
-async function renderPlayer(overrides) {
+async function renderPlayer(overrides, options) {
   const player = createPlayer(overrides);
   const { user } = await renderScreen(PlayerDetailScreen, {
     params: { playerId: player.id },
     api: { [PLAYER_ROUTE]: player },
+    ...options,
   });
   await screen.findByRole('heading', { name: player.displayName });
   return { user, player };
@@ -59,6 +61,26 @@ it('shows the styles, achievements, clubs and matches', async () => {
   expect(screen.getByText('Beat Warje Warriors')).toBeOnTheScreen();
 });
 
+it('names the club of a match only when it is not the player’s one club', async () => {
+  const currentClubMatch = createPlayerMatch();
+  const club = currentClubMatch.match.homeClub;
+
+  await renderPlayer({
+    clubs: [{ club, role: 'player', joinedAt: '2026-03-08T06:00:00Z' }],
+    recentMatches: [currentClubMatch, createPlayerMatch('Warje Warriors')],
+  });
+
+  expect(await findButton(/for Riverside XI/)).toHaveTextContent(/Warje Warriors/);
+});
+
+it('expands a long list of achievements', async () => {
+  const { user } = await renderPlayer({ achievements: ['Fifty', 'Century', 'Hat-trick', 'Cup'] });
+
+  await pressButtons(user, 'See all 4');
+
+  expect(screen.getByText('Cup')).toBeOnTheScreen();
+});
+
 it('shows no rates before the first match', async () => {
   await renderPlayer();
 
@@ -88,10 +110,18 @@ it('opens Edit profile from the user’s own profile', async () => {
   expect(getCurrentRoute().name).toBe(Routes.EDIT_PROFILE);
 });
 
+it('says why the user’s own profile is hidden', async () => {
+  const currentUser = createCurrentUser({ hiddenReason: 'fake' });
+
+  await renderPlayer({ allowedActions: ['edit'] }, { currentUser });
+
+  expect(screen.getByText(/It was reported as fake/)).toBeOnTheScreen();
+});
+
 it('leads a user without a club to the clubs nearby', async () => {
   const { user } = await renderPlayer({ allowedActions: ['edit'], clubs: [] });
 
-  await pressButtons(user, 'Find a club');
+  await pressButtons(user, /Find a club/);
 
   expect(getCurrentRoute().params).toEqual({
     screen: Routes.DISCOVER,
@@ -155,5 +185,5 @@ it('explains that a blocked or deleted player is unavailable', async () => {
     api: { [PLAYER_ROUTE]: createErrorResponse(404, 'not_found') },
   });
 
-  expect(await screen.findByText('This player isn’t available')).toBeOnTheScreen();
+  expect(await screen.findByText('This profile isn’t available')).toBeOnTheScreen();
 });

@@ -64,7 +64,7 @@ it('says which clubs a block hides before blocking', async () => {
 
   await openBlockDialog(user);
 
-  expect(screen.getByText(/owns or captains.*Your own clubs/s)).toBeOnTheScreen();
+  expect(screen.getByText(/clubs they own or captain.*Your own clubs/s)).toBeOnTheScreen();
 });
 
 it('returns to the open list without the blocked player', async () => {

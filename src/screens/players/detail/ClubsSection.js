@@ -6,23 +6,15 @@ import { ClubListItem } from '../../../components/ClubListItem';
 import { IconTile, ListItem, SectionHeader } from '../../../components/ui';
 import { useOpenDiscover } from '../../../hooks/useOpenDiscover';
 import { DiscoverSegment, Routes } from '../../../navigation/routes';
-import { PlayerAction } from '../../../services/api';
 import { formatMonthYear } from '../../../utils/dates';
 
-export function ClubsSection({ player: { clubs: memberships, allowedActions } }) {
+export function ClubsSection({ memberships, isOwnProfile }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openDiscover = useOpenDiscover();
-  const isOwnProfile = allowedActions.includes(PlayerAction.EDIT);
-  const hasNoClub = memberships.length === 0;
 
   return (
     <View>
-      <SectionHeader
-        title={t('players.detail.clubs')}
-        actionLabel={isOwnProfile && hasNoClub && t('common.findClub')}
-        onAction={() => openDiscover(DiscoverSegment.CLUBS)}
-      />
+      <SectionHeader title={t('players.detail.clubs')} />
       {memberships.map(({ club, role, joinedAt }) => (
         <ClubListItem
           key={club.id}
@@ -31,12 +23,26 @@ export function ClubsSection({ player: { clubs: memberships, allowedActions } })
           onPress={() => navigation.navigate(Routes.CLUB_DETAIL, { clubId: club.id })}
         />
       ))}
-      {hasNoClub && (
-        <ListItem
-          leading={<IconTile icon="account-group-outline" tone="neutral" />}
-          title={t('players.detail.noClubs')}
-        />
-      )}
+      {memberships.length === 0 && <NoClubItem isOwnProfile={isOwnProfile} />}
     </View>
+  );
+}
+
+function NoClubItem({ isOwnProfile }) {
+  const { t } = useTranslation();
+  const openDiscover = useOpenDiscover();
+
+  return isOwnProfile ? (
+    <ListItem
+      leading={<IconTile icon="compass-outline" />}
+      title={t('common.findClub')}
+      subtitle={t('players.detail.clubHint')}
+      onPress={() => openDiscover(DiscoverSegment.CLUBS)}
+    />
+  ) : (
+    <ListItem
+      leading={<IconTile icon="account-group-outline" tone="neutral" />}
+      title={t('players.detail.noClubs')}
+    />
   );
 }

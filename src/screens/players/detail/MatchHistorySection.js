@@ -10,7 +10,8 @@ import { Routes } from '../../../navigation/routes';
 export function MatchHistorySection({ player }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { recentMatches, stats } = player;
+  const { clubs, recentMatches, stats } = player;
+  const onlyClubId = clubs.length === 1 ? clubs[0].club.id : null;
 
   return (
     <View>
@@ -19,7 +20,12 @@ export function MatchHistorySection({ player }) {
         trailing={<RecentForm outcomes={stats.recentForm} />}
       />
       {recentMatches.map(({ match, clubId }) => (
-        <MatchListItem key={match.id} match={match} clubId={clubId} isClubNamed />
+        <MatchListItem
+          key={match.id}
+          match={match}
+          clubId={clubId}
+          isClubNamed={clubId !== onlyClubId}
+        />
       ))}
       {recentMatches.length === 0 && (
         <ListItem

@@ -8,13 +8,12 @@ import {
   useIsHeroCollapsed,
 } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
-import { PlayerAction } from '../../../services/api';
 import { usePlayerMenuActions } from './usePlayerMenuActions';
 
-export function PlayerHeader({ player }) {
+export function PlayerHeader({ player, isOwnProfile }) {
   const title = useIsHeroCollapsed() ? player.displayName : null;
 
-  return player.allowedActions.includes(PlayerAction.EDIT) ? (
+  return isOwnProfile ? (
     <NavigationHeader title={title} trailing={<EditButton />} />
   ) : (
     <NavigationHeader title={title} actions={<PlayerMenuButton player={player} />} />

@@ -11,11 +11,8 @@ export function StyleCards({ player: { battingStyle, bowlingStyle } }) {
 
   return (
     <View style={styles.row}>
-      <StyleCard
-        label={t('players.detail.bats')}
-        value={t(`cricket.battingStyles.${battingStyle}`)}
-      />
-      <StyleCard label={t('players.detail.bowls')} value={formatBowlingStyle(bowlingStyle)} />
+      <StyleCard label={t('players.batting')} value={t(`cricket.battingStyles.${battingStyle}`)} />
+      <StyleCard label={t('players.bowling')} value={formatBowlingStyle(bowlingStyle)} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormField, FormTextField } from '../../../components/form';
@@ -10,9 +11,13 @@ import { BattingStyleField, BowlingStyleField } from './StyleFields';
 
 const NAME_LIMITS = limits.ProfileRequest.displayName;
 
-/** Every field of a `useProfileForm` form but the photo. */
+/**
+ * Every field of a `useProfileForm` form but the photo. The required ones come first, so that
+ * their errors are visible without scrolling.
+ */
 export function ProfileFields({ control }) {
   const { t } = useTranslation();
+  const playerRole = useWatch({ control, name: 'role' });
 
   return (
     <>
@@ -28,14 +33,6 @@ export function ProfileFields({ control }) {
         rules={createTextRules(NAME_LIMITS, t('players.form.nameLength', NAME_LIMITS))}
       />
       <FormField
-        as={RoleField}
-        control={control}
-        name="role"
-        rules={{ required: t('players.form.roleRequired') }}
-      />
-      <FormField as={BattingStyleField} control={control} name="battingStyle" />
-      <FormField as={BowlingStyleField} control={control} name="bowlingStyle" />
-      <FormField
         as={LocalityField}
         control={control}
         name="locality"
@@ -43,6 +40,19 @@ export function ProfileFields({ control }) {
         hint={t('players.form.localityHint')}
         hintIcon="lock-outline"
         rules={{ required: t('places.localityRequired') }}
+      />
+      <FormField
+        as={RoleField}
+        control={control}
+        name="role"
+        rules={{ required: t('players.form.roleRequired') }}
+      />
+      <FormField as={BattingStyleField} control={control} name="battingStyle" />
+      <FormField
+        as={BowlingStyleField}
+        control={control}
+        name="bowlingStyle"
+        playerRole={playerRole}
       />
       <AchievementsField control={control} />
     </>

@@ -25,16 +25,14 @@ export function ProfilePhotoField({ control, size }) {
   );
 }
 
+/** The icon stays behind the image, for when `imageUrl` fails to load. */
 function PhotoPreview({ imageUrl, diameter }) {
   const styles = useStyles(createStyles);
 
   return (
     <View style={[styles.circle, !imageUrl && styles.empty, { width: diameter, height: diameter }]}>
-      {imageUrl ? (
-        <RemoteImage url={imageUrl} style={StyleSheet.absoluteFill} />
-      ) : (
-        <Icon name="camera-plus-outline" size="lg" color="primary" />
-      )}
+      <Icon name="camera-plus-outline" size="lg" color="primary" />
+      {imageUrl && <RemoteImage url={imageUrl} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

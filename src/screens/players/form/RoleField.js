@@ -32,6 +32,7 @@ export function RoleField({ value, onChange, error }) {
             key={playerRole}
             playerRole={playerRole}
             isSelected={playerRole === value}
+            isInvalid={Boolean(error)}
             onPress={() => selectRole(playerRole)}
           />
         ))}
@@ -40,7 +41,7 @@ export function RoleField({ value, onChange, error }) {
   );
 }
 
-function RoleOption({ playerRole, isSelected, onPress }) {
+function RoleOption({ playerRole, isSelected, isInvalid, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const label = t(`cricket.roles.${playerRole}`);
@@ -52,7 +53,7 @@ function RoleOption({ playerRole, isSelected, onPress }) {
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[styles.option, isSelected && styles.selected, isInvalid && styles.invalid]}
     >
       <Icon name={ROLE_ICONS[playerRole]} color={color} />
       <ThemedText
@@ -91,5 +92,6 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       borderColor: colors.primary,
       backgroundColor: colors.primaryContainer,
     },
+    invalid: { borderColor: colors.error },
     label: { flexShrink: 1 },
   });

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Field, OptionSheet, SegmentedTabs, SelectField } from '../../../components/ui';
-import { BattingStyle, BowlingStyle } from '../../../services/api';
+import { BattingStyle, BowlingStyle, PlayerRole } from '../../../services/api';
 import { formatBowlingStyle } from '../../../utils/players';
+
+const BOWLING_ROLES = [PlayerRole.BOWLER, PlayerRole.ALL_ROUNDER];
 
 export function BattingStyleField({ value, onChange }) {
   const { t } = useTranslation();
@@ -13,17 +15,18 @@ export function BattingStyleField({ value, onChange }) {
   }));
 
   return (
-    <Field label={t('players.form.batting')}>
+    <Field label={t('players.batting')}>
       <SegmentedTabs role="radio" options={options} value={value} onChange={onChange} />
     </Field>
   );
 }
 
-/** `value` is null for a player who does not bowl. */
-export function BowlingStyleField({ value, onChange }) {
+/** `value` is null for no style. The field then asks for one if `playerRole` bowls. */
+export function BowlingStyleField({ value, playerRole, onChange }) {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const label = t('players.form.bowling');
+  const label = t('players.bowling');
+  const isStyleMissing = value === null && BOWLING_ROLES.includes(playerRole);
   const options = [null, ...Object.values(BowlingStyle)].map(style => ({
     value: style,
     label: formatBowlingStyle(style),
@@ -33,7 +36,8 @@ export function BowlingStyleField({ value, onChange }) {
     <>
       <SelectField
         label={label}
-        value={formatBowlingStyle(value)}
+        value={isStyleMissing ? null : formatBowlingStyle(value)}
+        placeholder={t('players.form.bowlingPlaceholder')}
         onPress={() => setIsSheetVisible(true)}
       />
       <OptionSheet
