@@ -28,7 +28,13 @@ export function ReportForm({ targetType, targetId, targetName, onSuccess }) {
   return (
     <FormLayout
       header={<NavigationHeader variant="close" title={t(`safety.report.titles.${targetType}`)} />}
-      footer={<SubmitButton form={form} label={t('safety.report.submit')} />}
+      footer={
+        <SubmitButton
+          form={form}
+          label={t('safety.report.submit')}
+          retryMessage={t('safety.report.failed')}
+        />
+      }
     >
       <Banner icon="flag-outline" title={targetName} message={t('safety.report.confidential')} />
       <FormField

@@ -1,7 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar, Button, EmptyView, NavigationHeader, Screen } from '../../components/ui';
+import {
+  ActionBar,
+  Banner,
+  Button,
+  EmptyView,
+  NavigationHeader,
+  Screen,
+} from '../../components/ui';
+import { TargetType } from '../../services/api';
 import { ReportForm } from './ReportForm';
 
 export function ReportScreen({ navigation, route }) {
@@ -18,7 +26,15 @@ export function ReportScreen({ navigation, route }) {
         illustration="shield"
         title={t('safety.report.receivedTitle')}
         message={t('safety.report.receivedMessage')}
-      />
+      >
+        {route.params.targetType === TargetType.USER && (
+          <Banner
+            tone="neutral"
+            icon="account-cancel-outline"
+            message={t('safety.report.blockHint')}
+          />
+        )}
+      </EmptyView>
       <ActionBar>
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       </ActionBar>

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { FormPlaceholder } from '../../components/form';
 import { QueryView } from '../../components/query';
 import { NavigationHeader, Screen } from '../../components/ui';
 import { useGetDeletionPreviewQuery } from '../../services/api';
 import { DeletionForm } from './deletion/DeletionForm';
+import { DeletionPlaceholder } from './deletion/DeletionPlaceholder';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen>
-      <QueryView query={query} fallbackHeader={header} placeholder={<FormPlaceholder />}>
+      <QueryView query={query} fallbackHeader={header} placeholder={<DeletionPlaceholder />}>
         {({ ownershipChanges }) => (
           <DeletionForm header={header} ownershipChanges={ownershipChanges} />
         )}

@@ -14,14 +14,15 @@ export function OwnProfileCard() {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const user = useSignedInUser();
+  const openProfile = () => navigation.navigate(Routes.PLAYER_PROFILE, { playerId: user.id });
 
   return (
-    <ListCard style={styles.card}>
+    <ListCard>
       <ListItem
         leading={<ProfileAvatar player={user} size="lg" />}
         title={user.displayName}
         subtitle={formatPhone(user.phone)}
-        onPress={() => navigation.navigate(Routes.PLAYER_PROFILE, { playerId: user.id })}
+        onPress={openProfile}
         action={
           <Button
             label={t('common.edit')}
@@ -31,12 +32,14 @@ export function OwnProfileCard() {
             onPress={() => navigation.navigate(Routes.EDIT_PROFILE)}
           />
         }
+        style={styles.identity}
       />
+      <ListItem icon="chart-box-outline" title={t('settings.ownProfile')} onPress={openProfile} />
     </ListCard>
   );
 }
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    card: { paddingVertical: spacing.sm },
+    identity: { paddingVertical: spacing.xs },
   });

@@ -4,6 +4,7 @@ import { AccountBanners } from '../../components/AccountBanners';
 import { ListCard, ListItem } from '../../components/ui';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { Routes } from '../../navigation/routes';
+import { CONTACT_URL } from '../../utils/links';
 import { BlockedUsersItem } from './items/BlockedUsersItem';
 import { DataExportItem } from './items/DataExportItem';
 import { LocationItem } from './items/LocationItem';
@@ -11,6 +12,7 @@ import { ModerationItem } from './items/ModerationItem';
 import { NotificationsItem } from './items/NotificationsItem';
 import { AppearanceItem, LanguageItem } from './items/preferenceItems';
 import { SignOutItem } from './items/SignOutItem';
+import { WebPageItem } from './items/WebPageItem';
 import { OwnProfileCard } from './OwnProfileCard';
 import { SettingsLayout } from './SettingsLayout';
 
@@ -41,6 +43,7 @@ export function SettingsScreen({ navigation }) {
           title={t('settings.about.title')}
           onPress={() => navigation.navigate(Routes.ABOUT)}
         />
+        <WebPageItem icon="email-outline" title={t('settings.contact')} url={CONTACT_URL} />
       </ListCard>
       <ListCard>
         <SignOutItem />

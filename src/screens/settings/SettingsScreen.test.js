@@ -12,10 +12,11 @@ import {
 } from '../../../dev/testing';
 import { Routes } from '../../navigation/routes';
 import { selectPreferences } from '../../store/preferencesSlice';
+import { CONTACT_URL } from '../../utils/links';
 import { SettingsScreen } from './SettingsScreen';
 
 it.each([
-  [/Rohan Deshmukh/, Routes.PLAYER_PROFILE],
+  [/Your profile and stats/, Routes.PLAYER_PROFILE],
   ['Edit profile', Routes.EDIT_PROFILE],
   [/Blocked people/, Routes.BLOCKED_USERS],
   [/Terms and privacy/, Routes.ABOUT],
@@ -26,6 +27,14 @@ it.each([
   await pressButtons(user, label);
 
   expect(getCurrentRoute().name).toBe(expectedRouteName);
+});
+
+it('opens the contact page in the browser', async () => {
+  const { user, services } = await renderScreen(SettingsScreen);
+
+  await user.press(screen.getByRole('link', { name: /Contact us/ }));
+
+  expect(services.links.getOpenedUrls()).toEqual([CONTACT_URL]);
 });
 
 it('does not offer moderation to a player', async () => {
@@ -58,6 +67,15 @@ it('says why and until when the account is suspended', async () => {
   await renderScreen(SettingsScreen, { currentUser: createCurrentUser({ suspension }) });
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Sun 17 Jan.*for spam/);
+});
+
+it('leads a suspended user to the contact page for an appeal', async () => {
+  const currentUser = createCurrentUser({ suspension: { reason: 'spam', until: null } });
+  const { user, services } = await renderScreen(SettingsScreen, { currentUser });
+
+  await pressButtons(user, 'Contact us to appeal');
+
+  expect(services.links.getOpenedUrls()).toEqual([CONTACT_URL]);
 });
 
 it('requests the location permission', async () => {

@@ -4,15 +4,16 @@ import { useDispatch } from 'react-redux';
 import { FormTextField, SubmitButton } from '../../../components/form';
 import { Banner, FormLayout } from '../../../components/ui';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
+import { LANGUAGES } from '../../../locales';
 import { useDeleteAccountMutation } from '../../../services/api';
 import { endSession, SignOutReason } from '../../../store/sessionSlice';
 import { DeletionEffects } from './DeletionEffects';
 import { OwnershipChanges } from './OwnershipChanges';
 
-const CONFIRMATION_WORD = 'DELETE';
-
-function isConfirmationWord(text) {
-  return text.trim().toUpperCase() === CONFIRMATION_WORD;
+// The keyboard's script can differ from the app's language, so every language's word counts.
+function isConfirmationWord(t, text) {
+  const words = LANGUAGES.map(lng => t('settings.deletion.confirmationWord', { lng }));
+  return words.includes(text.trim().toUpperCase());
 }
 
 export function DeletionForm({ header, ownershipChanges }) {
@@ -24,7 +25,8 @@ export function DeletionForm({ header, ownershipChanges }) {
     onSubmit: () => deleteAccount().unwrap(),
     onSuccess: () => dispatch(endSession(SignOutReason.ACCOUNT_DELETED)),
   });
-  const requiredMessage = t('settings.deletion.confirmRequired', { word: CONFIRMATION_WORD });
+  const word = t('settings.deletion.confirmationWord');
+  const requiredMessage = t('settings.deletion.confirmRequired', { word });
 
   return (
     <FormLayout
@@ -50,11 +52,11 @@ export function DeletionForm({ header, ownershipChanges }) {
       <FormTextField
         control={form.control}
         name="confirmation"
-        label={t('settings.deletion.confirmLabel', { word: CONFIRMATION_WORD })}
+        label={t('settings.deletion.confirmLabel', { word })}
         autoCapitalize="characters"
         autoCorrect={false}
         enterKeyHint="done"
-        rules={{ validate: text => isConfirmationWord(text) || requiredMessage }}
+        rules={{ validate: text => isConfirmationWord(t, text) || requiredMessage }}
       />
     </FormLayout>
   );

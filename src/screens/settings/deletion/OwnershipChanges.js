@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ClubLogo } from '../../../components/ClubLogo';
 import { Field, ListCard, ListItem } from '../../../components/ui';
+import { Routes } from '../../../navigation/routes';
 import { getPlayerName } from '../../../utils/players';
 
 /** Lists the user's clubs with their next owner. A club without a successor is archived. */
 export function OwnershipChanges({ changes }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const hasArchivedClub = changes.some(({ successor }) => !successor);
 
   return (
@@ -26,6 +29,7 @@ export function OwnershipChanges({ changes }) {
                 ? t('settings.deletion.newOwner', { name: getPlayerName(successor) })
                 : t('settings.deletion.archived')
             }
+            onPress={() => navigation.navigate(Routes.CLUB_MEMBERS, { clubId: club.id })}
           />
         ))}
       </ListCard>

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ThemedText } from '../../../components/ui';
+import { Banner, Button, ThemedText } from '../../../components/ui';
 import { useDeviceLocation } from '../../../hooks/useDeviceLocation';
 import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { LocationStatus } from '../../../services/statuses';
 import { PermissionItem } from './PermissionItem';
 
 const PROMPTABLE_STATUSES = [LocationStatus.NOT_ASKED, LocationStatus.DENIED];
+const SYSTEM_SETTING_STATUSES = [LocationStatus.BLOCKED, LocationStatus.SWITCHED_OFF];
 
 export function LocationItem() {
   const { t } = useTranslation();
@@ -22,6 +23,13 @@ export function LocationItem() {
       <ThemedText variant="bodySmall" color="onSurfaceVariant">
         {t('settings.location.message', { locality: homeLocality })}
       </ThemedText>
+      {SYSTEM_SETTING_STATUSES.includes(status) && (
+        <Banner
+          tone="warning"
+          icon="map-marker-off-outline"
+          message={t(`settings.location.instructions.${status}`)}
+        />
+      )}
       {PROMPTABLE_STATUSES.includes(status) && (
         <Button
           icon="crosshairs-gps"

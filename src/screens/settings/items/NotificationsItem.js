@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { SwitchField } from '../../../components/ui';
+import { SwitchField, ThemedText } from '../../../components/ui';
 import { useNotificationPermission } from '../../../hooks/useNotificationPermission';
 import { usePreferences } from '../../../hooks/usePreferences';
 import { PermissionStatus } from '../../../services/statuses';
@@ -27,6 +27,9 @@ export function NotificationsItem() {
       title={t('common.notifications')}
       value={status && stateLabel}
     >
+      <ThemedText variant="bodySmall" color="onSurfaceVariant">
+        {t('settings.notifications.message')}
+      </ThemedText>
       <SwitchField
         label={t('settings.notifications.label')}
         description={t('settings.notifications.description')}
