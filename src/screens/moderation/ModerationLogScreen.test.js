@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   createMatchSummary,
@@ -8,6 +8,7 @@ import {
   renderScreen,
 } from '../../../dev/testing';
 import { createReportedContent, createRuling } from '../../../dev/testing/moderationFactories';
+import { updatePreferences } from '../../store/preferencesSlice';
 import { ModerationLogScreen } from './ModerationLogScreen';
 
 function renderLog(rulings) {
@@ -38,9 +39,27 @@ it('describes a ruling on a dispute, which has no undo', async () => {
 
   expect(await screen.findByText('Riverside XI vs Kothrud Kings')).toBeOnTheScreen();
   expect(
-    screen.getByText('Kothrud Kings did not turn up · Decided by Meera Joshi'),
+    screen.getByText('Kothrud Kings did not turn up Decided by Meera Joshi'),
   ).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
+it('translates the time of a ruling when the language changes', async () => {
+  const { store } = await renderLog([createRuling({ createdAt: '2025-03-08T06:00:00Z' })]);
+  await screen.findByText('8 Mar 2025');
+
+  await act(() => store.dispatch(updatePreferences({ language: 'hi' })));
+
+  expect(screen.getByText('8 मार्च 2025')).toBeOnTheScreen();
+});
+
+it('says why Undo is disabled while offline', async () => {
+  const { services } = await renderLog([createRuling()]);
+  await screen.findByText('Hidden');
+
+  await act(() => services.connectivity.setOnline(false));
+
+  expect(await screen.findByText('Connect to post')).toBeOnTheScreen();
 });
 
 it('explains an empty log', async () => {

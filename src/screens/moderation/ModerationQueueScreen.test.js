@@ -135,6 +135,24 @@ describe('disputes', () => {
     expect(requests[0].body).toEqual({ clubId: awayClub.id });
   });
 
+  describe('with one submission', () => {
+    const overrides = { reason: 'result_unconfirmed', submissions: [dispute.submissions[0]] };
+
+    it('names the club that has not answered', async () => {
+      await renderDispute(overrides);
+
+      expect(await screen.findByText(/^Kothrud Kings haven’t confirmed/)).toBeOnTheScreen();
+    });
+
+    it('asks to adopt it without a choice of clubs', async () => {
+      const { user } = await renderDispute(overrides);
+
+      await pressButtons(user, 'Adopt a result');
+
+      expect(await screen.findByText('Adopt the result from Riverside XI?')).toBeOnTheScreen();
+    });
+  });
+
   it('abandons the match after confirmation', async () => {
     mockRoute(`POST /moderation/disputes/${dispute.id}/abandon`, null);
     const { user } = await renderDispute();

@@ -2,15 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ClubLogo } from '../../components/ClubLogo';
+import { RestrictionNote } from '../../components/form';
 import { ProfileAvatar } from '../../components/ProfileAvatar';
 import { IconTile, ListItem, StatusBadge } from '../../components/ui';
+import { useWriteRestriction } from '../../hooks/useWriteRestriction';
 import { RulingType } from '../../services/api';
 import { useStyles } from '../../theme';
-import { joinDetails } from '../../utils/formatters';
 import { getPlayerName } from '../../utils/players';
 import { ModerationCard } from './ModerationCard';
 import { RulingButton } from './RulingButton';
-import { formatContentTitle, formatMatchTitle } from './titles';
+import { formatContentReference, formatContentTitle, formatMatchTitle } from './titles';
 
 const BADGE_PROPS = {
   [RulingType.DISMISS]: { icon: 'check', tone: 'neutral' },
@@ -28,11 +29,12 @@ const BADGE_PROPS = {
 export function RulingCard({ ruling }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { type, content, match } = ruling;
-  const subtitle = joinDetails(
+  const restriction = useWriteRestriction();
+  const { type, content, match, isUndoable } = ruling;
+  const subtitleLines = [
     match && content && t(`moderation.log.clubs.${type}`, { club: content.club.name }),
     t('moderation.log.moderator', { name: getPlayerName(ruling.moderator) }),
-  );
+  ].filter(Boolean);
 
   return (
     <ModerationCard
@@ -41,11 +43,12 @@ export function RulingCard({ ruling }) {
     >
       <ListItem
         leading={<SubjectImage content={content} />}
-        title={match ? formatMatchTitle(match) : formatContentTitle(content)}
-        subtitle={subtitle}
-        action={ruling.isUndoable && <UndoButton ruling={ruling} />}
+        title={match ? formatMatchTitle(t, match) : formatContentTitle(t, content)}
+        subtitle={subtitleLines.join('\n')}
+        action={isUndoable && <UndoButton ruling={ruling} />}
         style={styles.subject}
       />
+      {isUndoable && <RestrictionNote restriction={restriction} />}
     </ModerationCard>
   );
 }
@@ -61,11 +64,15 @@ function SubjectImage({ content }) {
   );
 }
 
-function UndoButton({ ruling }) {
+function UndoButton({ ruling: { id, type, content } }) {
+  const { t } = useTranslation();
+  const isHide = type === RulingType.HIDE;
+  const name = isHide ? formatContentReference(t, content) : getPlayerName(content.author);
+
   return (
     <RulingButton
-      type={ruling.type === RulingType.HIDE ? RulingType.UNDO_HIDE : RulingType.UNDO_SUSPENSION}
-      args={{ rulingId: ruling.id, name: formatContentTitle(ruling.content) }}
+      type={isHide ? RulingType.UNDO_HIDE : RulingType.UNDO_SUSPENSION}
+      args={{ rulingId: id, name }}
       variant="outline"
     />
   );

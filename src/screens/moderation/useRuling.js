@@ -30,6 +30,7 @@ export function useRuling(type) {
       title: t(`moderation.rulings.titles.${type}`, { name }),
       message: t(`moderation.rulings.messages.${type}`),
       confirmLabel: t(`moderation.rulings.confirmLabels.${type}`),
+      isDestructive: type === RulingType.RECORD_NO_SHOW,
     });
     if (isConfirmed) {
       await action.run(args);

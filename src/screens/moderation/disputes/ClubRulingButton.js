@@ -22,6 +22,14 @@ export function ClubRulingButton({ type, matchId, choices, variant }) {
     ruling.run({ matchId, body: { clubId }, name: label });
   }
 
+  function selectClub() {
+    if (options.length === 1) {
+      sendRuling(options[0].value);
+    } else {
+      setIsSheetVisible(true);
+    }
+  }
+
   return (
     <>
       <Button
@@ -30,7 +38,7 @@ export function ClubRulingButton({ type, matchId, choices, variant }) {
         size="small"
         isBusy={ruling.isBusy}
         disabled={ruling.isDisabled}
-        onPress={() => setIsSheetVisible(true)}
+        onPress={selectClub}
       />
       <OptionSheet
         isVisible={isSheetVisible}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ClubMatchup } from '../../../components/ClubMatchup';
 import { SubmissionTable } from '../../../components/SubmissionTable';
 import { Banner, InlineNote, StatusBadge, ThemedText } from '../../../components/ui';
+import { DisputeReason } from '../../../services/api';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/formatters';
 import { getMatchSides } from '../../../utils/matches';
@@ -33,6 +34,9 @@ export function DisputeCard({ dispute }) {
         {joinDetails(t('cricket.overCount', { count: match.overs }), match.venueName)}
       </ThemedText>
       {noShowClaim && <NoShowClaimBanner match={match} claim={noShowClaim} />}
+      {reason === DisputeReason.RESULT_UNCONFIRMED && (
+        <UnconfirmedResultBanner match={match} submission={submissions[0]} />
+      )}
       {submissions.length > 0 && (
         <SubmissionTable
           match={match}
@@ -47,6 +51,14 @@ export function DisputeCard({ dispute }) {
       <DisputeControls dispute={dispute} />
     </ModerationCard>
   );
+}
+
+function UnconfirmedResultBanner({ match, submission }) {
+  const { t } = useTranslation();
+  const { opponent } = getMatchSides(match, submission.clubId);
+  const message = t('moderation.disputes.resultUnanswered', { opponent: opponent.name });
+
+  return <Banner tone="neutral" icon="clock-outline" message={message} />;
 }
 
 function NoShowClaimBanner({ match, claim }) {

@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListItem, Sheet, ThemedText } from '../../../components/ui';
+import { Button, IconTile, ListItem, Sheet, ThemedText } from '../../../components/ui';
 import { useStyles } from '../../../theme';
+
+const UNLIMITED_LINE_COUNT = 0;
 
 /** Quotes the first report that has a text. A sheet lists them all. */
 export function ReportComments({ reports }) {
@@ -37,9 +39,10 @@ export function ReportComments({ reports }) {
         {comments.map(({ id, reason, text }) => (
           <ListItem
             key={id}
-            icon="flag-outline"
-            title={t(`safety.report.reasons.${reason}`)}
-            subtitle={t('moderation.reviews.quote', { text })}
+            leading={<IconTile icon="flag-outline" tone="error" />}
+            title={t('moderation.reviews.quote', { text })}
+            titleLineCount={UNLIMITED_LINE_COUNT}
+            subtitle={t(`safety.report.reasons.${reason}`)}
           />
         ))}
       </Sheet>

@@ -7,6 +7,7 @@ import { Card, ListItem, RemoteImage, ThemedText } from '../../../components/ui'
 import { TargetType } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { formatMonthYear } from '../../../utils/dates';
+import { joinDetails } from '../../../utils/formatters';
 import { getPlayerName } from '../../../utils/players';
 import { formatContentTitle } from '../titles';
 
@@ -19,11 +20,11 @@ export function ReportedContentCard({ content }) {
     <Card variant="filled" isPadded={false} style={styles.card}>
       <ContentHeader content={content} />
       {content.photoUrl && <RemoteImage url={content.photoUrl} style={styles.photo} />}
-      {content.texts.length > 0 && (
-        <ThemedText variant="bodySmall" selectable style={styles.text}>
-          {content.texts.join('\n')}
+      {content.texts.map((text, index) => (
+        <ThemedText key={index} variant="bodySmall" selectable style={styles.text}>
+          {text}
         </ThemedText>
-      )}
+      ))}
     </Card>
   );
 }
@@ -34,12 +35,12 @@ function ContentHeader({ content }) {
 
   if (targetType === TargetType.USER) {
     const joinDate = t('moderation.content.joined', { date: formatMonthYear(createdAt) });
-    return <PlayerListItem player={author} detail={joinDate} />;
+    return <PlayerListItem player={author} detail={joinDetails(author.homeLocality, joinDate)} />;
   }
   return (
     <ListItem
       leading={<ClubLogo club={club} />}
-      title={formatContentTitle(content)}
+      title={formatContentTitle(t, content)}
       subtitle={t(`moderation.content.authors.${targetType}`, { name: getPlayerName(author) })}
     />
   );

@@ -6,15 +6,16 @@ import { joinDetails } from '../../../utils/formatters';
 import { ModerationCard } from '../ModerationCard';
 import { RulingButton } from '../RulingButton';
 import { RulingControls } from '../RulingControls';
-import { formatContentTitle } from '../titles';
+import { formatContentReference } from '../titles';
 import { ReportComments } from './ReportComments';
 import { ReportedContentCard } from './ReportedContentCard';
 import { SuspendButton } from './SuspendButton';
 
 /** @param {{ review: import('../../../services/api/generated/types').ReviewItem }} props */
 export function ReviewCard({ review }) {
+  const { t } = useTranslation();
   const { content, allowedActions } = review;
-  const args = { targetId: content.targetId, name: formatContentTitle(content) };
+  const args = { targetId: content.targetId, name: formatContentReference(t, content) };
 
   return (
     <ModerationCard badges={<ReviewBadges review={review} />} createdAt={review.createdAt}>
