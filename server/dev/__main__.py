@@ -19,6 +19,7 @@ from dev.server import PUBLIC_URL, create_dev_app, serve_app
 from dev.settings import build_development_settings
 from tappa.core.clock import SystemClock
 from tappa.core.database import Database
+from tappa.main import configure_garbage_collector
 from tappa.places.loading import load_places
 from tappa.places.service import has_places
 
@@ -61,4 +62,5 @@ def serve_api() -> None:
 
 
 if __name__ == "__main__":
+    configure_garbage_collector()
     cli()

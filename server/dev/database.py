@@ -56,6 +56,7 @@ def create_scratch_database() -> Iterator[str]:
     database_url = build_database_url(f"tappa_test_{uuid4().hex}")
     create_database_if_missing(database_url)
     try:
+        _disable_synchronous_commit(database_url)
         migrate_database(database_url)
         yield database_url
     finally:
@@ -72,6 +73,12 @@ async def delete_user_data(database: Database) -> None:
 
 def build_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
+
+
+def _disable_synchronous_commit(database_url: str) -> None:
+    name = sql.Identifier(_get_database_name(database_url))
+    with _connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(name))
 
 
 def _get_database_name(database_url: str) -> str:

@@ -17,6 +17,7 @@ from tappa.api.dependencies import Context
 from tappa.auth.phone import Phone
 from tappa.core.database import Database
 from tappa.core.schemas import Schema
+from tappa.main import configure_garbage_collector
 from tappa.moderation.roles import set_moderator_role
 
 DISTRICTS = ["Barabanki", "Pune"]
@@ -73,4 +74,5 @@ def serve_scratch_api() -> None:
 
 
 if __name__ == "__main__":
+    configure_garbage_collector()
     serve_scratch_api()

@@ -1,5 +1,7 @@
 """One app and one scratch database per test process. Every test starts with empty tables."""
 
+import gc
+
 import httpx2
 import pytest
 
@@ -7,12 +9,23 @@ from dev.database import create_scratch_database, delete_user_data
 from dev.settings import build_development_settings
 from dev.sms import FakeSmsGateway
 from tappa.clubs.models import ClubRole
-from tappa.main import create_app
+from tappa.main import configure_garbage_collector, create_app
 from tests.clock import START_TIME, FrozenClock
 from tests.factories import create_captain, create_member, create_player
 from tests.localities import BANER, insert_localities
 
 BASE_URL = "https://tappa.test"
+
+
+@pytest.hookimpl(wrapper=True)
+def pytest_collection():
+    """Exempt the test modules and the generated Schemathesis cases from garbage collection."""
+    gc.disable()
+    try:
+        return (yield)
+    finally:
+        configure_garbage_collector()
+        gc.enable()
 
 
 @pytest.fixture(scope="session")

@@ -66,6 +66,18 @@ async def create_member(database, *, club_id, display_name="Nikhil Pawar", **mem
     return await _insert_signed_in_user(database, user, membership, club_id=club_id)
 
 
+async def add_members(database, *, club_id, member_count):
+    """Fills a squad with members who are not signed in, which takes only two statements."""
+    users = [_build_player("Nikhil Pawar", KOTHRUD) for _ in range(member_count)]
+
+    async def add_rows(session):
+        session.add_all(users)
+        await session.flush()
+        session.add_all(_build_membership(club_id=club_id, user_id=user.id) for user in users)
+
+    await database.run_write(add_rows)
+
+
 async def create_block(database, *, blocker, blocked):
     block = Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=START_TIME)
     return await insert_row(database, block)

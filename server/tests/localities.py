@@ -22,7 +22,7 @@ class Locality(NamedTuple):
 
 
 KOTHRUD = Locality(1, "Kothrud", "Pune", "Maharashtra", "411038", 18.5074, 73.8077)
-# 2.4, 6.2, 12.5, 39 and 88 km from Kothrud.
+# 2.4, 6.1, 12.5, 40 and 88 km from Kothrud.
 KARVE_NAGAR = Locality(2, "Karve Nagar", "Pune", "Maharashtra", "411052", 18.4898, 73.8203)
 BANER = Locality(3, "Baner", "Pune", "Maharashtra", "411045", 18.5590, 73.7868)
 HADAPSAR = Locality(4, "Hadapsar", "Pune", "Maharashtra", "411028", 18.5089, 73.9260)

@@ -24,7 +24,7 @@ class Worker(NamedTuple):
 
 def create_server(settings):
     clock = AdjustableClock()
-    clock.advance_time(START_TIME - clock.get_time())
+    clock.set_time(START_TIME)
     app_factory = partial(create_app, settings, FakeSmsGateway(), clock)
     config = uvicorn.Config(app_factory, factory=True, log_config=None, **UVICORN_OPTIONS)
     return uvicorn.Server(config)

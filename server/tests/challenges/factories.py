@@ -11,7 +11,11 @@ from tests.rows import insert_row
 START_AT = datetime(2027, 1, 10, 7, 0, tzinfo=IST)
 
 
-async def create_challenge(database, *, captain, status=ChallengeStatus.OPEN, **columns):
+async def create_challenge(database, **columns):
+    return await insert_row(database, build_challenge(**columns))
+
+
+def build_challenge(*, captain, status=ChallengeStatus.OPEN, **columns):
     """A challenge from the club of `captain`, open to all unless `to_club_id` is given."""
     defaults = {
         "from_club_id": captain.club_id,
@@ -27,4 +31,4 @@ async def create_challenge(database, *, captain, status=ChallengeStatus.OPEN, **
         "created_at": START_TIME,
         "closed_at": None if status == ChallengeStatus.OPEN else START_TIME,
     }
-    return await insert_row(database, Challenge(**defaults | columns))
+    return Challenge(**defaults | columns)

@@ -14,17 +14,17 @@ from tests.clubs.requests import (
     invite_player,
     request_to_join,
 )
-from tests.factories import create_member
+from tests.factories import add_members, create_member
 
 
 @pytest.fixture
 async def squad_of_29(database, captain):
-    await create_members(database, club_id=captain.club_id, member_count=28)
+    await add_members(database, club_id=captain.club_id, member_count=28)
 
 
 @pytest.fixture
 async def full_squad(database, captain):
-    await create_members(database, club_id=captain.club_id, member_count=29)
+    await add_members(database, club_id=captain.club_id, member_count=29)
 
 
 @pytest.mark.usefixtures("squad_of_29", "invitee")

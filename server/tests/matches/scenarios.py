@@ -2,12 +2,11 @@
 
 from datetime import timedelta
 
-from tappa.matches.models import Match
 from tappa.matches.statuses import MatchStatus
 from tests.clock import START_TIME
-from tests.matches.factories import create_match
+from tests.matches.factories import build_challenge_and_match, create_match
 from tests.matches.requests import submit_result
-from tests.rows import update_row
+from tests.rows import insert_row
 
 YESTERDAY = START_TIME - timedelta(days=1)
 NEXT_YEAR = START_TIME + timedelta(days=365)
@@ -17,11 +16,11 @@ async def play_match(
     client, database, *, home, away, start_at=YESTERDAY, teammates=(), **result_fields
 ):
     """A completed match, won by `home` by default. The captains and `teammates` attended."""
-    match = await create_match(database, home=home, away=away, start_at=start_at)
+    challenge, match = build_challenge_and_match(home=home, away=away, start_at=start_at)
+    match.status = MatchStatus.AWAITING_RESULT
     # The real deadline would abandon a match that started over a week ago.
-    await update_row(
-        database, Match, match.id, status=MatchStatus.AWAITING_RESULT, next_transition_at=NEXT_YEAR
-    )
+    match.next_transition_at = NEXT_YEAR
+    await insert_row(database, challenge, match)
     for captain in (home, away):
         attendee_ids = [
             player.id for player in (captain, *teammates) if player.club_id == captain.club_id

@@ -1,4 +1,5 @@
 import pytest
+from sqlmodel import delete
 
 from tappa.places.gazetteer_file import GazetteerEntry, write_gazetteer
 from tappa.places.loading import load_places
@@ -28,13 +29,19 @@ def gazetteer_path(tmp_path):
     return tmp_path / "gazetteer.csv.xz"
 
 
-@pytest.fixture
-async def database(gazetteer_path):
-    """A database loaded with KOTHRUD_ENTRY."""
-    write_gazetteer(gazetteer_path, [KOTHRUD_ENTRY])
+@pytest.fixture(scope="module")
+async def module_database():
     async with create_empty_database() as database:
-        await load_places(database, gazetteer_path)
         yield database
+
+
+@pytest.fixture
+async def database(module_database, gazetteer_path):
+    """A database whose only place is KOTHRUD_ENTRY."""
+    await module_database.run_write(lambda session: session.exec(delete(Place)))
+    write_gazetteer(gazetteer_path, [KOTHRUD_ENTRY])
+    await load_places(module_database, gazetteer_path)
+    return module_database
 
 
 async def test_load_indexes_name_aliases_and_regions(database):
