@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid5
@@ -11,7 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.blocks.visibility import get_blocked_user_ids
 from tappa.core.columns import build_enum_type
 from tappa.core.errors import NotFoundError
-from tappa.core.statements import CLUB_ID, NOW, RAW_DML_OPTIONS, USER_IDS
+from tappa.core.statements import CLUB_IDS, NOW, RAW_DML_OPTIONS, USER_IDS
 from tappa.notifications.models import (
     IS_UNREAD,
     Notification,
@@ -36,7 +36,7 @@ NEW_NOTIFICATION_COLUMNS: dict[str, ColumnElement[Any]] = {
     "user_id": func.unnest(USER_IDS),
     "type": bindparam("type", type_=build_enum_type(NotificationType)),
     "ref_id": bindparam("ref_id", type_=Uuid),
-    "club_id": CLUB_ID,
+    "club_id": func.unnest(CLUB_IDS),
     "actor_id": bindparam("actor_id", type_=Uuid),
     "created_at": NOW,
 }
@@ -63,33 +63,57 @@ async def create_notifications(
     actor_id: UUID | None = None,
     now: datetime,
 ) -> None:
-    """Notify `recipient_ids`, except `actor_id` and the users who share a block with the actor.
+    """Notify `recipient_ids`, except `actor_id` and the users who share a block with the actor."""
+    user_ids = set(recipient_ids)
+    if actor_id is not None:
+        user_ids -= {actor_id, *await get_blocked_user_ids(session, actor_id)}
+    await notify_recipients(
+        session,
+        notification_type,
+        club_ids_by_user_id=dict.fromkeys(user_ids, club_id),
+        ref_id=ref_id,
+        actor_id=actor_id,
+        now=now,
+    )
+
+
+async def notify_recipients(
+    session: AsyncSession,
+    notification_type: NotificationType,
+    *,
+    club_ids_by_user_id: Mapping[UUID, UUID | None],
+    ref_id: UUID,
+    actor_id: UUID | None = None,
+    observer_ids: Iterable[UUID] = (),
+    now: datetime,
+) -> None:
+    """Notify each user about its club, regardless of blocks. Observers get only the change event.
 
     A repeat has the id of the earlier notification and replaces it. It is dropped while that one is
     unread and newer than MIN_REPEAT_INTERVAL, so that undoing and redoing an action floods nobody.
     """
-    user_ids = set(recipient_ids)
-    if actor_id is not None:
-        user_ids -= {actor_id, *await get_blocked_user_ids(session, actor_id)}
-    if not user_ids:
-        return
-
-    deduplication_key = f"{notification_type}:{ref_id}:{club_id}:{actor_id}"
     parameters = {
-        "notification_ids": [uuid5(user_id, deduplication_key) for user_id in user_ids],
-        "user_ids": list(user_ids),
+        "notification_ids": [
+            uuid5(user_id, f"{notification_type}:{ref_id}:{club_id}:{actor_id}")
+            for user_id, club_id in club_ids_by_user_id.items()
+        ],
+        "user_ids": list(club_ids_by_user_id),
+        "club_ids": list(club_ids_by_user_id.values()),
         "type": notification_type,
         "ref_id": ref_id,
-        "club_id": club_id,
         "actor_id": actor_id,
         "now": now,
     }
+    rows = (
+        await session.exec(UPSERT_NOTIFICATIONS, params=parameters) if club_ids_by_user_id else ()
+    )
     creation_events = {
         user_id: RealtimeEvent(type=EventType.NOTIFICATION_CREATED, ref_id=notification_id)
-        for user_id, notification_id in await session.exec(UPSERT_NOTIFICATIONS, params=parameters)
+        for user_id, notification_id in rows
     }
     change_event = RealtimeEvent(type=CHANGE_EVENT_TYPES[notification_type.subject], ref_id=ref_id)
-    await publish_user_events(session, dict.fromkeys(user_ids, change_event), creation_events)
+    change_events = dict.fromkeys([*club_ids_by_user_id, *observer_ids], change_event)
+    await publish_user_events(session, change_events, creation_events)
 
 
 async def mark_notification_read(
