@@ -5,6 +5,7 @@ from pydantic import Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from tappa.auth.errors import SmsDeliveryError
+from tappa.core.logging import log_error
 
 SMS_TIMEOUT_SECONDS = 10
 
@@ -52,4 +53,5 @@ class HttpSmsGateway:
             )
             response.raise_for_status()
         except httpx2.HTTPError as error:
+            log_error("sms_delivery_failed", error)
             raise SmsDeliveryError(f"SMS gateway request failed: {type(error).__name__}") from error

@@ -3,6 +3,7 @@ from unittest.mock import Mock
 
 import httpx2
 import pytest
+from structlog.testing import capture_logs
 
 from tappa.auth.errors import SmsDeliveryError
 from tappa.auth.sms import HttpSmsGateway, SmsSettings
@@ -52,3 +53,10 @@ async def test_error_status_raises_a_delivery_error():
 async def test_timeout_raises_a_delivery_error():
     with pytest.raises(SmsDeliveryError):
         await send_code(Mock(side_effect=httpx2.ReadTimeout("Timed out")))
+
+
+async def test_failure_is_logged_for_the_operator():
+    with capture_logs() as log_entries, pytest.raises(SmsDeliveryError):
+        await send_code(Mock(return_value=httpx2.Response(402)))
+
+    assert [entry["event"] for entry in log_entries] == ["sms_delivery_failed"]
