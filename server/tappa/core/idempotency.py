@@ -26,7 +26,7 @@ class IdempotentRequest:
     path: str
     key: str | None
     now: datetime
-    body: bytes = b""
+    body: bytes
 
     async def create_once(self, create_resource: Callable[[], Awaitable[Resource]]) -> UUID:
         """Return the id stored under `key`, or call `create_resource` and store its id."""

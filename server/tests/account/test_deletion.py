@@ -10,7 +10,7 @@ from tests.account.requests import delete_account
 from tests.auth.requests import sign_in
 from tests.challenges.requests import post_challenge
 from tests.clubs.requests import request_to_join
-from tests.factories import create_block, create_club, create_player
+from tests.factories import create_block, create_club, create_player, create_user
 from tests.images import create_image_file
 from tests.matches.requests import get_match
 from tests.matches.scenarios import play_match
@@ -98,6 +98,12 @@ async def test_match_record_keeps_a_deleted_player(client, database, captain, op
     detail = await get_match(client, match, opponent)
     visibilities = {attendee["player"]["visibility"] for attendee in detail["attendees"]}
     assert visibilities == {"visible", "deleted"}
+
+
+async def test_account_without_a_profile_can_be_deleted(client, database):
+    response = await delete_account(client, await create_user(database))
+
+    assert response.status_code == 200
 
 
 async def test_token_is_revoked(client, player):

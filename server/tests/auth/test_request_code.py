@@ -8,9 +8,9 @@ from pydantic import SecretStr
 from tappa.auth import code_requests
 from tappa.auth.errors import SmsDeliveryError
 from tappa.auth.hashing import compute_keyed_hash
-from tappa.auth.models import PhoneVerification
+from tappa.auth.models import CodeRequest, PhoneVerification
 from tests.auth.requests import PHONE, receive_code, request_code
-from tests.rows import list_rows
+from tests.rows import insert_row, list_rows
 
 
 async def request_codes_a_minute_apart(client, clock, code_count):
@@ -106,6 +106,17 @@ async def test_address_limit_counts_codes_for_different_phones(client, monkeypat
     response = await request_code(client)
 
     assert response.json()["code"] == "code_limit_reached"
+
+
+async def test_one_address_gets_300_codes_in_an_hour(client, database):
+    await request_code(client, "9800000013")
+    [code_request] = await list_rows(database, CodeRequest)
+    columns = code_request.model_dump(exclude={"id"})
+    await insert_row(database, *(CodeRequest(**columns) for _ in range(298)))
+
+    response = await request_code(client)
+
+    assert response.status_code == 200
 
 
 async def test_gateway_failure_returns_503(client, sms_gateway):

@@ -60,6 +60,12 @@ async def test_wrong_codes_count_down_the_remaining_attempts(client, wrong_code)
     assert [response.json()["remainingAttemptCount"] for response in responses] == [2, 1, 0]
 
 
+async def test_third_wrong_code_states_the_wait(client, wrong_code):
+    responses = await verify_repeatedly(client, wrong_code, 3)
+
+    assert [response.json().get("retryAfterSeconds") for response in responses] == [None, None, 60]
+
+
 async def test_correct_code_during_the_lockout_returns_429(client, code, wrong_code):
     await verify_repeatedly(client, wrong_code, 3)
 
@@ -109,6 +115,16 @@ async def test_code_is_valid_after_eight_wrong_attempts(client, clock, code, wro
     await verify_repeatedly(client, wrong_code, 2)
 
     response = await verify_code(client, code)
+
+    assert response.status_code == 200
+
+
+async def test_new_code_has_its_own_nine_attempts(client, clock, sms_gateway, wrong_code):
+    await complete_lockouts(client, clock, wrong_code, 3)
+    new_code = await receive_code(client, sms_gateway)
+    await verify_code(client, wrong_code)
+
+    response = await verify_code(client, new_code)
 
     assert response.status_code == 200
 

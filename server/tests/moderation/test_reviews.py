@@ -176,6 +176,17 @@ async def test_undoing_a_hide_shows_the_item_again(client, database, moderator, 
     assert await is_visible(client, f"/clubs/{captain.club_id}", player)
 
 
+async def test_moderator_cannot_undo_a_hide_of_their_own_club(client, database, moderator, captain):
+    await create_reports(client, database, captain.club_id, target_type="club")
+    await rule_on_review(client, moderator, captain.club_id, "hide")
+    await create_membership(database, club_id=captain.club_id, user_id=moderator.id)
+    [ruling] = await list_items(client, moderator, "rulings")
+
+    response = await undo_ruling(client, moderator, ruling)
+
+    assert response.status_code == 403
+
+
 async def test_repeated_undo_is_logged_once(client, database, clock, moderator, player):
     await create_reports(client, database, player.id)
     await rule_on_review(client, moderator, player.id, "hide")

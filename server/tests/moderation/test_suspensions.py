@@ -6,6 +6,7 @@ from tests.auth.requests import sign_in
 from tests.clock import START_TIME
 from tests.clubs.requests import post_club
 from tests.moderation.requests import list_items, rule_on_review, suspend_player, undo_ruling
+from tests.notifications.queries import list_notification_types
 from tests.reports.requests import create_reports, is_visible
 from tests.rows import get_row
 
@@ -21,6 +22,12 @@ async def test_suspended_user_sees_the_reason_and_the_end(client, database, mode
 
     assert suspension["reason"] == "abuse"
     assert datetime.fromisoformat(suspension["until"]) == START_TIME + timedelta(days=7)
+
+
+async def test_suspended_user_is_notified(client, database, moderator, player):
+    await suspend_player(client, database, moderator, player)
+
+    assert await list_notification_types(database, player) == ["user_suspended"]
 
 
 async def test_posting_resumes_after_7_days(client, database, clock, moderator, player):
@@ -48,6 +55,12 @@ async def test_permanent_suspension_passes_on_ownership(
 
     club = await get_row(database, Club, captain.club_id)
     assert club.owner_id == co_captain.id
+
+
+async def test_7_day_suspension_keeps_the_club(client, database, moderator, captain):
+    await suspend_player(client, database, moderator, captain)
+
+    assert not (await get_row(database, Club, captain.club_id)).is_archived
 
 
 async def test_7_days_cannot_replace_a_permanent_suspension(client, database, moderator, player):
@@ -114,6 +127,18 @@ async def test_suspension_survives_registering_again(
     response = await sign_in(client, sms_gateway, player.phone)
 
     assert response.json()["user"]["suspension"] == {"until": None, "reason": "abuse"}
+
+
+async def test_registering_again_keeps_the_end_of_a_suspension(
+    client, database, sms_gateway, moderator, player
+):
+    await suspend_player(client, database, moderator, player)
+    suspension = await get_suspension(client, player)
+    await delete_account(client, player)
+
+    response = await sign_in(client, sms_gateway, player.phone)
+
+    assert response.json()["user"]["suspension"] == suspension
 
 
 async def test_undo_ends_the_suspension_of_a_deleted_account(

@@ -31,6 +31,16 @@ async def test_retried_report_returns_the_first_one(client, player, captain):
     assert (response.status_code, response.json()) == (201, first_response.json())
 
 
+async def test_edited_retry_returns_409(client, player, captain):
+    await post_report(client, player, captain.id, idempotency_key="report-1")
+
+    response = await post_report(
+        client, player, captain.id, idempotency_key="report-1", text="Edited"
+    )
+
+    assert (response.status_code, response.json()["code"]) == (409, "idempotency_key_reused")
+
+
 async def test_eleventh_report_in_a_day_returns_429(client, database, player):
     responses = await report_new_players(client, database, player, 11)
 
