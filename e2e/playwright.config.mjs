@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from '../dev/preview/playwright.mjs';
 import { API_ORIGIN, E2E_API_PORT, E2E_PREVIEW_PORT, PREVIEW_ORIGIN } from './support/origins.mjs';
+import { MEDIUM_PHONE } from './support/phones.mjs';
 
 const VITE_COMMAND = 'npx vite --config dev/preview/vite.config.mjs';
 
@@ -21,7 +22,7 @@ export default defineConfig({
   use: {
     launchOptions: { executablePath: findChromium() },
     contextOptions: { reducedMotion: 'reduce' },
-    viewport: { width: 390, height: 844 },
+    viewport: MEDIUM_PHONE.viewport,
     hasTouch: true,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

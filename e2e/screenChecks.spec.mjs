@@ -3,9 +3,8 @@ import { expect } from '@playwright/test';
 import { navigateTo } from '../dev/preview/playwright.mjs';
 import { createCompletedMatch, postChallenge, scheduleMatch } from './support/api.mjs';
 import { test } from './support/fixtures.mjs';
+import { MEDIUM_PHONE, SMALL_PHONE } from './support/phones.mjs';
 import { collectPageErrors, listScreenDefects } from './support/screenChecks.mjs';
-
-const SMALL_PHONE = { width: 360, height: 640 };
 
 function listMainScreens({ opponent, challenge, match }) {
   return [
@@ -27,13 +26,13 @@ test('the main screens pass the screen checks', async ({ openApp, captain, oppon
   const match = await scheduleMatch(captain, opponent);
   const challenge = await postChallenge(opponent);
   const app = await openApp(captain);
-  await app.page.setViewportSize(SMALL_PHONE);
+  await app.emulatePhone(SMALL_PHONE);
   const errors = collectPageErrors(app.page);
 
   for (const { route, params, expectedText } of listMainScreens({ opponent, challenge, match })) {
     await navigateTo(app.page, route, params);
     await app.getText(expectedText).first().waitFor();
-    await expect.poll(() => listScreenDefects(app.page), route).toEqual([]);
+    await expect.poll(() => listScreenDefects(app.page, SMALL_PHONE), route).toEqual([]);
   }
 
   expect(errors).toEqual([]);
@@ -42,6 +41,7 @@ test('the main screens pass the screen checks', async ({ openApp, captain, oppon
 test('the screen checks report each kind of defect', async ({ page }) => {
   await page.setContent(`
     <div id="root">
+      <div style="height: 60px">Settings</div>
       <div role="button" style="width: 44px; height: 44px"></div>
       <div role="button" style="height: 43px">Accept</div>
       <div style="width: 400px">Riverside XI</div>
@@ -50,10 +50,11 @@ test('the screen checks report each kind of defect', async ({ page }) => {
     </div>
   `);
 
-  expect(await listScreenDefects(page)).toEqual([
+  expect(await listScreenDefects(page, MEDIUM_PHONE)).toEqual([
     'Control without a label: ""',
     'Touch target under 44: "Accept"',
     'Horizontal overflow: "Riverside XI"',
+    'Under a system bar: "Settings"',
     'Raw key or value: "matches.detail.title"',
     'Raw key or value: "all_rounder"',
   ]);

@@ -24,18 +24,16 @@ import {
 } from './pageScripts.mjs';
 import { interceptApiRequests } from './requestHandlers.mjs';
 
-const TEXT_SIZE_STYLES_PATH = path.join(import.meta.dirname, 'textSize.css');
+const PHONE_STYLES_PATH = path.join(import.meta.dirname, 'phone.css');
 const CATALOGUE_LANGUAGE = 'en';
-const LAUNCH_VIEWPORT = { width: 390, height: 844 };
 
 /** One browser page, on which the app is relaunched for each state of the catalogue. */
 export class ScreenshotPage extends AppPage {
   async loadPreview() {
     this.errors = collectPageErrors(this.page);
-    this.devTools = await this.page.context().newCDPSession(this.page);
     await this.page.addInitScript(setCurrentTime, await getServerTime());
     await launchApp(this.page, { origin: PREVIEW_ORIGIN });
-    await this.page.addStyleTag({ path: TEXT_SIZE_STYLES_PATH });
+    await this.page.addStyleTag({ path: PHONE_STYLES_PATH });
     await this.page.evaluate(disableLongTimers);
     await this.page.evaluate(() => Promise.all([...document.fonts].map(font => font.load())));
   }
@@ -73,7 +71,6 @@ export class ScreenshotPage extends AppPage {
     if (handleRequest) {
       await interceptApiRequests(this.page, handleRequest);
     }
-    await this.page.setViewportSize(LAUNCH_VIEWPORT);
     const options = { session: sessions[login], deviceSettings: { ...device, language } };
     await this.page.evaluate(value => window.preview.resetApp(value), options);
     await waitUntilReady(this.page);
@@ -89,9 +86,9 @@ export class ScreenshotPage extends AppPage {
     }
   }
 
-  async applyVariant({ colorScheme, language, viewport, textPercentage }) {
+  async applyVariant({ colorScheme, language, phone, textPercentage }) {
     await this.page.emulateMedia({ colorScheme });
-    await this.page.setViewportSize(viewport);
+    await this.emulatePhone(phone);
     await this.page.evaluate(setTextSize, textPercentage);
     await this.setLanguage(language);
   }
@@ -117,7 +114,9 @@ export class ScreenshotPage extends AppPage {
 
   /** Takes half the time of `page.screenshot`, which compresses the image more. */
   async saveImage(filePath) {
-    const { data } = await this.devTools.send('Page.captureScreenshot', { optimizeForSpeed: true });
+    const { data } = await this.sendDevToolsCommand('Page.captureScreenshot', {
+      optimizeForSpeed: true,
+    });
     await mkdir(path.dirname(filePath), { recursive: true });
     await writeFile(filePath, data, 'base64');
   }

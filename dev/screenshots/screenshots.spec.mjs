@@ -25,7 +25,7 @@ const test = baseTest.extend({
 
 async function captureScreen(app, imageName) {
   await app.saveImage(path.join(OUTPUT_DIRECTORY, `${imageName}.png`));
-  expect.soft(await listScreenDefects(app.page), imageName).toEqual([]);
+  expect.soft(await listScreenDefects(app.page, app.phone), imageName).toEqual([]);
 }
 
 async function captureLaterPages(app, imageName) {
@@ -35,10 +35,19 @@ async function captureLaterPages(app, imageName) {
   await app.scrollToPage(0);
 }
 
+// An event's text is translated once, and an open sheet does not follow a resize of the window.
+async function needsReopening(app, state, { language, phone }) {
+  return (
+    (state.hasEventText && language !== app.language) ||
+    (phone !== app.phone && (await app.getByRole('dialog').count()) > 0)
+  );
+}
+
 async function captureVariants(app, state, variants) {
   for (const variant of variants) {
     const imageName = `${variant.name}/${state.name}`;
-    if (state.hasEventText && variant.language !== app.language) {
+    if (await needsReopening(app, state, variant)) {
+      await app.emulatePhone(variant.phone);
       await app.openState(state, readSampleData(), variant.language);
     }
     await app.applyVariant(variant);
@@ -54,6 +63,7 @@ function declareCapture(title, state, variants) {
     return;
   }
   test(title, async ({ app }) => {
+    await app.emulatePhone(variants[0].phone);
     await app.openState(state, readSampleData());
 
     await captureVariants(app, state, variants);

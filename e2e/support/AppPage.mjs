@@ -54,6 +54,19 @@ export class AppPage {
     return () => counter.evaluate(state => state.tapCount);
   }
 
+  /** Sets the screen size and the safe-area insets, which the app reads again on a resize. */
+  async emulatePhone(phone) {
+    const { viewport, insets } = phone;
+    this.phone = phone;
+    await this.sendDevToolsCommand('Emulation.setSafeAreaInsetsOverride', { insets });
+    await this.page.setViewportSize(viewport);
+  }
+
+  async sendDevToolsCommand(method, params) {
+    this.devTools ??= await this.page.context().newCDPSession(this.page);
+    return this.devTools.send(method, params);
+  }
+
   readStorage(key) {
     return this.page.evaluate(name => window.preview.services.keyValueStorage.getItem(name), key);
   }

@@ -32,6 +32,15 @@ function describeElements(controlSelector) {
     (window.getComputedStyle(parentElement).overflowX === 'auto' ||
       parentElement.querySelector(':scope > [data-testid=map]') !== null ||
       isInsideHorizontalScroller(parentElement));
+  const getScrollRange = ({ parentElement }) => {
+    if (parentElement === null) {
+      return { up: 0, down: 0 };
+    }
+    const { scrollTop, scrollHeight, clientHeight } = parentElement;
+    return window.getComputedStyle(parentElement).overflowY === 'auto'
+      ? { up: scrollTop, down: scrollHeight - clientHeight - scrollTop }
+      : getScrollRange(parentElement);
+  };
   const getOwnText = ({ childNodes }) => [...childNodes].map(node => node.nodeValue).join('');
 
   const elements = [
@@ -45,6 +54,8 @@ function describeElements(controlSelector) {
       bounds: element.getBoundingClientRect().toJSON(),
       isControl: element.matches(controlSelector),
       isInline: window.getComputedStyle(element).display === 'inline',
+      isLoadingIndicator: element.role === 'progressbar',
+      scrollRange: getScrollRange(element),
       canScrollSideways: isInsideHorizontalScroller(element),
     }));
   // A string crosses to Node several times faster than the same objects.
@@ -61,9 +72,18 @@ function isSmallTarget({ isControl, isInline, bounds }) {
   return isControl && !isInline && size < MIN_TARGET_SIZE;
 }
 
-function overflowsScreen({ canScrollSideways, bounds }, viewport) {
+function overflowsScreen({ canScrollSideways, bounds }, { viewport }) {
   const overflow = Math.max(-bounds.left, bounds.right - viewport.width);
   return !canScrollSideways && overflow > ROUNDING_TOLERANCE;
+}
+
+// Content may pass under a bar if scrolling brings it clear. A backdrop spans the screen's width.
+function isUnderSystemBar({ bounds, scrollRange, ...element }, { viewport, insets }) {
+  const isExempt =
+    element.isLoadingIndicator || element.canScrollSideways || bounds.width === viewport.width;
+  const topOverlap = insets.top - (bounds.top + scrollRange.up);
+  const bottomOverlap = bounds.bottom - scrollRange.down - (viewport.height - insets.bottom);
+  return !isExempt && Math.max(topOverlap, bottomOverlap) > ROUNDING_TOLERANCE;
 }
 
 function hasRawText({ texts }) {
@@ -74,16 +94,17 @@ const CHECKS = {
   'Control without a label': isUnlabelledControl,
   [`Touch target under ${MIN_TARGET_SIZE}`]: isSmallTarget,
   'Horizontal overflow': overflowsScreen,
+  'Under a system bar': isUnderSystemBar,
   'Raw key or value': hasRawText,
 };
 
-/** Returns one description per failed check of an element on the current screen. */
-export async function listScreenDefects(page) {
+/** Returns one description per failed check of an element on the current screen of `phone`. */
+export async function listScreenDefects(page, phone) {
   const elements = JSON.parse(await page.evaluate(describeElements, CONTROL_SELECTOR));
 
   return Object.entries(CHECKS).flatMap(([description, hasDefect]) =>
     elements
-      .filter(element => hasDefect(element, page.viewportSize()))
+      .filter(element => hasDefect(element, phone))
       .map(({ label }) => `${description}: "${label}"`),
   );
 }
