@@ -33,3 +33,8 @@ body::after {
   border: 2px solid;
   border-radius: 2px;
 }
+
+/* A CSS transition changes no DOM node, so a capture would not wait for a photo's fade. */
+img {
+  transition: none !important;
+}
