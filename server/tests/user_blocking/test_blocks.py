@@ -6,7 +6,7 @@ from tappa.clubs.models import Membership, MembershipStatus
 from tests.challenges.factories import create_challenge
 from tests.clubs.requests import invite_player
 from tests.discovery.requests import KOTHRUD_AREA
-from tests.factories import create_block, create_player
+from tests.factories import create_block, create_captain, create_player
 from tests.matches.factories import create_match
 from tests.matches.requests import get_match, set_phone_sharing
 from tests.matches.scenarios import play_match
@@ -33,7 +33,10 @@ async def is_listed(client, path, *, viewer, captain):
 async def test_block_removes_each_captain_from_the_lists_of_the_other(
     client, database, captain, opponent, path
 ):
-    await play_match(client, database, home=captain, away=opponent)
+    # A match between the two would stay visible.
+    third_captain = await create_captain(database)
+    await play_match(client, database, home=captain, away=third_captain)
+    await play_match(client, database, home=opponent, away=third_captain)
     await create_challenge(database, captain=captain)
     await create_challenge(database, captain=opponent)
     assert await is_listed(client, path, viewer=captain, captain=opponent)
