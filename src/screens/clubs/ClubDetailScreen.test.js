@@ -16,12 +16,20 @@ import { ClubDetailScreen } from './ClubDetailScreen';
 
 const renderClubDetail = (club, options) => renderClubScreen(ClubDetailScreen, club, options);
 
-it('shows the trust score with its parts and the opponent count', async () => {
+it('shows the record', async () => {
+  await renderClubDetail(createClub({ wins: 20, losses: 9, draws: 2 }));
+
+  expect((await screen.findByText('Won')).parent).toHaveTextContent('20Won');
+  expect(screen.getByText('Lost').parent).toHaveTextContent('9Lost');
+  expect(screen.getByText('Drawn').parent).toHaveTextContent('2Drawn');
+});
+
+it('shows the trust score with its breakdown', async () => {
   await renderClubDetail(createClub());
 
   expect(await screen.findByText('88')).toBeOnTheScreen();
   expect(screen.getByText('26/30')).toBeOnTheScreen();
-  expect(screen.getByText('Earned against 9 different opponents')).toBeOnTheScreen();
+  expect(screen.getByText('Earned against 9 different opponents · 1 no-show')).toBeOnTheScreen();
 });
 
 it('shows "New" instead of the score of a new club', async () => {
@@ -40,10 +48,13 @@ it('labels the owner as owner and captain', async () => {
   expect(await screen.findByText('Owner · Captain')).toBeOnTheScreen();
 });
 
-it('names the roles that a recruiting club needs', async () => {
-  await renderClubDetail(createClub({ recruiting: true, recruitingRoles: ['wicketkeeper'] }));
+it.each([
+  [['wicketkeeper'], 'Needs a keeper'],
+  [['batter', 'bowler'], 'Needs: Batter, Bowler'],
+])('names the recruiting roles %j', async (recruitingRoles, expectedBadge) => {
+  await renderClubDetail(createClub({ recruiting: true, recruitingRoles }));
 
-  expect(await screen.findByText('Needs a keeper')).toBeOnTheScreen();
+  expect(await screen.findByText(expectedBadge)).toBeOnTheScreen();
 });
 
 it('opens a recent match', async () => {
@@ -71,6 +82,35 @@ it('offers to withdraw after a request to join', async () => {
 
   expect(await findButton('Withdraw request')).toBeOnTheScreen();
   expect(screen.getByText('You asked to join')).toBeOnTheScreen();
+});
+
+it.each([
+  [
+    'Withdraw request',
+    'withdraw_request',
+    'DELETE /clubs/:clubId/join-request',
+    'Request withdrawn',
+  ],
+  [
+    'Accept invite',
+    'answer_invite',
+    'POST /clubs/:clubId/invite/accept',
+    'You joined Kothrud Kings',
+  ],
+  ['Decline invite', 'answer_invite', 'POST /clubs/:clubId/invite/decline', 'Invite declined'],
+])('runs "%s" with one press', async (label, action, route, expectedMessage) => {
+  mockRoute(route, null);
+  const { user } = await renderClubDetail(createClub({ allowedActions: [action] }));
+
+  await pressButtons(user, label);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('tells a visitor that the squad is full', async () => {
+  await renderClubDetail(createClub({ maxMemberCount: 1 }));
+
+  expect(await screen.findByText('This squad is full')).toBeOnTheScreen();
 });
 
 it('explains a full squad to a player who accepts an invite', async () => {

@@ -1,11 +1,15 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { ClubCardHeader } from '../../components/ClubCardHeader';
 import { MatchListItem } from '../../components/MatchListItem';
 import { PagedList } from '../../components/query';
-import { EmptyView, NavigationHeader, Screen } from '../../components/ui';
+import { EmptyView, HeroCard, NavigationHeader, Screen } from '../../components/ui';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { api } from '../../services/api';
+import { api, useGetClubQuery } from '../../services/api';
+import { useStyles } from '../../theme';
+import { ClubRecord } from './detail/ClubRecord';
 
 export function ClubMatchesScreen({ route }) {
   const { t } = useTranslation();
@@ -21,6 +25,7 @@ export function ClubMatchesScreen({ route }) {
       <NavigationHeader title={t('clubs.matches.title')} />
       <PagedList
         query={query}
+        ListHeaderComponent={<ClubRecordCard clubId={clubId} />}
         renderItem={renderRow}
         emptyView={
           <EmptyView
@@ -32,3 +37,25 @@ export function ClubMatchesScreen({ route }) {
     </Screen>
   );
 }
+
+function ClubRecordCard({ clubId }) {
+  const styles = useStyles(createStyles);
+  // Club detail, which opens this screen, has already requested the club.
+  const { currentData: club } = useGetClubQuery({ clubId }, { refetchOnMountOrArgChange: false });
+
+  if (!club) {
+    return null;
+  }
+
+  return (
+    <HeroCard style={styles.card}>
+      <ClubCardHeader club={club} subtitle={club.locality} />
+      <ClubRecord club={club} />
+    </HeroCard>
+  );
+}
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    card: { gap: spacing.md, marginBottom: spacing.sm, marginHorizontal: spacing.screenMargin },
+  });

@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  createClubSummary,
-  createMatchSummary,
-  createPage,
-  renderScreen,
-} from '../../../dev/testing';
+import { createMatchSummary, createPage } from '../../../dev/testing';
+import { createClub } from '../../../dev/testing/clubFactories';
+import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
 import { ClubMatchesScreen } from './ClubMatchesScreen';
 
-const club = createClubSummary();
+const club = createClub({ name: 'Riverside XI' });
 
 function renderMatches(matches) {
-  return renderScreen(ClubMatchesScreen, {
-    params: { clubId: club.id },
+  return renderClubScreen(ClubMatchesScreen, club, {
     api: { 'GET /clubs/:clubId/matches': createPage(matches) },
   });
 }
@@ -29,6 +25,12 @@ it('describes a result from the side of the club', async () => {
   await renderMatches([createMatchSummary({ homeClub: club, status: 'completed', result })]);
 
   expect(await screen.findByText('Beat Kothrud Kings')).toBeOnTheScreen();
+});
+
+it('names the club above its matches', async () => {
+  await renderMatches([]);
+
+  expect(await screen.findByText('Riverside XI')).toBeOnTheScreen();
 });
 
 it('explains an empty list', async () => {

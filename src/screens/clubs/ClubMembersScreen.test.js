@@ -56,10 +56,19 @@ it('disables approval when the squad is full', async () => {
   expect(screen.getByText(/Your squad is full/)).toBeOnTheScreen();
 });
 
+it('does not suggest the invite link when the squad is full', async () => {
+  const members = [createClubMember(), createClubMember()];
+
+  await renderMembers(createOwnedClub({ members, maxMemberCount: 2 }));
+
+  expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  expect(screen.queryByText('Bring your whole team')).not.toBeOnTheScreen();
+});
+
 it('shares the invite code followed by the invite link', async () => {
   const { user, services } = await renderMembers(createOwnedClub());
 
-  await pressButtons(user, 'Share');
+  await pressButtons(user, 'Share link');
 
   const [{ message }] = services.share.getShares();
   expect(message).toMatch(/^Join Kothrud Kings.*K7MP Q4XD.*\/join\/K7MPQ4XD$/s);

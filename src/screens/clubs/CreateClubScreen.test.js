@@ -53,6 +53,14 @@ it('refuses a name of two characters', async () => {
   expect(await screen.findByText('Club name must be 3–50 characters.')).toBeOnTheScreen();
 });
 
+it('refuses a description of 501 characters', async () => {
+  const { user } = await renderScreen(CreateClubScreen);
+
+  await user.paste(screen.getByLabelText('About the club'), 'a'.repeat(501));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/500/);
+});
+
 it('says that the name is taken', async () => {
   const fieldErrors = { name: 'club_name_taken' };
   mockRoute('POST /clubs', createErrorResponse(409, 'club_name_taken', { fieldErrors }));

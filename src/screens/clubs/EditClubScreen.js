@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { FormPlaceholder } from '../../components/form';
+import { NavigationHeader } from '../../components/ui';
 import { useUpdateClubMutation } from '../../services/api';
 import { ClubLoader } from './ClubLoader';
 import { ClubForm } from './form/ClubForm';
@@ -13,7 +14,7 @@ export function EditClubScreen({ route }) {
   return (
     <ClubLoader
       clubId={route.params.clubId}
-      title={t('clubs.form.editTitle')}
+      fallbackHeader={<NavigationHeader variant="close" title={t('clubs.form.editTitle')} />}
       placeholder={<FormPlaceholder />}
     >
       {club => <EditClubForm club={club} />}

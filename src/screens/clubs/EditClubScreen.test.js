@@ -23,6 +23,18 @@ it('saves a new name and keeps the other fields', async () => {
   });
 });
 
+it('turns recruiting off', async () => {
+  const club = createOwnedClub({ recruiting: true });
+  const requests = mockRoute('PUT /clubs/:clubId', club);
+  const { user } = await renderClubScreen(EditClubScreen, club);
+  await user.press(await screen.findByRole('switch', { name: 'Recruiting' }));
+
+  await pressButtons(user, 'Save');
+
+  await screen.findByText('Club saved');
+  expect(requests[0].body.recruiting).toBe(false);
+});
+
 it('removes the logo on save', async () => {
   const club = createOwnedClub({ logoUrl: '/media/logo/full.webp' });
   mockRoute('PUT /clubs/:clubId', club);

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView, ListPlaceholder, NavigationHeader } from '../../components/ui';
+import { EmptyView, NavigationHeader } from '../../components/ui';
 import { ClubAction } from '../../services/api';
 import { ClubLoader } from './ClubLoader';
-import { PlayerSearch } from './invite/PlayerSearch';
+import { PlayerSearch, PlayerSearchPlaceholder } from './invite/PlayerSearch';
 import { useCandidateSearch } from './invite/useCandidateSearch';
 
 export function InvitePlayersScreen({ route }) {
@@ -13,7 +13,7 @@ export function InvitePlayersScreen({ route }) {
   const title = t('common.invitePlayers');
 
   return (
-    <ClubLoader clubId={clubId} title={title} placeholder={<ListPlaceholder variant="row" />}>
+    <ClubLoader clubId={clubId} title={title} placeholder={<PlayerSearchPlaceholder />}>
       {club => (
         <>
           <NavigationHeader title={title} />
@@ -23,7 +23,11 @@ export function InvitePlayersScreen({ route }) {
             <EmptyView
               illustration="shield"
               title={t('clubs.invite.notAllowedTitle')}
-              message={t('clubs.invite.notAllowedMessage')}
+              message={
+                club.management
+                  ? t('clubs.invite.hiddenMessage')
+                  : t('clubs.invite.notAllowedMessage')
+              }
             />
           )}
         </>

@@ -29,6 +29,14 @@ it('asks to join with one press after opening a link', async () => {
   expect(await screen.findByText('Request sent')).toBeOnTheScreen();
 });
 
+it('shows a pending request instead of the invitation', async () => {
+  mockRoute('GET /invite-link', createClub({ viewerStatus: 'requested', allowedActions: [] }));
+
+  await openInviteLink();
+
+  expect(await screen.findByText('Waiting for approval')).toBeOnTheScreen();
+});
+
 it('takes a member from the link to the club', async () => {
   const club = createClub({ viewerStatus: 'active', viewerRole: 'player', allowedActions: [] });
   mockRoute('GET /invite-link', club);

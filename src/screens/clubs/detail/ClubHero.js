@@ -1,26 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { ClubLogo } from '../../../components/ClubLogo';
-import { BadgeRow, HeroIdentity, StatusBadge } from '../../../components/ui';
+import { HeroIdentity, StatusBadge } from '../../../components/ui';
 import { PlayerRole } from '../../../services/api';
 import { formatDistance, joinDetails } from '../../../utils/formatters';
 import { ClubRecord } from './ClubRecord';
 
-function listNeededRoles({ recruitingRoles }) {
-  const needsEveryRole = recruitingRoles.length === Object.keys(PlayerRole).length;
-  return needsEveryRole ? [] : recruitingRoles;
-}
+const ROLE_COUNT = Object.keys(PlayerRole).length;
 
 export function ClubHero({ club }) {
   const { t } = useTranslation();
   const distance =
     club.distanceKm > 0 &&
     t('common.distanceFromHome', { distance: formatDistance(club.distanceKm) });
-  const roleBadges = listNeededRoles(club).map(role => (
-    <StatusBadge key={role} label={t(`clubs.detail.neededRoles.${role}`)} />
-  ));
-  // Two badges fit beside the logo, and one of them is "Recruiting".
-  const hasRoleRow = roleBadges.length > (club.viewerRole ? 0 : 1);
 
   return (
     <>
@@ -31,10 +23,23 @@ export function ClubHero({ club }) {
       >
         {club.viewerRole && <StatusBadge icon="check-circle" label={t('common.yourClub')} />}
         {club.recruiting && <StatusBadge tone="highlight" label={t('common.recruiting')} />}
-        {!hasRoleRow && roleBadges}
+        <NeededRolesBadge roles={club.recruitingRoles} />
       </HeroIdentity>
-      {hasRoleRow && <BadgeRow>{roleBadges}</BadgeRow>}
       <ClubRecord club={club} />
     </>
   );
+}
+
+function NeededRolesBadge({ roles }) {
+  const { t } = useTranslation();
+  const acceptsAnyRole = roles.length === 0 || roles.length === ROLE_COUNT;
+
+  if (acceptsAnyRole) {
+    return null;
+  }
+  if (roles.length === 1) {
+    return <StatusBadge label={t(`clubs.detail.neededRoles.${roles[0]}`)} />;
+  }
+  const roleNames = roles.map(role => t(`cricket.roles.${role}`));
+  return <StatusBadge label={t('clubs.detail.neededRoleList', { roles: roleNames.join(', ') })} />;
 }

@@ -2,25 +2,45 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/ui';
-import { Routes } from '../../../navigation/routes';
+import { useOpenDiscover } from '../../../hooks/useOpenDiscover';
+import { DiscoverSegment, Routes } from '../../../navigation/routes';
 import { ClubAction, MembershipStatus } from '../../../services/api';
 import { InviteLinkBanner } from '../invite/InviteLinkBanner';
+import { isClubFull } from '../isClubFull';
 
 const PLAYERS_PER_SIDE = 11;
 
 export function ClubNotices({ club }) {
+  if (club.isArchived) {
+    return <ArchivedNotice />;
+  }
+  if (club.management) {
+    return <CaptainNotices club={club} />;
+  }
+  return club.viewerRole ? null : <NonMemberNotices club={club} />;
+}
+
+function ArchivedNotice() {
+  const { t } = useTranslation();
+  const openDiscover = useOpenDiscover();
+
+  return (
+    <Banner
+      tone="neutral"
+      icon="archive-outline"
+      title={t('clubs.notices.archivedTitle')}
+      message={t('clubs.notices.archivedMessage')}
+      actionLabel={t('common.findClub')}
+      onAction={() => openDiscover(DiscoverSegment.CLUBS)}
+    />
+  );
+}
+
+function NonMemberNotices({ club }) {
   const { t } = useTranslation();
 
   return (
     <>
-      {club.isArchived && (
-        <Banner
-          tone="neutral"
-          icon="archive-outline"
-          title={t('clubs.notices.archivedTitle')}
-          message={t('clubs.notices.archivedMessage')}
-        />
-      )}
       {club.viewerStatus === MembershipStatus.REQUESTED && (
         <Banner
           icon="clock-outline"
@@ -35,7 +55,14 @@ export function ClubNotices({ club }) {
           message={t('clubs.notices.invitedMessage')}
         />
       )}
-      {club.management && <CaptainNotices club={club} />}
+      {isClubFull(club) && (
+        <Banner
+          tone="neutral"
+          icon="account-group-outline"
+          title={t('clubs.notices.fullTitle')}
+          message={t('clubs.notices.fullMessage')}
+        />
+      )}
     </>
   );
 }

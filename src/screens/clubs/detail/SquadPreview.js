@@ -8,8 +8,9 @@ import { Routes } from '../../../navigation/routes';
 import { ClubRole } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { getPlayerName, isPlayerVisible } from '../../../utils/players';
+import { formatShortName } from './formatShortName';
 
-const TILE_MIN_WIDTH = 84;
+const TILE_MIN_WIDTH = 68;
 const TILE_MAX_WIDTH = 128;
 
 export function SquadPreview({ club }) {
@@ -41,21 +42,25 @@ function MemberTile({ member: { player, role } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const name = getPlayerName(player);
+  const isVisible = isPlayerVisible(player);
   const isCaptain = role !== ClubRole.PLAYER;
-  const playerRoleLabel = player.role && t(`cricket.roles.${player.role}`);
+  const playerRoleLabel = player.role ? t(`cricket.roles.${player.role}`) : '';
+  const roleLabel = isCaptain ? t(`cricket.clubRoles.${role}`) : playerRoleLabel;
 
   return (
     <ScalingPressable
-      disabled={!isPlayerVisible(player)}
+      aria-label={`${name} ${roleLabel}`}
+      disabled={!isVisible}
       onPress={() => navigation.navigate(Routes.PLAYER_PROFILE, { playerId: player.id })}
       style={styles.tile}
     >
       <ProfileAvatar player={player} size="lg" />
       <ThemedText variant="caption" weight="bold" numberOfLines={1} style={styles.name}>
-        {getPlayerName(player)}
+        {isVisible ? formatShortName(name) : name}
       </ThemedText>
       <ThemedText variant="caption" color={isCaptain ? 'primary' : 'onSurfaceMuted'} align="center">
-        {isCaptain ? t(`cricket.clubRoles.${role}`) : playerRoleLabel}
+        {roleLabel}
       </ThemedText>
     </ScalingPressable>
   );
@@ -64,7 +69,7 @@ function MemberTile({ member: { player, role } }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     list: { marginHorizontal: -spacing.screenMargin },
-    tiles: { gap: spacing.lg, paddingHorizontal: spacing.screenMargin },
+    tiles: { gap: spacing.sm, paddingHorizontal: spacing.screenMargin },
     tile: { minWidth: TILE_MIN_WIDTH, maxWidth: TILE_MAX_WIDTH, alignItems: 'center' },
     name: { marginTop: spacing.iconGap },
   });

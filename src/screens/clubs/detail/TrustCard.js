@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, InlineNote, ThemedText } from '../../../components/ui';
 import { useStyles } from '../../../theme';
+import { joinDetails } from '../../../utils/formatters';
 import { TrustBars } from './TrustBars';
 import { TrustExplanationSheet } from './TrustExplanationSheet';
 import { TrustRing } from './TrustRing';
@@ -27,11 +28,7 @@ export function TrustCard({ club }) {
             {breakdown ? <TrustBars breakdown={breakdown} /> : <NewClubMessage club={club} />}
           </View>
         </View>
-        {breakdown && (
-          <InlineNote icon="information-outline">
-            {t('clubs.trust.opponentCount', { count: breakdown.opponentCount })}
-          </InlineNote>
-        )}
+        {breakdown && <TrustNote breakdown={breakdown} />}
       </Card>
       <TrustExplanationSheet
         breakdown={breakdown}
@@ -39,6 +36,19 @@ export function TrustCard({ club }) {
         onClose={() => setIsExplanationVisible(false)}
       />
     </>
+  );
+}
+
+function TrustNote({ breakdown: { opponentCount, noShowCount } }) {
+  const { t } = useTranslation();
+
+  return (
+    <InlineNote icon="information-outline">
+      {joinDetails(
+        t('clubs.trust.opponentCount', { count: opponentCount }),
+        noShowCount > 0 && t('clubs.trust.noShowCount', { count: noShowCount }),
+      )}
+    </InlineNote>
   );
 }
 

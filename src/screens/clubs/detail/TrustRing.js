@@ -39,7 +39,7 @@ export function TrustRing({ club }) {
           />
         )}
       </Svg>
-      <ThemedText variant={club.isNew ? 'title' : 'headline'} isTabular>
+      <ThemedText variant={club.isNew ? 'title' : 'headline'} isTabular allowFontScaling={false}>
         {formatTrustScore(club)}
       </ThemedText>
       <ThemedText variant="overline" color="onSurfaceMuted" allowFontScaling={false}>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, Field } from '../../../components/ui';
 import { PlayerRole } from '../../../services/api';
@@ -11,14 +12,20 @@ export function RecruitingRolesField({ value: selectedRoles, onChange }) {
     <Field label={t('clubs.form.recruitingRoles')} hint={t('clubs.form.recruitingRolesHint')}>
       <ChipRow>
         {Object.values(PlayerRole).map(role => (
-          <Chip
-            key={role}
-            label={t(`cricket.roles.${role}`)}
-            isSelected={selectedRoles.includes(role)}
-            onPress={() => onChange(toggleItem(selectedRoles, role))}
-          />
+          <View key={role} style={styles.halfWidthCell}>
+            <Chip
+              label={t(`cricket.roles.${role}`)}
+              icon={selectedRoles.includes(role) ? 'check' : 'plus'}
+              isSelected={selectedRoles.includes(role)}
+              onPress={() => onChange(toggleItem(selectedRoles, role))}
+            />
+          </View>
         ))}
       </ChipRow>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  halfWidthCell: { flexGrow: 1, flexBasis: '40%' },
+});

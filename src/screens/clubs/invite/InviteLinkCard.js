@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../../components/ClubLogo';
 import { RestrictionNote, WriteButton } from '../../../components/form';
-import { Button, ButtonRow, Card, HeroCard, ThemedText } from '../../../components/ui';
+import { ButtonRow, Card, HeroCard, ThemedText } from '../../../components/ui';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { api } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { formatInviteCode } from './formatInviteCode';
-import { useShareInviteLink } from './useShareInviteLink';
+import { ShareInviteLinkButton } from './ShareInviteLinkButton';
 
 export function InviteLinkCard({ club }) {
   const { t } = useTranslation();
@@ -42,7 +42,6 @@ export function InviteLinkCard({ club }) {
 
 function InviteLinkButtons({ club }) {
   const { t } = useTranslation();
-  const shareInviteLink = useShareInviteLink(club);
   const revokeInviteCode = useWriteAction(api.endpoints.revokeInviteCode, {
     confirmation: {
       title: t('clubs.inviteLink.resetTitle'),
@@ -63,12 +62,7 @@ function InviteLinkButtons({ club }) {
           variant="tonal"
           size="small"
         />
-        <Button
-          label={t('clubs.inviteLink.share')}
-          icon="share-variant-outline"
-          size="small"
-          onPress={shareInviteLink}
-        />
+        <ShareInviteLinkButton club={club} size="small" />
       </ButtonRow>
       <RestrictionNote restriction={revokeInviteCode.restriction} />
     </>

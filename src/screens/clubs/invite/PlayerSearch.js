@@ -3,13 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PagedList } from '../../../components/query';
-import { Banner, Button, EmptyView, SearchField, SectionHeader } from '../../../components/ui';
-import { useStyles } from '../../../theme';
+import {
+  Banner,
+  EmptyView,
+  ListPlaceholder,
+  Placeholder,
+  PlaceholderBlock,
+  SearchField,
+  SectionHeader,
+} from '../../../components/ui';
+import { useStyles, useTheme } from '../../../theme';
 import { isClubFull } from '../isClubFull';
 import { CandidateListItem } from './CandidateListItem';
 import { InviteLinkCard } from './InviteLinkCard';
+import { ShareInviteLinkButton } from './ShareInviteLinkButton';
 import { SEARCH_RADIUS_KM } from './useCandidateSearch';
-import { useShareInviteLink } from './useShareInviteLink';
+
+const INVITE_CARD_HEIGHT = 216;
 
 export function PlayerSearch({ club, search }) {
   const { t } = useTranslation();
@@ -44,9 +54,23 @@ export function PlayerSearch({ club, search }) {
   );
 }
 
+export function PlayerSearchPlaceholder() {
+  const { sizes } = useTheme();
+  const styles = useStyles(createStyles);
+
+  return (
+    <>
+      <Placeholder style={styles.placeholder}>
+        <PlaceholderBlock height={sizes.touchTarget} radius="full" />
+        <PlaceholderBlock height={INVITE_CARD_HEIGHT} radius="heroCard" />
+      </Placeholder>
+      <ListPlaceholder variant="row" />
+    </>
+  );
+}
+
 function NoPlayersView({ club, isSearching }) {
   const { t } = useTranslation();
-  const shareInviteLink = useShareInviteLink(club);
 
   return (
     <EmptyView
@@ -54,13 +78,7 @@ function NoPlayersView({ club, isSearching }) {
       title={isSearching ? t('clubs.invite.noResultsTitle') : t('clubs.invite.noPlayersTitle')}
       message={t('clubs.invite.emptyMessage')}
     >
-      {isSearching && (
-        <Button
-          label={t('clubs.inviteLink.share')}
-          icon="share-variant-outline"
-          onPress={shareInviteLink}
-        />
-      )}
+      {isSearching && <ShareInviteLinkButton club={club} />}
     </EmptyView>
   );
 }
@@ -68,5 +86,10 @@ function NoPlayersView({ club, isSearching }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     searchField: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.xs },
+    placeholder: {
+      gap: spacing.md,
+      paddingBottom: spacing.md,
+      paddingHorizontal: spacing.screenMargin,
+    },
     header: { gap: spacing.md, paddingTop: spacing.sm, paddingHorizontal: spacing.screenMargin },
   });

@@ -4,17 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../../components/ClubLogo';
 import { RestrictionNote } from '../../../components/form';
-import {
-  Banner,
-  Button,
-  HeroLayout,
-  NavigationHeader,
-  StatusBadge,
-  ThemedText,
-} from '../../../components/ui';
+import { Banner, Button, HeroLayout, StatusBadge, ThemedText } from '../../../components/ui';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { Routes } from '../../../navigation/routes';
-import { ClubAction } from '../../../services/api';
+import { ClubAction, MembershipStatus } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { AboutSection } from '../detail/AboutSection';
 import { ClubNotices } from '../detail/ClubNotices';
@@ -22,18 +15,17 @@ import { ClubRecord } from '../detail/ClubRecord';
 import { AcceptInviteButton, RequestToJoinButton } from '../detail/MembershipButtons';
 import { SquadPreview } from '../detail/SquadPreview';
 
-export function ClubInvitation({ club }) {
+export function ClubInvitation({ club, header }) {
   const { t } = useTranslation();
 
   return (
     <HeroLayout
-      header={<NavigationHeader variant="close" />}
+      header={header}
       hero={<InvitationHero club={club} />}
       footer={<InvitationFooter club={club} />}
     >
-      {club.viewerStatus ? (
-        <ClubNotices club={club} />
-      ) : (
+      <ClubNotices club={club} />
+      {!club.viewerStatus && (
         <Banner
           icon="shield-check-outline"
           title={t('clubs.join.approvalTitle')}
@@ -49,6 +41,10 @@ export function ClubInvitation({ club }) {
 function InvitationHero({ club }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const statusLabels = {
+    [MembershipStatus.ACTIVE]: t('clubs.join.member'),
+    [MembershipStatus.REQUESTED]: t('clubs.join.pending'),
+  };
 
   return (
     <>
@@ -64,7 +60,7 @@ function InvitationHero({ club }) {
         </View>
         <StatusBadge
           tone="highlight"
-          label={club.viewerRole ? t('clubs.join.member') : t('clubs.join.invited')}
+          label={statusLabels[club.viewerStatus] ?? t('clubs.join.invited')}
         />
       </View>
       <ClubRecord club={club} />

@@ -4,17 +4,21 @@ import { StyleSheet, View } from 'react-native';
 import { FormTextField, SubmitButton } from '../../../components/form';
 import {
   BallGraphic,
+  Button,
   FormLayout,
   HeroCard,
   NavigationHeader,
   ThemedText,
 } from '../../../components/ui';
+import { useOpenDiscover } from '../../../hooks/useOpenDiscover';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
+import { DiscoverSegment } from '../../../navigation/routes';
 import { api } from '../../../services/api';
 import { avatarSizes, useStyles } from '../../../theme';
 
 export function InviteCodeForm({ onValidCode }) {
   const { t } = useTranslation();
+  const openDiscover = useOpenDiscover();
   const [getClubByInviteCode] = api.endpoints.getClubByInviteCode.useLazyQuery();
 
   const form = useSubmitForm({
@@ -48,6 +52,12 @@ export function InviteCodeForm({ onValidCode }) {
         enterKeyHint="go"
         onSubmitEditing={form.submit}
         rules={{ validate: code => code.trim() !== '' || t('clubs.join.codeRequired') }}
+      />
+      <Button
+        label={t('clubs.join.noCode')}
+        variant="text"
+        size="small"
+        onPress={() => openDiscover(DiscoverSegment.CLUBS)}
       />
     </FormLayout>
   );

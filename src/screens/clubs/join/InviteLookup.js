@@ -28,7 +28,7 @@ export function InviteLookup({ code, onEnterCode }) {
   return (
     <Screen>
       <QueryView query={query} fallbackHeader={header} hasHero>
-        {club => <ClubInvitation club={club} />}
+        {club => <ClubInvitation club={club} header={header} />}
       </QueryView>
     </Screen>
   );

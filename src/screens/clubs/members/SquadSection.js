@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LinkedPlayerListItem } from '../../../components/LinkedPlayerListItem';
 import { IconButton, SectionHeader, StatusBadge } from '../../../components/ui';
 import { ClubRole, PlayerRole } from '../../../services/api';
+import { useStyles } from '../../../theme';
 import { getPlayerName } from '../../../utils/players';
 import { MemberActionsSheet } from './MemberActionsSheet';
 
@@ -46,6 +47,7 @@ function formatSpeciality(t, { role, battingStyle, bowlingStyle }) {
 
 function MemberListItem({ member: { player, role, allowedActions }, onOpenMenu }) {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
 
   const menuButton = allowedActions.length > 0 && (
     <IconButton
@@ -53,6 +55,7 @@ function MemberListItem({ member: { player, role, allowedActions }, onOpenMenu }
       color="onSurfaceMuted"
       label={t('clubs.members.manage', { name: getPlayerName(player) })}
       onPress={onOpenMenu}
+      style={styles.menuButton}
     />
   );
 
@@ -62,6 +65,13 @@ function MemberListItem({ member: { player, role, allowedActions }, onOpenMenu }
       detail={formatSpeciality(t, player)}
       trailing={role !== ClubRole.PLAYER && <StatusBadge label={t(`cricket.clubRoles.${role}`)} />}
       action={menuButton}
+      hasChevron={false}
     />
   );
 }
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    // Offsets the touch target's padding, so that the icon lines up with the screen margin.
+    menuButton: { marginLeft: -spacing.sm, marginRight: -spacing.md },
+  });
