@@ -6,8 +6,9 @@ import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useServices } from '../hooks/useServices';
 import { useStyles } from '../theme';
 import { convertToIst, formatDate, formatDateParts, formatTime } from '../utils/dates';
+import { joinDetails } from '../utils/formatters';
 import { listWeekendStartTimes } from '../utils/startTimes';
-import { Chip, ChipRow, Field, SelectField } from './ui';
+import { Field, ScalingPressable, SelectField, ThemedText, useSelectionHandler } from './ui';
 
 /** Picks a match's start in IST. `value` is an ISO string. */
 export function StartTimeField({ value, onChange, error }) {
@@ -42,7 +43,16 @@ export function StartTimeField({ value, onChange, error }) {
           style={styles.time}
         />
       </View>
-      <WeekendPresets now={now} value={value} onChange={onChange} />
+      <View style={[styles.row, styles.presets]}>
+        {listWeekendStartTimes(now).map(startAt => (
+          <StartTimePreset
+            key={startAt}
+            startAt={startAt}
+            isSelected={convertToIst(startAt).isSame(value)}
+            onSelect={onChange}
+          />
+        ))}
+      </View>
       {pickerMode && (
         <DateTimePicker
           mode={pickerMode}
@@ -58,34 +68,51 @@ export function StartTimeField({ value, onChange, error }) {
   );
 }
 
-function WeekendPresets({ now, value, onChange }) {
-  const { t } = useTranslation();
+function StartTimePreset({ startAt, isSelected, onSelect }) {
   const styles = useStyles(createStyles);
+  const handlePress = useSelectionHandler(() => onSelect(startAt));
+  const { weekday, day } = formatDateParts(startAt);
+  const dayLabel = `${weekday} ${day}`;
+  const timeLabel = formatTime(startAt);
 
   return (
-    <View style={styles.presets}>
-      <ChipRow isScrollable>
-        {listWeekendStartTimes(now).map(startAt => (
-          <Chip
-            key={startAt}
-            role="radio"
-            label={t('startTime.preset', {
-              ...formatDateParts(startAt),
-              time: formatTime(startAt),
-            })}
-            isSelected={convertToIst(startAt).isSame(value)}
-            onPress={() => onChange(startAt)}
-          />
-        ))}
-      </ChipRow>
-    </View>
+    <ScalingPressable
+      role="radio"
+      aria-label={joinDetails(dayLabel, timeLabel)}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      style={[styles.preset, isSelected && styles.selectedPreset]}
+    >
+      <ThemedText variant="caption" color={isSelected ? 'onPrimaryContainer' : 'onSurfaceMuted'}>
+        {dayLabel}
+      </ThemedText>
+      <ThemedText
+        variant="label"
+        color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+        align="center"
+      >
+        {timeLabel}
+      </ThemedText>
+    </ScalingPressable>
   );
 }
 
-const createStyles = ({ spacing }) =>
+const createStyles = ({ colors, radii, sizes, spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.sm },
     date: { flex: 1 },
     time: { minWidth: '40%' },
-    presets: { marginHorizontal: -spacing.screenMargin },
+    presets: { marginTop: spacing.xxs },
+    preset: {
+      flex: 1,
+      minHeight: sizes.touchTarget,
+      alignItems: 'center',
+      paddingVertical: spacing.iconGap,
+      paddingHorizontal: spacing.xxs,
+      borderWidth: sizes.border,
+      borderColor: colors.outline,
+      borderRadius: radii.field,
+      backgroundColor: colors.surface,
+    },
+    selectedPreset: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   });

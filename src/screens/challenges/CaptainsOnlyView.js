@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyView } from '../../components/ui';
-import { Routes } from '../../navigation/routes';
+import { CreateClubButton } from '../../components/CreateButtons';
+import { EmptyView } from '../../components/ui';
 
 export function CaptainsOnlyView() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   return (
     <EmptyView
@@ -14,10 +12,7 @@ export function CaptainsOnlyView() {
       title={t('challenges.captainsOnly.title')}
       message={t('challenges.captainsOnly.message')}
     >
-      <Button
-        label={t('common.createClub')}
-        onPress={() => navigation.navigate(Routes.CREATE_CLUB)}
-      />
+      <CreateClubButton />
     </EmptyView>
   );
 }

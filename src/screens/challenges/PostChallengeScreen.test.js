@@ -4,6 +4,8 @@ import {
   createClubSummary,
   createErrorResponse,
   createNetworkError,
+  delayForever,
+  findButton,
   getButton,
   getCurrentRoute,
   mockRoute,
@@ -21,9 +23,11 @@ import { Routes } from '../../navigation/routes';
 import { PostChallengeScreen } from './PostChallengeScreen';
 
 const DEFAULTS_ROUTE = 'GET /clubs/:clubId/challenge-defaults';
+const NO_DEFAULTS = { lastTerms: null, recentVenues: [] };
 const WEDNESDAY_MORNING = Date.parse('2027-01-20T10:00:00+05:30');
 
 const club = createClubSummary();
+const otherClub = createClubSummary({ name: 'Warje Warriors' });
 const challenge = createChallenge({ fromClub: club });
 
 function createDefaults(termOverrides) {
@@ -55,6 +59,11 @@ async function pickStartToday(user, time) {
   await pressButtons(user, 'Done');
 }
 
+async function selectOtherClub(user) {
+  await pressButtons(user, 'Your club: Riverside XI');
+  await user.press(await screen.findByRole('radio', { name: otherClub.name }));
+}
+
 function pressPost(user) {
   return pressButtons(user, 'Post challenge');
 }
@@ -67,6 +76,8 @@ async function postChallenge(user) {
 beforeEach(() => {
   jest.spyOn(Date, 'now').mockReturnValue(WEDNESDAY_MORNING);
 });
+
+afterEach(() => jest.useRealTimers());
 
 it('posts the club’s last terms for the coming week in one tap', async () => {
   const { user, requests } = await renderForm({
@@ -100,8 +111,16 @@ it('prefers the server’s last terms to stored ones', async () => {
   expect(screen.getByLabelText('Overs')).toHaveDisplayValue('8');
 });
 
+it('opens before the request for the last terms times out', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+
+  await renderForm({ defaults: delayForever });
+
+  expect(getButton('Post challenge')).toBeEnabled();
+});
+
 it('posts a first challenge from the presets and a picked venue', async () => {
-  const { user, requests } = await renderForm({ defaults: { lastTerms: null, recentVenues: [] } });
+  const { user, requests } = await renderForm({ defaults: NO_DEFAULTS });
   await user.press(screen.getByRole('radio', { name: 'Sun 24 · 3:30 pm' }));
   await user.press(screen.getByRole('radio', { name: '12' }));
   await pickVenue(user, 'Venue', 'Pandit Farms Ground');
@@ -127,18 +146,36 @@ it('posts a rematch to the same opponent on the same terms', async () => {
   expect(requests[0].body).toMatchObject({ toClubId: toClub.id, overs: 8 });
 });
 
-it('switches to another club’s last terms but keeps what was typed', async () => {
-  const otherClub = createClubSummary({ name: 'Warje Warriors' });
+it.each([
+  ['2027-01-24T01:30:00Z', 'Sun 24 Jan'],
+  ['2027-01-20T01:30:00Z', 'Wed 27 Jan'],
+])('repeats a challenge for %s on %s', async (startAt, expectedDate) => {
+  const params = { terms: createChallengeTerms({ startAt }), preferredStartAt: startAt };
+
+  await renderForm({ params });
+
+  expect(screen.getByText(expectedDate)).toBeOnTheScreen();
+});
+
+it('replaces only the unedited terms after switching clubs', async () => {
   const { user, requests } = await renderForm({ clubs: [club, otherClub] });
   mockRoute(DEFAULTS_ROUTE, createDefaults({ overs: 8, venueName: 'Riverbed Maidan' }));
   await replaceText(user, 'Overs', '25');
-  await pressButtons(user, 'Your club: Riverside XI');
-  await user.press(await screen.findByRole('radio', { name: 'Warje Warriors' }));
+  await selectOtherClub(user);
   await screen.findByText('Riverbed Maidan');
 
   await postChallenge(user);
 
   expect(requests[0].body).toMatchObject({ fromClubId: otherClub.id, overs: 25 });
+});
+
+it('asks before discarding a switch of clubs', async () => {
+  const { user } = await renderForm({ clubs: [club, otherClub], defaults: NO_DEFAULTS });
+  await selectOtherClub(user);
+
+  await pressButtons(user, 'Close');
+
+  expect(await findButton('Discard')).toBeOnTheScreen();
 });
 
 it.each(['60', '4', ''])('refuses "%s" overs', async overs => {

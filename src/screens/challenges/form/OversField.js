@@ -2,14 +2,14 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceChips, Field, TextField } from '../../../components/ui';
+import { Chip, Field, TextField } from '../../../components/ui';
 import { limits } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { createWholeNumberRules } from '../../../utils/validation';
 
 const OVERS_LIMIT = limits.ChallengeRequest.overs;
-const PRESET_OPTIONS = ['8', '10', '12', '15', '20'].map(overs => ({ value: overs, label: overs }));
-const INPUT_WIDTH = 64;
+const PRESET_OVERS = ['8', '10', '12', '15', '20'];
+const INPUT_WIDTH = 60;
 
 export function OversField({ control }) {
   const { t } = useTranslation();
@@ -36,7 +36,15 @@ export function OversField({ control }) {
           onBlur={field.onBlur}
           style={styles.input}
         />
-        <ChoiceChips options={PRESET_OPTIONS} value={field.value} onChange={field.onChange} />
+        {PRESET_OVERS.map(overs => (
+          <Chip
+            key={overs}
+            role="radio"
+            label={overs}
+            isSelected={overs === field.value}
+            onPress={() => field.onChange(overs)}
+          />
+        ))}
       </View>
     </Field>
   );
@@ -44,6 +52,13 @@ export function OversField({ control }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    input: { width: INPUT_WIDTH },
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      // A wider minimum gap would not fit five of Android's 48-point targets on a 360-point screen.
+      columnGap: spacing.xs,
+    },
+    input: { width: INPUT_WIDTH, marginRight: spacing.xs },
   });

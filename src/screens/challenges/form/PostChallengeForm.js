@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FormField, SubmitButton } from '../../../components/form';
 import { FormLayout, NavigationHeader, SegmentedTabs } from '../../../components/ui';
-import { ClubSwitcher } from '../ClubSwitcher';
+import { ClubChip, ClubSwitcher } from '../ClubSwitcher';
 import { BallField } from './BallField';
 import { OpponentField } from './OpponentField';
 import { TermFields } from './TermFields';
@@ -19,23 +19,17 @@ export function PostChallengeForm({ clubs, ...formOptions }) {
     { value: false, label: t('challenges.post.openToAll') },
     { value: true, label: t('challenges.post.oneClub') },
   ];
-  const clubSwitcher = (
-    <ClubSwitcher
-      clubs={clubs}
-      selectedClub={fromClub}
-      onChange={clubId => switchClub(clubs.find(club => club.id === clubId))}
+  const header = (
+    <NavigationHeader
+      title={t('common.postChallenge')}
+      variant="close"
+      trailing={clubs.length === 1 && <ClubChip club={fromClub} disabled />}
     />
   );
 
   return (
     <FormLayout
-      header={
-        <NavigationHeader
-          title={t('common.postChallenge')}
-          variant="close"
-          trailing={clubSwitcher}
-        />
-      }
+      header={header}
       footer={
         <SubmitButton
           form={form}
@@ -44,6 +38,14 @@ export function PostChallengeForm({ clubs, ...formOptions }) {
         />
       }
     >
+      {clubs.length > 1 && (
+        <ClubSwitcher
+          label={t('challenges.post.postingFor')}
+          clubs={clubs}
+          selectedClub={fromClub}
+          onChange={clubId => switchClub(clubs.find(club => club.id === clubId))}
+        />
+      )}
       <FormField
         as={SegmentedTabs}
         control={control}

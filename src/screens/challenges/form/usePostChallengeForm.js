@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { Routes } from '../../../navigation/routes';
 import { api, BallType, usePostChallengeMutation } from '../../../services/api';
-import { listWeekendStartTimes, repeatStartTime } from '../../../utils/startTimes';
+import { isExpiringSoon, listWeekendStartTimes, repeatStartTime } from '../../../utils/startTimes';
 import { buildTermsRequest, buildTermValues } from '../termValues';
 
 const FIRST_CHALLENGE_VALUES = {
@@ -14,14 +14,15 @@ const FIRST_CHALLENGE_VALUES = {
   entryFeeInr: '',
 };
 
-function buildInitialTermValues(terms) {
+function buildInitialTermValues(terms, preferredStartAt) {
   if (!terms) {
     return { ...FIRST_CHALLENGE_VALUES, startAt: listWeekendStartTimes(Date.now())[0] };
   }
+  const isPreferredStartValid = preferredStartAt && !isExpiringSoon(preferredStartAt, Date.now());
   return {
     ...buildTermValues(terms),
     ballType: terms.ballType,
-    startAt: repeatStartTime(terms.startAt, Date.now()),
+    startAt: isPreferredStartValid ? preferredStartAt : repeatStartTime(terms.startAt, Date.now()),
   };
 }
 
@@ -35,14 +36,27 @@ function buildChallengeRequest(values) {
   };
 }
 
-export function usePostChallengeForm({ initialClub, toClub = null, rematchTerms, lastTerms }) {
+/**
+ * @param {object} options
+ * @param {object} [options.terms] The terms of a match or challenge to repeat.
+ * @param {object} [options.lastTerms] The club's last posted terms, used without `terms`.
+ * @param {string} [options.preferredStartAt] Used while an opponent has time to answer. Otherwise
+ *   the start is the next one on the terms' weekday and time.
+ */
+export function usePostChallengeForm({
+  initialClub,
+  toClub = null,
+  terms,
+  lastTerms,
+  preferredStartAt,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [postChallenge] = usePostChallengeMutation();
   const [loadDefaults] = api.endpoints.getChallengeDefaults.useLazyQuery();
   const form = useSubmitForm({
     defaultValues: {
-      ...buildInitialTermValues(rematchTerms ?? lastTerms),
+      ...buildInitialTermValues(terms ?? lastTerms, preferredStartAt),
       fromClub: initialClub,
       isDirected: toClub !== null,
       toClub,
@@ -65,9 +79,9 @@ export function usePostChallengeForm({ initialClub, toClub = null, rematchTerms,
 
   /** Selects `club`, and fills the fields that the user has not edited with its last terms. */
   async function switchClub(club) {
-    form.setValue('fromClub', club);
+    form.setValue('fromClub', club, { shouldDirty: true });
     const { data: defaults } = await loadDefaults({ clubId: club.id });
-    if (defaults?.lastTerms && !rematchTerms) {
+    if (defaults?.lastTerms && !terms) {
       replaceUneditedValues(buildInitialTermValues(defaults.lastTerms));
     }
   }
