@@ -18,14 +18,18 @@ export function TermRow({ icon, label, value, previousValue = value, isChanged =
     <View style={styles.row}>
       <IconTile icon={icon} tone={isHighlighted ? 'warning' : 'primary'} />
       <View style={styles.text}>
-        <ThemedText variant="subtitle" color="onSurfaceMuted">
-          {label}
-        </ThemedText>
+        <View style={styles.heading}>
+          <ThemedText variant="subtitle" color="onSurfaceMuted" style={styles.text}>
+            {label}
+          </ThemedText>
+          {isHighlighted && <StatusBadge label={t('challenges.terms.changed')} tone="warning" />}
+        </View>
         <View style={styles.values}>
           {isTextChanged && (
             <ThemedText
               aria-label={t('challenges.terms.previousValue', { value: previousValue })}
               color="onSurfaceMuted"
+              numberOfLines={1}
               style={[styles.value, styles.previousValue]}
             >
               {previousValue}
@@ -36,7 +40,6 @@ export function TermRow({ icon, label, value, previousValue = value, isChanged =
           </ThemedText>
         </View>
       </View>
-      {isHighlighted && <StatusBadge label={t('challenges.terms.changed')} tone="warning" />}
     </View>
   );
 }
@@ -45,6 +48,7 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     text: { flex: 1 },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.iconGap },
     value: { maxWidth: '100%' },
     previousValue: { textDecorationLine: 'line-through' },

@@ -13,6 +13,7 @@ import { ChallengeActionBar } from './detail/ChallengeActionBar';
 import { ChallengeBanner } from './detail/ChallengeBanner';
 import { ChallengeHeader } from './detail/ChallengeHeader';
 import { ChallengeHero } from './detail/ChallengeHero';
+import { ChallengePlaceholder } from './detail/ChallengePlaceholder';
 import { RelatedLinks } from './detail/RelatedLinks';
 import { TermsCard } from './detail/TermsCard';
 
@@ -25,6 +26,7 @@ export function ChallengeDetailScreen({ route }) {
       <QueryView
         query={query}
         fallbackHeader={<NavigationHeader title={t('challenges.detail.title')} />}
+        placeholder={<ChallengePlaceholder />}
         notFoundTitle={t('challenges.detail.notFound')}
       >
         {challenge => <ChallengeContent key={challenge.id} challenge={challenge} query={query} />}
@@ -43,6 +45,7 @@ function ChallengeContent({ challenge, query }) {
     selectableClubs.find(item => item.club.id === selectedClubId) ??
     selectableClubs[0] ??
     challenge.actingClubs[0];
+  const isSender = actingClub?.club.id === challenge.fromClub.id;
 
   return (
     <>
@@ -52,8 +55,8 @@ function ChallengeContent({ challenge, query }) {
         contentContainerStyle={styles.content}
       >
         <ChallengeHero challenge={challenge} />
-        <ChallengeBanner challenge={challenge} actingClub={actingClub} />
-        <TermsCard challenge={challenge} />
+        <ChallengeBanner challenge={challenge} actingClub={actingClub} isSender={isSender} />
+        <TermsCard challenge={challenge} isSender={isSender} />
         <AuthorNote challenge={challenge} />
         <RelatedLinks challenge={challenge} />
         <VenueMapCard venue={buildVenueValue(challenge)} />
@@ -61,6 +64,7 @@ function ChallengeContent({ challenge, query }) {
       <ChallengeActionBar
         challenge={challenge}
         actingClub={actingClub}
+        isSender={isSender}
         clubs={selectableClubs.map(item => item.club)}
         onClubChange={setSelectedClubId}
       />

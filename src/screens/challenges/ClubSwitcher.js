@@ -1,14 +1,30 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../components/ClubLogo';
-import { Chip, OptionSheet } from '../../components/ui';
+import { Chip, OptionSheet, ThemedText } from '../../components/ui';
+import { useStyles } from '../../theme';
 
-/** Shows the club for which the user acts, and lets them choose another of `clubs`. */
-export function ClubSwitcher({ clubs, selectedClub, onChange }) {
+/** Shows the club for which the user acts. Remaining props go to `Chip`. */
+export function ClubChip({ club, ...chipProps }) {
   const { t } = useTranslation();
+
+  return (
+    <Chip
+      label={club.name}
+      aria-label={t('challenges.clubSwitcher.label', { club: club.name })}
+      leading={<ClubLogo club={club} size="xs" />}
+      {...chipProps}
+    />
+  );
+}
+
+/** A row in which a captain of several `clubs` chooses one. `onChange` receives its id. */
+export function ClubSwitcher({ label, clubs, selectedClub, onChange }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const hasChoice = clubs.length > 1;
   const options = clubs.map(club => ({
     value: club.id,
     label: club.name,
@@ -17,15 +33,13 @@ export function ClubSwitcher({ clubs, selectedClub, onChange }) {
   }));
 
   return (
-    <>
-      <Chip
-        label={selectedClub.name}
-        aria-label={t('challenges.clubSwitcher.label', { club: selectedClub.name })}
-        leading={<ClubLogo club={selectedClub} size="xs" />}
-        isDropdown={hasChoice}
-        disabled={!hasChoice}
-        onPress={() => setIsSheetVisible(true)}
-      />
+    <View style={styles.row}>
+      <ThemedText variant="label" color="onSurfaceVariant">
+        {label}
+      </ThemedText>
+      <View style={styles.chip}>
+        <ClubChip club={selectedClub} isDropdown onPress={() => setIsSheetVisible(true)} />
+      </View>
       <OptionSheet
         isVisible={isSheetVisible}
         title={t('challenges.clubSwitcher.title')}
@@ -34,6 +48,18 @@ export function ClubSwitcher({ clubs, selectedClub, onChange }) {
         onChange={onChange}
         onClose={() => setIsSheetVisible(false)}
       />
-    </>
+    </View>
   );
 }
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      gap: spacing.md,
+      marginVertical: -spacing.xs,
+    },
+    chip: { flexShrink: 1 },
+  });

@@ -1,9 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { ChallengeCard } from '../../components/ChallengeCard';
 import { FormPlaceholder, SubmitButton } from '../../components/form';
 import { QueryView } from '../../components/query';
-import { Banner, FormLayout, NavigationHeader, Screen } from '../../components/ui';
+import {
+  FormLayout,
+  InlineNote,
+  NavigationHeader,
+  Screen,
+  StatusBadge,
+  ThemedText,
+} from '../../components/ui';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { Routes } from '../../navigation/routes';
 import { useCounterChallengeMutation, useGetChallengeQuery } from '../../services/api';
@@ -56,11 +65,16 @@ function CounterForm({ challenge, clubId, header }) {
 
   return (
     <FormLayout header={header} footer={footer}>
-      <Banner
-        icon="swap-horizontal"
-        title={t('challenges.counter.heading', { club: challenge.fromClub.name })}
-        message={t('challenges.counter.hint')}
+      <ChallengeCard
+        challenge={challenge}
+        badge={<StatusBadge tone="neutral" label={t('challenges.counter.currentOffer')} />}
       />
+      <View>
+        <ThemedText role="heading" variant="sectionTitle">
+          {t('challenges.counter.heading', { club: challenge.fromClub.name })}
+        </ThemedText>
+        <InlineNote>{t('challenges.counter.hint')}</InlineNote>
+      </View>
       <TermFields control={form.control} clubId={clubId} />
     </FormLayout>
   );

@@ -15,10 +15,14 @@ import { useStyles } from '../../theme';
 import { CaptainsOnlyView } from './CaptainsOnlyView';
 import { ChallengeStatusBadge } from './ChallengeStatusBadge';
 
-/** Returns the opponent, or the user's own club while the challenge is open to all. */
-function getDisplayedClub({ fromClub, toClub }, captainedClubs) {
-  const isSentByUser = captainedClubs.some(club => club.id === fromClub.id);
-  return isSentByUser && toClub ? toClub : fromClub;
+/** Returns a card's `title`, and the `club` whose logo it shows. */
+function describeOpponent(t, { fromClub, toClub }, captainedClubs) {
+  if (!toClub) {
+    return { club: fromClub, title: t('challenges.list.toAnyClub') };
+  }
+  return captainedClubs.some(club => club.id === fromClub.id)
+    ? { club: toClub, title: t('challenges.list.toClub', { club: toClub.name }) }
+    : { club: fromClub, title: t('challenges.list.fromClub', { club: fromClub.name }) };
 }
 
 const renderRow = ({ item }) => <UserChallengeCard challenge={item} />;
@@ -74,13 +78,15 @@ function ChallengeList() {
 }
 
 function UserChallengeCard({ challenge }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const captainedClubs = useCaptainedClubs();
+  const { club, title } = describeOpponent(t, challenge, useCaptainedClubs());
 
   return (
     <ChallengeCard
       challenge={challenge}
-      club={getDisplayedClub(challenge, captainedClubs)}
+      club={club}
+      title={title}
       badge={<ChallengeStatusBadge challenge={challenge} />}
       onPress={() => navigation.navigate(Routes.CHALLENGE_DETAIL, { challengeId: challenge.id })}
     />

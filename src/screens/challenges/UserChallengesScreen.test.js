@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import {
   createChallengeSummary,
   createClubSummary,
   createPage,
+  findButton,
   getCurrentRoute,
   pressButtons,
   renderScreen,
@@ -23,13 +24,13 @@ function renderList(challengesByState) {
 }
 
 it.each([
-  ['received', { fromClub: opponent, toClub: club }, 'Your turn'],
-  ['sent', { fromClub: club, toClub: opponent }, 'Waiting'],
-])('shows the opponent and whose turn it is on a %s challenge', async (_, clubs, expectedBadge) => {
+  ['received', { fromClub: opponent, toClub: club }, /From Kothrud Kings/, 'Your turn'],
+  ['sent', { fromClub: club, toClub: opponent }, /To Kothrud Kings/, 'Waiting'],
+  ['public', { fromClub: club }, /To clubs nearby/, 'Open'],
+])('shows the opponent and whose turn it is on a %s challenge', async (_, clubs, title, badge) => {
   await renderList({ open: [createChallengeSummary(clubs)] });
 
-  expect(await screen.findByText('Kothrud Kings')).toBeOnTheScreen();
-  expect(screen.getByText(expectedBadge)).toBeOnTheScreen();
+  expect(within(await findButton(title)).getByText(badge)).toBeOnTheScreen();
 });
 
 it('lists closed challenges under Past', async () => {
@@ -44,7 +45,7 @@ it('opens a challenge', async () => {
   const challenge = createChallengeSummary({ fromClub: opponent, toClub: club });
   const { user } = await renderList({ open: [challenge] });
 
-  await user.press(await screen.findByText('Kothrud Kings'));
+  await user.press(await screen.findByText('From Kothrud Kings'));
 
   expect(getCurrentRoute()).toEqual({
     name: Routes.CHALLENGE_DETAIL,

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { RestrictionNote } from '../../../components/form';
-import { ActionBar, ButtonRow, ThemedText } from '../../../components/ui';
+import { ActionBar, ButtonRow } from '../../../components/ui';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { ChallengeAction } from '../../../services/api';
-import { useStyles } from '../../../theme';
 import { ClubSwitcher } from '../ClubSwitcher';
-import { AcceptButton, CancelButton, CounterButton, DeclineButton } from './actionButtons';
+import { AcceptButton } from './AcceptButton';
+import { CancelButton, CounterButton, DeclineButton, ShareButton } from './actionButtons';
 import { NextStepButton } from './NextStepButton';
+import { isChallengeShareable } from './useChallengeSharing';
 
 // In display order.
 const ACTION_BUTTONS = [
@@ -19,16 +19,15 @@ const ACTION_BUTTONS = [
 ];
 
 /** The actions that the server allows for `actingClub`, which is one of `clubs`. */
-export function ChallengeActionBar({ challenge, actingClub, clubs, onClubChange }) {
+export function ChallengeActionBar({ challenge, actingClub, isSender, clubs, onClubChange }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const restriction = useWriteRestriction();
   const buttons = ACTION_BUTTONS.filter(([action]) => actingClub?.allowedActions.includes(action));
 
   if (buttons.length === 0) {
     return (
       <ActionBar>
-        <NextStepButton challenge={challenge} actingClub={actingClub} />
+        <NextStepButton challenge={challenge} isSender={isSender} />
       </ActionBar>
     );
   }
@@ -36,33 +35,22 @@ export function ChallengeActionBar({ challenge, actingClub, clubs, onClubChange 
   return (
     <ActionBar>
       {clubs.length > 1 && (
-        <View style={styles.clubRow}>
-          <ThemedText variant="label" color="onSurfaceVariant">
-            {t('challenges.detail.answeringFor')}
-          </ThemedText>
-          <View style={styles.switcher}>
-            <ClubSwitcher clubs={clubs} selectedClub={actingClub.club} onChange={onClubChange} />
-          </View>
-        </View>
+        <ClubSwitcher
+          label={t('challenges.detail.answeringFor')}
+          clubs={clubs}
+          selectedClub={actingClub.club}
+          onChange={onClubChange}
+        />
       )}
       <ButtonRow>
         {buttons.map(([action, ActionButton]) => (
           <ActionButton key={action} challenge={challenge} actingClub={actingClub} />
         ))}
+        {isSender && isChallengeShareable(challenge) && (
+          <ShareButton challenge={challenge} isSender />
+        )}
       </ButtonRow>
       <RestrictionNote restriction={restriction} />
     </ActionBar>
   );
 }
-
-const createStyles = ({ spacing }) =>
-  StyleSheet.create({
-    clubRow: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-      gap: spacing.md,
-      marginVertical: -spacing.xs,
-    },
-    switcher: { flexShrink: 1 },
-  });

@@ -1,14 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/ui';
-import { ChallengeStatus, getErrorMessage } from '../../../services/api';
+import { ChallengeAction, ChallengeStatus, getErrorMessage } from '../../../services/api';
 import { ClosedBanner } from './ClosedBanner';
-import { useChallengeSharing } from './useChallengeSharing';
 
 /** Says where the challenge stands for this viewer, when the buttons alone do not. */
-export function ChallengeBanner({ challenge, actingClub }) {
+export function ChallengeBanner({ challenge, actingClub, isSender }) {
   const { t } = useTranslation();
-  const isSender = actingClub?.club.id === challenge.fromClub.id;
 
   if (challenge.hiddenReason) {
     return (
@@ -32,7 +30,6 @@ export function ChallengeBanner({ challenge, actingClub }) {
 
 function SenderBanner({ challenge }) {
   const { t } = useTranslation();
-  const { shareTerms } = useChallengeSharing(challenge);
 
   if (challenge.toClub) {
     return (
@@ -40,8 +37,6 @@ function SenderBanner({ challenge }) {
         icon="message-text-outline"
         title={t('challenges.banners.waiting', { club: challenge.toClub.name })}
         message={t('challenges.banners.waitingMessage')}
-        actionLabel={t('challenges.banners.tellCaptain')}
-        onAction={shareTerms}
       />
     );
   }
@@ -51,8 +46,6 @@ function SenderBanner({ challenge }) {
       icon="bullhorn-outline"
       title={challenge.isRepost ? t('challenges.banners.reposted') : t('challenges.banners.posted')}
       message={t('challenges.banners.postedMessage')}
-      actionLabel={t('challenges.banners.sendLink')}
-      onAction={shareTerms}
     />
   );
 }
@@ -71,6 +64,9 @@ function RecipientBanner({ actingClub }) {
   if (actingClub.hasDeclined) {
     const message = t('challenges.banners.declinedByClub', { club: actingClub.club.name });
     return <Banner tone="neutral" icon="eye-off-outline" message={message} />;
+  }
+  if (!actingClub.allowedActions.includes(ChallengeAction.COUNTER)) {
+    return <Banner tone="neutral" message={t('errors.repeated_counter')} />;
   }
   return null;
 }

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton, MoreOptionsButton, NavigationHeader } from '../../../components/ui';
 import { useReportAction } from '../../../hooks/useReportAction';
-import { ChallengeStatus, TargetType } from '../../../services/api';
-import { useChallengeSharing } from './useChallengeSharing';
+import { TargetType } from '../../../services/api';
+import { isChallengeShareable, useChallengeSharing } from './useChallengeSharing';
 
 export function ChallengeHeader({ challenge }) {
   const { t } = useTranslation();
   const { shareTerms } = useChallengeSharing(challenge);
-  const isShareable = challenge.status === ChallengeStatus.OPEN && !challenge.hiddenReason;
   const isOwnChallenge = challenge.actingClubs.some(
     ({ club }) => club.id === challenge.fromClub.id,
   );
@@ -18,7 +17,7 @@ export function ChallengeHeader({ challenge }) {
       title={t('challenges.detail.title')}
       actions={
         <>
-          {isShareable && (
+          {isChallengeShareable(challenge) && (
             <IconButton
               icon="share-variant-outline"
               label={t('common.share')}

@@ -23,9 +23,7 @@ export function ClosedBanner({ challenge, isSender }) {
     <Banner
       tone={match ? 'primary' : 'neutral'}
       icon={STATUS_ICONS[status]}
-      title={t(`challenges.closed.titles.${status}`, {
-        opponent: toClub?.name,
-      })}
+      title={t(`challenges.closed.titles.${status}`, { opponent: toClub?.name })}
       message={
         hasFollowUp
           ? t(`challenges.closed.followUpMessages.${status}`)

@@ -7,24 +7,28 @@ import { useOpenDiscover } from '../../../hooks/useOpenDiscover';
 import { DiscoverSegment, Routes } from '../../../navigation/routes';
 import { ChallengeStatus } from '../../../services/api';
 import { pickTerms } from '../../../utils/terms';
-import { useChallengeSharing } from './useChallengeSharing';
+import { ShareButton } from './actionButtons';
+import { isChallengeShareable } from './useChallengeSharing';
 
-/** The way forward from a challenge on which the viewer cannot act. */
-export function NextStepButton({ challenge, actingClub }) {
+/** Repeats the terms and the opponent, except that declined terms are offered to all clubs. */
+function buildPostAgainParams(challenge) {
+  return {
+    fromClubId: challenge.fromClub.id,
+    toClub: challenge.status === ChallengeStatus.DECLINED ? null : challenge.toClub,
+    terms: pickTerms(challenge),
+    preferredStartAt: challenge.startAt,
+  };
+}
+
+/** The main button of a challenge that the viewer cannot answer. */
+export function NextStepButton({ challenge, isSender }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openDiscover = useOpenDiscover();
-  const { shareTerms } = useChallengeSharing(challenge);
-  const { status, fromClub, match, successorId } = challenge;
+  const { match, successorId, hiddenReason } = challenge;
 
-  if (status === ChallengeStatus.OPEN && !challenge.hiddenReason) {
-    return (
-      <Button
-        label={t('challenges.nextSteps.share')}
-        icon="share-variant-outline"
-        onPress={shareTerms}
-      />
-    );
+  if (isChallengeShareable(challenge)) {
+    return <ShareButton challenge={challenge} isSender={isSender} />;
   }
   if (match) {
     return (
@@ -42,11 +46,11 @@ export function NextStepButton({ challenge, actingClub }) {
       />
     );
   }
-  if (actingClub?.club.id === fromClub.id && !challenge.hiddenReason) {
+  if (isSender && !hiddenReason) {
     return (
       <PostChallengeButton
         label={t('challenges.nextSteps.postAgain')}
-        params={{ fromClubId: fromClub.id, terms: pickTerms(challenge) }}
+        params={buildPostAgainParams(challenge)}
       />
     );
   }

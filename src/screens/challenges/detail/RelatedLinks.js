@@ -10,12 +10,12 @@ import { formatTimeSince } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/formatters';
 
 /** Links to the opposing club, with its trust score, and to the offer that a counter replaced. */
-export function RelatedLinks({ challenge: { fromClub, toClub, parent } }) {
+export function RelatedLinks({ challenge: { fromClub, toClub, parent, match } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useCurrentTime();
   const isFromOwnClub = useIsOwnClub(fromClub.id);
-  const opponent = isFromOwnClub ? toClub : fromClub;
+  const opponent = isFromOwnClub ? (toClub ?? match?.awayClub) : fromClub;
 
   if (!opponent) {
     return null;

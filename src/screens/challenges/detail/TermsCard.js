@@ -7,20 +7,27 @@ import { useStyles } from '../../../theme';
 import { formatDistance, joinDetails } from '../../../utils/formatters';
 import { formatTerms, isVenueMoved } from '../../../utils/terms';
 
-export function TermsCard({ challenge }) {
+function formatHeading(t, { parent, fromClub }, isSender) {
+  if (isSender) {
+    return parent
+      ? t('challenges.detail.ownCounterHeading')
+      : t('challenges.detail.ownOfferHeading');
+  }
+  return parent
+    ? t('challenges.detail.counterHeading', { club: fromClub.name })
+    : t('challenges.detail.offerHeading', { club: fromClub.name });
+}
+
+export function TermsCard({ challenge, isSender }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const terms = formatTerms(challenge);
   const previousTerms = challenge.parent ? formatTerms(challenge.parent) : terms;
   const distance = formatDistance(challenge.distanceKm);
-  const club = challenge.fromClub.name;
-  const title = challenge.parent
-    ? t('challenges.detail.counterHeading', { club })
-    : t('challenges.detail.offerHeading', { club });
 
   return (
     <View>
-      <SectionHeader title={title} style={styles.heading} />
+      <SectionHeader title={formatHeading(t, challenge, isSender)} />
       <Card style={styles.card}>
         <TermRow
           icon="calendar"
@@ -60,6 +67,5 @@ export function TermsCard({ challenge }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    heading: { paddingVertical: spacing.sm },
     card: { gap: spacing.lg },
   });

@@ -7,31 +7,21 @@ import { useWriteAction } from '../../../hooks/useWriteAction';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { Routes } from '../../../navigation/routes';
 import { api } from '../../../services/api';
-import { formatTerms } from '../../../utils/terms';
 import { getChallengeKind } from './getChallengeKind';
+import { useChallengeSharing } from './useChallengeSharing';
 
-export function AcceptButton({ challenge, actingClub: { club, acceptWarnings } }) {
+export function ShareButton({ challenge, isSender }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const accept = useWriteAction(api.endpoints.acceptChallenge, {
-    confirmation: {
-      title: t('challenges.accept.title', { opponent: challenge.fromClub.name }),
-      message: t('challenges.accept.message', { club: club.name, ...formatTerms(challenge) }),
-      confirmLabel: t('challenges.accept.confirm'),
-      cancelLabel: t('common.notNow'),
-      children: acceptWarnings.map(warning => (
-        <Banner key={warning} tone="warning" message={t(`challenges.accept.warnings.${warning}`)} />
-      )),
-    },
-    onSuccess: match =>
-      navigation.replace(Routes.MATCH_DETAIL, { matchId: match.id, isNewlyAccepted: true }),
-  });
+  const { shareTerms } = useChallengeSharing(challenge);
 
+  if (isSender && challenge.toClub) {
+    return <Button label={t('challenges.nextSteps.tellOpponent')} onPress={shareTerms} />;
+  }
   return (
-    <WriteButton
-      action={accept}
-      args={{ challengeId: challenge.id, body: { clubId: club.id } }}
-      label={t('common.accept')}
+    <Button
+      label={t('challenges.nextSteps.share')}
+      icon="share-variant-outline"
+      onPress={shareTerms}
     />
   );
 }

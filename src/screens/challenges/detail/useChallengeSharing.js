@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useShareLink } from '../../../hooks/useShareLink';
+import { ChallengeStatus } from '../../../services/api';
 import { buildChallengeLink } from '../../../utils/links';
 import { formatTerms, formatTermsMessage } from '../../../utils/terms';
 import { getChallengeKind } from './getChallengeKind';
+
+export function isChallengeShareable({ status, hiddenReason }) {
+  return status === ChallengeStatus.OPEN && !hiddenReason;
+}
 
 export function useChallengeSharing(challenge) {
   const { t } = useTranslation();
