@@ -16,6 +16,7 @@ import {
 import { selectChallenge } from './params.mjs';
 
 const submitChallenge = tapButton('Post challenge');
+const openClubPicker = tapButton(/^Your club/);
 const openOpponentPicker = [selectRadio('One club'), tapButton('Opponent')];
 
 const postChallenge = defineScreen(
@@ -28,6 +29,18 @@ const postChallenge = defineScreen(
       hasEventText: true,
       steps: [fillField('Overs', '60'), submitChallenge],
       expectedText: 'Overs must be 5–50.',
+    },
+    incomplete: {
+      hasEventText: true,
+      login: 'newCaptain',
+      steps: [selectRadio('One club'), submitChallenge],
+      expectedText: 'Choose the club you want to play.',
+    },
+    'several-clubs': { login: 'multiClubCaptain', expectedText: 'Change' },
+    'club-picker': {
+      login: 'multiClubCaptain',
+      steps: [openClubPicker],
+      expectedText: 'For which club?',
     },
     directed: {
       getParams: ({ clubs }) => ({ toClub: clubs.kothrud }),
@@ -56,6 +69,13 @@ const challengeDetail = defineScreen(
   {
     open: { expectedText: 'Accept' },
     'not-captain': { login: 'member', expectedText: /^Only captains/ },
+    'several-clubs': { login: 'multiClubCaptain', expectedText: 'Answering for', isPrimary: true },
+    'club-picker': {
+      login: 'multiClubCaptain',
+      steps: [openClubPicker],
+      expectedText: 'For which club?',
+    },
+    'own-club-hidden': { login: 'hiddenCaptain', expectedText: /^Your club is hidden/ },
     posted: { getParams: selectChallenge('posted'), expectedText: 'Clubs nearby can see this' },
     sent: {
       login: 'homeCaptain',
@@ -72,6 +92,22 @@ const challengeDetail = defineScreen(
       getParams: selectChallenge('counterReceived'),
       expectedText: 'Changed',
       isPrimary: true,
+    },
+    'counter-sent': {
+      login: 'awayCaptain',
+      getParams: selectChallenge('counter'),
+      expectedText: 'Your counter',
+      isPrimary: true,
+    },
+    reposted: {
+      login: 'multiClubCaptain',
+      getParams: selectChallenge('repost'),
+      expectedText: /^Open again/,
+    },
+    'declined-by-own-club': {
+      login: 'awayCaptain',
+      getParams: selectChallenge('repost'),
+      expectedText: /^Pashan Pirates declined/,
     },
     accepted: { getParams: selectChallenge('accepted'), expectedText: 'Challenge accepted' },
     countered: { getParams: selectChallenge('countered'), expectedText: 'Replaced by a counter' },
@@ -96,6 +132,20 @@ const challengeDetail = defineScreen(
       steps: [tapButton('Accept')],
       expectedText: 'Accept challenge',
       isPrimary: true,
+    },
+    'accept-warnings': {
+      hasEventText: true,
+      login: 'awayCaptain',
+      getParams: selectChallenge('startingSoon'),
+      steps: [tapButton('Accept')],
+      expectedText: /already has a match/,
+    },
+    'decline-counter-dialog': {
+      hasEventText: true,
+      login: 'multiClubCaptain',
+      getParams: selectChallenge('counter'),
+      steps: [tapButton('Decline')],
+      expectedText: /^The original terms/,
     },
     'decline-dialog': {
       hasEventText: true,
@@ -146,6 +196,7 @@ const userChallenges = defineScreen(
       steps: [selectTab('Past')],
       expectedText: 'No past challenges',
     },
+    'not-captain': { login: 'member', expectedText: 'Challenges are for captains' },
     offline: OFFLINE_STATE,
     ...QUERY_STATES,
   },

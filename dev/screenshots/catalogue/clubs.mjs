@@ -8,6 +8,12 @@ import {
 } from './defineScreen.mjs';
 import { selectClub } from './params.mjs';
 
+/** A full club with a logo, as its owner sees it. */
+export const FULL_CLUB_STATE = {
+  login: 'multiClubCaptain',
+  getParams: ({ sessions }) => ({ clubId: sessions.multiClubCaptain.club.id }),
+};
+
 const openMenu = tapButton('More options');
 
 const clubDetail = defineScreen(
@@ -39,6 +45,8 @@ const clubDetail = defineScreen(
       expectedText: 'New',
       isPrimary: true,
     },
+    'with-logo': { ...FULL_CLUB_STATE, expectedText: 'Squad · 30' },
+    full: { ...FULL_CLUB_STATE, login: 'newPlayer', expectedText: 'This squad is full' },
     hidden: {
       login: 'hiddenCaptain',
       getParams: selectClub('hidden'),
@@ -49,6 +57,7 @@ const clubDetail = defineScreen(
       steps: [tapButton(/Participation/)],
       expectedText: /^Matches won/,
     },
+    'visitor-menu': { steps: [openMenu], expectedText: 'Report' },
     'owner-menu': {
       getParams: selectClub('riverside'),
       steps: [openMenu],
@@ -83,6 +92,14 @@ const createClub = defineScreen(
   { login: 'newPlayer', route: 'CreateClub' },
   {
     empty: { expectedText: 'Add a logo' },
+    'logo-menu': { steps: [tapButton('Add a logo')], expectedText: 'Take a photo' },
+    invalid: { hasEventText: true, steps: [submitClub], expectedText: /^Club name must be/ },
+    'discard-dialog': {
+      hasEventText: true,
+      canGoBack: true,
+      steps: [fillName, tapButton('Close')],
+      expectedText: 'Discard',
+    },
     'name-taken': {
       hasEventText: true,
       steps: [fillName, submitClub],
@@ -100,6 +117,7 @@ const editClub = defineScreen(
   { login: 'captain', route: 'EditClub', getParams: selectClub('riverside') },
   {
     content: { expectedText: 'Club name', isPrimary: true },
+    'with-logo': { ...FULL_CLUB_STATE, expectedText: 'Change logo' },
     ...QUERY_STATES,
   },
 );

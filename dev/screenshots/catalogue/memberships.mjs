@@ -1,4 +1,5 @@
-import { fillSearch, tapButton, tapDialogButton } from '../steps.mjs';
+import { fillField, fillSearch, tapButton, tapDialogButton } from '../steps.mjs';
+import { FULL_CLUB_STATE } from './clubs.mjs';
 import { defineScreen, OFFLINE_STATE, QUERY_STATES, SUSPENDED_STATE } from './defineScreen.mjs';
 import { selectClub } from './params.mjs';
 
@@ -16,11 +17,22 @@ const members = defineScreen(
       getParams: selectClub('new'),
       expectedText: 'Bring your whole team',
     },
+    full: { ...FULL_CLUB_STATE, expectedText: /^Your squad is full/, isPrimary: true },
+    'blocked-member': {
+      ...FULL_CLUB_STATE,
+      steps: [tapButton('Manage Hidden player')],
+      expectedText: 'Remove from club',
+    },
     menu: { steps: [openMemberMenu], expectedText: 'Make captain' },
     'remove-dialog': {
       hasEventText: true,
       steps: [openMemberMenu, tapDialogButton(/^Remove from club/)],
       expectedText: /^Remove Nikhil/,
+    },
+    'promote-dialog': {
+      hasEventText: true,
+      steps: [openMemberMenu, tapDialogButton('Make captain')],
+      expectedText: /^Make Nikhil/,
     },
     offline: OFFLINE_STATE,
     ...QUERY_STATES,
@@ -32,13 +44,15 @@ const invitePlayers = defineScreen(
   { ...DEFAULTS, route: 'InvitePlayers' },
   {
     content: { expectedText: 'Invite', isPrimary: true },
+    full: { ...FULL_CLUB_STATE, expectedText: /^Your squad is full/ },
     'no-match': { steps: [fillSearch('zzz')], expectedText: 'Nobody by that name nearby' },
     'reset-dialog': {
       hasEventText: true,
       steps: [tapButton('Reset link')],
       expectedText: 'Reset the link and code?',
     },
-    'not-captain': { login: 'member', expectedText: /^You can’t invite/ },
+    'not-captain': { login: 'member', expectedText: /^Only a captain/ },
+    hidden: { login: 'hiddenCaptain', getParams: selectClub('hidden'), expectedText: /is hidden/ },
     offline: OFFLINE_STATE,
     ...QUERY_STATES,
   },
@@ -51,6 +65,12 @@ const joinClub = defineScreen(
   { login: 'newPlayer', route: 'JoinClub', getParams: selectInviteCode },
   {
     form: { getParams: undefined, expectedText: 'Got a code from your captain?' },
+    'unknown-code': {
+      hasEventText: true,
+      getParams: undefined,
+      steps: [fillField('Code or link', 'ABCD 2345'), tapButton('Find club')],
+      expectedText: /^No club has this code/,
+    },
     invitation: { expectedText: 'Request to join', isPrimary: true },
     requested: { login: 'playerWithoutClub', expectedText: 'You asked to join' },
     member: { login: 'member', expectedText: 'You’re in this squad' },

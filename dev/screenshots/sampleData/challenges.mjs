@@ -22,13 +22,48 @@ export async function findSeededChallenges({ captain, opponent }) {
   };
 }
 
+function sendChallengeAction({ token, club }, challenge, action, fields) {
+  const body = { clubId: club.id, ...fields };
+  return sendRequest(`POST /challenges/${challenge.id}/${action}`, { token, body });
+}
+
+/** Posts an open challenge for `author`, and returns a counter to it that changes every term. */
+async function createCounter(author, opponent) {
+  return sendChallengeAction(opponent, await postChallenge(author), 'counter', {
+    startAt: await getFutureTime(96),
+    overs: 12,
+    venueName: 'Narayangaon School Ground',
+    venueLat: 19.1169,
+    venueLng: 73.9736,
+    entryFeeInr: 0,
+    note: 'Most of us work on Saturday. Can we play a short one on Sunday?',
+  });
+}
+
+async function createRepost(author, opponent) {
+  const counter = await createCounter(author, opponent);
+  const { successorId } = await sendChallengeAction(author, counter, 'decline');
+  return { id: successorId };
+}
+
 /** `expired` reaches that status when `createMatches` advances the clock. */
-export async function createChallenges({ homeCaptain, awayCaptain }) {
+export async function createChallenges({ homeCaptain, awayCaptain, multiClubCaptain }) {
   const toClubId = awayCaptain.club.id;
   const sent = await postChallenge(homeCaptain, { toClubId });
   const expired = await postChallenge(homeCaptain, { startAt: await getFutureTime(3) });
   const cancelled = await postChallenge(homeCaptain);
   await sendRequest(`POST /challenges/${cancelled.id}/cancel`, { token: homeCaptain.token });
+  const startingSoon = await postChallenge(multiClubCaptain, { startAt: await getFutureTime(21) });
+  const counter = await createCounter(multiClubCaptain, awayCaptain);
+  const repost = await createRepost(multiClubCaptain, awayCaptain);
+  await sendChallengeAction(awayCaptain, repost, 'decline');
 
-  return { sent: sent.id, expired: expired.id, cancelled: cancelled.id };
+  return {
+    sent: sent.id,
+    expired: expired.id,
+    cancelled: cancelled.id,
+    startingSoon: startingSoon.id,
+    counter: counter.id,
+    repost: repost.id,
+  };
 }

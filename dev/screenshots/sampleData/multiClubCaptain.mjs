@@ -1,10 +1,6 @@
-import { openAsBlob } from 'node:fs';
-import path from 'node:path';
-
 import { addMember, createCaptain, createPlayer, sendRequest } from '../../../e2e/support/api.mjs';
-import { API_ORIGIN } from '../../../e2e/support/origins.mjs';
+import { uploadImage } from './uploadImage.mjs';
 
-const LOGO_PATH = path.join(import.meta.dirname, 'clubLogo.png');
 // Over 50 km from every seeded club, so that these players are in no other account's lists.
 const LOCALITY = 'Junnar';
 const FIRST_NAMES = ['Ajay', 'Bilal', 'Chetan', 'Daniel', 'Girish', 'Harpreet', 'Mayur', 'Yash'];
@@ -13,17 +9,6 @@ const SURNAMES = ['Aher', 'Borse', 'Sonawane', 'Wagh'];
 function createPlayers() {
   const names = SURNAMES.flatMap(surname => FIRST_NAMES.map(name => `${name} ${surname}`));
   return Promise.all(names.map(displayName => createPlayer({ displayName, locality: LOCALITY })));
-}
-
-async function uploadLogo({ token, club }) {
-  const body = new FormData();
-  body.append('file', await openAsBlob(LOGO_PATH));
-  const url = `${API_ORIGIN}/clubs/${club.id}/logo`;
-  const headers = { Authorization: `Bearer ${token}` };
-  const response = await fetch(url, { method: 'PUT', headers, body });
-  if (!response.ok) {
-    throw new Error(`${url} answered ${response.status}`);
-  }
 }
 
 async function fillSquad(captain) {
@@ -53,7 +38,7 @@ export async function createMultiClubCaptain() {
   const secondClub = { name: 'Junnar Juniors', lat: club.lat, lng: club.lng };
 
   await sendRequest('POST /clubs', { token, body: secondClub });
-  await uploadLogo(captain);
+  await uploadImage(`/clubs/${club.id}/logo`, { token, fileName: 'clubLogo.png' });
   await fillSquad(captain);
   return { ...captain, user: await sendRequest('GET /me', { token }) };
 }
