@@ -49,7 +49,7 @@ export async function counterWithOvers(app, overs) {
   await app.tapButton('Counter');
   await app.selectRadio(overs);
   await app.tapButton('Send counter');
-  await app.getButton('Withdraw counter').waitFor();
+  await app.getButton('Withdraw offer').waitFor();
 }
 
 export async function acceptChallenge(app) {
