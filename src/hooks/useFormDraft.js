@@ -1,11 +1,15 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'react-redux';
 
 import { removeDraft, saveDraft, selectDraft } from '../store/draftsSlice';
 
-/** Restores the values stored under `draftKey` into `form`, and stores each later change. */
-export function useFormDraft({ getValues, reset, subscribe }, draftKey) {
+/**
+ * Restores the values stored under `draftKey` into `form`, and stores each later change with
+ * `idempotencyKey`. Returns `discardDraft()`.
+ */
+export function useFormDraft({ getValues, reset, subscribe }, { draftKey, idempotencyKey }) {
   const store = useStore();
+  const createSaveAction = useEffectEvent(json => saveDraft({ draftKey, json, idempotencyKey }));
 
   useEffect(() => {
     if (!draftKey) {
@@ -22,15 +26,10 @@ export function useFormDraft({ getValues, reset, subscribe }, draftKey) {
       formState: { values: true },
       callback: ({ values }) => {
         const json = JSON.stringify(values);
-        store.dispatch(
-          json === initialJson ? removeDraft(draftKey) : saveDraft({ draftKey, json }),
-        );
+        store.dispatch(json === initialJson ? removeDraft(draftKey) : createSaveAction(json));
       },
     });
   }, [draftKey, getValues, reset, store, subscribe]);
 
-  return {
-    getDraft: () => selectDraft(store.getState(), draftKey),
-    discardDraft: () => store.dispatch(removeDraft(draftKey)),
-  };
+  return () => store.dispatch(removeDraft(draftKey));
 }

@@ -1,20 +1,36 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useRef } from 'react';
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+
+import { selectDraft } from '../store/draftsSlice';
+
+// The server had already saved other values under the key.
+const KEY_REUSED_ERROR_CODE = 'idempotency_key_reused';
 
 /**
- * Returns `sendIdempotently(payload, sendRequest)`, which passes an Idempotency-Key header to
- * `sendRequest`. A key from `createKey` is reused until the request succeeds or `payload` changes.
+ * `sendIdempotently(sendRequest)` passes an Idempotency-Key header to `sendRequest`. A failed
+ * request may have been saved, so the key changes only once the server says that it has used it.
+ *
+ * @param {string} [draftKey] Continues with the key of this stored draft, if there is one.
  */
-export function useIdempotentRequest(createKey = nanoid) {
-  const attemptRef = useRef(null);
+export function useIdempotentRequest(draftKey) {
+  const store = useStore();
+  const [idempotencyKey, setIdempotencyKey] = useState(
+    () => selectDraft(store.getState(), draftKey)?.idempotencyKey ?? nanoid(),
+  );
 
-  return async function sendIdempotently(payload, sendRequest) {
-    const fingerprint = JSON.stringify([payload]);
-    if (attemptRef.current?.fingerprint !== fingerprint) {
-      attemptRef.current = { fingerprint, key: createKey() };
+  async function sendIdempotently(sendRequest) {
+    try {
+      const response = await sendRequest({ 'Idempotency-Key': idempotencyKey });
+      setIdempotencyKey(nanoid());
+      return response;
+    } catch (error) {
+      if (error.code === KEY_REUSED_ERROR_CODE) {
+        setIdempotencyKey(nanoid());
+      }
+      throw error;
     }
-    const response = await sendRequest({ 'Idempotency-Key': attemptRef.current.key });
-    attemptRef.current = null;
-    return response;
-  };
+  }
+
+  return { idempotencyKey, sendIdempotently };
 }

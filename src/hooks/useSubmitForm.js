@@ -1,4 +1,3 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage, getFieldErrorMessage } from '../services/api';
@@ -49,9 +48,8 @@ export function useSubmitForm({
   const { isDirty, isSubmitting } = form.formState;
   const requestConfirmation = useConfirmation();
   const { showSuccess, showError } = useFeedback();
-  const { getDraft, discardDraft } = useFormDraft(form, draftKey);
-  // The draft's key survives a restart, so sending a restored draft again creates no duplicate.
-  const sendIdempotently = useIdempotentRequest(() => getDraft()?.idempotencyKey ?? nanoid());
+  const { idempotencyKey, sendIdempotently } = useIdempotentRequest(draftKey);
+  const discardDraft = useFormDraft(form, { draftKey, idempotencyKey });
   const { allowRemoval } = useDiscardConfirmation({
     hasUnsavedChanges: Boolean(draftKey) && isDirty,
     onDiscard: discardDraft,
@@ -80,7 +78,7 @@ export function useSubmitForm({
       return;
     }
 
-    await sendIdempotently(values, header => onSubmit(values, header)).then(
+    await sendIdempotently(header => onSubmit(values, header)).then(
       response => handleSuccess(response, values),
       handleFailure,
     );

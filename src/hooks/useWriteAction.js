@@ -22,13 +22,13 @@ export function useWriteAction(endpoint, options = {}) {
   const { confirmation, successMessage, onSuccess, isAllowedWhenSuspended } = options;
   const dispatch = useDispatch();
   const requestConfirmation = useConfirmation();
-  const sendIdempotently = useIdempotentRequest();
+  const { sendIdempotently } = useIdempotentRequest();
   const { showSuccess, showError } = useFeedback();
   const restriction = useWriteRestriction({ isAllowedWhenSuspended });
   const [isBusy, setIsBusy] = useState(false);
 
   function sendMutation(args) {
-    return sendIdempotently(args, header =>
+    return sendIdempotently(header =>
       dispatch(endpoint.initiate({ ...args, ...header }, { track: false })).unwrap(),
     );
   }

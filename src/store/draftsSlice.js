@@ -1,4 +1,4 @@
-import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { createSlice } from '@reduxjs/toolkit';
 
 import { endSession } from './sessionSlice';
 
@@ -7,13 +7,8 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {},
   reducers: {
-    saveDraft: {
-      prepare: draft => ({ payload: { ...draft, idempotencyKey: nanoid() } }),
-      reducer(state, { payload: { draftKey, json, idempotencyKey } }) {
-        if (state[draftKey]?.json !== json) {
-          state[draftKey] = { json, idempotencyKey };
-        }
-      },
+    saveDraft(state, { payload: { draftKey, json, idempotencyKey } }) {
+      state[draftKey] = { json, idempotencyKey };
     },
     removeDraft(state, { payload: draftKey }) {
       delete state[draftKey];
