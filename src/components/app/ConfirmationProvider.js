@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmationContext } from '../../hooks/useConfirmation';
@@ -12,6 +12,9 @@ export function ConfirmationProvider({ children }) {
     Keyboard.dismiss();
     return new Promise(resolve => setRequest({ dialogProps, resolve }));
   }, []);
+
+  // A request that a newer one replaces counts as cancelled, so that its caller does not stay busy.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   function closeDialog(isConfirmed) {
     setRequest(null);
