@@ -1,6 +1,6 @@
 import { convertToAsciiDigits } from './convertToAsciiDigits';
 
-const WHOLE_NUMBER_PATTERN = /^₹?\s*\d+((,\d{2,3})*,\d{3})?$/;
+const WHOLE_NUMBER_PATTERN = /^(₹|Rs\.?)?\s*\d+((,\d{2,3})*,\d{3})?(\/-)?$/i;
 // Zero-width spaces and direction marks, which arrive with pasted text.
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
@@ -14,9 +14,9 @@ export function countCharacters(text) {
   ].length;
 }
 
-/** Parses "20", "1,500" or "₹1500". Any other text, such as "500.50" or "1e3", gives NaN. */
+/** Parses "1,500", "₹1500" or "Rs. 500/-". Any other text, such as "500.50" or "1e3", gives NaN. */
 export function parseWholeNumber(inputText) {
-  const text = convertToAsciiDigits(inputText).trim();
+  const text = convertToAsciiDigits(inputText).replace(INVISIBLE_CHARACTERS, '').trim();
   return WHOLE_NUMBER_PATTERN.test(text) ? Number(text.replace(/\D/g, '')) : NaN;
 }
 
