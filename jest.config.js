@@ -24,6 +24,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 const PREBUILT_MODULE_PATTERN = 'node_modules/.+(/(lib/module|dist)/.+\\.js|\\.mjs)$';
 const SWC_OPTIONS = {
   sourceMaps: false,
+  // Like Metro's inline requires, this loads only the modules of a library that a test uses.
+  module: { type: 'commonjs', lazy: { patterns: ['.*'] } },
   jsc: {
     target: 'es2022',
     parser: { syntax: 'ecmascript', jsx: true },
@@ -42,6 +44,8 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       // Metro bundles this package from its source, so the tests run the same code.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      // Their CommonJS builds load every component.
+      '^(react-native-(paper|screens|svg))$': '$1/lib/module',
       // Gesture Handler imports from src, which would load a second copy of Reanimated.
       '^react-native-reanimated/src/(.+)': 'react-native-reanimated/lib/module/$1',
     },
@@ -49,6 +53,18 @@ function createProject(platform, testMatch) {
     transformIgnorePatterns: [
       `node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
       '/lib/commonjs/.+\\.js$',
+    ],
+    // Each lookup of a global in Jest's sandbox is slow, and rendering makes millions.
+    sandboxInjectedGlobals: [
+      'Array',
+      'Boolean',
+      'Error',
+      'Map',
+      'Math',
+      'Number',
+      'Object',
+      'Set',
+      'String',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.js'],
@@ -61,7 +77,7 @@ module.exports = {
   maxWorkers: '100%',
   projects: [
     createProject('android', ['**/*.test.js']),
-    // Only the native adapters and the whole-app flows run on both platforms.
-    createProject('ios', ['**/src/services/native/**/*.test.js', '**/src/*.test.js']),
+    // Only the native adapters and the main flow run on both platforms.
+    createProject('ios', ['**/src/services/native/**/*.test.js', '**/src/mainFlow.test.js']),
   ],
 };

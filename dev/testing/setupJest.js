@@ -1,6 +1,7 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 
 import { cleanup, configure } from '@testing-library/react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 jest.mock('react-native-keyboard-controller', () =>
@@ -10,18 +11,20 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// The test renderer creates no native views, so a sheet's scroll view has no handle.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
-// Reanimated reports each dependency array of @gorhom/bottom-sheet through warnOnce, which captures
-// a stack on every render. Its other warnings stay on.
-jest.mock('react-native-reanimated/lib/module/common/logger', () => {
-  const loggerModule = jest.requireActual('react-native-reanimated/lib/module/common/logger');
-  return { ...loggerModule, logger: { ...loggerModule.logger, warnOnce: () => {} } };
-});
+// The test renderer creates no native views, and a sheet requires a handle for its scroll view.
+Object.defineProperty(require('react-native'), 'findNodeHandle', { value: () => 1 });
+
+// Reanimated warns of each dependency array in @gorhom/bottom-sheet, on every render.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // The preset's mock records every call, and React makes several for each component that it renders.
 performance.now = Date.now;
+
+// The preset's frames have no interval, and throw when they fire after their test file has ended.
+const FRAME_INTERVAL_MS = 16;
+global.requestAnimationFrame = callback =>
+  setTimeout(() => callback(Date.now()), FRAME_INTERVAL_MS);
 
 // The automatic cleanup first yields to timers, whose state updates would then be outside act().
 afterEach(cleanup);
