@@ -2,9 +2,11 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../dev/fakes';
 import { createErrorResponse, enterForeground, getCurrentRoute, mockRoute } from '../dev/testing';
-import { receiveEvent, waitForSocket } from '../dev/testing/realtimeEvents';
+import { createHomeResponse } from '../dev/testing/discoverFactories';
+import { createReadyEvent, receiveEvent, waitForSocket } from '../dev/testing/realtimeEvents';
 import { renderApp } from '../dev/testing/renderApp';
 import { Routes } from './navigation/routes';
+import { waitForRefetches } from './store/refetchMiddleware';
 import { endSession, selectSignOutReason } from './store/sessionSlice';
 
 async function renderConnectedApp() {
@@ -29,12 +31,31 @@ it('updates the tab badge when a notification arrives', async () => {
   expect(await screen.findByRole('tab', { name: /Notifications.*3/ })).toBeOnTheScreen();
 });
 
-it('replaces the socket on foreground', async () => {
-  const { services } = await renderConnectedApp();
+it('requests Home and the unread count once on a cold start away from home', async () => {
+  const homeRequests = mockRoute('GET /home', createHomeResponse());
+  const countRequests = mockRoute('GET /notifications/unread-count', { unreadCount: 0 });
+  const services = createFakeServices();
+  services.location.setPosition({ lat: 18.559, lng: 73.787 });
+  const { store } = await renderApp({ services });
+
+  await receiveEvent(services, createReadyEvent());
+
+  await act(() => store.dispatch(waitForRefetches()));
+  expect(homeRequests).toMatchObject([{ query: { lat: '18.559' } }]);
+  expect(countRequests).toHaveLength(1);
+});
+
+it('replaces the socket and refetches once on foreground', async () => {
+  const { services, store } = await renderConnectedApp();
+  const requests = mockRoute('GET /notifications/unread-count', { unreadCount: 0 });
 
   await enterForeground();
 
-  await waitFor(() => expect(services.WebSocket.instances).toHaveLength(2));
+  await waitFor(() => expect(requests).toHaveLength(1));
+  await receiveEvent(services, createReadyEvent());
+  await act(() => store.dispatch(waitForRefetches()));
+  expect(services.WebSocket.instances).toHaveLength(2);
+  expect(requests).toHaveLength(1);
 });
 
 it('replaces the socket when the device is online again', async () => {

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { WebSocketServer } from 'ws';
 
+import { createReadyEvent } from './realtimeEvents';
+
 const HOST = '127.0.0.1';
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
@@ -13,7 +15,7 @@ export async function startRealtimeServer({ validToken }) {
     if (message.type === 'ping') {
       socket.send(JSON.stringify({ type: 'pong', refId: null }));
     } else if (message.token === validToken) {
-      socket.send(JSON.stringify({ type: 'ready', refId: null }));
+      socket.send(JSON.stringify(createReadyEvent()));
     } else {
       socket.close(UNAUTHENTICATED_CLOSE_CODE);
     }

@@ -3,7 +3,7 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useListNearestLocalitiesQuery } from '../services/api';
 
 // The gazetteer does not change while the app runs.
-const QUERY_OPTIONS = { refetchOnMountOrArgChange: false, refetchOnFocus: false };
+const QUERY_OPTIONS = { refetchOnMountOrArgChange: false };
 
 /** Looks up the localities around `position`, unless it is null. */
 export function useNearestLocalities(position) {

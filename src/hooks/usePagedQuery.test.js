@@ -39,13 +39,21 @@ it('requests only the first page on a manual refetch', async () => {
   expect(requests).toHaveLength(1);
 });
 
-it('requests at most five pages after an invalidation', async () => {
-  const { result, store } = await renderLoadedQuery(8);
+it('keeps every loaded page through an invalidation', async () => {
+  const { result, store } = await renderLoadedQuery(7);
   const requests = mockOneRowPages();
 
   await act(() => store.dispatch(api.util.invalidateTags(['notifications'])));
 
-  await waitFor(() => expect(requests).toHaveLength(5));
+  await waitFor(() => expect(requests).toHaveLength(7));
   await waitFor(() => expect(result.current.isFetching).toBe(false));
-  expect(result.current.items).toEqual([1, 2, 3, 4, 5]);
+  expect(result.current.items).toEqual([1, 2, 3, 4, 5, 6, 7]);
+});
+
+it('keeps the first five pages on truncatePages', async () => {
+  const { result } = await renderLoadedQuery(7);
+
+  await act(() => result.current.truncatePages());
+
+  await waitFor(() => expect(result.current.items).toEqual([1, 2, 3, 4, 5]));
 });

@@ -3,37 +3,22 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { API_URL } from '../config';
 import { createRealtimeClient, listEventTags } from '../services/realtime';
+import { selectResumptionCount } from '../store/resumptionsSlice';
 import { selectToken } from '../store/sessionSlice';
 import { markTagsStale } from '../store/staleTagsSlice';
-import { subscribeToForeground } from '../utils/subscribeToForeground';
 import { useServices } from './useServices';
 
 const REALTIME_URL = `${API_URL.replace(/^http/, 'ws')}/realtime`;
-
-// A socket can die unnoticed while the app is in the background or the device is offline.
-function subscribeToResumption(connectivity, onResume) {
-  let wasOnline = true;
-  const unsubscribeFromConnectivity = connectivity.subscribe(isOnline => {
-    if (isOnline && !wasOnline) {
-      onResume();
-    }
-    wasOnline = isOnline;
-  });
-  const unsubscribeFromForeground = subscribeToForeground(onResume);
-
-  return () => {
-    unsubscribeFromConnectivity();
-    unsubscribeFromForeground();
-  };
-}
 
 /** Keeps the user's socket open. Each event refreshes the affected queries and reaches `onEvent`. */
 export function useRealtimeConnection(onEvent) {
   const dispatch = useDispatch();
   const token = useSelector(selectToken);
-  const { WebSocket, connectivity } = useServices();
+  const resumptionCount = useSelector(selectResumptionCount);
+  const { WebSocket } = useServices();
   const forwardEvent = useEffectEvent(onEvent);
 
+  // Each resumption replaces the socket, which can die unnoticed in the background or offline.
   useEffect(() => {
     const client = createRealtimeClient({
       url: REALTIME_URL,
@@ -46,11 +31,6 @@ export function useRealtimeConnection(onEvent) {
       // The refetch receives a 401, which ends the session.
       onTokenRejected: () => dispatch(markTagsStale(['me'])),
     });
-    const unsubscribeFromResumption = subscribeToResumption(connectivity, client.reconnect);
-
-    return () => {
-      unsubscribeFromResumption();
-      client.close();
-    };
-  }, [connectivity, dispatch, token, WebSocket]);
+    return client.close;
+  }, [dispatch, resumptionCount, token, WebSocket]);
 }

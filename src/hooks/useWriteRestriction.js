@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../utils/dates';
-import { useSignedInUser } from './useSignedInUser';
 import { useIsOffline } from './useIsOffline';
+import { useSignedInUser } from './useSignedInUser';
 
 /** Returns the user-facing reason why writes are disabled, or null when they are allowed. */
 export function useWriteRestriction({ isAllowedWhenSuspended = false } = {}) {

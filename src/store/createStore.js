@@ -1,20 +1,21 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { rememberReducer } from 'redux-remember';
 
 import { api } from '../services/api';
 import { connectivitySlice } from './connectivitySlice';
-import { deviceLocationSlice } from './deviceLocationSlice';
+import { deviceLocationSlice, readDeviceLocation } from './deviceLocationSlice';
 import { draftsSlice } from './draftsSlice';
 import { offlineCacheMiddleware } from './offlineCacheMiddleware';
 import { offlineCacheSlice } from './offlineCacheSlice';
 import { pendingRouteSlice } from './pendingRouteSlice';
 import {
   createPersistenceEnhancer,
+  createRehydratingReducer,
   isRehydratedReducer,
   storageVersionReducer,
 } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { refetchMiddleware } from './refetchMiddleware';
+import { resumptionsSlice } from './resumptionsSlice';
 import { createSessionMiddleware } from './sessionMiddleware';
 import { sessionSlice, tokenReducer } from './sessionSlice';
 import { staleTagsSlice } from './staleTagsSlice';
@@ -28,6 +29,7 @@ const rootReducer = combineSlices(
   offlineCacheSlice,
   pendingRouteSlice,
   preferencesSlice,
+  resumptionsSlice,
   sessionSlice,
   staleTagsSlice,
   toastsSlice,
@@ -35,8 +37,8 @@ const rootReducer = combineSlices(
 );
 
 export function createStore(services) {
-  return configureStore({
-    reducer: rememberReducer(rootReducer),
+  const store = configureStore({
+    reducer: createRehydratingReducer(rootReducer),
     middleware: getDefaultMiddleware =>
       // Both development checks would traverse every cached response on each action.
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false })
@@ -45,4 +47,7 @@ export function createStore(services) {
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().concat(createPersistenceEnhancer(services)),
   });
+  // A recent fix arrives while the storage is read, so Home's first request already uses it.
+  store.dispatch(readDeviceLocation(services.location));
+  return store;
 }

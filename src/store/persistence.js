@@ -73,6 +73,12 @@ export function createPersistenceEnhancer(services) {
   });
 }
 
+/** Unlike redux-remember's `rememberReducer`, it keeps the state that changed before rehydration. */
+export function createRehydratingReducer(reducer) {
+  return (state, action) =>
+    reducer(action.type === REMEMBER_REHYDRATED ? { ...state, ...action.payload } : state, action);
+}
+
 export const storageVersionReducer = () => STORAGE_VERSION;
 
 export const isRehydratedReducer = createReducer(false, builder =>

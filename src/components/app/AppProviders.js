@@ -1,9 +1,9 @@
-import { useCallback, useLayoutEffect } from 'react';
+import { useCallback, useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider as StoreProvider, useSelector, useStore } from 'react-redux';
+import { Provider as StoreProvider, useSelector } from 'react-redux';
 
 import { usePreferences } from '../../hooks/usePreferences';
 import { useServices } from '../../hooks/useServices';
@@ -17,6 +17,8 @@ import { ToastOutlet } from './ToastOutlet';
 
 /** Provides everything but navigation. `children` mount once the stored state has been read. */
 export function AppProviders({ services, store, children }) {
+  useEffect(() => subscribeToDeviceEvents(store, services.connectivity), [services, store]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
@@ -35,17 +37,7 @@ export function AppProviders({ services, store, children }) {
 }
 
 function RehydrationGate({ children }) {
-  const store = useStore();
-  const { connectivity } = useServices();
-  const isRehydrated = useSelector(selectIsRehydrated);
-
-  // Rehydration replaces the whole state, so an earlier connectivity report would be lost.
-  useLayoutEffect(
-    () => (isRehydrated ? subscribeToDeviceEvents(store, connectivity) : undefined),
-    [connectivity, isRehydrated, store],
-  );
-
-  return isRehydrated ? children : null;
+  return useSelector(selectIsRehydrated) ? children : null;
 }
 
 function PresentationProviders({ children }) {

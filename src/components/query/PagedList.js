@@ -65,6 +65,7 @@ export function PagedList({
       data={rows}
       renderItem={renderRow}
       keyExtractor={getItemId}
+      onStartReached={query.truncatePages}
       onEndReached={requestNextPage}
       onEndReachedThreshold={1}
       refreshControl={<QueryRefreshControl query={query} />}

@@ -1,7 +1,4 @@
-import { generatedApi } from './generated/endpoints';
-
-// A refetch requests the loaded pages one after another, so a deeper list is truncated first.
-const MAX_REFETCHED_PAGE_COUNT = 5;
+import { addTagTypes, generatedApi } from './generated/endpoints';
 
 const generatedDefinitions = new Map();
 
@@ -10,6 +7,10 @@ function enhanceDefinition(endpointName, definition) {
   generatedDefinitions.set(endpointName, { tag, createRequest: definition.query });
   // The store invalidates a write's tags in one batch with those of its realtime events.
   delete definition.invalidatesTags;
+  if (tag === 'places') {
+    // The gazetteer does not change while the app runs, so only a failed request is repeated.
+    definition.providesTags = (result, error) => (error ? [tag] : []);
+  }
 }
 
 generatedApi.enhanceEndpoints({
@@ -26,28 +27,19 @@ export function getEndpointTag(endpointName) {
   return generatedDefinitions.get(endpointName).tag;
 }
 
-function truncatePagesOnRefetch(args, { getCacheEntry, updateCachedData }) {
-  const { data, isFetchingNextPage } = getCacheEntry();
-  if (!isFetchingNextPage && data?.pages.length > MAX_REFETCHED_PAGE_COUNT) {
-    updateCachedData(({ pages, pageParams }) => {
-      pages.splice(MAX_REFETCHED_PAGE_COUNT);
-      pageParams.splice(MAX_REFETCHED_PAGE_COUNT);
-    });
-  }
-}
-
 export const api = generatedApi.injectEndpoints({
   endpoints: build => ({
     // Pages through any generated endpoint that takes `cursor` and returns `nextCursor`.
     getPages: build.infiniteQuery({
       query: ({ queryArg: { endpointName, args }, pageParam }) =>
         generatedDefinitions.get(endpointName).createRequest({ ...args, cursor: pageParam }),
-      providesTags: (result, error, { endpointName }) => [getEndpointTag(endpointName)],
+      // A failed list joins any refetch, because a hidden tab can be deferring the list's own tag.
+      providesTags: (result, error, { endpointName }) =>
+        error ? addTagTypes : [getEndpointTag(endpointName)],
       infiniteQueryOptions: {
         initialPageParam: null,
         getNextPageParam: lastPage => lastPage.nextCursor,
       },
-      onQueryStarted: truncatePagesOnRefetch,
       // A reopened list starts from its first page instead of refetching every page seen before.
       keepUnusedDataFor: 0,
     }),

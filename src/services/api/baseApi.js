@@ -7,8 +7,6 @@ export const baseApi = createApi({
   baseQuery: sendRequest,
   endpoints: () => ({}),
   refetchOnMountOrArgChange: true,
-  refetchOnFocus: true,
-  refetchOnReconnect: true,
   // The default holds back every invalidation until the slowest pending request has settled.
   invalidationBehavior: 'immediately',
 });

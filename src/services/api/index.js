@@ -1,5 +1,5 @@
 export { api, getEndpointTag } from './api';
-export { ALL_TAGS, listInvalidatedTags } from './cacheTags';
+export { ALL_TAGS, AVAILABILITY_TAGS, listInvalidatedTags, listMutationTags } from './cacheTags';
 export { createUploadBody } from './createUploadBody';
 export { getErrorMessage, getFieldErrorMessage } from './errorMessages';
 export { ClientErrorCode, HttpStatus, isUnavailableError } from './errors';

@@ -1,8 +1,6 @@
-import { ALL_TAGS, EventType, listInvalidatedTags } from '../api';
+import { ALL_TAGS, AVAILABILITY_TAGS, EventType, listInvalidatedTags } from '../api';
 
 const TAGS_BY_EVENT_TYPE = new Map([
-  // A notification can be created between the first fetch and the first connection.
-  [EventType.READY, ['notifications']],
   [EventType.RESYNC, ALL_TAGS],
   [EventType.NOTIFICATION_CREATED, ['notifications']],
   [EventType.NOTIFICATIONS_READ, ['notifications']],
@@ -10,6 +8,7 @@ const TAGS_BY_EVENT_TYPE = new Map([
   [EventType.CLUB_CHANGED, listInvalidatedTags('memberships')],
   [EventType.CHALLENGE_CHANGED, listInvalidatedTags('challenges')],
   [EventType.MATCH_CHANGED, listInvalidatedTags('matches')],
+  [EventType.AVAILABILITY_CHANGED, AVAILABILITY_TAGS],
 ]);
 
 /** Lists the cache tags that `event` makes stale: none for a type from a newer server. */

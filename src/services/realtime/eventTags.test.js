@@ -1,9 +1,24 @@
 import { EventType } from '../api';
 import { listEventTags } from './eventTags';
 
-const DATA_EVENT_TYPES = Object.values(EventType).filter(type => type !== EventType.PONG);
+const CONTROL_EVENT_TYPES = [EventType.READY, EventType.PONG];
+const DATA_EVENT_TYPES = Object.values(EventType).filter(
+  type => !CONTROL_EVENT_TYPES.includes(type),
+);
 
-it.each(DATA_EVENT_TYPES)('refreshes the notifications and reminders on %s', type => {
+it.each(DATA_EVENT_TYPES)('maps %s to at least one tag', type => {
+  expect(listEventTags({ type })).not.toEqual([]);
+});
+
+it.each([
+  EventType.RESYNC,
+  EventType.NOTIFICATION_CREATED,
+  EventType.NOTIFICATIONS_READ,
+  EventType.USER_CHANGED,
+  EventType.CLUB_CHANGED,
+  EventType.CHALLENGE_CHANGED,
+  EventType.MATCH_CHANGED,
+])('refreshes the notifications and reminders on %s', type => {
   expect(listEventTags({ type })).toContain('notifications');
 });
 

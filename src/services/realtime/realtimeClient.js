@@ -7,6 +7,7 @@ import { createHeartbeat } from './heartbeat';
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 const MIN_RECONNECTION_DELAY_MS = 1000;
 const MAX_RECONNECTION_DELAY_MS = 30_000;
+const RESYNC_EVENT = { type: EventType.RESYNC, refId: null };
 
 function createSocket(url, WebSocket) {
   return new ReconnectingWebSocket(url, undefined, {
@@ -21,28 +22,26 @@ function createSocket(url, WebSocket) {
 }
 
 /**
- * Keeps an authenticated socket open until `close`. Events sent while it was disconnected are
- * lost, so `onEvent` receives a resync event after each reconnection.
+ * Keeps an authenticated socket open until `close`. Events published while it is not connected are
+ * lost, so `onEvent` receives a resync event after each reconnection, and after the first
+ * connection if an event was published since this call.
  *
  * @param {object} options
  * @param {(event: import('../api/generated/types').RealtimeEvent) => void} options.onEvent
  * @param {() => void} options.onTokenRejected The client does not reconnect by itself after this.
  */
 export function createRealtimeClient({ url, WebSocket, token, onEvent, onTokenRejected }) {
+  const createdAt = Date.now();
   const heartbeat = createHeartbeat({
     sendPing: () => sendMessage({ type: 'ping' }),
-    onTimeout: reconnect,
+    onTimeout: () => socket.reconnect(),
+  });
+  const socket = Object.assign(createSocket(url, WebSocket), {
+    onopen: handleOpen,
+    onmessage: handleMessage,
+    onclose: handleClose,
   });
   let hasDisconnected = false;
-  let socket = openSocket();
-
-  function openSocket() {
-    return Object.assign(createSocket(url, WebSocket), {
-      onopen: handleOpen,
-      onmessage: handleMessage,
-      onclose: handleClose,
-    });
-  }
 
   function sendMessage(message) {
     socket.send(JSON.stringify(message));
@@ -53,11 +52,16 @@ export function createRealtimeClient({ url, WebSocket, token, onEvent, onTokenRe
     heartbeat.expectResponse();
   }
 
+  // `idleMs` is the time since the server last published an event for the user.
+  function hasMissedEvents({ idleMs }) {
+    return hasDisconnected || idleMs <= Date.now() - createdAt;
+  }
+
   function handleMessage({ data }) {
     heartbeat.schedulePing();
     const event = JSON.parse(data);
-    const isReconnection = event.type === EventType.READY && hasDisconnected;
-    onEvent(isReconnection ? { ...event, type: EventType.RESYNC } : event);
+    const needsResync = event.type === EventType.READY && hasMissedEvents(event);
+    onEvent(needsResync ? RESYNC_EVENT : event);
   }
 
   function handleClose({ code }) {
@@ -68,11 +72,5 @@ export function createRealtimeClient({ url, WebSocket, token, onEvent, onTokenRe
     }
   }
 
-  // The socket's own reconnect() does not interrupt a backoff delay.
-  function reconnect() {
-    socket.close();
-    socket = openSocket();
-  }
-
-  return { reconnect, close: () => socket.close() };
+  return { close: () => socket.close() };
 }
