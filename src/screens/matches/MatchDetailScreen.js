@@ -14,12 +14,12 @@ import { HeadToHeadSection } from './detail/HeadToHeadSection';
 import { MatchCelebration } from './detail/MatchCelebration';
 import { MatchFooter } from './detail/MatchFooter';
 import { MatchHeader } from './detail/MatchHeader';
+import { MatchNotices } from './detail/notices/MatchNotices';
 import { ResultHero } from './detail/ResultHero';
 import { SquadSection } from './detail/SquadSection';
 import { TrustChangesSection } from './detail/TrustChangesSection';
 import { MatchLoader } from './MatchLoader';
 import { isActionAllowed } from './matchSelectors';
-import { MatchNotices } from './notices/MatchNotices';
 
 export function MatchDetailScreen({ route }) {
   const { matchId, isNewlyAccepted = false } = route.params;

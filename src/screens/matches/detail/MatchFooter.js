@@ -8,8 +8,8 @@ import { Routes } from '../../../navigation/routes';
 import { MatchAction, MatchStatus } from '../../../services/api';
 import { pickTerms } from '../../../utils/terms';
 import { getOpponent, getResultFormMode, isActionAllowed } from '../matchSelectors';
-import { useMatchSharing } from '../useMatchSharing';
 import { ShareResultButton } from './ShareResultButton';
+import { useMatchSharing } from './useMatchSharing';
 
 export function MatchFooter({ match, onContactPress }) {
   const { t } = useTranslation();

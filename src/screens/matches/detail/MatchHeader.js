@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, MoreOptionsButton, NavigationHeader } from '../../../components/ui';
-import { useMatchSharing } from '../useMatchSharing';
 import { useMatchMenuActions } from './useMatchMenuActions';
+import { useMatchSharing } from './useMatchSharing';
 
 export function MatchHeader({ match, onContactPress }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { TappaWordmark } from '../../../components/TappaWordmark';
 import { Button, Card, HeroSurface, Sheet } from '../../../components/ui';
 import { useStyles } from '../../../theme';
-import { useMatchSharing } from '../useMatchSharing';
 import { ResultHero } from './ResultHero';
+import { useMatchSharing } from './useMatchSharing';
 
 /** Previews the result's image in a sheet, from which it is captured and shared. */
 export function ShareResultButton({ match }) {

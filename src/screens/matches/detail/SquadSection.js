@@ -7,8 +7,8 @@ import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { MatchAction } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { AVAILABILITY_STATES } from '../availabilityStates';
-import { MatchActionButton } from '../MatchActionButton';
 import { isActionAllowed } from '../matchSelectors';
+import { MatchActionButton } from './MatchActionButton';
 import { MarkableSquadItem, SquadItem } from './squadItems';
 
 function countPlayersByState(squad) {

@@ -6,7 +6,7 @@ import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { Routes } from '../../../navigation/routes';
 import { MatchAction } from '../../../services/api';
 import { isActionAllowed } from '../matchSelectors';
-import { useMatchWriteAction } from '../useMatchWriteAction';
+import { useMatchWriteAction } from './useMatchWriteAction';
 
 function useWriteMenuAction(match, action, { icon, textKey = action }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { SubmissionTable } from '../../../components/SubmissionTable';
-import { formatDateTime } from '../../../utils/dates';
-import { findOpponentSubmission, findOwnSubmission, getOpponent } from '../matchSelectors';
+import { SubmissionTable } from '../../../../components/SubmissionTable';
+import { formatDateTime } from '../../../../utils/dates';
+import { findOpponentSubmission, findOwnSubmission, getOpponent } from '../../matchSelectors';
 import { DisputeDeadlineNote } from './DisputeDeadlineNote';
 import { NoticeCard } from './NoticeCard';
 

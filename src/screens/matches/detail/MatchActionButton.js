@@ -1,4 +1,4 @@
-import { WriteButton } from '../../components/form';
+import { WriteButton } from '../../../components/form';
 import { useMatchWriteAction } from './useMatchWriteAction';
 
 /** Runs a captain's `action`; see `useMatchWriteAction`. Remaining props go to `Button`. */

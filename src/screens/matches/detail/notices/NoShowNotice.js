@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { MatchAction, MatchStatus } from '../../../services/api';
-import { getMatchSides } from '../../../utils/matches';
+import { MatchAction, MatchStatus } from '../../../../services/api';
+import { getMatchSides } from '../../../../utils/matches';
 import { DisputeDeadlineNote } from './DisputeDeadlineNote';
 import { NoticeActions } from './NoticeActions';
 import { NoticeCard } from './NoticeCard';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { InlineNote } from '../../../components/ui';
-import { formatDateTime } from '../../../utils/dates';
+import { InlineNote } from '../../../../components/ui';
+import { formatDateTime } from '../../../../utils/dates';
 
 export function DisputeDeadlineNote({ match }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { findButton, getButton, pressButtons } from '../../../../dev/testing';
+import { findButton, getButton, pressButtons } from '../../../../../dev/testing';
 import {
   createMatch,
   createNoShowClaim,
@@ -8,9 +8,9 @@ import {
   createProposal,
   OPPONENT,
   OWN_CLUB,
-} from '../../../../dev/testing/matchFactories';
-import { mockMatchWrite, renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
-import { MatchDetailScreen } from '../MatchDetailScreen';
+} from '../../../../../dev/testing/matchFactories';
+import { mockMatchWrite, renderMatchScreen } from '../../../../../dev/testing/renderMatchScreen';
+import { MatchDetailScreen } from '../../MatchDetailScreen';
 
 it.each([
   ['accept', OPPONENT, ['Agree', 'Yes, call it off'], 'Match called off'],

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useShareLink } from '../../hooks/useShareLink';
-import { formatDate } from '../../utils/dates';
-import { formatScore } from '../../utils/formatters';
-import { buildMatchLink } from '../../utils/links';
-import { formatTerms, formatTermsMessage } from '../../utils/terms';
-import { formatOutcome } from './formatOutcome';
+import { useShareLink } from '../../../hooks/useShareLink';
+import { formatDate } from '../../../utils/dates';
+import { formatScore } from '../../../utils/formatters';
+import { buildMatchLink } from '../../../utils/links';
+import { formatTerms, formatTermsMessage } from '../../../utils/terms';
+import { formatOutcome } from '../formatOutcome';
 
 export function useMatchSharing(match) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { MatchStatus } from '../../../services/api';
+import { useCurrentTime } from '../../../../hooks/useCurrentTime';
+import { MatchStatus } from '../../../../services/api';
 import { AcceptanceNotice } from './AcceptanceNotice';
 import { AvailabilityNotice } from './AvailabilityNotice';
 import { EndReasonNotice } from './EndReasonNotice';

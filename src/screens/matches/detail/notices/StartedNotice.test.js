@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { findButton } from '../../../../dev/testing';
-import { createMatch } from '../../../../dev/testing/matchFactories';
-import { renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
-import { MatchDetailScreen } from '../MatchDetailScreen';
+import { findButton } from '../../../../../dev/testing';
+import { createMatch } from '../../../../../dev/testing/matchFactories';
+import { renderMatchScreen } from '../../../../../dev/testing/renderMatchScreen';
+import { MatchDetailScreen } from '../../MatchDetailScreen';
 
 const THIRTY_MINUTES_AFTER_START = Date.parse('2027-01-17T07:30:00+05:30');
 

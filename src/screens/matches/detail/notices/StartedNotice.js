@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { api, MatchAction } from '../../../services/api';
-import { formatTime } from '../../../utils/dates';
+import { api, MatchAction } from '../../../../services/api';
+import { formatTime } from '../../../../utils/dates';
 import { NoticeActions } from './NoticeActions';
 import { NoticeCard } from './NoticeCard';
 

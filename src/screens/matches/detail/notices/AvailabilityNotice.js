@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { AvailabilityButtons } from '../../../components/AvailabilityButtons';
-import { Field } from '../../../components/ui';
-import { useSignedInUser } from '../../../hooks/useSignedInUser';
-import { MatchAction } from '../../../services/api';
-import { getWriteArgs, isActionAllowed } from '../matchSelectors';
+import { AvailabilityButtons } from '../../../../components/AvailabilityButtons';
+import { Field } from '../../../../components/ui';
+import { useSignedInUser } from '../../../../hooks/useSignedInUser';
+import { MatchAction } from '../../../../services/api';
+import { getWriteArgs, isActionAllowed } from '../../matchSelectors';
 
 /** A player's own answer. A captain marks their own row in the squad instead. */
 export function AvailabilityNotice({ match }) {

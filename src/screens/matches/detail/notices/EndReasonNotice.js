@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { MatchEndReason } from '../../../services/api';
-import { getClub } from '../matchSelectors';
+import { MatchEndReason } from '../../../../services/api';
+import { getClub } from '../../matchSelectors';
 import { useMatchSharing } from '../useMatchSharing';
 import { MessageOpponentButton } from './MessageOpponentButton';
 import { NoticeCard } from './NoticeCard';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card, IconTile, ThemedText } from '../../../components/ui';
-import { useStyles } from '../../../theme';
+import { Card, IconTile, ThemedText } from '../../../../components/ui';
+import { useStyles } from '../../../../theme';
 
 export function NoticeCard({ icon, tone, title, message, children }) {
   const styles = useStyles(createStyles);

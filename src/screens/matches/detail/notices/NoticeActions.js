@@ -1,8 +1,8 @@
-import { RestrictionNote } from '../../../components/form';
-import { ButtonRow } from '../../../components/ui';
-import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
+import { RestrictionNote } from '../../../../components/form';
+import { ButtonRow } from '../../../../components/ui';
+import { useWriteRestriction } from '../../../../hooks/useWriteRestriction';
+import { isActionAllowed } from '../../matchSelectors';
 import { MatchActionButton } from '../MatchActionButton';
-import { isActionAllowed } from '../matchSelectors';
 
 /** Shows those `buttons`, each the props of a `MatchActionButton`, that the server allows. */
 export function NoticeActions({ match, buttons }) {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getButton } from '../../../../dev/testing';
+import { getButton } from '../../../../../dev/testing';
 import {
   createMatch,
   createMatchAwaitingResult,
@@ -10,9 +10,9 @@ import {
   createSubmission,
   OPPONENT,
   OWN_CLUB,
-} from '../../../../dev/testing/matchFactories';
-import { renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
-import { MatchDetailScreen } from '../MatchDetailScreen';
+} from '../../../../../dev/testing/matchFactories';
+import { renderMatchScreen } from '../../../../../dev/testing/renderMatchScreen';
+import { MatchDetailScreen } from '../../MatchDetailScreen';
 
 it.each([
   ['early_cancellation', 'Kothrud Kings cancelled'],

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useWriteAction } from '../../hooks/useWriteAction';
-import { api, MatchAction } from '../../services/api';
-import { formatDateTime } from '../../utils/dates';
-import { getMatchSides } from '../../utils/matches';
-import { getWriteArgs } from './matchSelectors';
+import { useWriteAction } from '../../../hooks/useWriteAction';
+import { api, MatchAction } from '../../../services/api';
+import { formatDateTime } from '../../../utils/dates';
+import { getMatchSides } from '../../../utils/matches';
+import { getWriteArgs } from '../matchSelectors';
 
 const { endpoints } = api;
 

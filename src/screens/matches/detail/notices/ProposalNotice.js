@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { TermRow } from '../../../components/TermRow';
-import { VenueMapCard } from '../../../components/VenueMapCard';
-import { MatchAction, ProposalKind } from '../../../services/api';
-import { formatDateTime } from '../../../utils/dates';
-import { buildVenueValue, isVenueMoved } from '../../../utils/terms';
-import { getOpponent } from '../matchSelectors';
+import { TermRow } from '../../../../components/TermRow';
+import { VenueMapCard } from '../../../../components/VenueMapCard';
+import { MatchAction, ProposalKind } from '../../../../services/api';
+import { formatDateTime } from '../../../../utils/dates';
+import { buildVenueValue, isVenueMoved } from '../../../../utils/terms';
+import { getOpponent } from '../../matchSelectors';
 import { NoticeActions } from './NoticeActions';
 import { NoticeCard } from './NoticeCard';
 

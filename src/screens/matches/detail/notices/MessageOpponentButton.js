@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../../components/ui';
+import { Button } from '../../../../components/ui';
 
 export function MessageOpponentButton({ onPress }) {
   const { t } = useTranslation();
