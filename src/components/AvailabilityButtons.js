@@ -13,7 +13,7 @@ import { Button, ButtonRow, Icon, ThemedText } from './ui';
  * A member's one-tap answer for a match. `available` is null until they have answered, and
  * `canAnswer` is false once the answer is final.
  */
-export function AvailabilityButtons({ matchId, clubId, available, canAnswer = true }) {
+export function AvailabilityButtons({ matchId, clubId, available, canAnswer, size = 'small' }) {
   const [isChanging, setIsChanging] = useState(false);
 
   if (!canAnswer) {
@@ -22,14 +22,19 @@ export function AvailabilityButtons({ matchId, clubId, available, canAnswer = tr
 
   if (available === null || isChanging) {
     return (
-      <AnswerButtons matchId={matchId} clubId={clubId} onSettled={() => setIsChanging(false)} />
+      <AnswerButtons
+        matchId={matchId}
+        clubId={clubId}
+        size={size}
+        onSettled={() => setIsChanging(false)}
+      />
     );
   }
 
   return <AnswerStatus available={available} onChangePress={() => setIsChanging(true)} />;
 }
 
-function AnswerButtons({ matchId, clubId, onSettled }) {
+function AnswerButtons({ matchId, clubId, size, onSettled }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const accept = useWriteAction(api.endpoints.answerAvailability, {
@@ -52,7 +57,7 @@ function AnswerButtons({ matchId, clubId, onSettled }) {
           onPress={() => sendAnswer(accept, true)}
           label={t('availability.accept')}
           icon="check"
-          size="small"
+          size={size}
           disabled={decline.isBusy}
         />
         <WriteButton
@@ -60,7 +65,7 @@ function AnswerButtons({ matchId, clubId, onSettled }) {
           onPress={() => sendAnswer(decline, false)}
           label={t('availability.decline')}
           variant="tonal"
-          size="small"
+          size={size}
           disabled={accept.isBusy}
         />
       </ButtonRow>

@@ -1,19 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { HeroLayout } from '../../components/ui';
+import { HeroLayout, SectionHeader } from '../../components/ui';
 import { VenueMapCard } from '../../components/VenueMapCard';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
 import { Routes } from '../../navigation/routes';
 import { MatchAction, MatchStatus } from '../../services/api';
 import { buildVenueValue } from '../../utils/terms';
 import { AttendeesPreview } from './detail/AttendeesPreview';
+import { ClubsSection } from './detail/ClubsSection';
 import { ContactSheet } from './detail/ContactSheet';
 import { FixtureHero } from './detail/FixtureHero';
 import { HeadToHeadSection } from './detail/HeadToHeadSection';
 import { MatchCelebration } from './detail/MatchCelebration';
 import { MatchFooter } from './detail/MatchFooter';
 import { MatchHeader } from './detail/MatchHeader';
+import { MatchPlaceholder } from './detail/MatchPlaceholder';
 import { MatchNotices } from './detail/notices/MatchNotices';
 import { ResultHero } from './detail/ResultHero';
 import { SquadSection } from './detail/SquadSection';
@@ -25,7 +29,7 @@ export function MatchDetailScreen({ route }) {
   const { matchId, isNewlyAccepted = false } = route.params;
 
   return (
-    <MatchLoader matchId={matchId} hasHero>
+    <MatchLoader matchId={matchId} placeholder={<MatchPlaceholder />}>
       {(match, query) => (
         <MatchOverview
           match={match}
@@ -61,7 +65,7 @@ function MatchOverview({ match, query, isNewlyAccepted }) {
         {...refreshProps}
       >
         <MatchNotices match={match} isNewlyAccepted={isNewlyAccepted} />
-        <MatchSections match={match} />
+        <MatchSections match={match} onClubPress={openClub} />
       </HeroLayout>
       {isActionAllowed(match, MatchAction.SHARE_PHONE) && (
         <ContactSheet
@@ -75,17 +79,28 @@ function MatchOverview({ match, query, isNewlyAccepted }) {
   );
 }
 
-function MatchSections({ match }) {
+function MatchSections({ match, onClubPress }) {
+  const { t } = useTranslation();
+  const isScheduled = match.status === MatchStatus.SCHEDULED;
   const venueCard = <VenueMapCard venue={buildVenueValue(match)} />;
 
   return (
     <>
-      {match.trustScoreChanges.length > 0 && <TrustChangesSection match={match} />}
-      {!match.result && venueCard}
-      {match.ownSide && match.status === MatchStatus.SCHEDULED && <SquadSection match={match} />}
+      {isScheduled && venueCard}
+      {isScheduled && match.ownSide && <SquadSection match={match} />}
+      {match.trustScoreChanges.length > 0 ? (
+        <TrustChangesSection match={match} />
+      ) : (
+        <ClubsSection match={match} onClubPress={onClubPress} />
+      )}
       <HeadToHeadSection match={match} />
       {match.attendees.length > 0 && <AttendeesPreview match={match} />}
-      {match.result && venueCard}
+      {!isScheduled && (
+        <View>
+          <SectionHeader title={t('challenges.terms.venue')} />
+          {venueCard}
+        </View>
+      )}
     </>
   );
 }

@@ -3,7 +3,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createErrorResponse,
   createPlayerSummary,
-  getButton,
   getCurrentRoute,
   pressButtons,
 } from '../../../dev/testing';
@@ -32,9 +31,29 @@ describe('scheduled match', () => {
     await renderMatchScreen(MatchDetailScreen, createMatch({ ownSide: null, entryFeeInr: 0 }));
 
     expect(await screen.findByText('Free')).toBeOnTheScreen();
-    expect(getButton('Directions')).toBeOnTheScreen();
     expect(screen.queryByText('Your squad')).not.toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'More options' })).not.toBeOnTheScreen();
+  });
+
+  it('opens directions to the venue', async () => {
+    const { user, services } = await renderMatchScreen(MatchDetailScreen, createMatch());
+
+    await pressButtons(user, 'Directions');
+
+    expect(services.links.getOpenedUrls()).toEqual([
+      'https://www.google.com/maps/dir/?api=1&destination=18.4897,73.8203',
+    ]);
+  });
+
+  it('opens a club from the row with its trust score', async () => {
+    const { user } = await renderMatchScreen(MatchDetailScreen, createMatch());
+
+    await pressButtons(user, /Kothrud Kings.*78/);
+
+    expect(getCurrentRoute()).toEqual({
+      name: Routes.CLUB_DETAIL,
+      params: { clubId: OPPONENT.id },
+    });
   });
 
   it('shares every term, followed by the link', async () => {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClubCardHeader } from '../../components/ClubCardHeader';
 import { LinkedPlayerListItem } from '../../components/LinkedPlayerListItem';
 import { QueryRefreshControl } from '../../components/query';
-import { Card, InlineNote, ListPlaceholder, NavigationHeader } from '../../components/ui';
+import { HeroCard, ListPlaceholder, NavigationHeader } from '../../components/ui';
 import { useStyles } from '../../theme';
 import { MatchLoader } from './MatchLoader';
 import { OutcomeBadge } from './OutcomeBadge';
@@ -59,16 +59,17 @@ function ClubHeader({ club, playerCount, result }) {
 
   return (
     <View style={styles.header}>
-      <Card>
+      <HeroCard>
         <ClubCardHeader
           club={club}
-          subtitle={t('cricket.playerCount', { count: playerCount })}
+          subtitle={
+            playerCount > 0
+              ? t('cricket.playerCount', { count: playerCount })
+              : t('matches.players.empty')
+          }
           badge={result && <OutcomeBadge result={result} clubId={club.id} />}
         />
-      </Card>
-      {playerCount === 0 && (
-        <InlineNote icon="information-outline">{t('matches.players.empty')}</InlineNote>
-      )}
+      </HeroCard>
     </View>
   );
 }
@@ -76,5 +77,5 @@ function ClubHeader({ club, playerCount, result }) {
 const createStyles = ({ colors, spacing }) =>
   StyleSheet.create({
     list: { paddingHorizontal: spacing.screenMargin },
-    header: { gap: spacing.md, paddingVertical: spacing.sm, backgroundColor: colors.background },
+    header: { paddingVertical: spacing.sm, backgroundColor: colors.background },
   });

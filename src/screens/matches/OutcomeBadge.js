@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusBadge } from '../../components/ui';
 import { getMatchOutcome } from '../../utils/matches';
 
-const OUTCOME_TONES = { win: 'primary', loss: 'error', draw: 'neutral' };
+const OUTCOME_TONES = { win: 'highlight', loss: 'error', draw: 'neutral' };
 
 export function OutcomeBadge({ result, clubId }) {
   const { t } = useTranslation();

@@ -1,107 +1,52 @@
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../components/ClubLogo';
-import { Card, TextSpan, ThemedText } from '../../components/ui';
+import { Card, ThemedText } from '../../components/ui';
 import { useStyles } from '../../theme';
-import { getMatchOutcome } from '../../utils/matches';
-import { getClub } from './matchSelectors';
+import { listClubScores } from './matchSelectors';
+import { ResultHeadline } from './ResultHeadline';
+import { ScoreText } from './ScoreText';
 
-/** The winner and both scores of `result`, for a green surface. */
-export function ResultScorecard({ match, result, onClubPress }) {
+const VARIANTS_BY_SIZE = {
+  large: { headline: 'headline', logo: 'lg', name: 'body' },
+  small: { headline: 'title', logo: 'sm', name: 'rowTitle' },
+};
+
+/** The winner and both scores of `result`. `size` is "small" inside a card. */
+export function ResultScorecard({ match, result, size = 'large', onClubPress }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const scores = [
-    { club: match.homeClub, runs: result.homeRuns, wickets: result.homeWickets },
-    { club: match.awayClub, runs: result.awayRuns, wickets: result.awayWickets },
-  ];
+  const variants = VARIANTS_BY_SIZE[size];
 
   return (
     <View style={styles.scorecard}>
-      <ThemedText
-        role="heading"
-        variant="headline"
-        color="primary"
-        align="center"
-        style={styles.headline}
-      >
-        {result.winnerClubId ? (
-          <Trans
-            i18nKey="matches.scorecard.winHeadline"
-            components={{ club: <WinnerName club={getClub(match, result.winnerClubId)} /> }}
-          />
-        ) : (
-          t('matches.scorecard.draw')
-        )}
-      </ThemedText>
-      {scores.map(score => (
-        <ScoreRow
-          key={score.club.id}
-          {...score}
-          isMuted={getMatchOutcome(result, score.club.id) === 'loss'}
-          onPress={onClubPress && (() => onClubPress(score.club))}
-        />
+      <ResultHeadline match={match} result={result} variant={variants.headline} />
+      {listClubScores(match, result).map(({ club, ...score }) => (
+        <Card
+          key={club.id}
+          accessible
+          aria-label={t('matches.scorecard.score', { ...score, club: club.name })}
+          variant="filled"
+          onPress={onClubPress && (() => onClubPress(club))}
+          style={[styles.row, styles[size]]}
+        >
+          <ClubLogo club={club} size={variants.logo} />
+          <ThemedText variant={variants.name} weight="bold" numberOfLines={2} style={styles.name}>
+            {club.name}
+          </ThemedText>
+          <ScoreText {...score} size={size} />
+        </Card>
       ))}
     </View>
-  );
-}
-
-// Trans parses interpolated values as markup, so the name is passed as a prop instead.
-function WinnerName({ club }) {
-  return (
-    <TextSpan weight="extraBold" color="onSurface">
-      {club.name}
-    </TextSpan>
-  );
-}
-
-function ScoreRow({ club, runs, wickets, isMuted, onPress }) {
-  const { t } = useTranslation();
-  const styles = useStyles(createStyles);
-
-  return (
-    <Card
-      accessible
-      aria-label={t('matches.scorecard.score', { club: club.name, runs, wickets })}
-      variant="filled"
-      onPress={onPress}
-      style={styles.row}
-    >
-      <ClubLogo club={club} size="lg" />
-      <ThemedText weight="bold" numberOfLines={2} style={styles.name}>
-        {club.name}
-      </ThemedText>
-      <View style={styles.score}>
-        <ThemedText
-          variant="score"
-          allowFontScaling={false}
-          color={isMuted ? 'onSurfaceMuted' : 'onSurface'}
-          isTabular
-        >
-          {runs}
-        </ThemedText>
-        <ThemedText
-          variant="sectionTitle"
-          color={isMuted ? 'onSurfaceVariant' : 'primary'}
-          isTabular
-        >
-          {`/${wickets}`}
-        </ThemedText>
-      </View>
-    </Card>
   );
 }
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     scorecard: { gap: spacing.sm },
-    headline: { marginBottom: spacing.xs },
-    row: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      paddingVertical: spacing.md,
-    },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    large: { gap: spacing.md, paddingVertical: spacing.md },
+    small: { gap: spacing.sm, paddingVertical: spacing.sm, paddingHorizontal: spacing.md },
     name: { flex: 1 },
-    score: { flexDirection: 'row', alignItems: 'baseline' },
   });

@@ -6,7 +6,7 @@ export const AVAILABILITY_STATES = [
     value: null,
     key: 'unanswered',
     tone: 'neutral',
-    icon: 'circle-outline',
+    icon: 'help-circle-outline',
     color: 'onSurfaceMuted',
   },
 ];

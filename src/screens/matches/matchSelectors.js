@@ -1,10 +1,24 @@
-import { getMatchSides } from '../../utils/matches';
+import { MatchStatus } from '../../services/api';
+import { getMatchOutcome, getMatchSides } from '../../utils/matches';
 
 export function isActionAllowed(match, action) {
   return match.allowedActions.includes(action);
 }
 
-export function getClub(match, clubId) {
+/** A match stays scheduled from its start until its result is due. */
+export function isInProgress({ status, startAt }, now) {
+  return status === MatchStatus.SCHEDULED && now >= Date.parse(startAt);
+}
+
+/** Returns `{ club, runs, wickets, outcome }` for the home club, then for the away club. */
+export function listClubScores({ homeClub, awayClub }, result) {
+  return [
+    { club: homeClub, runs: result.homeRuns, wickets: result.homeWickets },
+    { club: awayClub, runs: result.awayRuns, wickets: result.awayWickets },
+  ].map(score => ({ ...score, outcome: getMatchOutcome(result, score.club.id) }));
+}
+
+export function getMatchClub(match, clubId) {
   return getMatchSides(match, clubId).club;
 }
 

@@ -1,22 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AvatarStack } from '../../../components/AvatarStack';
 import { SectionHeader } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
-import { useStyles } from '../../../theme';
 
 const MAX_AVATAR_COUNT = 8;
 
 export function AttendeesPreview({ match }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const styles = useStyles(createStyles);
   const players = match.attendees.map(({ player }) => player);
 
   return (
-    <View style={styles.section}>
+    <View>
       <SectionHeader
         title={t('matches.players.title')}
         actionLabel={t('common.seeAll')}
@@ -26,8 +24,3 @@ export function AttendeesPreview({ match }) {
     </View>
   );
 }
-
-const createStyles = ({ spacing }) =>
-  StyleSheet.create({
-    section: { marginBottom: spacing.sm },
-  });

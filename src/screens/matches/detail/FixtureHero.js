@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubMatchup } from '../../../components/ClubMatchup';
 import { StatStrip, StatusBadge } from '../../../components/ui';
-import { MatchStatus } from '../../../services/api';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatEntryFee } from '../../../utils/formatters';
+import { isInProgress } from '../matchSelectors';
+import { MatchStatusBadge } from '../MatchStatusBadge';
 
 export function FixtureHero({ match, onClubPress }) {
   const { t } = useTranslation();
+  const now = useCurrentTime();
 
   return (
     <>
@@ -16,10 +19,11 @@ export function FixtureHero({ match, onClubPress }) {
         startAt={match.startAt}
         logoSize="xxl"
         badge={
-          <StatusBadge
-            label={t(`cricket.matchStatuses.${match.status}`)}
-            tone={match.status === MatchStatus.SCHEDULED ? 'highlight' : 'primary'}
-          />
+          isInProgress(match, now) ? (
+            <StatusBadge label={t('matches.started.badge')} tone="highlight" />
+          ) : (
+            <MatchStatusBadge status={match.status} />
+          )
         }
         onClubPress={onClubPress}
       />

@@ -5,16 +5,21 @@ import { Card, SectionHeader, ThemedText } from '../../../components/ui';
 import { useStyles, useTheme } from '../../../theme';
 import { getClubColor } from '../../../utils/identityColors';
 
+const SAME_COLOR_OPACITY = 0.5;
+
 /** Renders nothing until the two clubs have completed a match against each other. */
 export function HeadToHeadSection({ match: { homeClub, awayClub, headToHead } }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { homeWins, awayWins, draws } = headToHead;
+  const homeColor = getClubColor(homeClub.id);
+  const awayColor = getClubColor(awayClub.id);
+  const awayOpacity = awayColor === homeColor ? SAME_COLOR_OPACITY : 1;
   const segments = [
-    { key: 'home', flex: homeWins, backgroundColor: getClubColor(homeClub.id) },
+    { key: 'home', flex: homeWins, backgroundColor: homeColor },
     { key: 'draws', flex: draws, backgroundColor: colors.silver },
-    { key: 'away', flex: awayWins, backgroundColor: getClubColor(awayClub.id) },
+    { key: 'away', flex: awayWins, backgroundColor: awayColor, opacity: awayOpacity },
   ].filter(({ flex }) => flex > 0);
 
   if (segments.length === 0) {
@@ -76,7 +81,7 @@ const createStyles = ({ radii, spacing }) =>
   StyleSheet.create({
     card: { gap: spacing.sm },
     sides: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    side: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     mirrored: { flexDirection: 'row-reverse' },
     name: { flex: 1 },
     bar: { flexDirection: 'row', gap: spacing.xs },

@@ -7,11 +7,38 @@ import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { Routes } from '../../../navigation/routes';
 import { MatchAction, MatchStatus } from '../../../services/api';
 import { pickTerms } from '../../../utils/terms';
-import { getOpponent, getResultFormMode, isActionAllowed } from '../matchSelectors';
+import {
+  findOpponentSubmission,
+  getOpponent,
+  getResultFormMode,
+  isActionAllowed,
+} from '../matchSelectors';
+import { AvailabilityAnswer } from './AvailabilityAnswer';
 import { ShareResultButton } from './ShareResultButton';
 import { useMatchSharing } from './useMatchSharing';
 
+function hasAvailabilityAnswer(match) {
+  const { status, ownSide } = match;
+  if (status !== MatchStatus.SCHEDULED || !ownSide || ownSide.isCaptain) {
+    return false;
+  }
+  return ownSide.available !== null || isActionAllowed(match, MatchAction.ANSWER_AVAILABILITY);
+}
+
+/** While a proposal or a no-show claim is open, its notice holds the main action. */
+function hasOpenRequest({ ownSide }) {
+  return Boolean(ownSide?.proposal ?? ownSide?.noShowClaim);
+}
+
 export function MatchFooter({ match, onContactPress }) {
+  return hasAvailabilityAnswer(match) ? (
+    <AvailabilityAnswer match={match} />
+  ) : (
+    <FooterButtons match={match} onContactPress={onContactPress} />
+  );
+}
+
+function FooterButtons({ match, onContactPress }) {
   const { t } = useTranslation();
   const restriction = useWriteRestriction();
   const canRematch = isActionAllowed(match, MatchAction.REMATCH);
@@ -70,10 +97,13 @@ function RematchButton({ match, disabled }) {
 function ResultFormButton({ match, disabled }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const mode = getResultFormMode(match);
+  const isAwaitingOpponent = mode === 'correct' && !findOpponentSubmission(match);
 
   return (
     <Button
-      label={t(`matches.result.modes.${getResultFormMode(match)}`)}
+      label={t(`matches.result.modes.${mode}`)}
+      variant={isAwaitingOpponent || hasOpenRequest(match) ? 'tonal' : 'primary'}
       disabled={disabled}
       onPress={() => navigation.navigate(Routes.SUBMIT_RESULT, { matchId: match.id })}
     />
@@ -83,8 +113,7 @@ function ResultFormButton({ match, disabled }) {
 function ShareButton({ match }) {
   const { t } = useTranslation();
   const { shareMatch } = useMatchSharing(match);
-  const { status, ownSide } = match;
-  const isMainAction = status === MatchStatus.SCHEDULED && ownSide?.isCaptain && !ownSide.proposal;
+  const isMainAction = match.status === MatchStatus.SCHEDULED && !hasOpenRequest(match);
 
   if (match.result) {
     return <ShareResultButton match={match} />;

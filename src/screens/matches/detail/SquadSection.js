@@ -1,15 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BadgeRow, InlineNote, SectionHeader, StatusBadge } from '../../../components/ui';
+import {
+  BadgeRow,
+  IconTile,
+  InlineNote,
+  ListItem,
+  SectionHeader,
+  StatusBadge,
+} from '../../../components/ui';
 import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
+import { Routes } from '../../../navigation/routes';
 import { MatchAction } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { AVAILABILITY_STATES } from '../availabilityStates';
 import { isActionAllowed } from '../matchSelectors';
 import { MatchActionButton } from './MatchActionButton';
 import { MarkableSquadItem, SquadItem } from './squadItems';
+
+const FULL_SIDE_PLAYER_COUNT = 11;
 
 function countPlayersByState(squad) {
   return AVAILABILITY_STATES.map(state => ({
@@ -22,7 +33,7 @@ export function SquadSection({ match }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const restriction = useWriteRestriction();
-  const { squad } = match.ownSide;
+  const { clubId, squad } = match.ownSide;
   const canMark = isActionAllowed(match, MatchAction.MARK_AVAILABILITY);
 
   return (
@@ -40,7 +51,9 @@ export function SquadSection({ match }) {
           />
         ))}
       </BadgeRow>
-      {canMark && <InlineNote>{restriction ?? t('matches.squad.markHint')}</InlineNote>}
+      {canMark && (
+        <InlineNote style={styles.hint}>{restriction ?? t('matches.squad.markHint')}</InlineNote>
+      )}
       {squad.map(squadPlayer =>
         canMark ? (
           <MarkableSquadItem key={squadPlayer.player.id} match={match} squadPlayer={squadPlayer} />
@@ -48,7 +61,22 @@ export function SquadSection({ match }) {
           <SquadItem key={squadPlayer.player.id} squadPlayer={squadPlayer} />
         ),
       )}
+      {canMark && squad.length < FULL_SIDE_PLAYER_COUNT && <InviteItem clubId={clubId} />}
     </View>
+  );
+}
+
+function InviteItem({ clubId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ListItem
+      leading={<IconTile icon="account-plus-outline" />}
+      title={t('common.invitePlayers')}
+      subtitle={t('matches.squad.inviteHint')}
+      onPress={() => navigation.navigate(Routes.INVITE_PLAYERS, { clubId })}
+    />
   );
 }
 
@@ -72,4 +100,5 @@ function Reminder({ match }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     counts: { marginBottom: spacing.sm },
+    hint: { marginBottom: spacing.xs },
   });

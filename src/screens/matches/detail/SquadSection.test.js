@@ -1,12 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { createCurrentUser, findButton, pressButtons } from '../../../../dev/testing';
+import {
+  createCurrentUser,
+  createPlayerSummary,
+  findButton,
+  getCurrentRoute,
+  pressButtons,
+} from '../../../../dev/testing';
 import {
   createMatch,
   createOwnSide,
   createSquadPlayer,
 } from '../../../../dev/testing/matchFactories';
 import { mockMatchWrite, renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
+import { Routes } from '../../../navigation/routes';
 import { MatchDetailScreen } from '../MatchDetailScreen';
 
 const unansweredPlayer = createSquadPlayer('Nikhil Pawar');
@@ -47,6 +54,26 @@ describe('captain', () => {
       await screen.findByRole('checkbox', { name: /Nikhil Pawar/, checked: true, disabled: false }),
     ).toBeOnTheScreen();
     expect(requests[0].body).toEqual({ available: true });
+  });
+
+  it('can mark an anonymous player', async () => {
+    const player = createPlayerSummary({ visibility: 'anonymous', displayName: null, role: null });
+    const ownSide = createOwnSide({ squad: [{ ...unansweredPlayer, player }] });
+
+    await renderMatchScreen(MatchDetailScreen, { ...match, ownSide });
+
+    expect(await screen.findByRole('checkbox', { name: /Hidden player/ })).toBeEnabled();
+  });
+
+  it('opens Invite players from a squad of fewer than 11', async () => {
+    const { user } = await renderMatchScreen(MatchDetailScreen, match);
+
+    await pressButtons(user, /Invite players/);
+
+    expect(getCurrentRoute()).toEqual({
+      name: Routes.INVITE_PLAYERS,
+      params: { clubId: match.ownSide.clubId },
+    });
   });
 
   it('can remind the squad only once', async () => {

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { LinkedPlayerListItem } from '../../../components/LinkedPlayerListItem';
-import { Icon, Spinner } from '../../../components/ui';
+import { CheckMark, Icon, Spinner } from '../../../components/ui';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { api } from '../../../services/api';
 import { getAvailabilityState } from '../availabilityStates';
 import { getWriteArgs } from '../matchSelectors';
 
 /** A squad player and their availability. Remaining props go to `LinkedPlayerListItem`. */
-export function SquadItem({ squadPlayer: { player, available }, isBusy, ...itemProps }) {
+export function SquadItem({ squadPlayer: { player, available }, trailing, ...itemProps }) {
   const { t } = useTranslation();
   const { key, icon, color } = getAvailabilityState(available);
 
@@ -16,7 +16,7 @@ export function SquadItem({ squadPlayer: { player, available }, isBusy, ...itemP
     <LinkedPlayerListItem
       player={player}
       detail={t(`matches.squad.states.${key}`)}
-      trailing={isBusy ? <Spinner /> : <Icon name={icon} size="lg" color={color} />}
+      trailing={trailing || <Icon name={icon} size="lg" color={color} />}
       {...itemProps}
     />
   );
@@ -32,7 +32,7 @@ export function MarkableSquadItem({ match, squadPlayer }) {
       squadPlayer={squadPlayer}
       role="checkbox"
       aria-checked={available === true}
-      isBusy={mark.isBusy}
+      trailing={mark.isBusy ? <Spinner /> : available === null && <CheckMark isChecked={false} />}
       disabled={mark.isDisabled || mark.isBusy}
       onPress={() =>
         mark.run({ ...getWriteArgs(match), playerId: player.id, body: { available: !available } })

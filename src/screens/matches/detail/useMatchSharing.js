@@ -5,7 +5,7 @@ import { formatDate } from '../../../utils/dates';
 import { formatScore } from '../../../utils/formatters';
 import { buildMatchLink } from '../../../utils/links';
 import { formatTerms, formatTermsMessage } from '../../../utils/terms';
-import { formatOutcome } from '../formatOutcome';
+import { formatOutcome } from '../matchFormatters';
 
 export function useMatchSharing(match) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/ui';
 import { joinDetails } from '../../../utils/formatters';
 import { formatScoreline } from '../../../utils/matches';
-import { formatOutcome } from '../formatOutcome';
+import { formatOutcome } from '../matchFormatters';
 import { buildResultValues } from './resultValues';
 
 /** Warns that `form` differs from the opponent's `submission`, and offers to copy it. */

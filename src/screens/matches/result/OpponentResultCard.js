@@ -15,7 +15,7 @@ export function OpponentResultCard({ match, submission, onEdit }) {
       <ThemedText variant="subtitle" color="onSurfaceMuted" align="center">
         {t('matches.result.sentBy', { opponent: getOpponent(match).name })}
       </ThemedText>
-      <ResultScorecard match={match} result={submission} />
+      <ResultScorecard match={match} result={submission} size="small" />
       <Button
         label={t('matches.result.change')}
         icon="pencil-outline"

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { MatchEndReason } from '../../../../services/api';
-import { getClub } from '../../matchSelectors';
+import { formatEndReason } from '../../matchFormatters';
 import { useMatchSharing } from '../useMatchSharing';
 import { MessageOpponentButton } from './MessageOpponentButton';
 import { NoticeCard } from './NoticeCard';
@@ -26,13 +26,12 @@ function isOwnCancellation({ ownSide, endReason, cancelledByClubId }) {
 export function EndReasonNotice({ match }) {
   const { t } = useTranslation();
   const { shareCancellation } = useMatchSharing(match);
-  const { endReason, cancelledByClubId } = match;
-  const club = cancelledByClubId && getClub(match, cancelledByClubId).name;
+  const { endReason } = match;
 
   return (
     <NoticeCard
       {...END_REASON_STYLES[endReason]}
-      title={t(`matches.endReasons.titles.${endReason}`, { club })}
+      title={formatEndReason(match)}
       message={t(`matches.endReasons.messages.${endReason}`)}
     >
       {isOwnCancellation(match) && match.ownSide.isCaptain && (

@@ -1,14 +1,14 @@
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { MatchStatus } from '../../../../services/api';
+import { isInProgress } from '../../matchSelectors';
 import { AcceptanceNotice } from './AcceptanceNotice';
-import { AvailabilityNotice } from './AvailabilityNotice';
 import { EndReasonNotice } from './EndReasonNotice';
 import { NoShowNotice } from './NoShowNotice';
 import { ProposalNotice } from './ProposalNotice';
 import { ResultNotice } from './ResultNotice';
 import { StartedNotice } from './StartedNotice';
 
-/** Says where the match stands and what it needs from the viewer. */
+/** Explains the status of `match`, with the answers that it needs from the viewer. */
 export function MatchNotices({ match, isNewlyAccepted }) {
   const { result, endReason, ownSide } = match;
   const hasOnlyNoShowClaim = Boolean(ownSide?.noShowClaim) && ownSide.submissions.length === 0;
@@ -28,13 +28,10 @@ export function MatchNotices({ match, isNewlyAccepted }) {
 }
 
 function StatusNotice({ match }) {
-  const hasStarted = useCurrentTime() >= Date.parse(match.startAt);
+  const now = useCurrentTime();
 
   if (match.status !== MatchStatus.SCHEDULED) {
     return <ResultNotice match={match} />;
   }
-  if (match.ownSide?.isCaptain) {
-    return hasStarted && <StartedNotice match={match} />;
-  }
-  return match.ownSide && <AvailabilityNotice match={match} />;
+  return match.ownSide?.isCaptain && isInProgress(match, now) && <StartedNotice match={match} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SubmissionTable } from '../../../../components/SubmissionTable';
 import { formatDateTime } from '../../../../utils/dates';
 import { findOpponentSubmission, findOwnSubmission, getOpponent } from '../../matchSelectors';
+import { ResultScorecard } from '../../ResultScorecard';
 import { DisputeDeadlineNote } from './DisputeDeadlineNote';
 import { NoticeCard } from './NoticeCard';
 
@@ -44,7 +45,11 @@ export function ResultNotice({ match }) {
 
 function SubmittedResults({ match }) {
   const { t } = useTranslation();
-  const { clubId: ownClubId, differingFields } = match.ownSide;
+  const { clubId: ownClubId, submissions, differingFields } = match.ownSide;
+
+  if (!match.disputeReason) {
+    return <ResultScorecard match={match} result={submissions[0]} size="small" />;
+  }
 
   return (
     <SubmissionTable

@@ -17,6 +17,12 @@ afterEach(() => {
   Date.now.mockRestore();
 });
 
+it('replaces the status "Scheduled"', async () => {
+  await renderMatchScreen(MatchDetailScreen, match);
+
+  expect(await screen.findByText('Under way')).toBeOnTheScreen();
+});
+
 it('says when the result can be sent', async () => {
   await renderMatchScreen(MatchDetailScreen, match);
 
