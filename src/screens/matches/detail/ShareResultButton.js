@@ -1,11 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { TappaWordmark } from '../../../components/TappaWordmark';
-import { Button, Card, HeroSurface, Sheet } from '../../../components/ui';
+import { Button, Card, Sheet } from '../../../components/ui';
 import { useStyles } from '../../../theme';
-import { ResultHero } from './ResultHero';
+import { ResultImage } from './ResultImage';
 import { useMatchSharing } from './useMatchSharing';
 
 /** Previews the result's image in a sheet, from which it is captured and shared. */
@@ -35,12 +34,7 @@ export function ShareResultButton({ match }) {
       >
         {/* The card rounds only the preview: the captured view keeps square, opaque corners. */}
         <Card variant="filled" isPadded={false} style={styles.preview}>
-          <HeroSurface ref={imageRef} collapsable={false} style={styles.image}>
-            <ResultHero match={match} />
-            <View style={styles.wordmark}>
-              <TappaWordmark />
-            </View>
-          </HeroSurface>
+          <ResultImage ref={imageRef} match={match} />
         </Card>
         <Button label={t('matches.share.image')} icon="image-outline" onPress={shareImage} />
       </Sheet>
@@ -51,6 +45,4 @@ export function ShareResultButton({ match }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     preview: { marginBottom: spacing.lg },
-    image: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xxl },
-    wordmark: { alignItems: 'center' },
   });
