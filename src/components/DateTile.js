@@ -30,6 +30,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       minHeight: TILE_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
+      padding: spacing.xxs,
       borderRadius: radii.field,
       backgroundColor: colors.surfaceVariant,
     },

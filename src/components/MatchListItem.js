@@ -33,9 +33,8 @@ function formatMatchSummary(t, match, clubId) {
  * @param {object} props
  * @param {'date' | 'logo'} [props.variant] Leads with the date or with the opponent's logo.
  * @param {boolean} [props.isClubNamed] Adds "for <club>", in lists that span several clubs.
- * @param {React.ReactNode} [props.badge] Replaces the chevron of a match without a result.
  */
-export function MatchListItem({ match, clubId, variant = 'date', isClubNamed = false, badge }) {
+export function MatchListItem({ match, clubId, variant = 'date', isClubNamed = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { club, opponent } = getMatchSides(match, clubId);
@@ -57,8 +56,8 @@ export function MatchListItem({ match, clubId, variant = 'date', isClubNamed = f
         variant === 'logo' && formatShortDate(match.startAt),
         isClubNamed && t('cricket.forClub', { club: club.name }),
       )}
-      trailing={match.result ? <OutcomeMark outcome={outcome} /> : badge}
-      hasChevron={!badge}
+      trailing={match.result && <OutcomeMark outcome={outcome} />}
+      hasChevron
       onPress={() => navigation.navigate(Routes.MATCH_DETAIL, { matchId: match.id })}
     />
   );

@@ -2,31 +2,23 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { MatchListItem } from '../../components/MatchListItem';
+import { MatchMonthHeader } from '../../components/MatchMonthHeader';
 import { PagedList } from '../../components/query';
-import {
-  Button,
-  EmptyView,
-  NavigationHeader,
-  Screen,
-  SectionHeader,
-  SegmentedTabs,
-  StatusBadge,
-} from '../../components/ui';
+import { Button, EmptyView, NavigationHeader, Screen, SegmentedTabs } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
 import { useOpenDiscover } from '../../hooks/useOpenDiscover';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { DiscoverSegment } from '../../navigation/routes';
-import { api, MatchPeriod, MatchStatus } from '../../services/api';
+import { api, MatchPeriod } from '../../services/api';
 import { useStyles } from '../../theme';
-import { formatMonthYear } from '../../utils/dates';
-import { getAvailabilityState } from './availabilityStates';
+import { MatchSummaryCard } from './list/MatchSummaryCard';
 
-export function UserMatchesScreen() {
+const MemoizedMatchSummaryCard = memo(MatchSummaryCard);
+
+export function UserMatchesScreen({ route }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [period, setPeriod] = useState(MatchPeriod.UPCOMING);
+  const [period, setPeriod] = useState(route.params?.period ?? MatchPeriod.UPCOMING);
   const query = usePagedQuery(api.endpoints.listUserMatches, { period });
   const periodOptions = Object.values(MatchPeriod).map(value => ({
     value,
@@ -44,47 +36,18 @@ export function UserMatchesScreen() {
       />
       <PagedList
         query={query}
+        variant="card"
         keyExtractor={({ match }) => match.id}
         renderItem={({ item, index }) => (
           <>
-            <MonthHeader match={item.match} previousMatch={query.items[index - 1]?.match} />
-            <MemoizedUserMatchItem userMatch={item} />
+            <MatchMonthHeader match={item.match} previousMatch={query.items[index - 1]?.match} />
+            <MemoizedMatchSummaryCard userMatch={item} />
           </>
         )}
         emptyView={<EmptyPeriodView period={period} />}
       />
     </Screen>
   );
-}
-
-function MonthHeader({ match, previousMatch }) {
-  const month = formatMonthYear(match.startAt);
-  const isFirstOfMonth = !previousMatch || formatMonthYear(previousMatch.startAt) !== month;
-
-  return isFirstOfMonth && <SectionHeader title={month} />;
-}
-
-function UserMatchItem({ userMatch }) {
-  const { clubs } = useSignedInUser();
-  const { match, clubId, available } = userMatch;
-  const isAnswerShown = match.status === MatchStatus.SCHEDULED && available !== null;
-
-  return (
-    <MatchListItem
-      match={match}
-      clubId={clubId}
-      isClubNamed={clubs.length > 1}
-      badge={isAnswerShown && <AvailabilityBadge available={available} />}
-    />
-  );
-}
-
-const MemoizedUserMatchItem = memo(UserMatchItem);
-
-function AvailabilityBadge({ available }) {
-  const { t } = useTranslation();
-  const { key, tone } = getAvailabilityState(available);
-  return <StatusBadge label={t(`matches.squad.states.${key}`)} tone={tone} />;
 }
 
 function EmptyPeriodView({ period }) {

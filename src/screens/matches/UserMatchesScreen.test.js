@@ -7,7 +7,12 @@ import {
   pressButtons,
   renderScreen,
 } from '../../../dev/testing';
-import { createCompletedMatch, createMatch, OWN_CLUB } from '../../../dev/testing/matchFactories';
+import {
+  createCompletedMatch,
+  createMatch,
+  OPPONENT,
+  OWN_CLUB,
+} from '../../../dev/testing/matchFactories';
 import { Routes } from '../../navigation/routes';
 import { UserMatchesScreen } from './UserMatchesScreen';
 
@@ -21,8 +26,9 @@ function createUserMatch(match) {
   };
 }
 
-function renderUserMatches(matchesByPeriod) {
+function renderUserMatches(matchesByPeriod, params) {
   return renderScreen(UserMatchesScreen, {
+    params,
     api: {
       'GET /me/matches': ({ query }) =>
         createPage(matchesByPeriod[query.period].map(createUserMatch)),
@@ -33,7 +39,7 @@ function renderUserMatches(matchesByPeriod) {
 it('shows the user’s answer beside an upcoming match', async () => {
   await renderUserMatches({ upcoming: [createMatch()] });
 
-  expect(await findButton(/vs Kothrud Kings/)).toHaveTextContent(/Playing/);
+  expect(await findButton(/Kothrud Kings/)).toHaveTextContent(/Playing/);
 });
 
 it('groups matches under one heading per month', async () => {
@@ -49,7 +55,7 @@ it('opens a match', async () => {
   const match = createMatch();
   const { user } = await renderUserMatches({ upcoming: [match] });
 
-  await pressButtons(user, /vs Kothrud Kings/);
+  await pressButtons(user, /Kothrud Kings/);
 
   expect(getCurrentRoute()).toEqual({ name: Routes.MATCH_DETAIL, params: { matchId: match.id } });
 });
@@ -59,7 +65,19 @@ it('lists results under Past', async () => {
 
   await user.press(await screen.findByRole('tab', { name: 'Past' }));
 
-  expect(await screen.findByText('Beat Kothrud Kings')).toBeOnTheScreen();
+  expect(await findButton(/Kothrud Kings/)).toHaveTextContent(/Won.*158\/8.*153\/10/);
+});
+
+it('names the club that cancelled a past match', async () => {
+  const match = createMatch({
+    status: 'cancelled',
+    endReason: 'late_cancellation',
+    cancelledByClubId: OPPONENT.id,
+  });
+
+  await renderUserMatches({ past: [match] }, { period: 'past' });
+
+  expect(await screen.findByText('Kothrud Kings cancelled late')).toBeOnTheScreen();
 });
 
 it('leads a player without matches to nearby clubs', async () => {
