@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ClubVenueField } from '../../components/ClubVenueField';
@@ -6,7 +5,6 @@ import { FormField, FormPlaceholder, SubmitButton } from '../../components/form'
 import { StartTimeField } from '../../components/StartTimeField';
 import { Banner, FormLayout, InlineNote, NavigationHeader } from '../../components/ui';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
-import { Routes } from '../../navigation/routes';
 import { MatchAction, useProposeRescheduleMutation } from '../../services/api';
 import { formatDateTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/formatters';
@@ -15,6 +13,7 @@ import { buildVenueRequest, buildVenueValue } from '../../utils/terms';
 import { FormUnavailableView } from './FormUnavailableView';
 import { MatchLoader } from './MatchLoader';
 import { getOpponent, getWriteArgs, isActionAllowed } from './matchSelectors';
+import { useOpenUpdatedMatch } from './useOpenUpdatedMatch';
 
 export function RescheduleMatchScreen({ route }) {
   const { t } = useTranslation();
@@ -49,7 +48,7 @@ function RescheduleHeader() {
 
 function useRescheduleForm(match) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openUpdatedMatch = useOpenUpdatedMatch();
   const [proposeReschedule] = useProposeRescheduleMutation();
 
   return useSubmitForm({
@@ -60,7 +59,7 @@ function useRescheduleForm(match) {
         ...getWriteArgs(match),
         body: { startAt, ...buildVenueRequest(venue) },
       }).unwrap(),
-    onSuccess: () => navigation.popTo(Routes.MATCH_DETAIL, { matchId: match.id }),
+    onSuccess: openUpdatedMatch,
     successMessage: t('common.requestSent'),
   });
 }

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import {
   createNetworkError,
+  delayForever,
   findButton,
   getCurrentRoute,
   mockRoute,
@@ -11,6 +12,7 @@ import {
   createCompletedMatch,
   createMatch,
   createMatchAwaitingResult,
+  createNoShowClaim,
   createOwnSide,
   createResult,
   createSquadPlayer,
@@ -21,6 +23,7 @@ import {
 import { renderMatchScreen } from '../../../dev/testing/renderMatchScreen';
 import { Routes } from '../../navigation/routes';
 import { api } from '../../services/api';
+import { MatchDetailScreen } from './MatchDetailScreen';
 import { SubmitResultScreen } from './SubmitResultScreen';
 
 const SUBMIT_ROUTE = `PUT /matches/:matchId/submissions/${OWN_CLUB.id}`;
@@ -65,7 +68,7 @@ async function receiveOpponentSubmission(store) {
 }
 
 describe('first captain', () => {
-  it('sends the result, the available players and the rating', async () => {
+  it('sends the result, the attendance and the rating', async () => {
     const { user, requests } = await renderResultForm();
     await fillForm(user);
 
@@ -73,7 +76,7 @@ describe('first captain', () => {
 
     expect(requests[0].body).toEqual({
       ...createResult(),
-      attendedUserIds: [availablePlayer.player.id],
+      attendedUserIds: [availablePlayer.player.id, unansweredPlayer.player.id],
       opponentSportsmanship: 4,
     });
   });
@@ -167,10 +170,35 @@ describe('second captain', () => {
 
     await pressButtons(user, 'Who played for you?');
     await user.press(await screen.findByRole('checkbox', { name: /Faizan Shaikh/ }));
-    await user.press(screen.getByRole('checkbox', { name: /Nikhil Pawar/ }));
     await submitForm(user, 'Done', 'Confirm result');
 
     expect(requests[0].body.attendedUserIds).toEqual([unansweredPlayer.player.id]);
+  });
+
+  it('sends an empty attendance once that is confirmed', async () => {
+    const { user, requests } = await renderResultForm({ submissions });
+    await user.press(await screen.findByRole('radio', { name: '5 stars' }));
+    await pressButtons(user, 'Who played for you?', 'Clear all', 'Done');
+
+    await submitForm(user, 'Confirm result', 'Send anyway');
+
+    expect(requests[0].body.attendedUserIds).toEqual([]);
+  });
+
+  it('goes straight to the completed match while its refetch is pending', async () => {
+    mockRoute(SUBMIT_ROUTE, createCompletedMatch({ id: match.id }));
+    const { user } = await renderMatchScreen(SubmitResultScreen, buildMatch({ submissions }), {
+      screens: { [Routes.MATCH_DETAIL]: MatchDetailScreen },
+    });
+    await user.press(await screen.findByRole('radio', { name: '5 stars' }));
+    mockRoute('GET /matches/:matchId', delayForever);
+
+    await submitForm(user, 'Confirm result');
+
+    expect(await screen.findByText('Confirmed by both captains')).toBeOnTheScreen();
+    expect(
+      screen.queryByText('This match is settled', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
   });
 
   it('is warned that a different result starts a dispute', async () => {
@@ -202,6 +230,21 @@ describe('second captain', () => {
     expect(await screen.findByText('Different from their result')).toBeOnTheScreen();
     expect(screen.getByLabelText('Riverside XI runs')).toHaveDisplayValue('160');
   });
+});
+
+it('says when the attendance includes unanswered players', async () => {
+  await renderResultForm();
+
+  expect(await screen.findByText('Includes players who didn’t answer.')).toBeOnTheScreen();
+});
+
+it.each([
+  [/withdraws your no-show claim/, OWN_CLUB],
+  [/denies their no-show claim/, OPPONENT],
+])('warns that a result %s', async (expectedWarning, claimant) => {
+  await renderResultForm({ noShowClaim: createNoShowClaim(claimant) });
+
+  expect(await screen.findByText(expectedWarning)).toBeOnTheScreen();
 });
 
 it('corrects a result to the opponent’s, keeping the saved attendance and rating', async () => {

@@ -8,6 +8,17 @@ import { useStyles } from '../../../theme';
 import { AttendanceSheet } from './AttendanceSheet';
 import { listSelectedPlayers } from './resultValues';
 
+function formatHint(t, squad, attendees) {
+  if (attendees.length === 0) {
+    return t('matches.attendance.emptyHint');
+  }
+  const hasUnansweredAttendee = squad.some(
+    ({ player, available, attended }) =>
+      available === null && !attended && attendees.includes(player),
+  );
+  return hasUnansweredAttendee ? t('matches.attendance.unansweredHint') : undefined;
+}
+
 /** `value` holds the ids of the players of `squad` who played. */
 export function AttendanceField({ squad, value, onChange, error }) {
   const { t } = useTranslation();
@@ -21,11 +32,7 @@ export function AttendanceField({ squad, value, onChange, error }) {
     : t('cricket.playerCount', { count: attendees.length });
 
   return (
-    <Field
-      label={label}
-      error={error}
-      hint={isEmpty ? t('matches.attendance.emptyHint') : undefined}
-    >
+    <Field label={label} error={error} hint={formatHint(t, squad, attendees)}>
       <Card
         aria-label={label}
         aria-valuetext={summary}
@@ -33,7 +40,7 @@ export function AttendanceField({ squad, value, onChange, error }) {
         style={styles.card}
       >
         {isEmpty ? (
-          <IconTile icon="account-group-outline" tone="neutral" />
+          <IconTile icon="account-group-outline" tone="warning" />
         ) : (
           <AvatarStack players={attendees} />
         )}
@@ -46,7 +53,7 @@ export function AttendanceField({ squad, value, onChange, error }) {
       </Card>
       <AttendanceSheet
         isVisible={isSheetVisible}
-        players={squad.map(({ player }) => player)}
+        squad={squad}
         selectedIds={attendees.map(({ id }) => id)}
         onChange={onChange}
         onClose={() => setIsSheetVisible(false)}

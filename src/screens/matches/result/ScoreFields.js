@@ -11,6 +11,8 @@ import { createWholeNumberRules } from '../../../utils/validation';
 
 const RUNS_FIELD_WIDTH = 76;
 const WICKETS_FIELD_WIDTH = 60;
+// The inputs leave the name about 95 points, in which larger text would split a word.
+const MAX_NAME_FONT_SCALE = 1.1;
 
 export function ScoreFields({ match, form }) {
   const { t } = useTranslation();
@@ -53,7 +55,12 @@ function ClubScore({ form, club, runsName, wicketsName, nextName }) {
     <Field error={(errors[runsName] ?? errors[wicketsName])?.message}>
       <View style={styles.row}>
         <ClubLogo club={club} size="sm" />
-        <ThemedText variant="rowTitle" numberOfLines={2} style={styles.name}>
+        <ThemedText
+          variant="rowTitle"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+          style={styles.name}
+        >
           {club.name}
         </ThemedText>
         <ScoreInput form={form} club={club} unit="runs" name={runsName} nextName={wicketsName} />

@@ -4,8 +4,8 @@ import { ClubLogo } from '../../../components/ClubLogo';
 import { Field, IconTile, RadioList, SegmentedTabs } from '../../../components/ui';
 import { DRAW } from './resultValues';
 
-// A longer club name would be truncated in a third of the screen's width.
-const MAX_SEGMENT_LABEL_LENGTH = 18;
+// A longer club name would wrap in a third of the screen's width.
+const MAX_SEGMENT_LABEL_LENGTH = 14;
 
 function buildClubOption(club) {
   return { value: club.id, label: club.name, leading: <ClubLogo club={club} /> };

@@ -5,6 +5,8 @@ import { findOpponentSubmission, findOwnSubmission } from '../matchSelectors';
 export const DRAW = 'draw';
 
 const SCORE_FIELDS = ['homeRuns', 'homeWickets', 'awayRuns', 'awayWickets'];
+// Six-a-side, the smallest format that clubs play.
+const MIN_SIDE_PLAYER_COUNT = 6;
 
 function mapScoreFields(getValue) {
   return Object.fromEntries(SCORE_FIELDS.map(name => [name, getValue(name)]));
@@ -18,12 +20,20 @@ export function buildResultValues(result) {
   return { ...mapScoreFields(name => String(result[name])), winner: result.winnerClubId ?? DRAW };
 }
 
+/** The available players. When they are too few for a side, it adds those who never answered. */
+function listExpectedAttendees(squad) {
+  const availablePlayers = squad.filter(({ available }) => available);
+  return availablePlayers.length >= MIN_SIDE_PLAYER_COUNT
+    ? availablePlayers
+    : squad.filter(({ available }) => available !== false);
+}
+
 export function buildDefaultValues(match) {
   const { squad, ownRating } = match.ownSide;
   const ownSubmission = findOwnSubmission(match);
-  const attendees = squad.filter(({ attended, available }) =>
-    ownSubmission ? attended : available,
-  );
+  const attendees = ownSubmission
+    ? squad.filter(({ attended }) => attended)
+    : listExpectedAttendees(squad);
 
   return {
     ...buildResultValues(ownSubmission ?? findOpponentSubmission(match)),

@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
-import { Routes } from '../../../navigation/routes';
 import { useSubmitResultMutation } from '../../../services/api';
 import { getMatchSides } from '../../../utils/matches';
 import { getWriteArgs } from '../matchSelectors';
+import { useOpenUpdatedMatch } from '../useOpenUpdatedMatch';
 import { buildDefaultValues, buildSubmissionRequest, parseResult } from './resultValues';
 
 /** Returns a dialog when the winner has no more runs than the loser, otherwise null. */
@@ -26,21 +25,36 @@ function buildWinnerConfirmation(t, match, { winnerClubId, homeRuns, awayRuns })
   };
 }
 
+/** Returns a dialog when `attendedUserIds` is empty, otherwise null. */
+function buildAttendanceConfirmation(t, { attendedUserIds }) {
+  if (attendedUserIds.length > 0) {
+    return null;
+  }
+  return {
+    title: t('matches.attendance.emptyCheck.title'),
+    message: t('matches.attendance.emptyCheck.message'),
+    confirmLabel: t('matches.attendance.emptyCheck.confirm'),
+    cancelLabel: t('matches.result.winnerCheck.cancel'),
+  };
+}
+
 export function useResultForm(match) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openUpdatedMatch = useOpenUpdatedMatch();
   const [submitResult] = useSubmitResultMutation();
 
   return useSubmitForm({
     defaultValues: buildDefaultValues(match),
     draftKey: `submitResult:${match.id}`,
-    getConfirmation: values => buildWinnerConfirmation(t, match, parseResult(values)),
+    getConfirmation: values =>
+      buildWinnerConfirmation(t, match, parseResult(values)) ??
+      buildAttendanceConfirmation(t, values),
     onSubmit: values =>
       submitResult({
         ...getWriteArgs(match),
         body: buildSubmissionRequest(values, match.ownSide.squad),
       }).unwrap(),
-    onSuccess: () => navigation.popTo(Routes.MATCH_DETAIL, { matchId: match.id }),
+    onSuccess: openUpdatedMatch,
     successMessage: t('matches.result.sent'),
   });
 }
