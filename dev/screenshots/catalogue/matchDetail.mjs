@@ -1,3 +1,4 @@
+import { transformResponse } from '../requestHandlers.mjs';
 import { tapButton, tapDialogButton } from '../steps.mjs';
 import {
   createNotFoundState,
@@ -11,20 +12,61 @@ import { selectMatch } from './params.mjs';
 const DEFAULTS = { login: 'captain', route: 'MatchDetail', getParams: selectMatch('scheduled') };
 const chooseAction = name => [tapButton('More options'), tapDialogButton(name)];
 
+// Replaces every field named in `fields`. A real timeout would end the other states' matches too.
+function overrideFields(fields) {
+  return route => transformResponse(route, (key, value) => fields[key] ?? value);
+}
+
 const scheduled = defineScreen('match', DEFAULTS, {
   captain: { expectedText: 'Your squad', isPrimary: true },
-  member: { login: 'member', expectedText: 'Can you play?' },
+  member: { login: 'member', expectedText: 'I’m in' },
+  'member-answered': {
+    login: 'member',
+    handleRequest: overrideFields({ available: true }),
+    expectedText: 'You’re playing',
+  },
+  'member-marked': {
+    login: 'member',
+    handleRequest: overrideFields({
+      available: false,
+      isMarkedByCaptain: true,
+      allowedActions: [],
+    }),
+    expectedText: /^Your captain set this/,
+  },
   visitor: { login: 'newPlayer', expectedText: 'Scheduled' },
   'newly-accepted': {
     login: 'awayCaptain',
     getParams: ({ matchIds }) => ({ matchId: matchIds.startingSoon, isNewlyAccepted: true }),
     expectedText: 'Match on!',
   },
+  'anonymous-player': {
+    login: 'homeCaptain',
+    getParams: selectMatch('startingSoon'),
+    expectedText: 'Hidden player',
+  },
   'map-unavailable': { device: { isMapAvailable: false }, expectedText: 'Directions' },
   'reschedule-received': {
     getParams: selectMatch('rescheduleReceived'),
     expectedText: /want to reschedule/,
     isPrimary: true,
+  },
+  'reschedule-sent': {
+    login: 'homeCaptain',
+    getParams: selectMatch('rescheduleSent'),
+    expectedText: 'Withdraw request',
+  },
+  'venue-change-received': {
+    login: 'awayCaptain',
+    getParams: selectMatch('rescheduleSent'),
+    expectedText: /want to reschedule/,
+    isPrimary: true,
+  },
+  'reschedule-dialog': {
+    hasEventText: true,
+    getParams: selectMatch('rescheduleReceived'),
+    steps: [tapButton('Agree')],
+    expectedText: 'Yes, reschedule',
   },
   'call-off-sent': {
     login: 'homeCaptain',
@@ -36,12 +78,18 @@ const scheduled = defineScreen('match', DEFAULTS, {
     getParams: selectMatch('callOffSent'),
     expectedText: /want to call off/,
   },
-  started: { login: 'homeCaptain', getParams: selectMatch('started'), expectedText: 'Directions' },
+  started: { login: 'homeCaptain', getParams: selectMatch('started'), expectedText: 'Under way' },
   menu: { steps: [tapButton('More options')], expectedText: 'Manage match' },
   'contact-sheet': {
     steps: [tapButton('Call captain')],
     expectedText: 'Contact their captain',
     isPrimary: true,
+  },
+  'contact-sheet-sharing': {
+    login: 'homeCaptain',
+    getParams: selectMatch('started'),
+    steps: [tapButton('Call captain')],
+    expectedText: 'Stop sharing my number',
   },
   'call-off-dialog': {
     hasEventText: true,
@@ -97,6 +145,13 @@ const awaitingResult = defineScreen('match', DEFAULTS, {
     expectedText: 'We were there',
     isPrimary: true,
   },
+  'no-show-dialog': {
+    hasEventText: true,
+    login: 'opponent',
+    getParams: selectMatch('noShowReceived'),
+    steps: [tapButton('We missed it')],
+    expectedText: 'Admit no-show',
+  },
   'no-show-denied': {
     login: 'homeCaptain',
     getParams: selectMatch('noShowDenied'),
@@ -106,6 +161,12 @@ const awaitingResult = defineScreen('match', DEFAULTS, {
     getParams: selectMatch('disputed'),
     expectedText: 'The two results differ',
     isPrimary: true,
+  },
+  'result-unconfirmed': {
+    login: 'newPlayer',
+    getParams: selectMatch('disputed'),
+    handleRequest: overrideFields({ disputeReason: 'result_unconfirmed' }),
+    expectedText: 'The result wasn’t confirmed',
   },
 });
 
@@ -120,6 +181,7 @@ const final = defineScreen('match', DEFAULTS, {
     getParams: selectMatch('lost'),
     expectedText: 'Confirmed by both captains',
   },
+  drawn: { login: 'homeCaptain', getParams: selectMatch('drawn'), expectedText: 'Match drawn' },
   'result-adopted': {
     login: 'homeCaptain',
     getParams: selectMatch('resultAdopted'),
@@ -130,6 +192,12 @@ const final = defineScreen('match', DEFAULTS, {
     steps: [tapButton('Share result')],
     expectedText: 'Share image',
     isPrimary: true,
+  },
+  'share-sheet-drawn': {
+    login: 'newPlayer',
+    getParams: selectMatch('drawn'),
+    steps: [tapButton('Share result')],
+    expectedText: 'Share image',
   },
   'cancelled-early': { getParams: selectMatch('cancelledEarly'), expectedText: 'Cancelled' },
   'cancelled-late': {
@@ -145,6 +213,27 @@ const final = defineScreen('match', DEFAULTS, {
   'called-off': {
     getParams: selectMatch('calledOff'),
     expectedText: 'Called off by both captains',
+  },
+  'club-archived': {
+    login: 'homeCaptain',
+    getParams: selectMatch('clubArchived'),
+    expectedText: /was archived/,
+  },
+  'no-result': {
+    getParams: selectMatch('calledOff'),
+    handleRequest: overrideFields({ endReason: 'no_result' }),
+    expectedText: 'No result was sent',
+  },
+  'dispute-expired': {
+    login: 'member',
+    getParams: selectMatch('calledOff'),
+    handleRequest: overrideFields({ endReason: 'dispute_expired' }),
+    expectedText: 'The dispute wasn’t settled',
+  },
+  'dispute-abandoned': {
+    login: 'homeCaptain',
+    getParams: selectMatch('disputeAbandoned'),
+    expectedText: 'Abandoned by a moderator',
   },
   suspended: { ...SUSPENDED_STATE, getParams: selectMatch('cancelledLate') },
 });

@@ -1,4 +1,4 @@
-import { fillField, selectRadio, selectTab, tapButton } from '../steps.mjs';
+import { abortRequests, fillField, selectRadio, selectTab, tapButton } from '../steps.mjs';
 import { defineScreen, OFFLINE_STATE, QUERY_STATES } from './defineScreen.mjs';
 import { selectMatch } from './params.mjs';
 
@@ -7,13 +7,14 @@ const userMatches = defineScreen(
   { login: 'captain', route: 'UserMatches' },
   {
     upcoming: { expectedText: /Kothrud Kings/, isPrimary: true },
-    past: { steps: [selectTab('Past')], expectedText: /^Beat/, isPrimary: true },
+    past: { steps: [selectTab('Past')], expectedText: 'Won', isPrimary: true },
     empty: { login: 'newPlayer', expectedText: 'No matches coming up' },
     'empty-past': {
       login: 'newCaptain',
       steps: [selectTab('Past')],
       expectedText: 'No past matches',
     },
+    offline: OFFLINE_STATE,
     ...QUERY_STATES,
   },
 );
@@ -25,6 +26,7 @@ const fillScores = [
   fillField(/^Shri.* wickets$/, '10'),
   selectRadio('4 stars'),
 ];
+const clearAttendance = [/^Who played for you/, 'Clear all', 'Done'].map(tapButton);
 const submitForm = tapButton('Submit result');
 
 const submitResult = defineScreen(
@@ -37,6 +39,24 @@ const submitResult = defineScreen(
       hasEventText: true,
       steps: [submitForm],
       expectedText: /^Choose the winner/,
+    },
+    'save-failed': {
+      hasEventText: true,
+      steps: [...fillScores, selectRadio('Kothrud Kings'), abortRequests(), submitForm],
+      expectedText: 'Retry',
+    },
+    'no-show-claimed': {
+      getParams: selectMatch('noShowReceived'),
+      expectedText: /^Sending a result denies/,
+    },
+    'no-attendees': {
+      steps: clearAttendance,
+      expectedText: 'Nobody marked yet',
+    },
+    'no-attendees-dialog': {
+      hasEventText: true,
+      steps: [...fillScores, selectRadio('Kothrud Kings'), ...clearAttendance, submitForm],
+      expectedText: 'Send anyway',
     },
     'attendance-sheet': {
       steps: [tapButton(/^Who played for you/)],
@@ -61,6 +81,7 @@ const submitResult = defineScreen(
       isPrimary: true,
     },
     'too-early': { getParams: selectMatch('scheduled'), expectedText: 'Too early for the result' },
+    'not-captain': { login: 'member', expectedText: 'Results are for captains' },
     settled: {
       login: 'captain',
       getParams: selectMatch('won'),
@@ -76,6 +97,12 @@ const reschedule = defineScreen(
   { login: 'captain', route: 'RescheduleMatch', getParams: selectMatch('scheduled') },
   {
     content: { expectedText: 'Agreed so far', isPrimary: true },
+    unchanged: {
+      hasEventText: true,
+      steps: [tapButton('Send request')],
+      expectedText: 'Change the time or the venue first.',
+    },
+    offline: OFFLINE_STATE,
     unavailable: {
       getParams: selectMatch('won'),
       expectedText: 'This match can’t be rescheduled now',
@@ -89,6 +116,11 @@ const matchPlayers = defineScreen(
   { login: 'newPlayer', route: 'MatchPlayers', getParams: selectMatch('won') },
   {
     content: { expectedText: /^Riverside XI/, isPrimary: true },
+    'unnamed-players': {
+      login: 'homeCaptain',
+      getParams: selectMatch('drawn'),
+      expectedText: 'Deleted player',
+    },
     empty: { getParams: selectMatch('resultAdopted'), expectedText: /^The captain didn’t mark/ },
     ...QUERY_STATES,
   },
