@@ -59,6 +59,8 @@ class Database:
             connect_args={
                 "options": CONNECTION_OPTIONS,
                 "connect_timeout": CONNECTION_TIMEOUT_SECONDS,
+                # Every rollback drops the prepared statements, so prepare each at its second use.
+                "prepare_threshold": 1,
             },
         )
         event.listen(self.engine.sync_engine, "connect", _configure_connection)

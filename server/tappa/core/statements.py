@@ -4,7 +4,7 @@ Building a statement takes as long as running it. A frequent one is therefore bu
 parameters, and run as `session.exec(SELECT_SQUAD, params={"club_id": club_id})`.
 """
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from enum import StrEnum
 from typing import Any
 from uuid import UUID
@@ -18,8 +18,10 @@ from sqlalchemy import (
     Uuid,
     any_,
     bindparam,
+    cast,
     func,
     literal_column,
+    select,
 )
 
 # A value, a parameter, a column or `any_(array)`.
@@ -33,10 +35,19 @@ CHALLENGE_ID = bindparam("challenge_id", type_=Uuid())
 MATCH_ID = bindparam("match_id", type_=Uuid())
 NOW = bindparam("now", type_=DateTime(timezone=True))
 
-# Unlike IN, a comparison with `any_(USER_IDS)` is one prepared statement for lists of any length.
-USER_IDS = bindparam("user_ids", type_=ARRAY(Uuid()))
-CLUB_IDS = bindparam("club_ids", type_=ARRAY(Uuid()))
-MATCH_IDS = bindparam("match_ids", type_=ARRAY(Uuid()))
+
+def build_ids_parameter(name: str) -> ColumnElement[Sequence[UUID]]:
+    """A list for `any_()`, which unlike IN is one prepared statement for lists of any length.
+
+    The subquery hides the length. PostgreSQL otherwise plans each execution with a short list anew.
+    """
+    ids = bindparam(name, type_=ARRAY(Uuid()))
+    return cast(select(ids).scalar_subquery(), ids.type)
+
+
+USER_IDS = build_ids_parameter("user_ids")
+CLUB_IDS = build_ids_parameter("club_ids")
+MATCH_IDS = build_ids_parameter("match_ids")
 
 # Without this option, the ORM reads the parameters of an INSERT ... SELECT as a row to insert.
 RAW_DML_OPTIONS: dict[str, Any] = {"dml_strategy": "raw"}
