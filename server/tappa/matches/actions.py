@@ -54,6 +54,8 @@ def list_match_actions(
 def can_answer_availability(
     match: Match | MatchSummary, participant: Participant, now: datetime
 ) -> bool:
+    if participant.is_available_to_opponent:
+        return False
     appearance = participant.own_appearance
     is_marked = appearance is not None and appearance.is_marked_by_captain
     is_upcoming = match.status == MatchStatus.SCHEDULED and now < match.start_at

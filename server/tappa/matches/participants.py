@@ -1,5 +1,6 @@
 """How a user relates to a match. A member of both clubs has one Participant for each."""
 
+from collections import Counter
 from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
@@ -34,8 +35,9 @@ class Participant:
     club_id: UUID
     user_id: UUID
     role: ClubRole
-    appearance: Appearance | None = None
-    captaincy: MatchCaptain | None = None
+    appearance: Appearance | None
+    captaincy: MatchCaptain | None
+    is_member_of_both_clubs: bool
 
     @property
     def has_acted_for_opponent(self) -> bool:
@@ -56,6 +58,11 @@ class Participant:
         return None
 
     @property
+    def is_available_to_opponent(self) -> bool:
+        is_available = bool(self.appearance and self.appearance.available)
+        return is_available and self.own_appearance is None and self.is_member_of_both_clubs
+
+    @property
     def available(self) -> bool | None:
         return self.own_appearance.available if self.own_appearance else None
 
@@ -67,9 +74,18 @@ async def list_participants(
         return []
 
     parameters = {"user_id": user_id, "match_ids": list(match_ids)}
-    rows = await session.exec(SELECT_PARTICIPANTS, params=parameters)
+    rows = (await session.exec(SELECT_PARTICIPANTS, params=parameters)).all()
+    side_counts = Counter(match_id for match_id, *_ in rows)
     return [
-        Participant(match_id, membership.club_id, user_id, membership.role, appearance, captaincy)
+        Participant(
+            match_id=match_id,
+            club_id=membership.club_id,
+            user_id=user_id,
+            role=membership.role,
+            appearance=appearance,
+            captaincy=captaincy,
+            is_member_of_both_clubs=side_counts[match_id] > 1,
+        )
         for match_id, membership, appearance, captaincy in rows
     ]
 
