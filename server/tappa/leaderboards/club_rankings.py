@@ -1,41 +1,27 @@
-from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import any_
-from sqlmodel import col, delete, select, update
+from sqlalchemy import CTE, Insert, select
+from sqlmodel import col, delete, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import Club
-from tappa.core.statements import CLUB_IDS
-from tappa.leaderboards.models import ClubRanking, LeaderboardPeriod
+from tappa.core.statements import SqlUuid
+from tappa.leaderboards.models import ClubRanking
+from tappa.leaderboards.replacement import build_replacement
 from tappa.places.models import Place
 
-SELECT_CITY_KEYS = select(Club.id, Place.city_key).join(Place).where(Club.id == any_(CLUB_IDS))
 
-
-async def save_club_rankings(
-    session: AsyncSession,
-    clubs: Sequence[Club],
-    wins_by_club_id: Mapping[UUID, Mapping[LeaderboardPeriod, int]],
-) -> None:
-    """Replace the clubs' rows. `wins_by_club_id` omits a period with no completed match."""
-    club_ids = [club.id for club in clubs]
-    await delete_club_rankings(session, *club_ids)
-    city_keys = dict((await session.exec(SELECT_CITY_KEYS, params={"club_ids": club_ids})).all())
-    session.add_all(
-        ClubRanking(
-            club_id=club.id,
-            period=period,
-            trust_score=club.trust_score,
-            wins=wins,
-            city_key=city_keys[club.id],
-            lat=club.lat,
-            lng=club.lng,
-        )
-        for club in clubs
-        if not club.is_archived
-        for period, wins in wins_by_club_id[club.id].items()
+def build_club_replacement(club_id: SqlUuid, totals: CTE) -> Insert:
+    """Replace the rows of `club_id`. `totals` has club_id, period and wins."""
+    new_rows = (
+        select(totals.c.club_id, totals.c.period, totals.c.wins)
+        .add_columns(col(Club.trust_score), col(Place.city_key), col(Club.lat), col(Club.lng))
+        .join_from(totals, Club, col(Club.id) == totals.c.club_id)
+        .join(Place)
+        .where(col(Club.archived_at).is_(None))
+        .cte()
     )
+    return build_replacement(ClubRanking, col(ClubRanking.club_id) == club_id, new_rows)
 
 
 async def move_club_rankings(session: AsyncSession, club: Club) -> None:
@@ -47,5 +33,5 @@ async def move_club_rankings(session: AsyncSession, club: Club) -> None:
     )
 
 
-async def delete_club_rankings(session: AsyncSession, *club_ids: UUID) -> None:
-    await session.exec(delete(ClubRanking).where(col(ClubRanking.club_id).in_(club_ids)))
+async def delete_club_rankings(session: AsyncSession, club_id: UUID) -> None:
+    await session.exec(delete(ClubRanking).where(col(ClubRanking.club_id) == club_id))

@@ -5,7 +5,16 @@ unrelated matches conflict. Writers only insert deltas, readers add the deltas t
 job merges them.
 """
 
-from sqlalchemy import CTE, ColumnElement, Insert, Subquery, literal_column, select, union_all
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Insert,
+    Subquery,
+    literal,
+    literal_column,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import array, insert
 from sqlmodel import col, delete, func
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -13,15 +22,30 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.core.statements import RAW_DML_OPTIONS
 from tappa.leaderboards.models import INDIA_AREA_KEY, PlayerScoreCount, PlayerScoreDelta
 
-BUCKET_COLUMN_NAMES = ("area_key", "period", "match_count", "win_share")
+SCORE_COLUMN_NAMES = ("period", "match_count", "win_share")
+BUCKET_COLUMN_NAMES = ("area_key", *SCORE_COLUMN_NAMES)
 
 
-def build_histogram_addition(rankings: CTE) -> Insert:
-    return _build_delta_insertion(rankings, sign=1)
-
-
-def build_histogram_subtraction(rankings: CTE) -> Insert:
-    return _build_delta_insertion(rankings, sign=-1)
+def build_histogram_change(*, removed: CTE, added: CTE | None = None) -> Insert:
+    """Record the difference between two sets of PlayerRanking rows."""
+    rankings = union_all(
+        *(
+            select(rows.c.city_key, *rows.c[SCORE_COLUMN_NAMES], literal(sign).label("sign"))
+            for rows, sign in ((removed, -1), (added, 1))
+            if rows is not None
+        )
+    ).subquery()
+    area_key = func.unnest(array([rankings.c.city_key, INDIA_AREA_KEY])).label("area_key")
+    bucket_columns = (area_key, *rankings.c[SCORE_COLUMN_NAMES])
+    difference = func.sum(rankings.c.sign)
+    deltas = (
+        select(func.gen_random_uuid(), *bucket_columns, difference)
+        .group_by(*bucket_columns)
+        .having(difference != 0)
+    )
+    column_names = ["id", *BUCKET_COLUMN_NAMES, "player_count"]
+    insertion = insert(PlayerScoreDelta).from_select(column_names, deltas)
+    return insertion.execution_options(**RAW_DML_OPTIONS)
 
 
 def select_histogram(area_key: str | ColumnElement[str], period: ColumnElement[str]) -> Subquery:
@@ -48,14 +72,3 @@ async def merge_score_deltas(session: AsyncSession) -> None:
     # The partial index serves only a literal 0.
     is_empty = col(PlayerScoreCount.player_count) == literal_column("0")
     await session.exec(delete(PlayerScoreCount).where(is_empty))
-
-
-def _build_delta_insertion(rankings: CTE, *, sign: int) -> Insert:
-    """The result runs `rankings`, and counts the PlayerRanking rows that it returns."""
-    area_key = func.unnest(array([rankings.c.city_key, INDIA_AREA_KEY])).label("area_key")
-    bucket_columns = (area_key, rankings.c.period, rankings.c.match_count, rankings.c.win_share)
-    deltas = select(func.gen_random_uuid(), *bucket_columns, sign * func.count())
-    insertion = insert(PlayerScoreDelta).from_select(
-        ["id", *BUCKET_COLUMN_NAMES, "player_count"], deltas.group_by(*bucket_columns)
-    )
-    return insertion.add_cte(rankings).execution_options(**RAW_DML_OPTIONS)

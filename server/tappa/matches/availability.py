@@ -82,7 +82,6 @@ async def _set_availability(
     appearance.available = available
     appearance.is_marked_by_captain = is_final
 
-    user_ids = [player.id for player in squad.players]
     await publish_event(
-        session, EventType.AVAILABILITY_CHANGED, user_ids=user_ids, ref_id=squad.match_id
+        session, EventType.AVAILABILITY_CHANGED, user_ids=squad.player_ids, ref_id=squad.match_id
     )

@@ -1,20 +1,22 @@
 """A club's completed matches and no-shows, read from the source rows."""
 
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, field
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlmodel import and_, or_, select
+from sqlalchemy import any_
+from sqlmodel import and_, case, col, or_
 from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel.sql.expression import Select
 
-from tappa.clubs.models import MatchOutcome
+from tappa.clubs.models import Club, MatchOutcome
 from tappa.core.schemas import Schema
-from tappa.core.statements import CLUB_ID
+from tappa.core.statements import CLUB_IDS
 from tappa.matches.filters import IS_COMPLETED, IS_NO_SHOW, NEWEST_FIRST, build_club_filter
 from tappa.matches.models import Match, MatchSubmission
 from tappa.matches.results import get_outcome
-from tappa.matches.statuses import MatchStatus
 from tappa.trust_score.formula import (
     MAX_POINTS,
     PARTICIPATION_WINDOW,
@@ -24,14 +26,25 @@ from tappa.trust_score.formula import (
 
 RECENT_FORM_LENGTH = 5
 
-IS_OPPONENT_SUBMISSION = and_(
-    MatchSubmission.match_id == Match.id, MatchSubmission.club_id != CLUB_ID
+OPPONENT_ID = case(
+    (col(Match.home_club_id) == Club.id, Match.away_club_id), else_=Match.home_club_id
 )
-IS_OWN_NO_SHOW = and_(IS_NO_SHOW, Match.cancelled_by_club_id == CLUB_ID)
-SELECT_RATED_MATCHES = (
-    select(Match, MatchSubmission.opponent_sportsmanship)
+IS_OPPONENT_SUBMISSION = and_(
+    MatchSubmission.match_id == Match.id, MatchSubmission.club_id == OPPONENT_ID
+)
+IS_OWN_NO_SHOW = and_(IS_NO_SHOW, Match.cancelled_by_club_id == Club.id)
+SELECT_RECORD_ROWS = (
+    Select[UUID, bool, datetime, UUID, UUID | None, int | None](
+        col(Club.id),
+        IS_COMPLETED,
+        col(Match.start_at),
+        OPPONENT_ID,
+        col(Match.winner_club_id),
+        col(MatchSubmission.opponent_sportsmanship),
+    )
+    .join_from(Club, Match, build_club_filter(col(Club.id)))
     .outerjoin(MatchSubmission, IS_OPPONENT_SUBMISSION)
-    .where(build_club_filter(CLUB_ID), or_(IS_COMPLETED, IS_OWN_NO_SHOW))
+    .where(Club.id == any_(CLUB_IDS), or_(IS_COMPLETED, IS_OWN_NO_SHOW))
     .order_by(*NEWEST_FIRST)
 )
 
@@ -58,23 +71,21 @@ class PlayedMatch(NamedTuple):
     received_rating: int | None
 
 
-@dataclass(frozen=True)
+@dataclass
 class ClubRecord:
     # Newest first.
-    matches: list[PlayedMatch]
-    no_show_count: int
+    matches: list[PlayedMatch] = field(default_factory=list)
+    no_show_count: int = 0
 
     @property
     def outcomes(self) -> list[MatchOutcome]:
         return [match.outcome for match in self.matches]
 
-    def list_outcomes_after(self, cutoff: datetime) -> list[MatchOutcome]:
-        return [match.outcome for match in self.matches if match.start_at > cutoff]
-
     def build_trust_inputs(self, now: datetime) -> TrustInputs:
+        cutoff = now - PARTICIPATION_WINDOW
         return TrustInputs(
             match_count=len(self.matches),
-            recent_match_count=len(self.list_outcomes_after(now - PARTICIPATION_WINDOW)),
+            recent_match_count=sum(match.start_at > cutoff for match in self.matches),
             win_count=self.outcomes.count(MatchOutcome.WIN),
             draw_count=self.outcomes.count(MatchOutcome.DRAW),
             no_show_count=self.no_show_count,
@@ -82,26 +93,25 @@ class ClubRecord:
         )
 
 
-async def get_club_record(session: AsyncSession, club_id: UUID) -> ClubRecord:
-    rows = (await session.exec(SELECT_RATED_MATCHES, params={"club_id": club_id})).all()
-    played_matches = [
-        PlayedMatch(
-            start_at=match.start_at,
-            opponent_id=match.get_opponent_id(club_id),
-            outcome=get_outcome(match.winner_club_id, club_id),
-            received_rating=rating,
-        )
-        for match, rating in rows
-        if match.status == MatchStatus.COMPLETED
-    ]
-    return ClubRecord(played_matches, no_show_count=len(rows) - len(played_matches))
+async def get_club_records(
+    session: AsyncSession, club_ids: Sequence[UUID]
+) -> dict[UUID, ClubRecord]:
+    records = {club_id: ClubRecord() for club_id in club_ids}
+    rows = await session.exec(SELECT_RECORD_ROWS, params={"club_ids": club_ids})
+    for club_id, is_completed, start_at, opponent_id, winner_id, rating in rows:
+        if is_completed:
+            outcome = get_outcome(winner_id, club_id)
+            records[club_id].matches.append(PlayedMatch(start_at, opponent_id, outcome, rating))
+        else:
+            records[club_id].no_show_count += 1
+    return records
 
 
 async def get_trust_breakdown(
     session: AsyncSession, club_id: UUID, now: datetime
 ) -> TrustBreakdown | None:
     """Return None before the club's first completed match."""
-    record = await get_club_record(session, club_id)
+    record = (await get_club_records(session, [club_id]))[club_id]
     if not record.matches:
         return None
 

@@ -4,28 +4,37 @@ from collections.abc import Container
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import any_
-from sqlmodel import col, select
+from sqlalchemy.orm import aliased
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.blocks.visibility import get_blocked_user_ids
+from tappa.blocks.visibility import BLOCKED_USER_IDS
 from tappa.clubs.opponents import can_arrange_match
-from tappa.core.statements import CLUB_IDS, MATCH_ID
+from tappa.core.errors import NotFoundError
+from tappa.core.statements import MATCH_ID
 from tappa.matches.actions import MatchAction, list_match_actions
-from tappa.matches.filters import IS_COMPLETED
 from tappa.matches.models import Appearance, Match, TrustScoreChange
 from tappa.matches.own_side import build_own_side
 from tappa.matches.participants import Participant, get_participants_by_match_id
 from tappa.matches.schemas import Attendee, HeadToHead, MatchResponse, TrustScoreChangeResponse
-from tappa.matches.state import MatchState, get_match_state
+from tappa.matches.state import MatchState, build_match_state, select_match_states
 from tappa.matches.statuses import MatchStatus
 from tappa.matches.terms import FREE_CANCELLATION_NOTICE
 from tappa.users.models import User
 from tappa.users.summaries import build_player_summary
 
-SELECT_HEAD_TO_HEAD_WINNER_IDS = select(Match.winner_club_id).where(
-    Match.home_club_id == any_(CLUB_IDS), Match.away_club_id == any_(CLUB_IDS), IS_COMPLETED
+Meeting = aliased(Match)
+
+MATCH_CLUB_IDS = [col(Match.home_club_id), col(Match.away_club_id)]
+HEAD_TO_HEAD_WINNER_IDS = select(Meeting.winner_club_id).where(
+    col(Meeting.home_club_id).in_(MATCH_CLUB_IDS),
+    col(Meeting.away_club_id).in_(MATCH_CLUB_IDS),
+    Meeting.status == MatchStatus.COMPLETED,
 )
+SELECT_DETAIL = select_match_states(
+    func.array(HEAD_TO_HEAD_WINNER_IDS.scalar_subquery()),
+    func.array(BLOCKED_USER_IDS.scalar_subquery()),
+).where(Match.id == MATCH_ID)
 SELECT_ATTENDEES = (
     select(User, Appearance.club_id)
     .join(Appearance)
@@ -38,13 +47,18 @@ SELECT_TRUST_SCORE_CHANGES = select(TrustScoreChange).where(TrustScoreChange.mat
 async def get_match_detail(
     session: AsyncSession, *, match_id: UUID, viewer_id: UUID, now: datetime
 ) -> MatchResponse:
-    state = await get_match_state(session, match_id)
+    parameters = {"match_id": match_id, "viewer_id": viewer_id}
+    row = (await session.exec(SELECT_DETAIL, params=parameters)).first()
+    if row is None:
+        raise NotFoundError("match_id does not exist")
+
+    *state_row, winner_ids, blocked_user_ids = row
+    state = build_match_state(state_row)
     match = state.match
     participants = await get_participants_by_match_id(
         session, user_id=viewer_id, match_ids=[match_id]
     )
     participant = participants.get(match_id)
-    blocked_user_ids = await get_blocked_user_ids(session, viewer_id)
     own_side = None
     if participant:
         own_side = await build_own_side(session, state, participant, blocked_user_ids, now)
@@ -53,7 +67,7 @@ async def get_match_detail(
         **match.model_dump() | dict(state.summary),
         free_cancellation_ends_at=match.start_at - FREE_CANCELLATION_NOTICE,
         dispute_reason=state.dispute_reason,
-        head_to_head=await _get_head_to_head(session, match),
+        head_to_head=_build_head_to_head(match, winner_ids),
         attendees=await _list_attendees(session, match, blocked_user_ids),
         trust_score_changes=await _list_trust_score_changes(session, match),
         own_side=own_side,
@@ -73,9 +87,7 @@ async def _list_allowed_actions(
     return actions
 
 
-async def _get_head_to_head(session: AsyncSession, match: Match) -> HeadToHead:
-    parameters = {"club_ids": match.club_ids}
-    winner_ids = (await session.exec(SELECT_HEAD_TO_HEAD_WINNER_IDS, params=parameters)).all()
+def _build_head_to_head(match: Match, winner_ids: list[UUID | None]) -> HeadToHead:
     return HeadToHead(
         home_wins=winner_ids.count(match.home_club_id),
         away_wins=winner_ids.count(match.away_club_id),

@@ -3,11 +3,10 @@ from uuid import UUID
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.models import Club
-from tappa.matches.models import Match, MatchSubmission, ProposalStatus, TrustScoreChange
+from tappa.matches.models import MatchSubmission, ProposalStatus, TrustScoreChange
 from tappa.matches.notifications import notify_members
 from tappa.matches.results import MatchResult
-from tappa.matches.standings import refresh_standings
+from tappa.matches.standings import refresh_club_standings, refresh_standings
 from tappa.matches.state import MatchState
 from tappa.matches.statuses import (
     NO_SHOW_REASONS,
@@ -63,22 +62,22 @@ async def finalize_match(
     if state.pending_proposal:
         state.pending_proposal.status = ProposalStatus.WITHDRAWN
 
-    if match.status == MatchStatus.COMPLETED:
-        await _update_trust_scores(session, match, match.club_ids, now)
-    elif cancelled_by_club_id and reason in NO_SHOW_REASONS:
-        await _update_trust_scores(session, match, (cancelled_by_club_id,), now)
-
+    if match.status == MatchStatus.COMPLETED or reason in NO_SHOW_REASONS:
+        await _update_trust_scores(session, state, now)
     await notify_members(
         session, match, NOTIFICATION_TYPES[reason], excluded_user_ids=[actor_id], now=now
     )
 
 
-async def _update_trust_scores(
-    session: AsyncSession, match: Match, club_ids: tuple[UUID, ...], now: datetime
-) -> None:
-    clubs = [await session.get_one(Club, club_id) for club_id in club_ids]
+async def _update_trust_scores(session: AsyncSession, state: MatchState, now: datetime) -> None:
+    match, clubs = state.match, list(state.clubs)
     previous_scores = {club.id: club.trust_score for club in clubs}
-    await refresh_standings(session, clubs, now)
+    if match.status == MatchStatus.COMPLETED:
+        await refresh_standings(session, clubs, now)
+    else:
+        clubs = [club for club in clubs if club.id == match.cancelled_by_club_id]
+        await refresh_club_standings(session, clubs, now)
+
     session.add_all(
         TrustScoreChange(
             match_id=match.id,

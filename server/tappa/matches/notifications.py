@@ -16,7 +16,7 @@ from tappa.clubs.models import CAPTAIN_ROLES, ClubRole, Membership
 from tappa.core.statements import CLUB_IDS
 from tappa.matches.models import Match
 from tappa.notifications.models import NotificationType
-from tappa.notifications.service import create_notifications
+from tappa.notifications.service import create_notifications, notify_recipients
 from tappa.realtime.publishing import publish_event
 from tappa.realtime.schemas import EventType
 
@@ -61,18 +61,19 @@ async def notify_members(
 ) -> None:
     """Notify the selected members, by default all, once each. The rest get only the event."""
     members = (await session.exec(SELECT_MEMBERS, params={"club_ids": match.club_ids})).all()
-    remaining_ids = {user_id for user_id, _, _ in members}
+    opponent_ids_by_user_id: dict[UUID, UUID] = {}
     for club_id in club_ids or match.club_ids:
-        recipient_ids = remaining_ids & {
-            user_id
-            for user_id, member_club_id, role in members
-            if member_club_id == club_id and role in roles and user_id not in excluded_user_ids
-        }
-        await notify_side(
-            session, match, notification_type, club_id=club_id, recipient_ids=recipient_ids, now=now
-        )
-        remaining_ids -= recipient_ids
-    await publish_event(session, EventType.MATCH_CHANGED, user_ids=remaining_ids, ref_id=match.id)
+        for user_id, member_club_id, role in members:
+            if member_club_id == club_id and role in roles and user_id not in excluded_user_ids:
+                opponent_ids_by_user_id.setdefault(user_id, match.get_opponent_id(club_id))
+    await notify_recipients(
+        session,
+        notification_type,
+        club_ids_by_user_id=opponent_ids_by_user_id,
+        ref_id=match.id,
+        observer_ids=[user_id for user_id, _, _ in members],
+        now=now,
+    )
 
 
 async def notify_opposing_captains(

@@ -50,6 +50,9 @@ async def build_own_side(
 async def _list_squad_players(
     session: AsyncSession, match: Match, club_id: UUID, blocked_user_ids: Container[UUID]
 ) -> list[SquadPlayer]:
+    if match.is_final:
+        return []
+
     squad = await get_squad(session, match, club_id)
     return [
         _build_squad_player(

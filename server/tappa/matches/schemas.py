@@ -80,7 +80,7 @@ class OwnSide(Schema):
     club_id: UUID
     is_captain: bool
     available: bool | None = Field(description="The viewer's own availability.")
-    squad: list[SquadPlayer]
+    squad: list[SquadPlayer] = Field(description="Empty for a final match.")
     next_reminder_at: datetime | None = Field(description="Set while the daily reminder is used.")
     submissions: list[SubmittedResult]
     differing_fields: list[ResultField]

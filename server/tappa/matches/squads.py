@@ -42,6 +42,10 @@ class Squad:
     players: list[User]
     appearances: dict[UUID, Appearance]
 
+    @property
+    def player_ids(self) -> list[UUID]:
+        return [player.id for player in self.players]
+
     def find_appearance(self, user_id: UUID) -> Appearance | None:
         appearance = self.appearances.get(user_id)
         return appearance if appearance and appearance.club_id == self.club_id else None
@@ -51,7 +55,7 @@ class Squad:
         return appearance is not None and appearance.available is not None
 
     def require_players(self, user_ids: Iterable[UUID]) -> None:
-        unknown_ids = set(user_ids) - {player.id for player in self.players}
+        unknown_ids = set(user_ids).difference(self.player_ids)
         if unknown_ids:
             raise PlayerNotInSquadError(
                 f"user_id={min(unknown_ids)} is not a member of club_id={self.club_id}, "

@@ -9,11 +9,10 @@ from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import Club, MatchOutcome
-from tappa.leaderboards.club_rankings import save_club_rankings
-from tappa.leaderboards.models import RECENT_PERIOD_DURATION, LeaderboardPeriod
-from tappa.matches.club_records import RECENT_FORM_LENGTH, ClubRecord, get_club_record
+from tappa.leaderboards.models import RECENT_PERIOD_DURATION
+from tappa.matches.club_records import RECENT_FORM_LENGTH, ClubRecord, get_club_records
 from tappa.matches.models import StandingsExpiry
-from tappa.matches.player_standings import refresh_player_standings
+from tappa.matches.rankings import refresh_club_rankings, refresh_player_rankings
 from tappa.trust_score.formula import PARTICIPATION_WINDOW, calculate_trust_score
 
 INSERT_EXPIRY = insert(StandingsExpiry)
@@ -23,20 +22,24 @@ UPSERT_EXPIRY = INSERT_EXPIRY.on_conflict_do_update(
 
 
 async def refresh_standings(session: AsyncSession, clubs: Sequence[Club], now: datetime) -> None:
-    records = {club.id: await get_club_record(session, club.id) for club in clubs}
-    for club in clubs:
-        _update_club(club, records[club.id], now)
-
-    wins_by_club_id = {
-        club_id: _count_wins_by_period(record, now) for club_id, record in records.items()
-    }
-    await save_club_rankings(session, clubs, wins_by_club_id)
+    records = await refresh_club_standings(session, clubs, now)
+    await refresh_player_rankings(session, records.keys(), now)
     expiries = [
         {"club_id": club_id, "expires_at": _find_expiry_time(record, now)}
         for club_id, record in records.items()
     ]
     await session.exec(UPSERT_EXPIRY, params=expiries)
-    await refresh_player_standings(session, list(records), now)
+
+
+async def refresh_club_standings(
+    session: AsyncSession, clubs: Sequence[Club], now: datetime
+) -> dict[UUID, ClubRecord]:
+    """Recompute the clubs but not their players, whom a no-show does not affect."""
+    records = await get_club_records(session, [club.id for club in clubs])
+    for club in clubs:
+        _update_club(club, records[club.id], now)
+    await refresh_club_rankings(session, records.keys(), now)
+    return records
 
 
 async def list_expired_club_ids(session: AsyncSession, now: datetime) -> Sequence[UUID]:
@@ -58,14 +61,6 @@ def _update_club(club: Club, record: ClubRecord, now: datetime) -> None:
     club.recent_form = outcomes[:RECENT_FORM_LENGTH]
     if outcomes:
         club.trust_score = calculate_trust_score(record.build_trust_inputs(now))
-
-
-def _count_wins_by_period(record: ClubRecord, now: datetime) -> dict[LeaderboardPeriod, int]:
-    return {
-        period: outcomes.count(MatchOutcome.WIN)
-        for period in LeaderboardPeriod
-        if (outcomes := record.list_outcomes_after(period.get_cutoff(now)))
-    }
 
 
 def _find_expiry_time(record: ClubRecord, now: datetime) -> datetime | None:

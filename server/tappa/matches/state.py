@@ -1,7 +1,9 @@
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased
 from sqlmodel import and_, col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -21,9 +23,7 @@ from tappa.matches.summaries import (
     join_clubs,
 )
 
-StateSelect = Select[
-    Match, Club, Club, NoShowClaim, MatchProposal, MatchSubmission, MatchSubmission
-]
+StateSelect = Select[*tuple[Any, ...]]
 
 HomeSubmission = aliased(MatchSubmission)
 AwaySubmission = aliased(MatchSubmission)
@@ -37,17 +37,28 @@ IS_HOME_SUBMISSION = and_(
 IS_AWAY_SUBMISSION = and_(
     AwaySubmission.match_id == Match.id, AwaySubmission.club_id == Match.away_club_id
 )
-SELECT_MATCH_STATES = (
-    join_clubs(
-        StateSelect(
-            Match, HomeClub, AwayClub, NoShowClaim, MatchProposal, HomeSubmission, AwaySubmission
-        )
-    )
-    .outerjoin(NoShowClaim, col(NoShowClaim.match_id) == Match.id)
-    .outerjoin(MatchProposal, IS_PENDING_PROPOSAL)
-    .outerjoin(HomeSubmission, IS_HOME_SUBMISSION)
-    .outerjoin(AwaySubmission, IS_AWAY_SUBMISSION)
+STATE_ENTITIES = (
+    Match,
+    HomeClub,
+    AwayClub,
+    NoShowClaim,
+    MatchProposal,
+    HomeSubmission,
+    AwaySubmission,
 )
+
+
+def select_match_states(*extra_columns: ColumnElement[Any]) -> StateSelect:
+    return (
+        join_clubs(StateSelect(*STATE_ENTITIES, *extra_columns))
+        .outerjoin(NoShowClaim, col(NoShowClaim.match_id) == Match.id)
+        .outerjoin(MatchProposal, IS_PENDING_PROPOSAL)
+        .outerjoin(HomeSubmission, IS_HOME_SUBMISSION)
+        .outerjoin(AwaySubmission, IS_AWAY_SUBMISSION)
+    )
+
+
+SELECT_MATCH_STATES = select_match_states()
 SELECT_MATCH_STATE = SELECT_MATCH_STATES.where(Match.id == MATCH_ID)
 
 
@@ -63,8 +74,12 @@ class MatchState:
     submissions: dict[UUID, MatchSubmission]
 
     @property
+    def clubs(self) -> tuple[Club, Club]:
+        return self.home_club, self.away_club
+
+    @property
     def summary(self) -> MatchSummary:
-        return build_match_summary(self.match, self.home_club, self.away_club)
+        return build_match_summary(self.match, *self.clubs)
 
     @property
     def has_both_submissions(self) -> bool:
@@ -96,26 +111,22 @@ class MatchState:
         return DisputeReason.RESULT_UNCONFIRMED
 
 
+def build_match_state(row: Sequence[Any]) -> MatchState:
+    """`row` holds the STATE_ENTITIES."""
+    match, home_club, away_club, claim, proposal, *submissions = row
+    submissions_by_club_id = {item.club_id: item for item in submissions if item}
+    return MatchState(match, home_club, away_club, claim, proposal, submissions_by_club_id)
+
+
 async def list_match_states(
     session: AsyncSession, statement: StateSelect, parameters: Mapping[str, object] | None = None
 ) -> list[MatchState]:
     """Run a refinement of SELECT_MATCH_STATES."""
-    rows = await session.exec(statement, params=parameters)
-    return [
-        MatchState(
-            match,
-            home_club,
-            away_club,
-            claim,
-            proposal,
-            {row.club_id: row for row in submissions if row},
-        )
-        for match, home_club, away_club, claim, proposal, *submissions in rows
-    ]
+    return [build_match_state(row) for row in await session.exec(statement, params=parameters)]
 
 
 async def get_match_state(session: AsyncSession, match_id: UUID) -> MatchState:
-    states = await list_match_states(session, SELECT_MATCH_STATE, {"match_id": match_id})
-    if not states:
+    row = (await session.exec(SELECT_MATCH_STATE, params={"match_id": match_id})).first()
+    if row is None:
         raise NotFoundError("match_id does not exist")
-    return states[0]
+    return build_match_state(row)

@@ -2,9 +2,11 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import all_
 from sqlmodel import col, delete
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from tappa.core.statements import CLUB_ID, MATCH_ID, USER_IDS
 from tappa.matches.access import MatchActor, get_captain_access
 from tappa.matches.actions import MatchAction
 from tappa.matches.errors import WinnerNotInMatchError
@@ -18,6 +20,14 @@ from tappa.matches.state import MatchState
 from tappa.matches.statuses import MatchEndReason, MatchStatus
 from tappa.matches.transitions import open_dispute, schedule_next_transition
 from tappa.notifications.models import NotificationType
+
+# A player who was available and then left the club must not count as absent.
+DELETE_APPEARANCES_OUTSIDE_SQUAD = (
+    delete(Appearance)
+    .where(col(Appearance.match_id) == MATCH_ID, col(Appearance.club_id) == CLUB_ID)
+    .where(col(Appearance.user_id) != all_(USER_IDS))
+    .execution_options(synchronize_session=False)
+)
 
 
 async def submit_result(
@@ -52,19 +62,13 @@ async def _record_attendance(
 ) -> None:
     squad = await get_squad(session, match, club_id)
     squad.require_players(attended_user_ids)
+    parameters = {"match_id": match.id, "club_id": club_id, "user_ids": squad.player_ids}
+    await session.exec(DELETE_APPEARANCES_OUTSIDE_SQUAD, params=parameters)
+
     for appearance in squad.appearances.values():
         appearance.attended = False
     for user_id in set(attended_user_ids):
         get_or_create_appearance(session, squad, user_id).attended = True
-
-    # A player who was available and then left the club must not count as absent.
-    await session.exec(
-        delete(Appearance).where(
-            col(Appearance.match_id) == match.id,
-            col(Appearance.club_id) == club_id,
-            col(Appearance.user_id).not_in([player.id for player in squad.players]),
-        )
-    )
 
 
 async def _save_submission(

@@ -13,4 +13,4 @@ async def remove_user_from_matches(session: AsyncSession, user_id: UUID) -> None
     await session.exec(
         delete(Appearance).where(col(Appearance.user_id) == user_id, ~col(Appearance.attended))
     )
-    await delete_player_rankings(session, [user_id])
+    await delete_player_rankings(session, user_id)
