@@ -7,7 +7,7 @@ from tests.matches.requests import (
     post_match_action,
     propose_call_off,
 )
-from tests.notifications.queries import list_recipient_ids
+from tests.notifications.queries import list_notification_types, list_recipient_ids
 
 
 @pytest.fixture
@@ -86,3 +86,14 @@ async def test_cancellation_closes_the_pending_proposal(client, match, captain, 
     response = await post_match_action(client, match, opponent, "cancel")
 
     assert response.json()["ownSide"]["proposal"] is None
+
+
+async def test_proposing_again_after_a_withdrawal_adds_no_notification(
+    client, database, match, captain, opponent, proposal_id
+):
+    await answer_proposal(client, match, captain, proposal_id, "withdraw")
+
+    response = await propose_call_off(client, match, captain)
+
+    assert get_proposal_id(response) != proposal_id
+    assert await list_notification_types(database, opponent) == ["match_call_off_proposed"]
