@@ -42,20 +42,29 @@ class TrustInputs:
 
 
 def calculate_trust_score(inputs: TrustInputs) -> int:
-    return math.floor(sum(calculate_trust_points(inputs).values()) + Fraction(1, 2))
+    return sum(calculate_trust_points(inputs).values())
 
 
-def calculate_trust_points(inputs: TrustInputs) -> dict[TrustComponent, Fraction]:
+def calculate_trust_points(inputs: TrustInputs) -> dict[TrustComponent, int]:
+    """Round the running total and not each component, so that they add up to the rounded sum."""
+    points: dict[TrustComponent, int] = {}
+    exact_total = Fraction()
+    for component, ratio in _calculate_ratios(inputs).items():
+        exact_total += MAX_POINTS[component] * ratio
+        points[component] = math.floor(exact_total + Fraction(1, 2)) - sum(points.values())
+    return points
+
+
+def _calculate_ratios(inputs: TrustInputs) -> dict[TrustComponent, Fraction]:
     participation = Fraction(inputs.recent_match_count, FULL_PARTICIPATION_MATCH_COUNT)
     attendance = Fraction(inputs.match_count, inputs.match_count + inputs.no_show_count)
     performance = (inputs.win_count + DRAW_WEIGHT * inputs.draw_count) / inputs.match_count
-    ratios = {
+    return {
         TrustComponent.PARTICIPATION: min(participation, Fraction(1)),
         TrustComponent.ATTENDANCE: attendance,
         TrustComponent.SPORTSMANSHIP: _calculate_sportsmanship(inputs.ratings),
         TrustComponent.PERFORMANCE: performance,
     }
-    return {component: MAX_POINTS[component] * ratio for component, ratio in ratios.items()}
 
 
 def _calculate_sportsmanship(ratings: tuple[int, ...]) -> Fraction:

@@ -85,9 +85,10 @@ async def test_breakdown_holds_the_four_parts(client, database, captain, opponen
 
     breakdown = await get_breakdown(database, captain.club_id)
 
-    assert (breakdown.participation.points, breakdown.participation.max_points) == (6.25, 25)
+    # The exact running totals are 6.25, 31.25, 53.75 and 63.75.
+    assert (breakdown.participation.points, breakdown.participation.max_points) == (6, 25)
     assert (breakdown.attendance.points, breakdown.attendance.max_points) == (25, 25)
-    assert (breakdown.sportsmanship.points, breakdown.sportsmanship.max_points) == (22.5, 30)
+    assert (breakdown.sportsmanship.points, breakdown.sportsmanship.max_points) == (23, 30)
     assert (breakdown.performance.points, breakdown.performance.max_points) == (10, 20)
 
 

@@ -4,7 +4,12 @@ from statistics import mean
 import pytest
 from hypothesis import given, settings, strategies
 
-from tappa.trust_score.formula import TrustInputs, calculate_trust_score
+from tappa.trust_score.formula import (
+    MAX_POINTS,
+    TrustInputs,
+    calculate_trust_points,
+    calculate_trust_score,
+)
 
 PERFECT_RECORD = TrustInputs(
     match_count=8, recent_match_count=8, win_count=8, draw_count=0, no_show_count=0, ratings=(5,)
@@ -48,6 +53,12 @@ def test_half_a_point_rounds_up():
     assert calculate_trust_score(replace(PERFECT_RECORD, ratings=(4,))) == 93
 
 
+def test_two_half_points_add_up_to_one_point():
+    inputs = replace(PERFECT_RECORD, recent_match_count=4, ratings=(4,))
+
+    assert list(calculate_trust_points(inputs).values()) == [13, 25, 22, 20]
+
+
 @DETERMINISTIC_SETTINGS
 @given(generate_trust_inputs())
 def test_score_is_the_rounded_weighted_sum(inputs):
@@ -63,8 +74,10 @@ def test_score_is_the_rounded_weighted_sum(inputs):
 
 @DETERMINISTIC_SETTINGS
 @given(generate_trust_inputs())
-def test_score_is_between_0_and_100(inputs):
-    assert 0 <= calculate_trust_score(inputs) <= 100
+def test_each_part_stays_within_its_maximum(inputs):
+    points = calculate_trust_points(inputs)
+
+    assert all(0 <= points[component] <= maximum for component, maximum in MAX_POINTS.items())
 
 
 @DETERMINISTIC_SETTINGS
