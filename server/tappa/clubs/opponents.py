@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import union_all
-from sqlmodel import col, select
+from sqlalchemy import Uuid, bindparam, union_all
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.blocks.models import Block
@@ -11,6 +11,8 @@ from tappa.clubs.membership_queries import IS_CAPTAIN, select_captain_ids
 from tappa.clubs.models import Club, Membership
 from tappa.clubs.visibility import IS_LISTED_CLUB
 from tappa.core.statements import CLUB_ID
+
+OPPONENT_ID = bindparam("opponent_id", type_=Uuid())
 
 CAPTAIN_IDS = select_captain_ids(CLUB_ID)
 USER_IDS_BLOCKED_WITH_CAPTAINS = union_all(
@@ -20,13 +22,15 @@ USER_IDS_BLOCKED_WITH_CAPTAINS = union_all(
 SELECT_BLOCKED_CLUB_IDS = select(Membership.club_id).where(
     IS_CAPTAIN, col(Membership.user_id).in_(USER_IDS_BLOCKED_WITH_CAPTAINS)
 )
+UNLISTED_CLUB_IDS = select(Club.id).where(col(Club.id).in_([CLUB_ID, OPPONENT_ID]), ~IS_LISTED_CLUB)
+SELECT_CAN_ARRANGE_MATCH = select(
+    and_(~UNLISTED_CLUB_IDS.exists(), OPPONENT_ID.not_in(SELECT_BLOCKED_CLUB_IDS))
+)
 
 
 async def can_arrange_match(session: AsyncSession, club_id: UUID, opponent_id: UUID) -> bool:
-    unlisted_ids = select(Club.id).where(col(Club.id).in_([club_id, opponent_id]), ~IS_LISTED_CLUB)
-    if (await session.exec(unlisted_ids)).first():
-        return False
-    return opponent_id not in await get_blocked_club_ids(session, club_id)
+    parameters = {"club_id": club_id, "opponent_id": opponent_id}
+    return (await session.exec(SELECT_CAN_ARRANGE_MATCH, params=parameters)).one()
 
 
 async def get_blocked_club_ids(session: AsyncSession, club_id: UUID) -> set[UUID]:
