@@ -9,9 +9,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from tappa.clubs.actions import (
     ClubAction,
     ClubViewer,
-    MemberAction,
     list_club_actions,
-    list_member_actions,
 )
 from tappa.clubs.errors import ClubArchivedError
 from tappa.clubs.membership_queries import IS_CAPTAIN, count_active_members
@@ -33,6 +31,7 @@ SELECT_MEMBERSHIPS = select(Membership).where(
 class ClubAccess:
     club: Club
     membership: Membership | None
+    viewer_id: UUID
     viewer: ClubViewer
 
     def require_action(self, action: ClubAction) -> None:
@@ -41,10 +40,6 @@ class ClubAccess:
         if self.club.is_archived:
             raise ClubArchivedError(f"club_id={self.club.id} is archived")
         raise ForbiddenError(f"action={action} is not allowed on club_id={self.club.id}")
-
-    def require_member_action(self, action: MemberAction, member: Membership) -> None:
-        if action not in list_member_actions(member.role, self.viewer.role):
-            raise ForbiddenError(f"action={action} is not allowed on player_id={member.user_id}")
 
 
 async def get_club_access(session: AsyncSession, club_id: UUID, user: User) -> ClubAccess:
@@ -61,7 +56,7 @@ async def get_club_access(session: AsyncSession, club_id: UUID, user: User) -> C
         is_only_member=is_only_member,
         captains_another_club=bool(memberships_by_club_id),
     )
-    return ClubAccess(club, membership, viewer)
+    return ClubAccess(club, membership, user.id, viewer)
 
 
 async def require_club_action(

@@ -62,15 +62,18 @@ def list_club_actions(club: Club, viewer: ClubViewer) -> list[ClubAction]:
     return [action for action, is_allowed in conditions.items() if is_allowed]
 
 
-def list_member_actions(member_role: ClubRole, viewer_role: ClubRole | None) -> list[MemberAction]:
+def list_member_actions(
+    member_role: ClubRole, viewer_role: ClubRole | None, *, is_blocked: bool
+) -> list[MemberAction]:
+    """A blocked member is an anonymous row, which can lose a role but not gain one."""
     if member_role == ClubRole.OWNER or viewer_role not in CAPTAIN_ROLES:
         return []
 
     is_owner = viewer_role == ClubRole.OWNER
     conditions = {
-        MemberAction.PROMOTE: member_role == ClubRole.PLAYER,
+        MemberAction.PROMOTE: member_role == ClubRole.PLAYER and not is_blocked,
         MemberAction.DEMOTE: is_owner and member_role == ClubRole.CAPTAIN,
-        MemberAction.TRANSFER_OWNERSHIP: is_owner,
+        MemberAction.TRANSFER_OWNERSHIP: is_owner and not is_blocked,
         MemberAction.REMOVE: is_owner or member_role == ClubRole.PLAYER,
     }
     return [action for action, is_allowed in conditions.items() if is_allowed]

@@ -6,13 +6,15 @@ from uuid import UUID
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.clubs.access import require_club_action
-from tappa.clubs.actions import ClubAction, MemberAction
+from tappa.blocks.visibility import get_blocked_user_ids
+from tappa.clubs.access import ClubAccess, require_club_action
+from tappa.clubs.actions import ClubAction, MemberAction, list_member_actions
 from tappa.clubs.errors import PlayerUnavailableError
 from tappa.clubs.membership_queries import find_membership
 from tappa.clubs.membership_transitions import end_membership, require_status, set_role
 from tappa.clubs.models import Club, ClubRole, Membership, MembershipStatus
 from tappa.clubs.notifications import notify_captains, notify_player, publish_club_change
+from tappa.core.errors import ForbiddenError
 from tappa.notifications.models import NotificationType
 from tappa.users.models import User
 
@@ -34,7 +36,7 @@ async def remove_member(
     access = await require_club_action(session, club_id, current_user, ClubAction.MANAGE_MEMBERS)
     member = await find_membership(session, club_id=club_id, user_id=player_id)
     if member:
-        access.require_member_action(MemberAction.REMOVE, member)
+        await _require_member_action(session, access, member, MemberAction.REMOVE)
         end_membership(require_status(member, MembershipStatus.ACTIVE))
         await notify_player(session, NotificationType.CLUB_MEMBER_REMOVED, member, now)
 
@@ -45,7 +47,7 @@ async def promote_member(
     access = await require_club_action(session, club_id, current_user, ClubAction.MANAGE_MEMBERS)
     member = await _get_member(session, club_id, player_id)
     if member.role != ClubRole.CAPTAIN:
-        access.require_member_action(MemberAction.PROMOTE, member)
+        await _require_member_action(session, access, member, MemberAction.PROMOTE)
         set_role(member, ClubRole.CAPTAIN, now)
         await notify_player(session, NotificationType.CLUB_MEMBER_PROMOTED, member, now)
 
@@ -56,7 +58,7 @@ async def demote_captain(
     access = await require_club_action(session, club_id, current_user, ClubAction.MANAGE_MEMBERS)
     member = await _get_member(session, club_id, player_id)
     if member.role != ClubRole.PLAYER:
-        access.require_member_action(MemberAction.DEMOTE, member)
+        await _require_member_action(session, access, member, MemberAction.DEMOTE)
         set_role(member, ClubRole.PLAYER, now)
         await notify_player(session, NotificationType.CLUB_MEMBER_DEMOTED, member, now)
 
@@ -69,7 +71,7 @@ async def transfer_ownership(
     if member.role == ClubRole.OWNER:
         return
 
-    access.require_member_action(MemberAction.TRANSFER_OWNERSHIP, member)
+    await _require_member_action(session, access, member, MemberAction.TRANSFER_OWNERSHIP)
     successor = await session.get_one(User, player_id)
     if successor.is_permanently_suspended:
         raise PlayerUnavailableError(f"player_id={player_id} cannot own club_id={club_id}")
@@ -97,3 +99,11 @@ async def delete_user_memberships(session: AsyncSession, user_id: UUID) -> None:
 async def _get_member(session: AsyncSession, club_id: UUID, user_id: UUID) -> Membership:
     membership = await find_membership(session, club_id=club_id, user_id=user_id)
     return require_status(membership, MembershipStatus.ACTIVE)
+
+
+async def _require_member_action(
+    session: AsyncSession, access: ClubAccess, member: Membership, action: MemberAction
+) -> None:
+    is_blocked = member.user_id in await get_blocked_user_ids(session, access.viewer_id)
+    if action not in list_member_actions(member.role, access.viewer.role, is_blocked=is_blocked):
+        raise ForbiddenError(f"action={action} is not allowed on player_id={member.user_id}")

@@ -37,7 +37,7 @@ async def get_club_detail(
         trust_breakdown=None if club.is_new else await get_trust_breakdown(session, club_id, now),
         recent_matches=match_page.items,
         has_more_matches=match_page.next_cursor is not None,
-        members=await _list_members(session, access, viewer.id),
+        members=await _list_members(session, access),
         max_member_count=MAX_MEMBER_COUNT,
         viewer_status=access.viewer.status,
         viewer_role=access.viewer.role,
@@ -55,15 +55,15 @@ async def _calculate_home_distance_km(
     return round_distance_km(calculate_distance_km(home_locality.point, club.point))
 
 
-async def _list_members(
-    session: AsyncSession, access: ClubAccess, viewer_id: UUID
-) -> list[ClubMember]:
-    blocked_user_ids = await get_blocked_user_ids(session, viewer_id)
+async def _list_members(session: AsyncSession, access: ClubAccess) -> list[ClubMember]:
+    blocked_user_ids = await get_blocked_user_ids(session, access.viewer_id)
     return [
         ClubMember(
             player=build_player_summary(user, blocked_user_ids),
             role=membership.role,
-            allowed_actions=list_member_actions(membership.role, access.viewer.role),
+            allowed_actions=list_member_actions(
+                membership.role, access.viewer.role, is_blocked=user.id in blocked_user_ids
+            ),
         )
         for user, membership in await list_squad(session, access.club.id)
     ]

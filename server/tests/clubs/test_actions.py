@@ -53,4 +53,4 @@ def test_archived_club_can_only_be_reported():
     ],
 )
 def test_member_actions_depend_on_both_roles(member_role, viewer_role, expected_actions):
-    assert list_member_actions(member_role, viewer_role) == expected_actions
+    assert list_member_actions(member_role, viewer_role, is_blocked=False) == expected_actions

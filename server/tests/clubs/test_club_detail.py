@@ -98,6 +98,14 @@ async def test_blocked_member_is_an_anonymous_row(client, database, captain, mem
     assert (blocked_player["visibility"], blocked_player["displayName"]) == ("anonymous", None)
 
 
+async def test_blocked_member_can_only_be_removed(client, database, captain, member):
+    await create_block(database, blocker=captain, blocked=member)
+
+    response = await get_club(client, captain.club_id, captain)
+
+    assert response.json()["members"][1]["allowedActions"] == ["remove"]
+
+
 async def test_club_of_a_blocked_captain_looks_missing(client, database, co_captain, player):
     await create_block(database, blocker=player, blocked=co_captain)
 

@@ -66,6 +66,17 @@ async def test_captain_removes_a_blocked_member(client, database, co_captain, me
     assert (await get_membership(database, member)).status == "removed"
 
 
+@pytest.mark.parametrize("send_request", [promote_member, transfer_ownership])
+async def test_blocked_member_cannot_receive_a_role(
+    client, database, captain, member, send_request
+):
+    await create_block(database, blocker=member, blocked=captain)
+
+    response = await send_request(client, captain, member)
+
+    assert response.status_code == 403
+
+
 async def test_promotion_records_the_time(client, database, clock, co_captain, member):
     clock.advance_time(timedelta(days=2))
 
