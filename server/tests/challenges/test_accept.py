@@ -6,10 +6,12 @@ import pytest
 from tappa.challenges.models import ChallengeStatus
 from tappa.matches.models import Match
 from tappa.matches.terms import BallType
+from tappa.users.models import ViolationReason
 from tests.challenges.factories import START_AT, create_challenge
 from tests.challenges.requests import (
     accept_challenge,
     cancel_challenge,
+    counter_challenge,
     get_acting_club,
     get_challenge,
 )
@@ -103,6 +105,15 @@ async def test_ordinary_member_cannot_accept(client, database, opponent, directe
     response = await accept_challenge(client, directed_challenge.id, member)
 
     assert response.status_code == 403
+
+
+@pytest.mark.parametrize("send_answer", [accept_challenge, counter_challenge])
+async def test_hidden_club_cannot_accept_or_counter(client, database, open_challenge, send_answer):
+    captain = await create_captain(database, hidden_reason=ViolationReason.SPAM)
+
+    response = await send_answer(client, open_challenge.id, captain)
+
+    assert (response.status_code, response.json()["code"]) == (403, "acting_club_hidden")
 
 
 async def test_third_club_cannot_accept_directed_challenge(

@@ -24,7 +24,8 @@ async def test_new_club_has_no_trust_breakdown(client, database, captain, oppone
 
     club = (await get_club(client, captain.club_id, opponent)).json()
 
-    assert (club["trustBreakdown"], club["matchesUntilEstablished"]) == (None, 1)
+    assert (club["isNew"], club["matchesUntilEstablished"]) == (True, 1)
+    assert club["trustBreakdown"] is None
 
 
 async def test_third_match_reveals_the_trust_breakdown(client, database, captain, opponent):
@@ -32,6 +33,7 @@ async def test_third_match_reveals_the_trust_breakdown(client, database, captain
 
     club = (await get_club(client, captain.club_id, opponent)).json()
 
+    assert club["isNew"] is False
     assert club["trustBreakdown"]["performance"] == {"points": 20, "maxPoints": 20}
     assert club["trustBreakdown"]["opponentCount"] == 1
 

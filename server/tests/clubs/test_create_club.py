@@ -6,7 +6,7 @@ import pytest
 from tappa.clubs.models import Club
 from tests.clubs.requests import post_club
 from tests.factories import create_club, create_user
-from tests.localities import INDIRANAGAR, KARVE_NAGAR
+from tests.localities import KARVE_NAGAR, move_north
 from tests.rows import list_rows
 
 
@@ -44,16 +44,18 @@ async def test_locality_defaults_to_the_nearest(client, player):
     assert response.json()["locality"] == "Kothrud, Pune"
 
 
-async def test_chosen_locality_overrides_the_nearest(client, player):
-    response = await post_club(client, player, localityId=KARVE_NAGAR.id)
+@pytest.mark.parametrize(
+    ("distance_km", "expected_locality"),
+    [(99.99, "Karve Nagar, Pune"), (100.01, "Rajgurunagar, Pune")],
+)
+async def test_chosen_locality_overrides_the_nearest_within_100_km(
+    client, player, distance_km, expected_locality
+):
+    location = move_north(KARVE_NAGAR, distance_km)
 
-    assert response.json()["locality"] == "Karve Nagar, Pune"
+    response = await post_club(client, player, location=location, localityId=KARVE_NAGAR.id)
 
-
-async def test_chosen_locality_far_from_the_point_is_ignored(client, player):
-    response = await post_club(client, player, localityId=INDIRANAGAR.id)
-
-    assert response.json()["locality"] == "Kothrud, Pune"
+    assert response.json()["locality"] == expected_locality
 
 
 async def test_recruiting_roles_are_stored_without_duplicates(client, player):
@@ -70,10 +72,11 @@ async def test_recruiting_roles_are_dropped_when_recruiting_is_off(client, playe
     assert response.json()["recruitingRoles"] == []
 
 
-async def test_description_over_500_characters_returns_422(client, player):
-    response = await post_club(client, player, description="a" * 501)
+@pytest.mark.parametrize(("length", "expected_status"), [(500, 201), (501, 422)])
+async def test_description_holds_500_characters(client, player, length, expected_status):
+    response = await post_club(client, player, description="क" * length)
 
-    assert response.status_code == 422
+    assert response.status_code == expected_status
 
 
 async def test_fourth_club_in_a_day_returns_429(client, clock, owner_at_limit):

@@ -17,6 +17,14 @@ async def test_completed_match_lists_who_played(client, played_match, captain, m
     }
 
 
+async def test_match_completes_without_a_minimum_squad(client, played_match, captain, opponent):
+    await submit_result(client, played_match, captain, attendedUserIds=[])
+
+    response = await submit_result(client, played_match, opponent, attendedUserIds=[])
+
+    assert response.json()["status"] == "completed"
+
+
 async def test_correction_replaces_the_attendance(client, played_match, captain, member):
     await submit_result(client, played_match, captain, attendedUserIds=[captain.id])
 

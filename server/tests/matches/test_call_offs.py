@@ -49,10 +49,25 @@ async def test_repeated_proposal_keeps_its_id(client, match, captain, proposal_i
     assert get_proposal_id(response) == proposal_id
 
 
-async def test_proposer_cannot_accept(client, match, captain, proposal_id):
-    response = await answer_proposal(client, match, captain, proposal_id, "accept")
+@pytest.mark.parametrize("answer", ["accept", "decline"])
+async def test_proposer_cannot_answer(client, match, captain, proposal_id, answer):
+    response = await answer_proposal(client, match, captain, proposal_id, answer)
 
     assert response.status_code == 409
+
+
+async def test_opponent_cannot_withdraw(client, match, opponent, proposal_id):
+    response = await answer_proposal(client, match, opponent, proposal_id, "withdraw")
+
+    assert response.status_code == 409
+
+
+async def test_decline_notifies_the_proposer(
+    client, database, match, captain, opponent, proposal_id
+):
+    await answer_proposal(client, match, opponent, proposal_id, "decline")
+
+    assert await list_notification_types(database, captain) == ["match_call_off_declined"]
 
 
 async def test_declined_proposal_leaves_the_match_scheduled(client, match, opponent, proposal_id):

@@ -42,6 +42,14 @@ async def test_captain_actions_before_the_start(client, match, captain):
     ]
 
 
+async def test_captain_actions_at_the_start(client, clock, match, captain):
+    clock.set_time(match.start_at)
+
+    detail = await get_match(client, match, captain)
+
+    assert detail["allowedActions"] == ["propose_call_off", "propose_reschedule", "share_phone"]
+
+
 async def test_captain_actions_when_the_result_is_due(client, played_match, captain):
     detail = await get_match(client, played_match, captain)
 

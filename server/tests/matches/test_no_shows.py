@@ -39,6 +39,12 @@ async def test_repeated_claim_notifies_once(client, database, claimed_match, cap
     assert (response.status_code, recipient_ids) == (200, [opponent.id])
 
 
+async def test_pending_claim_stops_the_request_for_a_result(database, run_jobs_at, claimed_match):
+    await run_jobs_at(claimed_match.result_due_at)
+
+    assert await list_recipient_ids(database, NotificationType.MATCH_RESULT_DUE) == []
+
+
 async def test_admission_penalizes_the_absent_club(
     client, database, claimed_match, captain, opponent
 ):

@@ -8,6 +8,7 @@ from tests.matches.requests import (
     answer_proposal,
     get_match,
     get_proposal_id,
+    post_match_action,
     propose_reschedule,
     submit_result,
 )
@@ -22,6 +23,15 @@ async def agree_reschedule(client, match, captain, opponent):
         return (await answer_proposal(client, match, opponent, proposal_id, "accept")).json()
 
     return propose_and_accept
+
+
+@pytest.fixture
+async def late_proposal_id(client, played_match, captain):
+    """A new date, proposed when the result is already due."""
+    start_at = played_match.start_at + ONE_WEEK
+    return get_proposal_id(
+        await propose_reschedule(client, played_match, captain, startAt=start_at)
+    )
 
 
 async def test_agreed_time_replaces_the_start(match, agree_reschedule):
@@ -55,16 +65,25 @@ async def test_unplayed_match_can_be_rescheduled_after_its_start(played_match, a
 
 
 @pytest.mark.parametrize(
-    ("delay", "expected_availability"), [(timedelta(hours=3), True), (ONE_WEEK, None)]
+    ("start_at", "expected_availability"),
+    [("2027-01-10T23:59:00+05:30", True), ("2027-01-11T00:00:00+05:30", None)],
 )
-async def test_only_a_new_date_clears_the_answers(
-    client, match, member, agree_reschedule, delay, expected_availability
+async def test_only_a_new_date_in_ist_clears_the_answers(
+    client, match, member, agree_reschedule, start_at, expected_availability
 ):
     await answer_availability(client, match, member)
 
-    await agree_reschedule(startAt=match.start_at + delay)
+    await agree_reschedule(startAt=start_at)
 
     assert (await get_match(client, match, member))["ownSide"]["available"] is expected_availability
+
+
+async def test_new_date_allows_another_reminder(client, match, opponent, agree_reschedule):
+    (await post_match_action(client, match, opponent, "remind")).raise_for_status()
+
+    detail = await agree_reschedule(startAt=match.start_at + ONE_WEEK)
+
+    assert detail["ownSide"]["nextReminderAt"] is None
 
 
 async def test_unchanged_schedule_returns_422(client, match, captain):
@@ -122,15 +141,31 @@ async def test_match_with_a_submission_cannot_be_rescheduled(client, played_matc
     assert response.status_code == 409
 
 
-async def test_proposal_of_an_archived_club_cannot_be_accepted(
+async def test_match_with_a_no_show_claim_cannot_be_rescheduled(
     client, played_match, captain, opponent
 ):
-    start_at = played_match.start_at + ONE_WEEK
-    proposal_id = get_proposal_id(
-        await propose_reschedule(client, played_match, captain, startAt=start_at)
-    )
+    await post_match_action(client, played_match, captain, "no-show/claim")
+
+    response = await propose_reschedule(client, played_match, opponent, venueName="NCL Ground")
+
+    assert response.status_code == 409
+
+
+async def test_proposal_cannot_be_accepted_after_a_submission(
+    client, match, captain, opponent, late_proposal_id
+):
+    await submit_result(client, match, captain)
+
+    response = await answer_proposal(client, match, opponent, late_proposal_id, "accept")
+
+    assert response.status_code == 409
+
+
+async def test_proposal_of_an_archived_club_cannot_be_accepted(
+    client, match, captain, opponent, late_proposal_id
+):
     await archive_club(client, captain)
 
-    response = await answer_proposal(client, played_match, opponent, proposal_id, "accept")
+    response = await answer_proposal(client, match, opponent, late_proposal_id, "accept")
 
     assert response.status_code == 409

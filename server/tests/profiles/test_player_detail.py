@@ -7,6 +7,7 @@ from tests.localities import INDIRANAGAR
 from tests.matches.factories import create_match
 from tests.matches.requests import answer_availability, submit_result
 from tests.matches.scenarios import YESTERDAY, play_match
+from tests.moderation.requests import rule_on_dispute
 
 
 async def get_player(client, player, viewer):
@@ -58,6 +59,24 @@ async def test_attendance_rate_counts_matches_marked_available(
 
     assert (await get_player(client, captain, opponent))["stats"]["attendanceRate"] == 1
     assert (await get_player(client, member, opponent))["stats"]["attendanceRate"] == 0
+
+
+async def test_attendance_rate_ignores_a_match_without_the_clubs_submission(
+    client, database, clock, captain, member, opponent
+):
+    moderator = await create_player(database, is_moderator=True)
+    match = await create_match(database, home=captain, away=opponent)
+    await answer_availability(client, match, member)
+    clock.set_time(match.result_due_at)
+    await submit_result(client, match, opponent)
+    clock.advance_time(timedelta(hours=72))
+
+    response = await rule_on_dispute(
+        client, moderator, match, "adopt-result", clubId=opponent.club_id
+    )
+
+    assert response.is_success
+    assert (await get_player(client, member, opponent))["stats"]["attendanceRate"] is None
 
 
 async def test_rank_is_in_the_players_own_city(client, database, captain, opponent):
