@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createErrorResponse,
+  createNetworkError,
   findButton,
   getCurrentRoute,
   mockRoute,
@@ -79,6 +80,14 @@ it('keeps the number and offers Retry when the SMS cannot be sent', async () => 
 
   expect(await findButton('Retry')).toBeOnTheScreen();
   expect(screen.getByLabelText('Mobile number')).toHaveDisplayValue('98000 00012');
+});
+
+it('names the connection as the cause when the server is unreachable', async () => {
+  const { user } = await renderSignIn({ api: { [REQUEST_ROUTE]: createNetworkError() } });
+
+  await submitPhone(user, '9800000012');
+
+  expect(await screen.findByText(/Couldn’t reach Tappa/)).toBeOnTheScreen();
 });
 
 it('returns to the typed number on Change', async () => {

@@ -16,7 +16,7 @@ export function VerifyCodeScreen({ navigation, route }) {
   const styles = useStyles(createStyles);
   const { showSuccess } = useFeedback();
   const { phone, resendTime, isLimitReached } = route.params;
-  const { form, canSubmit, ...fieldProps } = useVerificationForm(phone);
+  const { form, canSubmit, retryMessage, ...fieldProps } = useVerificationForm(phone);
 
   function handleCodeRequested(params) {
     navigation.setParams(params);
@@ -38,7 +38,7 @@ export function VerifyCodeScreen({ navigation, route }) {
             <SubmitButton
               form={form}
               label={t('auth.code.submit')}
-              retryMessage={t('auth.code.failed')}
+              retryMessage={retryMessage}
               disabled={!canSubmit}
             />
             <ResendCodeButton

@@ -7,7 +7,7 @@ const SENDING_LIMIT_CODES = ['resend_too_soon', CODE_LIMIT_REACHED];
 
 /** `sendCode(phone)` resolves to the params of `Routes.VERIFY_CODE` or rejects with an ApiError. */
 export function useCodeRequest() {
-  const [requestCode, { isLoading }] = useRequestCodeMutation();
+  const [requestCode, { isLoading, error: lastError }] = useRequestCodeMutation();
 
   async function sendCode(phone) {
     const { data, error } = await requestCode({ body: { phone } });
@@ -21,5 +21,5 @@ export function useCodeRequest() {
     };
   }
 
-  return { sendCode, isSending: isLoading };
+  return { sendCode, isSending: isLoading, lastError };
 }

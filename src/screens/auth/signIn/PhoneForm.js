@@ -7,13 +7,14 @@ import { SubmitButton } from '../../../components/form';
 import { TextField, ThemedText } from '../../../components/ui';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { Routes } from '../../../navigation/routes';
+import { getErrorMessage } from '../../../services/api';
 import { useCodeRequest } from '../useCodeRequest';
 import { COUNTRY_CODE, formatPhoneInput, parsePhone } from './phoneInput';
 
 export function PhoneForm() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { sendCode } = useCodeRequest();
+  const { sendCode, lastError } = useCodeRequest();
   const form = useSubmitForm({
     defaultValues: { phone: '' },
     onSubmit: ({ phone }) => sendCode(parsePhone(phone)),
@@ -34,7 +35,7 @@ export function PhoneForm() {
       <SubmitButton
         form={form}
         label={t('auth.phone.submit')}
-        retryMessage={t('auth.phone.failed')}
+        retryMessage={lastError && getErrorMessage(lastError)}
       />
     </>
   );

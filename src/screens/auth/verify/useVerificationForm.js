@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
-import { useVerifyCodeMutation } from '../../../services/api';
+import { getErrorMessage, useVerifyCodeMutation } from '../../../services/api';
 import { startSession } from '../../../store/sessionSlice';
 import { computeEndTime, useRemainingTime } from '../countdown';
 import { CODE_LENGTH } from './codeInput';
@@ -49,6 +49,7 @@ export function useVerificationForm(phone) {
     error: fieldState.error?.message,
     // Sending a refused code again would only use another attempt.
     canSubmit: canSubmitCode(field.value) && !fieldState.error,
+    retryMessage: lastError && getErrorMessage(lastError),
     remainingAttemptCount: lastError?.remainingAttemptCount,
     remainingLockoutTime,
     changeCode,
