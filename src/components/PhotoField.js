@@ -21,6 +21,7 @@ export function PhotoField({
   savedUrl = null,
   addLabel,
   changeLabel,
+  isLabelVisible = true,
   renderPhoto,
 }) {
   const { t } = useTranslation();
@@ -49,9 +50,11 @@ export function PhotoField({
         style={styles.button}
       >
         {renderPhoto(imageUrl)}
-        <ThemedText variant="bodySmall" weight="bold" color="primary">
-          {label}
-        </ThemedText>
+        {isLabelVisible && (
+          <ThemedText variant="bodySmall" weight="bold" color="primary">
+            {label}
+          </ThemedText>
+        )}
       </ScalingPressable>
       <ActionMenuSheet
         isVisible={isMenuVisible}

@@ -24,7 +24,7 @@ export function EditProfileScreen({ navigation }) {
         />
       }
     >
-      <ProfilePhotoField control={form.control} size="hero" />
+      <ProfilePhotoField control={form.control} />
       <ProfileFields control={form.control} />
     </FormLayout>
   );

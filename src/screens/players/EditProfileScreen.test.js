@@ -81,6 +81,12 @@ it('clears the bowling style', async () => {
   expect(requests[0].body.bowlingStyle).toBeNull();
 });
 
+it('prompts a bowler who has no bowling style', async () => {
+  await renderEditProfile({ role: 'bowler', bowlingStyle: null });
+
+  expect(screen.getByText('How do you bowl?')).toBeOnTheScreen();
+});
+
 it('saves the achievements without removed and blank ones', async () => {
   const { user, requests } = await renderEditProfile({ achievements: ['Hat-trick', 'Century'] });
   await pressButtons(user, 'Remove achievement 1', 'Add an achievement', 'Add an achievement');

@@ -24,6 +24,12 @@ it('opens a listed match', async () => {
   });
 });
 
+it('shows one heading for the matches of a month', async () => {
+  await renderPlayerMatches([createPlayerMatch(), createPlayerMatch()]);
+
+  expect(await screen.findByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
+});
+
 it('explains an empty history', async () => {
   await renderPlayerMatches([]);
 

@@ -39,7 +39,7 @@ export function ProfileSetupScreen() {
             {t('players.setup.subtitle')}
           </ThemedText>
         </View>
-        <ProfilePhotoField control={form.control} size="xxl" />
+        <ProfilePhotoField control={form.control} isCompact />
       </View>
       <ProfileFields control={form.control} />
       <SignOutRow />

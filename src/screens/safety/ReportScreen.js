@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import {
   ActionBar,
@@ -22,22 +23,28 @@ export function ReportScreen({ navigation, route }) {
   return (
     <Screen>
       <NavigationHeader variant="close" />
-      <EmptyView
-        illustration="shield"
-        title={t('safety.report.receivedTitle')}
-        message={t('safety.report.receivedMessage')}
-      >
-        {route.params.targetType === TargetType.USER && (
-          <Banner
-            tone="neutral"
-            icon="account-cancel-outline"
-            message={t('safety.report.blockHint')}
-          />
-        )}
-      </EmptyView>
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyView
+          illustration="shield"
+          title={t('safety.report.receivedTitle')}
+          message={t('safety.report.receivedMessage')}
+        >
+          {route.params.targetType === TargetType.USER && (
+            <Banner
+              tone="neutral"
+              icon="account-cancel-outline"
+              message={t('safety.report.blockHint')}
+            />
+          )}
+        </EmptyView>
+      </ScrollView>
       <ActionBar>
         <Button label={t('common.done')} onPress={() => navigation.goBack()} />
       </ActionBar>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+});

@@ -7,7 +7,6 @@ import { Card, ListItem, RemoteImage, ThemedText } from '../../../components/ui'
 import { TargetType } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { formatMonthYear } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/formatters';
 import { getPlayerName } from '../../../utils/players';
 import { formatContentTitle } from '../titles';
 
@@ -35,7 +34,7 @@ function ContentHeader({ content }) {
 
   if (targetType === TargetType.USER) {
     const joinDate = t('moderation.content.joined', { date: formatMonthYear(createdAt) });
-    return <PlayerListItem player={author} detail={joinDetails(author.homeLocality, joinDate)} />;
+    return <PlayerListItem player={author} detail={`${author.homeLocality}\n${joinDate}`} />;
   }
   return (
     <ListItem

@@ -7,10 +7,11 @@ import { Icon, RemoteImage } from '../../../components/ui';
 import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { avatarSizes, useStyles } from '../../../theme';
 
-/** `size` is a key of `avatarSizes`. */
-export function ProfilePhotoField({ control, size }) {
+/** `isCompact` draws a smaller photo without its label, to fit beside a heading. */
+export function ProfilePhotoField({ control, isCompact = false }) {
   const { t } = useTranslation();
   const { photoUrl } = useSignedInUser();
+  const diameter = isCompact ? avatarSizes.xxl : avatarSizes.hero;
 
   return (
     <FormField
@@ -20,7 +21,8 @@ export function ProfilePhotoField({ control, size }) {
       savedUrl={photoUrl}
       addLabel={t('players.form.addPhoto')}
       changeLabel={t('players.form.changePhoto')}
-      renderPhoto={imageUrl => <PhotoPreview imageUrl={imageUrl} diameter={avatarSizes[size]} />}
+      isLabelVisible={!isCompact}
+      renderPhoto={imageUrl => <PhotoPreview imageUrl={imageUrl} diameter={diameter} />}
     />
   );
 }
