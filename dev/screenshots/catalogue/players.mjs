@@ -1,4 +1,5 @@
-import { abortRequests, fillField, tapButton, tapDialogButton } from '../steps.mjs';
+import { transformResponse } from '../requestHandlers.mjs';
+import { abortRequests, fillField, selectRadio, tapButton, tapDialogButton } from '../steps.mjs';
 import {
   createNotFoundState,
   defineScreen,
@@ -7,6 +8,14 @@ import {
   SUSPENDED_STATE,
 } from './defineScreen.mjs';
 import { selectPlayer } from './params.mjs';
+
+const choosePhoto = [tapButton('Add photo'), tapDialogButton('Choose from gallery')];
+const denyPhotoPermission = app =>
+  app.page.evaluate(() => window.preview.services.imagePicker.setFailure('permission_denied'));
+
+function abortPhotoUpload(route) {
+  return route.request().url().endsWith('/me/photo') ? route.abort() : route.continue();
+}
 
 const profileSetup = defineScreen(
   'profile-setup',
@@ -17,6 +26,10 @@ const profileSetup = defineScreen(
       hasEventText: true,
       steps: [tapButton('Save and continue')],
       expectedText: 'Choose your role.',
+    },
+    filled: {
+      steps: [fillField('Name', 'Imran Shaikh'), selectRadio('Bowler'), ...choosePhoto],
+      expectedText: 'How do you bowl?',
     },
     'photo-sheet': { steps: [tapButton('Add photo')], expectedText: 'Take a photo' },
     'bowling-sheet': { steps: [tapButton('Bowling')], expectedText: 'Left-arm orthodox' },
@@ -31,9 +44,27 @@ const editProfile = defineScreen(
   { login: 'captain', route: 'EditProfile' },
   {
     content: { expectedText: 'Achievements', isPrimary: true },
-    photo: {
-      steps: [tapButton('Add photo'), tapDialogButton('Choose from gallery')],
-      expectedText: 'Achievements',
+    full: { login: 'playerWithPhoto', expectedText: 'Change photo', isPrimary: true },
+    'photo-sheet': {
+      login: 'playerWithPhoto',
+      steps: [tapButton('Change photo')],
+      expectedText: 'Remove',
+    },
+    'photo-failed': {
+      hasEventText: true,
+      handleRequest: abortPhotoUpload,
+      steps: [...choosePhoto, tapButton('Save')],
+      expectedText: 'Your profile is saved, but not your photo',
+    },
+    'camera-denied': {
+      hasEventText: true,
+      steps: [denyPhotoPermission, tapButton('Add photo'), tapDialogButton('Take a photo')],
+      expectedText: 'Tappa can’t use your camera',
+    },
+    'long-achievement': {
+      steps: [fillField('Achievement 2', 'Hat-trick in the Diwali Cup. '.repeat(5))],
+      expectedText: /^Keep it to/,
+      isPrimary: true,
     },
     'discard-dialog': {
       hasEventText: true,
@@ -46,8 +77,15 @@ const editProfile = defineScreen(
       expectedText: 'Retry',
     },
     suspended: SUSPENDED_STATE,
+    offline: OFFLINE_STATE,
   },
 );
+
+function markFirstClubInvited(route) {
+  return transformResponse(route, (key, value) =>
+    key === 'inviteOptions' ? value.with(0, { ...value[0], isInvited: true }) : value,
+  );
+}
 
 const playerProfile = defineScreen(
   'player',
@@ -60,6 +98,27 @@ const playerProfile = defineScreen(
       login: 'newPlayer',
       getParams: selectPlayer('newPlayer'),
       expectedText: 'Find a club',
+      isPrimary: true,
+    },
+    'own-hidden': {
+      login: 'hiddenCaptain',
+      getParams: selectPlayer('hiddenCaptain'),
+      expectedText: 'Your profile is hidden',
+    },
+    photo: { getParams: selectPlayer('playerWithPhoto'), expectedText: 'See all 10' },
+    achievements: {
+      getParams: selectPlayer('playerWithPhoto'),
+      steps: [tapButton('See all 10')],
+      expectedText: 'School captain for two years',
+      isPrimary: true,
+    },
+    invited: { handleRequest: markFirstClubInvited, expectedText: 'Invited' },
+    'invite-sheet': {
+      login: 'multiClubCaptain',
+      getParams: selectPlayer('playerWithPhoto'),
+      handleRequest: markFirstClubInvited,
+      steps: [tapButton('Invite to club')],
+      expectedText: 'Invite to which club?',
       isPrimary: true,
     },
     menu: { steps: [tapButton('More options')], expectedText: 'Block', isPrimary: true },

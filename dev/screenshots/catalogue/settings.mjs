@@ -1,4 +1,4 @@
-import { selectRadio, tapButton } from '../steps.mjs';
+import { abortRequests, fillField, selectRadio, tapButton } from '../steps.mjs';
 import { defineScreen, OFFLINE_STATE, QUERY_STATES, SUSPENDED_STATE } from './defineScreen.mjs';
 
 const settings = defineScreen(
@@ -12,6 +12,16 @@ const settings = defineScreen(
       steps: [tapButton(/^Location/)],
       expectedText: 'Allow location',
     },
+    'location-blocked-sheet': {
+      device: { location: 'blocked' },
+      steps: [tapButton(/^Location/)],
+      expectedText: /^Location is turned off for Tappa/,
+    },
+    'location-off-sheet': {
+      device: { location: 'switched_off' },
+      steps: [tapButton(/^Location/)],
+      expectedText: /^Your phone’s location is switched off/,
+    },
     'notifications-sheet': {
       steps: [tapButton(/^Notifications/)],
       expectedText: 'Alerts and match reminders',
@@ -23,7 +33,16 @@ const settings = defineScreen(
       steps: [tapButton('Sign out')],
       expectedText: 'Sign out of Tappa?',
     },
+    'export-failed': {
+      hasEventText: true,
+      steps: [abortRequests(), tapButton('Download my data')],
+      expectedText: /^Couldn’t reach Tappa/,
+    },
     suspended: SUSPENDED_STATE,
+    'permanently-suspended': {
+      login: 'permanentlySuspendedPlayer',
+      expectedText: 'Your account is permanently suspended',
+    },
     offline: OFFLINE_STATE,
   },
 );
@@ -44,6 +63,22 @@ const deleteAccount = defineScreen(
     'only-captain': { login: 'newCaptain', expectedText: /^No other captain/ },
     player: { login: 'newPlayer', expectedText: 'What is deleted' },
     suspended: { ...SUSPENDED_STATE, expectedText: 'Your suspension stays too' },
+    invalid: {
+      login: 'newPlayer',
+      hasEventText: true,
+      steps: [tapButton('Delete my account')],
+      expectedText: 'Type DELETE to delete your account.',
+    },
+    'deletion-failed': {
+      login: 'newPlayer',
+      steps: [
+        abortRequests(),
+        fillField('Type DELETE to confirm', 'DELETE'),
+        tapButton('Delete my account'),
+      ],
+      expectedText: 'Retry',
+    },
+    offline: OFFLINE_STATE,
     ...QUERY_STATES,
   },
 );
@@ -59,6 +94,7 @@ const blockedUsers = defineScreen(
       expectedText: /^Unblock Sunny/,
     },
     empty: { login: 'newPlayer', expectedText: 'You haven’t blocked anyone' },
+    offline: OFFLINE_STATE,
     ...QUERY_STATES,
   },
 );
@@ -68,6 +104,14 @@ const selectReportedClub = ({ clubs }) => ({
   targetId: clubs.kothrud.id,
   targetName: clubs.kothrud.name,
 });
+
+const selectReportedPlayer = ({ sessions: { playerWithPhoto } }) => ({
+  targetType: 'user',
+  targetId: playerWithPhoto.user.id,
+  targetName: playerWithPhoto.user.displayName,
+});
+
+const sendReport = [selectRadio(/^Spam/), tapButton('Send report')];
 
 const report = defineScreen(
   'report',
@@ -79,10 +123,20 @@ const report = defineScreen(
       steps: [tapButton('Send report')],
       expectedText: 'Choose a reason.',
     },
-    received: {
-      steps: [selectRadio(/^Spam/), tapButton('Send report')],
+    received: { steps: sendReport, expectedText: 'Report received' },
+    'player-received': {
+      getParams: selectReportedPlayer,
+      steps: sendReport,
       expectedText: 'Report received',
     },
+    repeated: {
+      login: 'villageCaptain',
+      getParams: selectReportedPlayer,
+      hasEventText: true,
+      steps: sendReport,
+      expectedText: /^You’ve already reported/,
+    },
+    failed: { steps: [abortRequests(), ...sendReport], expectedText: 'Retry' },
     suspended: SUSPENDED_STATE,
     offline: OFFLINE_STATE,
   },
