@@ -1,21 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-
-import { RestrictionNote } from '../../../components/form';
-import { Button, ButtonRow } from '../../../components/ui';
-import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
-import { Routes } from '../../../navigation/routes';
 import { MatchAction, MatchStatus } from '../../../services/api';
-import { pickTerms } from '../../../utils/terms';
-import {
-  findOpponentSubmission,
-  getOpponent,
-  getResultFormMode,
-  isActionAllowed,
-} from '../matchSelectors';
+import { isActionAllowed } from '../matchSelectors';
 import { AvailabilityAnswer } from './AvailabilityAnswer';
-import { ShareResultButton } from './ShareResultButton';
-import { useMatchSharing } from './useMatchSharing';
+import { DefaultFooterButtons } from './DefaultFooterButtons';
+import { MatchActionRow } from './MatchActionRow';
 
 function hasAvailabilityAnswer(match) {
   const { status, ownSide } = match;
@@ -25,106 +12,31 @@ function hasAvailabilityAnswer(match) {
   return ownSide.available !== null || isActionAllowed(match, MatchAction.ANSWER_AVAILABILITY);
 }
 
-/** While a proposal or a no-show claim is open, its notice holds the main action. */
-function hasOpenRequest({ ownSide }) {
-  return Boolean(ownSide?.proposal ?? ownSide?.noShowClaim);
+/** Returns the buttons that answer the opponent's proposal or no-show claim, otherwise null. */
+function findAnswerButtons(match) {
+  if (isActionAllowed(match, MatchAction.DECLINE_PROPOSAL)) {
+    return [
+      { action: MatchAction.DECLINE_PROPOSAL, variant: 'outline' },
+      { action: MatchAction.ACCEPT_PROPOSAL, textKey: `accept_${match.ownSide.proposal.kind}` },
+    ];
+  }
+  if (isActionAllowed(match, MatchAction.DENY_NO_SHOW)) {
+    return [
+      { action: MatchAction.ADMIT_NO_SHOW, variant: 'danger' },
+      { action: MatchAction.DENY_NO_SHOW },
+    ];
+  }
+  return null;
 }
 
 export function MatchFooter({ match, onContactPress }) {
-  return hasAvailabilityAnswer(match) ? (
-    <AvailabilityAnswer match={match} />
-  ) : (
-    <FooterButtons match={match} onContactPress={onContactPress} />
-  );
-}
+  const answerButtons = findAnswerButtons(match);
 
-function FooterButtons({ match, onContactPress }) {
-  const { t } = useTranslation();
-  const restriction = useWriteRestriction();
-  const canRematch = isActionAllowed(match, MatchAction.REMATCH);
-  const canContact = isActionAllowed(match, MatchAction.SHARE_PHONE);
-  const canSubmitResult = isActionAllowed(match, MatchAction.SUBMIT_RESULT);
-  const rematchButton = canRematch && (
-    <RematchButton match={match} disabled={restriction !== null} />
-  );
-
-  // The main action comes last. Without a result, that is the rematch.
-  return (
-    <>
-      <ButtonRow>
-        {match.result && rematchButton}
-        {canContact && !canRematch && (
-          <Button
-            label={t('matches.contact.open')}
-            icon="phone-outline"
-            variant="tonal"
-            onPress={onContactPress}
-          />
-        )}
-        {canSubmitResult ? (
-          <ResultFormButton match={match} disabled={restriction !== null} />
-        ) : (
-          <ShareButton match={match} />
-        )}
-        {!match.result && rematchButton}
-      </ButtonRow>
-      {(canRematch || canSubmitResult) && <RestrictionNote restriction={restriction} />}
-    </>
-  );
-}
-
-function RematchButton({ match, disabled }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <Button
-      label={t('matches.detail.rematch')}
-      icon="repeat"
-      variant={match.result ? 'tonal' : 'primary'}
-      disabled={disabled}
-      onPress={() =>
-        navigation.navigate(Routes.POST_CHALLENGE, {
-          fromClubId: match.ownSide.clubId,
-          toClub: getOpponent(match),
-          terms: pickTerms(match),
-        })
-      }
-    />
-  );
-}
-
-function ResultFormButton({ match, disabled }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const mode = getResultFormMode(match);
-  const isAwaitingOpponent = mode === 'correct' && !findOpponentSubmission(match);
-
-  return (
-    <Button
-      label={t(`matches.result.modes.${mode}`)}
-      variant={isAwaitingOpponent || hasOpenRequest(match) ? 'tonal' : 'primary'}
-      disabled={disabled}
-      onPress={() => navigation.navigate(Routes.SUBMIT_RESULT, { matchId: match.id })}
-    />
-  );
-}
-
-function ShareButton({ match }) {
-  const { t } = useTranslation();
-  const { shareMatch } = useMatchSharing(match);
-  const isMainAction = match.status === MatchStatus.SCHEDULED && !hasOpenRequest(match);
-
-  if (match.result) {
-    return <ShareResultButton match={match} />;
+  if (answerButtons) {
+    return <MatchActionRow match={match} buttons={answerButtons} size="large" />;
   }
-
-  return (
-    <Button
-      label={t('matches.share.match')}
-      icon="share-variant-outline"
-      variant={isMainAction ? 'primary' : 'tonal'}
-      onPress={shareMatch}
-    />
-  );
+  if (hasAvailabilityAnswer(match)) {
+    return <AvailabilityAnswer match={match} />;
+  }
+  return <DefaultFooterButtons match={match} onContactPress={onContactPress} />;
 }

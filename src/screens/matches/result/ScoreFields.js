@@ -88,7 +88,6 @@ function ScoreInput({ form, club, unit, name, nextName }) {
       aria-label={t(`matches.result.inputLabels.${unit}`, { club: club.name })}
       error={undefined}
       isInvalid={name in errors}
-      placeholder="–"
       isProminent
       align="center"
       keyboardType="number-pad"

@@ -2,15 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { MatchAction, MatchStatus } from '../../../../services/api';
 import { getMatchSides } from '../../../../utils/matches';
+import { MatchActionRow } from '../MatchActionRow';
 import { DisputeDeadlineNote } from './DisputeDeadlineNote';
-import { NoticeActions } from './NoticeActions';
 import { NoticeCard } from './NoticeCard';
 
-const BUTTONS = [
-  { action: MatchAction.WITHDRAW_NO_SHOW_CLAIM, variant: 'outline' },
-  { action: MatchAction.ADMIT_NO_SHOW, variant: 'danger' },
-  { action: MatchAction.DENY_NO_SHOW, variant: 'tonal' },
-];
+const OPEN_CLAIM_BUTTONS = [{ action: MatchAction.WITHDRAW_NO_SHOW_CLAIM, variant: 'outline' }];
+const DENIED_CLAIM_BUTTONS = [{ action: MatchAction.ADMIT_NO_SHOW, variant: 'danger' }];
 
 function getClaimStatus({ status, ownSide }) {
   if (ownSide.noShowClaim.isDenied) {
@@ -21,7 +18,8 @@ function getClaimStatus({ status, ownSide }) {
 
 export function NoShowNotice({ match }) {
   const { t } = useTranslation();
-  const { club, opponent } = getMatchSides(match, match.ownSide.noShowClaim.clubId);
+  const { clubId, isDenied } = match.ownSide.noShowClaim;
+  const { club, opponent } = getMatchSides(match, clubId);
   const values = { claimant: club.name, respondent: opponent.name };
 
   return (
@@ -32,7 +30,10 @@ export function NoShowNotice({ match }) {
       message={t(`matches.noShow.messages.${getClaimStatus(match)}`, values)}
     >
       {match.status === MatchStatus.DISPUTED && <DisputeDeadlineNote match={match} />}
-      <NoticeActions match={match} buttons={BUTTONS} />
+      <MatchActionRow
+        match={match}
+        buttons={isDenied ? DENIED_CLAIM_BUTTONS : OPEN_CLAIM_BUTTONS}
+      />
     </NoticeCard>
   );
 }

@@ -6,13 +6,14 @@ import { MatchAction, ProposalKind } from '../../../../services/api';
 import { formatDateTime } from '../../../../utils/dates';
 import { buildVenueValue, isVenueMoved } from '../../../../utils/terms';
 import { getOpponent } from '../../matchSelectors';
-import { NoticeActions } from './NoticeActions';
+import { MatchActionRow } from '../MatchActionRow';
 import { NoticeCard } from './NoticeCard';
 
 const KIND_ICONS = {
   [ProposalKind.CALL_OFF]: 'weather-pouring',
   [ProposalKind.RESCHEDULE]: 'swap-horizontal',
 };
+const BUTTONS = [{ action: MatchAction.WITHDRAW_PROPOSAL, variant: 'outline' }];
 
 export function ProposalNotice({ match }) {
   const { t } = useTranslation();
@@ -32,14 +33,7 @@ export function ProposalNotice({ match }) {
       message={t(`matches.proposal.messages.${kind}`)}
     >
       {kind === ProposalKind.RESCHEDULE && <ProposedSchedule match={match} proposal={proposal} />}
-      <NoticeActions
-        match={match}
-        buttons={[
-          { action: MatchAction.WITHDRAW_PROPOSAL, variant: 'outline' },
-          { action: MatchAction.DECLINE_PROPOSAL, variant: 'outline' },
-          { action: MatchAction.ACCEPT_PROPOSAL, textKey: `accept_${kind}` },
-        ]}
-      />
+      <MatchActionRow match={match} buttons={BUTTONS} />
     </NoticeCard>
   );
 }

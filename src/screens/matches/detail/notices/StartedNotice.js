@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { api, MatchAction } from '../../../../services/api';
 import { formatTime } from '../../../../utils/dates';
-import { NoticeActions } from './NoticeActions';
+import { MatchActionRow } from '../MatchActionRow';
 import { NoticeCard } from './NoticeCard';
 
 const POLLING_INTERVAL_MS = 60_000;
@@ -24,7 +24,7 @@ export function StartedNotice({ match }) {
       title={t('matches.started.title')}
       message={t('matches.started.message', { time: formatTime(match.resultDueAt) })}
     >
-      <NoticeActions match={match} buttons={BUTTONS} />
+      <MatchActionRow match={match} buttons={BUTTONS} />
     </NoticeCard>
   );
 }
