@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useStyles } from '../../theme';
 import { CheckMark } from './CheckMark';
 import { Field } from './Field';
 import { ListCard } from './ListCard';
@@ -26,12 +27,13 @@ export function RadioListItem({ option, isChecked, onPress }) {
 
 /** A form field with a single choice among `options`, which have the shape of `OptionSheet`'s. */
 export function RadioList({ label, options, value, error, onChange }) {
+  const styles = useStyles(createStyles);
   const selectValue = useSelectionHandler(onChange);
 
   return (
     <Field label={label} error={error}>
       <View role="radiogroup" aria-label={label}>
-        <ListCard>
+        <ListCard style={error && styles.invalid}>
           {options.map(option => (
             <RadioListItem
               key={option.value}
@@ -45,3 +47,8 @@ export function RadioList({ label, options, value, error, onChange }) {
     </Field>
   );
 }
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    invalid: { borderColor: colors.error },
+  });
