@@ -17,6 +17,7 @@ from tappa.core.database import Database
 from tappa.core.models import IdempotencyRecord
 from tappa.matches.user_removal import remove_user_from_matches
 from tappa.media.storage import PhotoStorage
+from tappa.moderation.undo import disable_hide_undo
 from tappa.notifications.service import delete_user_notifications
 from tappa.realtime.publishing import close_sockets
 from tappa.reports.reviews import delete_user_reports
@@ -54,6 +55,7 @@ async def _delete_related_rows(session: AsyncSession, user_id: UUID, now: dateti
     )
     await session.exec(delete(AuthSession).where(col(AuthSession.user_id) == user_id))
     await session.exec(delete(IdempotencyRecord).where(col(IdempotencyRecord.user_id) == user_id))
+    await disable_hide_undo(session, user_id)
     # Captains often write their name or phone number in a challenge's note.
     await session.exec(
         update(Challenge).where(col(Challenge.created_by) == user_id).values(note="")

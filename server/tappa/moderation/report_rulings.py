@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select, update
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.moderation.actions import ReviewAction, require_review_action
@@ -12,6 +12,7 @@ from tappa.moderation.models import Ruling, RulingType
 from tappa.moderation.roles import Moderator
 from tappa.moderation.schemas import SuspensionRequest
 from tappa.moderation.suspensions import get_suspension_type, suspend_user
+from tappa.moderation.undo import disable_hide_undo
 from tappa.reports.models import PendingReview, Report, ReportStatus
 from tappa.reports.reviews import close_review
 from tappa.reports.targets import Target, get_author_id, get_target, hide_target, unhide_target
@@ -108,11 +109,7 @@ async def _hide_and_log(
 ) -> Ruling:
     """This hide replaces an earlier one, so that a target has one hide to undo."""
     await hide_target(session, target, reason=review.reason, now=now)
-    await session.exec(
-        update(Ruling)
-        .where(col(Ruling.target_id) == target.id, col(Ruling.type) == RulingType.HIDE)
-        .values(is_undoable=False)
-    )
+    await disable_hide_undo(session, target.id)
     return _log_ruling(session, RulingType.HIDE, review, moderator, now)
 
 

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlmodel import col, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.core.errors import NotFoundError
@@ -15,6 +16,14 @@ def is_undoable(ruling: Ruling, now: datetime) -> bool:
     is_temporary = ruling.type == RulingType.SUSPEND_FOR_7_DAYS
     has_expired = is_temporary and ruling.created_at + TEMPORARY_SUSPENSION_DURATION <= now
     return ruling.is_undoable and not has_expired
+
+
+async def disable_hide_undo(session: AsyncSession, target_id: UUID) -> None:
+    await session.exec(
+        update(Ruling)
+        .where(col(Ruling.target_id) == target_id, col(Ruling.type) == RulingType.HIDE)
+        .values(is_undoable=False)
+    )
 
 
 async def undo_ruling(

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.account.requests import delete_account
 from tests.challenges.factories import create_challenge
 from tests.factories import create_block, create_membership, create_player
 from tests.moderation.requests import list_items, rule_on_review, undo_ruling
@@ -198,6 +199,16 @@ async def test_repeated_undo_is_logged_once(client, database, clock, moderator, 
 
     rulings = await list_items(client, moderator, "rulings")
     assert [ruling["type"] for ruling in rulings] == ["undo_hide", "hide"]
+
+
+async def test_hide_of_a_deleted_player_offers_no_undo(client, database, moderator, player):
+    await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "hide")
+
+    await delete_account(client, player)
+
+    [ruling] = await list_items(client, moderator, "rulings")
+    assert ruling["isUndoable"] is False
 
 
 async def test_only_the_latest_hide_can_be_undone(client, database, clock, moderator, player):
