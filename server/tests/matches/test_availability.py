@@ -87,6 +87,16 @@ async def test_player_is_available_for_one_side_only(client, database, match, me
     assert response.json()["code"] == "player_not_in_squad"
 
 
+async def test_captain_who_plays_for_the_other_side_is_not_asked(
+    client, database, match, captain, opponent
+):
+    await create_membership(database, club_id=opponent.club_id, user_id=captain.id)
+
+    await mark_availability(client, match, opponent, player=captain)
+
+    assert "answer_availability" not in (await get_match(client, match, captain))["allowedActions"]
+
+
 async def test_player_who_is_out_for_one_side_can_play_for_the_other(
     client, database, match, captain, member, opponent
 ):
