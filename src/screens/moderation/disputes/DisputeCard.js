@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ClubMatchup } from '../../../components/ClubMatchup';
+import { ClubListItem } from '../../../components/ClubListItem';
 import { SubmissionTable } from '../../../components/SubmissionTable';
-import { Banner, InlineNote, StatusBadge, ThemedText } from '../../../components/ui';
+import { Banner, InlineNote, StatusBadge } from '../../../components/ui';
 import { DisputeReason } from '../../../services/api';
 import { formatDateTime } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/formatters';
@@ -24,15 +25,7 @@ export function DisputeCard({ dispute }) {
       badges={<StatusBadge tone="warning" label={t(`moderation.disputes.reasons.${reason}`)} />}
       createdAt={dispute.disputedAt}
     >
-      <ClubMatchup
-        homeClub={match.homeClub}
-        awayClub={match.awayClub}
-        startAt={match.startAt}
-        logoSize="lg"
-      />
-      <ThemedText variant="subtitle" color="onSurfaceMuted" align="center">
-        {joinDetails(t('cricket.overCount', { count: match.overs }), match.venueName)}
-      </ThemedText>
+      <MatchOverview match={match} />
       {noShowClaim && <NoShowClaimBanner match={match} claim={noShowClaim} />}
       {reason === DisputeReason.RESULT_UNCONFIRMED && (
         <UnconfirmedResultBanner match={match} submission={submissions[0]} />
@@ -50,6 +43,20 @@ export function DisputeCard({ dispute }) {
       </InlineNote>
       <DisputeControls dispute={dispute} />
     </ModerationCard>
+  );
+}
+
+function MatchOverview({ match: { homeClub, awayClub, startAt, overs, venueName } }) {
+  const { t } = useTranslation();
+
+  return (
+    <View>
+      <InlineNote icon="calendar-outline">
+        {joinDetails(formatDateTime(startAt), t('cricket.overCount', { count: overs }), venueName)}
+      </InlineNote>
+      <ClubListItem club={homeClub} />
+      <ClubListItem club={awayClub} />
+    </View>
   );
 }
 
