@@ -7,7 +7,7 @@ import { formatDistance, formatEntryFee } from '../utils/formatters';
 import { ClubCardHeader } from './ClubCardHeader';
 import { Card, ThemedText } from './ui';
 
-const MIN_TERM_WIDTH = 58;
+const MIN_TERM_WIDTH = 54;
 
 /**
  * @param {object} props
@@ -66,7 +66,7 @@ const createStyles = ({ colors, radii, spacing }) =>
     terms: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      rowGap: spacing.xs,
+      gap: spacing.sm,
       paddingVertical: spacing.sm,
       paddingHorizontal: spacing.md,
       borderRadius: radii.field,
@@ -79,7 +79,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       justifyContent: 'space-between',
       gap: spacing.iconGap,
     },
-    firstPair: { minWidth: '55%' },
-    secondPair: { minWidth: '44%' },
+    firstPair: { minWidth: '51%' },
+    secondPair: { minWidth: '42%' },
     term: { minWidth: MIN_TERM_WIDTH, gap: spacing.xxs, paddingVertical: spacing.xxs },
   });

@@ -23,6 +23,7 @@ export function DiscoverScreen({ navigation, route }) {
   const [isMapVisible, setIsMapVisible] = useState(false);
   useDeferredRefetch('discover');
 
+  const banner = <LocationBanner style={styles.banner} />;
   const segmentOptions = Object.values(DiscoverSegment).map(value => ({
     value,
     label: t(`discover.segments.${value}`),
@@ -47,11 +48,15 @@ export function DiscoverScreen({ navigation, route }) {
         onChange={value => navigation.setParams({ segment: value })}
         style={styles.tabs}
       />
-      {isMapVisible && <LocationBanner style={styles.banner} />}
       {isMapVisible ? (
-        <NearbyMap search={search} onShowList={toggleMap} onShowLocality={showLocality} />
+        <NearbyMap
+          search={search}
+          banner={banner}
+          onShowList={toggleMap}
+          onShowLocality={showLocality}
+        />
       ) : (
-        <NearbyList search={search} />
+        <NearbyList search={search} banner={banner} />
       )}
     </Screen>
   );
@@ -60,5 +65,5 @@ export function DiscoverScreen({ navigation, route }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     tabs: { marginHorizontal: spacing.screenMargin },
-    banner: { marginTop: spacing.md, marginHorizontal: spacing.screenMargin },
+    banner: { marginBottom: spacing.md, marginHorizontal: spacing.screenMargin },
   });

@@ -1,18 +1,14 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { LocationBanner } from '../../components/places';
 import { PagedList } from '../../components/query';
-import { useStyles } from '../../theme';
 import { ResultCard } from './cards/ResultCard';
 import { NearbyFilters } from './NearbyFilters';
 import { NoResultsView } from './NoResultsView';
 import { useNearbyListQuery } from './queries';
 
-export function NearbyList({ search }) {
+export function NearbyList({ search, banner }) {
   const { segment, radiusKm, term, filters, localityMarker } = search;
-  const styles = useStyles(createStyles);
   const listRef = useRef(null);
   const query = useNearbyListQuery(search, localityMarker?.cell);
   const renderItem = useCallback(
@@ -32,14 +28,9 @@ export function NearbyList({ search }) {
         query={query}
         variant="card"
         renderItem={renderItem}
-        ListHeaderComponent={<LocationBanner style={styles.banner} />}
+        ListHeaderComponent={banner}
         emptyView={<NoResultsView search={search} />}
       />
     </>
   );
 }
-
-const createStyles = ({ spacing }) =>
-  StyleSheet.create({
-    banner: { marginHorizontal: spacing.screenMargin, marginBottom: spacing.md },
-  });

@@ -82,6 +82,6 @@ function LocalityOption({ place, distanceKm, isSelected, onPress }) {
 const createStyles = ({ sizes, spacing }) =>
   StyleSheet.create({
     // A fixed height keeps the map still while the list reloads.
-    panel: { flexGrow: 0, height: (LOCALITY_COUNT + 1) * sizes.row, maxHeight: '45%' },
+    panel: { flexGrow: 0, height: (LOCALITY_COUNT + 1) * sizes.row, maxHeight: '34%' },
     section: { paddingHorizontal: spacing.screenMargin },
   });

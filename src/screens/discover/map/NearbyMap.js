@@ -2,7 +2,12 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { IconButton, useSelectionHandler, useTabBarInset } from '../../../components/ui';
+import {
+  IconButton,
+  useIsShortWindow,
+  useSelectionHandler,
+  useTabBarInset,
+} from '../../../components/ui';
 import { useServices } from '../../../hooks/useServices';
 import { useStyles } from '../../../theme';
 import { joinDetails } from '../../../utils/formatters';
@@ -16,11 +21,13 @@ import { useMarkerClusters } from './useMarkerClusters';
 // A fixed value keeps the camera still when a selection changes the panel's height.
 const MIN_PANEL_HEIGHT = 72;
 
-export function NearbyMap({ search, onShowList, onShowLocality }) {
+/** In a short window the filters sit above the map, where they cover no marker. */
+export function NearbyMap({ search, banner, onShowList, onShowLocality }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { MapView } = useServices();
   const tabBarInset = useTabBarInset();
+  const isShortWindow = useIsShortWindow();
   const mapRef = useRef(null);
   const [zoom, setZoom] = useState(null);
   const [panelHeight, setPanelHeight] = useState(0);
@@ -28,6 +35,9 @@ export function NearbyMap({ search, onShowList, onShowLocality }) {
   const query = useNearbyMapQuery(search);
   const markers = query.currentData?.markers;
   const clusters = useMarkerClusters(markers, zoom);
+  const selectedMarker = markers?.find(({ cell }) => cell === selectedCell);
+  const isFilledByPanel = isShortWindow && Boolean(selectedMarker);
+  const filters = <NearbyFilters search={search} />;
 
   function updateSelectedCell(cell) {
     Keyboard.dismiss();
@@ -61,46 +71,53 @@ export function NearbyMap({ search, onShowList, onShowLocality }) {
   }
 
   return (
-    <MapView
-      ref={mapRef}
-      center={search.center}
-      radiusKm={search.radiusKm}
-      isRadiusVisible
-      viewerPosition={search.devicePosition}
-      markers={clusters.map(createMapMarker)}
-      onZoomChange={setZoom}
-      onPress={() => updateSelectedCell(null)}
-      fallback={<MapUnavailableView onShowList={onShowList} />}
-      accessibilityLabel={t('discover.map.label')}
-      cameraBottomPadding={tabBarInset + MIN_PANEL_HEIGHT}
-      bottomInset={tabBarInset + panelHeight}
-      style={styles.map}
-    >
-      <NearbyFilters search={search} />
-      <View style={[styles.overlay, { bottom: tabBarInset }]}>
-        <IconButton
-          icon="crosshairs-gps"
-          label={t('discover.map.recenter')}
-          variant="floating"
-          onPress={() => mapRef.current?.resetCamera()}
-          style={styles.recenterButton}
-        />
-        <View onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
-          <MapPanel
-            search={search}
-            mapQuery={query}
-            selectedMarker={markers?.find(({ cell }) => cell === selectedCell)}
-            onShowLocality={onShowLocality}
-          />
+    <View style={[styles.fill, !isShortWindow && styles.spaced]}>
+      {isShortWindow && filters}
+      {!isFilledByPanel && banner}
+      <MapView
+        ref={mapRef}
+        center={search.center}
+        radiusKm={search.radiusKm}
+        isRadiusVisible
+        viewerPosition={search.devicePosition}
+        markers={clusters.map(createMapMarker)}
+        onZoomChange={setZoom}
+        onPress={() => updateSelectedCell(null)}
+        fallback={<MapUnavailableView onShowList={onShowList} />}
+        accessibilityLabel={t('discover.map.label')}
+        cameraBottomPadding={tabBarInset + MIN_PANEL_HEIGHT}
+        bottomInset={tabBarInset + panelHeight}
+        style={styles.fill}
+      >
+        {!isShortWindow && filters}
+        <View style={[styles.overlay, { bottom: tabBarInset }]}>
+          {!isFilledByPanel && (
+            <IconButton
+              icon="crosshairs-gps"
+              label={t('discover.map.recenter')}
+              variant="floating"
+              onPress={() => mapRef.current?.resetCamera()}
+              style={styles.recenterButton}
+            />
+          )}
+          <View onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}>
+            <MapPanel
+              search={search}
+              mapQuery={query}
+              selectedMarker={selectedMarker}
+              onShowLocality={onShowLocality}
+            />
+          </View>
         </View>
-      </View>
-    </MapView>
+      </MapView>
+    </View>
   );
 }
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    map: { flex: 1, marginTop: spacing.md },
+    fill: { flex: 1 },
+    spaced: { marginTop: spacing.md },
     overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
     recenterButton: {
       alignSelf: 'flex-end',
