@@ -9,10 +9,10 @@ import { Screen, TabHeader } from '../../components/ui';
 import { LeaderboardPeriod, LeaderboardScope } from '../../services/api';
 import { useStyles } from '../../theme';
 import { formatLocalityName } from '../../utils/formatters';
-import { EmptyLeaderboardView } from './EmptyLeaderboardView';
 import { splitTopEntries } from './entries';
 import { LeaderboardFilters } from './LeaderboardFilters';
 import { LeaderboardRow } from './LeaderboardRow';
+import { NoRowsView } from './NoRowsView';
 import { OwnRankBar } from './OwnRankBar';
 import { RankingExplanationButton } from './RankingExplanationButton';
 import { TopThreePlaceholder, TopThreeRanks } from './TopThreeRanks';
@@ -65,9 +65,7 @@ export function LeaderboardsScreen() {
             )}
           </>
         }
-        emptyView={
-          isEmpty ? <EmptyLeaderboardView filters={filters} onChange={updateFilters} /> : null
-        }
+        emptyView={<NoRowsView filters={filters} isEmpty={isEmpty} onChange={updateFilters} />}
       />
       {isLoaded && <OwnRankBar segment={filters.segment} entry={ownEntry} />}
     </Screen>

@@ -143,6 +143,22 @@ it('widens an empty leaderboard to all India', async () => {
   expect(await screen.findByText('Hadapsar Hawks')).toBeOnTheScreen();
 });
 
+it('does not call a leaderboard of one club empty', async () => {
+  await renderLeaderboards(createLeaderboard([topRankedClub]));
+
+  expect(await screen.findByText('That’s everyone so far')).toBeOnTheScreen();
+  expect(screen.queryByText('No clubs ranked yet')).not.toBeOnTheScreen();
+});
+
+it('describes the nearby scope without the name of a locality', async () => {
+  const api = { 'GET /places/nearest': createNetworkError() };
+  const { user } = await renderLeaderboards(createLeaderboard([]), { api });
+
+  await pressButtons(user, 'Within 25 km');
+
+  expect(await screen.findByText('Around where you are now')).toBeOnTheScreen();
+});
+
 it('does not present a failed load as unranked', async () => {
   await renderLeaderboards(createNetworkError());
 
