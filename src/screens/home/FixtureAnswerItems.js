@@ -11,10 +11,17 @@ import { getMatchSides } from '../../utils/matches';
 
 const RESULT_FORM_TASK_KINDS = [MatchTaskKind.SUBMIT_RESULT, MatchTaskKind.CONFIRM_RESULT];
 
+/** Puts the name of the user's `club`, when given, on a line below `details`. */
+function formatSubtitle(t, details, club) {
+  const firstLine = joinDetails(...details);
+  return club ? `${firstLine}\n${t('home.pending.forClub', { club: club.name })}` : firstLine;
+}
+
 export function ChallengeAnswerItem({ challenge, isClubNamed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, fromClub, toClub, parentChallengeId, startAt, overs } = challenge;
+  const details = [formatDateTime(startAt), t('cricket.overCount', { count: overs })];
 
   return (
     <ListItem
@@ -24,11 +31,7 @@ export function ChallengeAnswerItem({ challenge, isClubNamed }) {
           ? t('home.pending.counter', { club: fromClub.name })
           : t('home.pending.challenge', { club: fromClub.name })
       }
-      subtitle={joinDetails(
-        formatDateTime(startAt),
-        t('cricket.overCount', { count: overs }),
-        isClubNamed && t('cricket.forClub', { club: toClub.name }),
-      )}
+      subtitle={formatSubtitle(t, details, isClubNamed && toClub)}
       onPress={() => navigation.navigate(Routes.CHALLENGE_DETAIL, { challengeId: id })}
     />
   );
@@ -42,6 +45,10 @@ export function MatchTaskItem({ task: { kind, match, clubId }, isClubNamed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { club, opponent } = getMatchSides(match, clubId);
+  const details = [
+    t('cricket.matchTitles.undecided', { opponent: opponent.name }),
+    formatDate(match.startAt),
+  ];
   const routeName = RESULT_FORM_TASK_KINDS.includes(kind)
     ? Routes.SUBMIT_RESULT
     : Routes.MATCH_DETAIL;
@@ -50,11 +57,7 @@ export function MatchTaskItem({ task: { kind, match, clubId }, isClubNamed }) {
     <ListItem
       leading={<ClubLogo club={opponent} />}
       title={t(`home.pending.matchTasks.${kind}`)}
-      subtitle={joinDetails(
-        t('cricket.matchTitles.undecided', { opponent: opponent.name }),
-        formatDate(match.startAt),
-        isClubNamed && t('cricket.forClub', { club: club.name }),
-      )}
+      subtitle={formatSubtitle(t, details, isClubNamed && club)}
       onPress={() => navigation.navigate(routeName, { matchId: match.id })}
     />
   );
