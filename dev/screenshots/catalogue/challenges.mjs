@@ -110,6 +110,11 @@ const challengeDetail = defineScreen(
       expectedText: /^Pashan Pirates declined/,
     },
     accepted: { getParams: selectChallenge('accepted'), expectedText: 'Challenge accepted' },
+    'accepted-by-another-club': {
+      login: 'newCaptain',
+      getParams: selectChallenge('accepted'),
+      expectedText: 'Another club accepted it first.',
+    },
     countered: { getParams: selectChallenge('countered'), expectedText: 'Replaced by a counter' },
     declined: { getParams: selectChallenge('declined'), expectedText: 'Declined' },
     cancelled: {

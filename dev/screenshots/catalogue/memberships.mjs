@@ -1,3 +1,4 @@
+import { editResponse } from '../requestHandlers.mjs';
 import { fillField, fillSearch, tapButton, tapDialogButton } from '../steps.mjs';
 import { FULL_CLUB_STATE } from './clubs.mjs';
 import { defineScreen, OFFLINE_STATE, QUERY_STATES, SUSPENDED_STATE } from './defineScreen.mjs';
@@ -45,6 +46,10 @@ const invitePlayers = defineScreen(
   {
     content: { expectedText: 'Invite', isPrimary: true },
     full: { ...FULL_CLUB_STATE, expectedText: /^Your squad is full/ },
+    empty: {
+      handleRequest: editResponse('/discover/players', () => ({ items: [], nextCursor: null })),
+      expectedText: 'No players nearby yet',
+    },
     'no-match': { steps: [fillSearch('zzz')], expectedText: 'Nobody by that name nearby' },
     'reset-dialog': {
       hasEventText: true,

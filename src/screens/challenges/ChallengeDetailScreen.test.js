@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createClubSummary,
@@ -139,6 +139,16 @@ describe('a received challenge', () => {
     expect(await screen.findByText(/has already countered/)).toBeOnTheScreen();
   });
 
+  it('cannot be answered while offline', async () => {
+    const { services } = await renderDetail(createReceivedChallenge());
+    await findButton('Accept');
+
+    await act(() => services.connectivity.setOnline(false));
+
+    const name = /^(Accept|Counter|Decline)$/;
+    expect(screen.getAllByRole('button', { name, disabled: true })).toHaveLength(3);
+  });
+
   it('can be reported', async () => {
     const challenge = createReceivedChallenge();
     const { user } = await renderDetail(challenge);
@@ -252,9 +262,8 @@ describe('a closed challenge', () => {
 });
 
 it('opens directions to the venue', async () => {
-  const { user, services } = await renderDetail(
-    createChallenge({ venueLat: 18.5, venueLng: 73.8 }),
-  );
+  const challenge = createChallenge({ venueLat: 18.5, venueLng: 73.8 });
+  const { user, services } = await renderDetail(challenge);
 
   await pressButtons(user, 'Directions');
 

@@ -136,6 +136,15 @@ it('posts a first challenge from the presets and a picked venue', async () => {
   });
 });
 
+it('offers the club’s recent venues', async () => {
+  const recentVenues = [{ venueName: 'Taljai Ground', venueLat: 18.48, venueLng: 73.84 }];
+  const { user } = await renderForm({ defaults: { ...NO_DEFAULTS, recentVenues } });
+
+  await pressButtons(user, 'Venue');
+
+  expect(await screen.findByText('Taljai Ground')).toBeOnTheScreen();
+});
+
 it('posts a rematch to the same opponent on the same terms', async () => {
   const toClub = createClubSummary({ name: 'Kothrud Kings' });
   const params = { fromClubId: club.id, toClub, terms: createChallengeTerms({ overs: 8 }) };

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import {
   createErrorResponse,
@@ -134,6 +134,15 @@ it('opens a challenge directed at the club', async () => {
     name: Routes.POST_CHALLENGE,
     params: { toClub: { id: club.id, name: club.name } },
   });
+});
+
+it('disables Challenge while offline', async () => {
+  const { services } = await renderClubDetail(createClub({ allowedActions: ['challenge'] }));
+  const challengeButton = await findButton('Challenge');
+
+  await act(() => services.connectivity.setOnline(false));
+
+  expect(challengeButton).toBeDisabled();
 });
 
 it('shares the record followed by the public link', async () => {

@@ -7,5 +7,5 @@ export const TRUST_PARTS = [
 ];
 
 export function formatTrustPoints({ points, maxPoints }) {
-  return `${Math.round(points)}/${maxPoints}`;
+  return `${points}/${maxPoints}`;
 }
