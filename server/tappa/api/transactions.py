@@ -4,8 +4,10 @@ from typing import Any
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
 from sqlmodel.ext.asyncio.session import AsyncSession
+from starlette.requests import ClientDisconnect
 
 from tappa.api.context import get_app_context
+from tappa.core.errors import InvalidInputError
 
 READ_METHODS = ("GET", "HEAD")
 
@@ -28,6 +30,15 @@ class TransactionalRoute(APIRoute):
             database = (await get_app_context(request)).database
             if request.method in READ_METHODS:
                 return await database.run_read(run_endpoint)
+            await _receive_body(request)
             return await database.run_write(run_endpoint)
 
         return handle_request_in_transaction
+
+
+async def _receive_body(request: Request) -> None:
+    """Buffer the body first, so that a slow client holds no database connection."""
+    try:
+        await request.body()
+    except ClientDisconnect as error:
+        raise InvalidInputError("Connection closed before the end of the body") from error
