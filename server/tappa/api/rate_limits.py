@@ -29,7 +29,8 @@ class Window(NamedTuple):
 class RateLimiter:
     """Counts requests in the memory of one worker.
 
-    All keys of a limit share one window, so expiry needs no scan of the keys.
+    All keys of a limit share one window, so expiry needs no scan of the keys. The memory storage
+    of the `limits` package scans every key 100 times a second.
     """
 
     def __init__(self) -> None:

@@ -16,12 +16,9 @@ BLOCKED_USER_IDS = union_all(
     select(Block.blocker_id).where(Block.blocked_id == VIEWER_ID),
 )
 
-# The player has a profile, is not hidden and shares no block with the viewer.
-IS_VISIBLE_PLAYER = and_(
-    col(User.locality_id).is_not(None),
-    col(User.hidden_reason).is_(None),
-    col(User.id).not_in(BLOCKED_USER_IDS),
-)
+# The player has a profile and is not hidden.
+IS_LISTED_PLAYER = and_(col(User.locality_id).is_not(None), col(User.hidden_reason).is_(None))
+IS_VISIBLE_PLAYER = and_(IS_LISTED_PLAYER, col(User.id).not_in(BLOCKED_USER_IDS))
 
 SELECT_BLOCKED_USER_IDS = select(BLOCKED_USER_IDS.subquery().c.blocked_id)
 SELECT_VISIBLE_PLAYER = select(User).where(

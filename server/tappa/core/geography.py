@@ -3,9 +3,16 @@
 import math
 from typing import Annotated, Any, NamedTuple
 
-from geoalchemy2 import Geography
 from pydantic import Field
-from sqlalchemy import ColumnElement, Float, SQLColumnExpression, bindparam, cast, false, func
+from sqlalchemy import (
+    ColumnElement,
+    Float,
+    SQLColumnExpression,
+    bindparam,
+    false,
+    func,
+    select,
+)
 
 # The radius of the sphere that PostGIS uses.
 EARTH_RADIUS_KM = 6371.00877
@@ -15,10 +22,10 @@ DISTANCE_DECIMAL_PLACES = 1
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 
-# A statement that uses CENTER takes the parameters `lat` and `lng`.
-CENTER = cast(
-    func.ST_Point(bindparam("lng"), bindparam("lat"), 4326), Geography("POINT", srid=4326)
-)
+CENTER_LAT = bindparam("lat", type_=Float[float]())
+CENTER_LNG = bindparam("lng", type_=Float[float]())
+# Without the subquery, a prepared statement builds the point again for each row.
+CENTER = select(func.geography(func.ST_Point(CENTER_LNG, CENTER_LAT, 4326))).scalar_subquery()
 
 
 class Point(NamedTuple):

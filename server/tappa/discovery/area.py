@@ -8,7 +8,7 @@ from tappa.discovery.schemas import AreaQuery
 
 RADIUS_KM = bindparam("radius_km", type_=Integer)
 
-# A query's optional conditions. A list without any runs a module-level statement.
+# A query's optional conditions. A query without any runs a module-level statement.
 SearchFilters = list[ColumnElement[bool]]
 
 

@@ -19,7 +19,7 @@ from tappa.core.geography import build_radius_filter
 from tappa.core.pagination import ROW_LIMIT, Page, build_page
 from tappa.discovery.area import RADIUS_KM, SearchFilters, build_area_parameters
 from tappa.discovery.grid import build_cell_filter
-from tappa.discovery.markers import MapPoints, get_map
+from tappa.discovery.markers import MapPoints, MarkerSelect, get_map, select_markers
 from tappa.discovery.name_search import build_name_filter
 from tappa.discovery.nearest import DistanceCursor, build_nearest_parameters, select_nearest_ids
 from tappa.discovery.schemas import ChallengeSearchQuery, MapResponse, NearbyChallengesQuery
@@ -49,7 +49,19 @@ def _select_page(filters: SearchFilters) -> Select[Challenge, Club, float]:
     )
 
 
+def _select_markers(filters: SearchFilters) -> MarkerSelect:
+    points: MapPoints = SELECT_NEARBY_CHALLENGES.with_only_columns(
+        col(Challenge.venue_lat).label("lat"),
+        col(Challenge.venue_lng).label("lng"),
+        col(Challenge.venue_name).label("place_name"),
+        literal(1).label("item_count"),
+        col(Club.id).label("club_id"),
+    )
+    return select_markers(points.where(*filters))
+
+
 SELECT_UNFILTERED_PAGE = _select_page([])
+SELECT_UNFILTERED_MARKERS = _select_markers([])
 
 
 async def list_nearby_challenges(
@@ -69,15 +81,10 @@ async def list_nearby_challenges(
 async def get_challenge_map(
     session: AsyncSession, *, query: ChallengeSearchQuery, viewer_id: UUID, now: datetime
 ) -> MapResponse:
-    challenges = SELECT_NEARBY_CHALLENGES.where(*_list_search_filters(query, now))
-    points: MapPoints = challenges.with_only_columns(
-        col(Challenge.venue_lat).label("lat"),
-        col(Challenge.venue_lng).label("lng"),
-        col(Challenge.venue_name).label("place_name"),
-        literal(1).label("item_count"),
-        col(Club.id).label("club_id"),
-    )
-    return await get_map(session, points, {**build_area_parameters(query, viewer_id), "now": now})
+    filters = _list_search_filters(query, now)
+    statement = _select_markers(filters) if filters else SELECT_UNFILTERED_MARKERS
+    parameters = {**build_area_parameters(query, viewer_id), "now": now}
+    return await get_map(session, statement, parameters)
 
 
 def _list_search_filters(query: ChallengeSearchQuery, now: datetime) -> SearchFilters:

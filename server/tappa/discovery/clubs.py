@@ -14,7 +14,7 @@ from tappa.core.geography import METERS_PER_KM, build_radius_filter, round_dista
 from tappa.core.pagination import ROW_LIMIT, Page, build_page
 from tappa.discovery.area import RADIUS_KM, SearchFilters, build_area_parameters
 from tappa.discovery.grid import build_cell_filter
-from tappa.discovery.markers import MapPoints, get_map
+from tappa.discovery.markers import MapPoints, MarkerSelect, get_map, select_markers
 from tappa.discovery.name_search import build_name_filter
 from tappa.discovery.nearest import DistanceCursor, build_nearest_parameters, select_nearest_ids
 from tappa.discovery.schemas import (
@@ -48,7 +48,19 @@ def _select_page(filters: SearchFilters) -> Select[Club, int, float]:
     )
 
 
+def _select_markers(filters: SearchFilters) -> MarkerSelect:
+    points: MapPoints = select_columns(
+        col(Club.lat),
+        col(Club.lng),
+        col(Club.locality).label("place_name"),
+        literal(1).label("item_count"),
+        col(Club.id).label("club_id"),
+    )
+    return select_markers(points.where(*filters, IS_NEARBY_CLUB))
+
+
 SELECT_UNFILTERED_PAGE = _select_page([])
+SELECT_UNFILTERED_MARKERS = _select_markers([])
 SELECT_RECRUITING_COUNT = select(func.count()).where(
     col(Club.recruiting), IS_NEARBY_CLUB, col(Club.id).not_in(VIEWER_CLUB_IDS)
 )
@@ -66,14 +78,9 @@ async def list_nearby_clubs(
 async def get_club_map(
     session: AsyncSession, *, query: ClubSearchQuery, viewer_id: UUID
 ) -> MapResponse:
-    points: MapPoints = select_columns(
-        col(Club.lat),
-        col(Club.lng),
-        col(Club.locality).label("place_name"),
-        literal(1).label("item_count"),
-        col(Club.id).label("club_id"),
-    ).where(*_list_search_filters(query), IS_NEARBY_CLUB)
-    return await get_map(session, points, build_area_parameters(query, viewer_id))
+    filters = _list_search_filters(query)
+    statement = _select_markers(filters) if filters else SELECT_UNFILTERED_MARKERS
+    return await get_map(session, statement, build_area_parameters(query, viewer_id))
 
 
 async def count_recruiting_clubs(session: AsyncSession, *, area: AreaQuery, viewer_id: UUID) -> int:

@@ -22,19 +22,23 @@ COARSE_CELLS_PER_RADIUS = 6
 
 # Selects columns with the names lat, lng, place_name, item_count and club_id.
 MapPoints = Select[float, float, str, int, Any]
+MarkerSelect = Select[*tuple[Any, ...]]
 
 
-async def get_map(
-    session: AsyncSession, points: MapPoints, parameters: Mapping[str, object]
-) -> MapResponse:
+def select_markers(points: MapPoints) -> MarkerSelect:
     ranked_points = _rank_points_by_cell(points.cte())
     is_only_club = and_(ranked_points.c.cell_item_count == 1, Club.id == ranked_points.c.club_id)
-    statement = (
+    return (
         select(ranked_points, col(Club.name).label("club_name"), col(Club.logo_id))
         .outerjoin(Club, is_only_club)
         .where(ranked_points.c.rank_in_cell == 1)
         .order_by(ranked_points.c.row_index, ranked_points.c.column_index)
     )
+
+
+async def get_map(
+    session: AsyncSession, statement: MarkerSelect, parameters: Mapping[str, object]
+) -> MapResponse:
     connection = await session.connection()
     rows = await connection.execute(statement, parameters)
     return MapResponse(markers=[_build_marker(row) for row in rows])

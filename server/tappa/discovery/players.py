@@ -2,21 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import Uuid, cast, null, true
-from sqlalchemy import select as select_columns
-from sqlmodel import col, func, select
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.core.geography import METERS_PER_KM, round_distance_km
 from tappa.core.pagination import Page, build_page
 from tappa.discovery.area import SearchFilters, build_area_parameters
 from tappa.discovery.grid import build_cell_filter
-from tappa.discovery.markers import MapPoints, get_map
+from tappa.discovery.markers import get_map
 from tappa.discovery.name_search import build_name_filter
 from tappa.discovery.nearest import FIRST_PAGE_CURSOR, DistanceCursor
 from tappa.discovery.player_queries import (
-    IS_NEARBY_LOCALITY,
-    IS_OTHER_VISIBLE_PLAYER,
+    select_player_markers,
     select_player_page,
 )
 from tappa.discovery.schemas import MapResponse, NearbyPlayer, NearbyPlayersQuery, PlayerSearchQuery
@@ -35,6 +32,7 @@ class PlayerCursor(DistanceCursor):
 
 FIRST_PLAYER_PAGE_CURSOR = PlayerCursor(**dict(FIRST_PAGE_CURSOR), locality_id=1)
 SELECT_UNFILTERED_PAGE = select_player_page([], [])
+SELECT_UNFILTERED_MARKERS = select_player_markers([], [])
 
 
 async def list_nearby_players(
@@ -51,25 +49,9 @@ async def list_nearby_players(
 async def get_player_map(
     session: AsyncSession, *, query: PlayerSearchQuery, viewer_id: UUID
 ) -> MapResponse:
-    residents = (
-        select(func.count().label("item_count"))
-        .where(User.locality_id == Place.id, *_list_player_filters(query), IS_OTHER_VISIBLE_PLAYER)
-        .having(func.count() > 0)
-        .correlate(Place)
-        .lateral()
-    )
-    points: MapPoints = (
-        select_columns(
-            col(Place.lat),
-            col(Place.lng),
-            col(Place.name).label("place_name"),
-            residents.c.item_count,
-            cast(null(), Uuid).label("club_id"),
-        )
-        .join(residents, true())
-        .where(IS_NEARBY_LOCALITY, *_list_locality_filters(query))
-    )
-    return await get_map(session, points, build_area_parameters(query, viewer_id))
+    filters = _list_locality_filters(query), _list_player_filters(query)
+    statement = select_player_markers(*filters) if any(filters) else SELECT_UNFILTERED_MARKERS
+    return await get_map(session, statement, build_area_parameters(query, viewer_id))
 
 
 def _list_locality_filters(query: PlayerSearchQuery) -> SearchFilters:

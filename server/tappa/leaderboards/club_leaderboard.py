@@ -11,8 +11,16 @@ from tappa.clubs.visibility import IS_LISTED_CLUB, IS_VISIBLE_CLUB, VIEWER_CLUB_
 from tappa.core.geography import build_radius_filter
 from tappa.core.statements import build_any_of
 from tappa.leaderboards.boards import CITY_KEY, NEARBY_RADIUS_KM, PERIOD, Board, build_board
+from tappa.leaderboards.cells import NEARBY_CELL_IDS
 from tappa.leaderboards.models import ClubRanking
-from tappa.leaderboards.paging import decode_board_cursor, keep_best_rows, paginate_board, rank_rows
+from tappa.leaderboards.paging import (
+    SortKeySelect,
+    decode_board_cursor,
+    keep_best_rows,
+    paginate_areas,
+    paginate_board,
+    rank_rows,
+)
 from tappa.leaderboards.schemas import (
     ClubLeaderboardResponse,
     LeaderboardQuery,
@@ -25,9 +33,12 @@ from tappa.users.service import get_home_locality
 SELECT_SORT_KEYS = select(ClubRanking.trust_score, ClubRanking.wins, ClubRanking.club_id).where(
     ClubRanking.period == PERIOD
 )
+SORT_KEYS_IN_RADIUS = SELECT_SORT_KEYS.where(
+    build_radius_filter(col(ClubRanking.location), NEARBY_RADIUS_KM)
+)
 SORT_KEYS_BY_SCOPE = {
-    LeaderboardScope.NEARBY: SELECT_SORT_KEYS.where(
-        build_radius_filter(col(ClubRanking.location), NEARBY_RADIUS_KM)
+    LeaderboardScope.NEARBY: SORT_KEYS_IN_RADIUS.where(
+        col(ClubRanking.cell_id).in_(NEARBY_CELL_IDS)
     ),
     LeaderboardScope.CITY: SELECT_SORT_KEYS.where(ClubRanking.city_key == CITY_KEY),
     LeaderboardScope.INDIA: SELECT_SORT_KEYS,
@@ -64,7 +75,7 @@ async def _find_own_row(session: AsyncSession, board: Board, viewer_id: UUID) ->
 
 @cache
 def _select_page(scope: LeaderboardScope) -> Select[Club, int, int, UUID]:
-    page = paginate_board(SORT_KEYS_BY_SCOPE[scope]).subquery()
+    page = _select_page_keys(scope).subquery()
     return (
         select(Club, page.c.trust_score, page.c.wins, page.c.club_id)
         .outerjoin_from(
@@ -72,6 +83,14 @@ def _select_page(scope: LeaderboardScope) -> Select[Club, int, int, UUID]:
         )
         .order_by(*map(desc, page.c))
     )
+
+
+def _select_page_keys(scope: LeaderboardScope) -> SortKeySelect:
+    if scope == LeaderboardScope.NEARBY:
+        return paginate_areas(
+            SORT_KEYS_IN_RADIUS, area_column=col(ClubRanking.cell_id), area_ids=NEARBY_CELL_IDS
+        )
+    return paginate_board(SORT_KEYS_BY_SCOPE[scope])
 
 
 @cache

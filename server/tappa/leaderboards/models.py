@@ -5,10 +5,11 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Column, Index, text
+from sqlalchemy import Column, Computed, Index, Integer, column, text
 from sqlmodel import Field
 
 from tappa.core.columns import Table, build_enum_column, build_enum_type, build_location_column
+from tappa.leaderboards.cells import build_cell_id
 
 INDIA_AREA_KEY = "india"
 RECENT_PERIOD_DURATION = timedelta(days=30)
@@ -30,12 +31,24 @@ def _build_period_key_column() -> Column[Any]:
     return Column(build_enum_type(LeaderboardPeriod), primary_key=True)
 
 
+def _build_cell_id_column() -> Column[int]:
+    return Column(Integer, Computed(build_cell_id(column("lat"), column("lng")), persisted=True))
+
+
 class ClubRanking(Table, table=True):
     __tablename__ = "club_rankings"
     __table_args__ = (
         Index("ix_club_rankings_india", "period", "trust_score", "wins", "club_id"),
         Index("ix_club_rankings_city", "period", "city_key", "trust_score", "wins", "club_id"),
-        Index(None, "location", postgresql_using="gist"),
+        Index(
+            "ix_club_rankings_cell",
+            "cell_id",
+            "period",
+            "trust_score",
+            "wins",
+            "club_id",
+            postgresql_include=["location"],
+        ),
     )
 
     club_id: UUID = Field(primary_key=True, foreign_key="clubs.id")
@@ -46,6 +59,7 @@ class ClubRanking(Table, table=True):
     lat: float
     lng: float
     location: Any = Field(default=None, sa_column=build_location_column())
+    cell_id: int = Field(default=None, sa_column=_build_cell_id_column())
 
 
 class PlayerRanking(Table, table=True):

@@ -8,7 +8,16 @@ from typing import Any, Generic, NamedTuple, TypeVar
 from uuid import UUID
 
 from pydantic import Field, NonNegativeInt
-from sqlalchemy import ColumnElement, Select, bindparam, desc, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    bindparam,
+    desc,
+    select,
+    true,
+    tuple_,
+)
 
 from tappa.core.pagination import ROW_LIMIT, Cursor, PageQuery
 
@@ -52,6 +61,19 @@ def paginate_board(statement: SortKeySelect) -> SortKeySelect:
     )
     is_after_cursor = tuple_(score, tie_breaker, row_id) < cursor_key
     return keep_best_rows(statement.where(is_after_cursor))
+
+
+def paginate_areas(
+    statement: SortKeySelect, *, area_column: SQLColumnExpression[int], area_ids: Select[int]
+) -> SortKeySelect:
+    """Like paginate_board, but merges one page from each area's index range.
+
+    This avoids sorting every row of a metro.
+    """
+    areas = area_ids.subquery()
+    candidates = paginate_board(statement.where(area_column == areas.c[0])).lateral()
+    score, tie_breaker, row_id = candidates.c
+    return keep_best_rows(select(score, tie_breaker, row_id).join_from(areas, candidates, true()))
 
 
 def keep_best_rows(

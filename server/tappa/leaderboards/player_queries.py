@@ -3,7 +3,7 @@
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Subquery, desc, literal, true, tuple_
+from sqlalchemy import Subquery, desc, literal, tuple_
 from sqlmodel import and_, col, func, select
 from sqlmodel.sql.expression import Select
 
@@ -13,7 +13,7 @@ from tappa.core.statements import PLAYER_ID
 from tappa.leaderboards.boards import CITY_KEY, NEARBY_RADIUS_KM, PERIOD
 from tappa.leaderboards.histogram import select_histogram
 from tappa.leaderboards.models import INDIA_AREA_KEY, PlayerRanking
-from tappa.leaderboards.paging import SortKeySelect, keep_best_rows, paginate_board
+from tappa.leaderboards.paging import SortKeySelect, paginate_areas, paginate_board
 from tappa.leaderboards.schemas import LeaderboardScope
 from tappa.places.models import Place
 from tappa.users.models import User
@@ -54,15 +54,13 @@ def select_player_rank(scope: LeaderboardScope) -> Select[int, float, int]:
 
 
 def _select_page_keys(scope: LeaderboardScope) -> SortKeySelect:
-    if scope != LeaderboardScope.NEARBY:
-        return paginate_board(SORT_KEYS_BY_SCOPE[scope])
-
-    # Merging one page from each locality's index range avoids sorting every player of a metro.
-    localities = NEARBY_LOCALITY_IDS.subquery()
-    locality_keys = SELECT_SORT_KEYS.where(PlayerRanking.locality_id == localities.c.id)
-    candidates = paginate_board(locality_keys).lateral()
-    statement = select(candidates.c.match_count, candidates.c.win_share, candidates.c.user_id)
-    return keep_best_rows(statement.join_from(localities, candidates, true()))
+    if scope == LeaderboardScope.NEARBY:
+        return paginate_areas(
+            SELECT_SORT_KEYS,
+            area_column=col(PlayerRanking.locality_id),
+            area_ids=NEARBY_LOCALITY_IDS,
+        )
+    return paginate_board(SORT_KEYS_BY_SCOPE[scope])
 
 
 def _select_score_counts(scope: LeaderboardScope) -> Subquery:

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, Column, Index, Text
+from sqlalchemy import ARRAY, Column, Index, Text, text
 from sqlmodel import Field
 
 from tappa.core.columns import Table, build_enum_column
@@ -52,8 +52,10 @@ class User(Table, table=True):
 
     __tablename__ = "users"
     __table_args__ = (
-        # The included columns let Discover filter and count a metro's players by index-only scans.
+        # The included columns let Discover filter a metro's players by index-only scans.
         Index(None, "locality_id", "id", postgresql_include=["hidden_reason", "role", "name_key"]),
+        # PostgreSQL deduplicates these keys, which halves the time to count a metro's players.
+        Index(None, "locality_id", "role", postgresql_where=text("hidden_reason IS NULL")),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)

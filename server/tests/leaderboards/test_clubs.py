@@ -5,10 +5,13 @@ import pytest
 from tappa.clubs.models import Club
 from tappa.jobs.scheduler import run_all_jobs
 from tappa.users.models import ViolationReason
+from tests.clock import START_TIME
 from tests.clubs.requests import archive_club, update_club
 from tests.factories import create_block, create_captain, create_membership
 from tests.leaderboards.requests import get_leaderboard, list_ranks
-from tests.localities import BARAMATI, INDIRANAGAR
+from tests.localities import BARAMATI, INDIRANAGAR, KOTHRUD
+from tests.matches.factories import create_match
+from tests.matches.requests import post_match_action
 from tests.matches.scenarios import YESTERDAY, play_match
 from tests.rows import update_row
 
@@ -37,6 +40,18 @@ async def test_wins_break_a_tie_and_equal_clubs_share_a_rank(client, database, c
     assert ranks == {captain.club_id: 1, winner.club_id: 2, opponent.club_id: 3, loser.club_id: 3}
 
 
+async def test_no_show_lowers_the_rank_at_once(client, database, captain, opponent):
+    winner, loser = await create_captain(database), await create_captain(database)
+    await play_match(client, database, home=captain, away=opponent)
+    await play_match(client, database, home=winner, away=loser)
+    start_at = START_TIME + timedelta(hours=3)
+    match = await create_match(database, home=captain, away=opponent, start_at=start_at)
+
+    await post_match_action(client, match, captain, "cancel")
+
+    assert dict(await list_ranks(client, "club", captain))[captain.club_id] == 2
+
+
 async def test_city_is_that_of_the_viewers_home(client, captains):
     page = await get_leaderboard(client, "club", captains.bengaluru, scope="city")
 
@@ -54,6 +69,31 @@ async def test_nearby_uses_the_given_centre(client, captains, player):
     ranks = await list_ranks(client, "club", player, lat=BARAMATI.lat, lng=BARAMATI.lng)
 
     assert ranks == [(captains.baramati.club_id, 1)]
+
+
+@pytest.mark.parametrize(
+    ("lat_offset", "lng_offset", "expected_is_ranked"),
+    [
+        (0.22, 0, True),
+        (-0.22, 0, True),
+        (0, 0.23, True),
+        (0, -0.23, True),
+        (0.165, -0.15, True),
+        (0.23, 0, False),
+        (0, -0.24, False),
+    ],
+)
+async def test_nearby_reaches_25_km_in_every_direction(
+    client, database, captain, opponent, lat_offset, lng_offset, expected_is_ranked
+):
+    await play_match(client, database, home=captain, away=opponent)
+    center = {"lat": KOTHRUD.lat + lat_offset, "lng": KOTHRUD.lng + lng_offset}
+
+    page = await get_leaderboard(client, "club", captain, **center)
+
+    club_ids = [row["club"]["id"] for row in page["items"]]
+    assert (str(captain.club_id) in club_ids) is expected_is_ranked
+    assert (page["ownRow"] is not None) is expected_is_ranked
 
 
 async def test_30_days_counts_recent_wins_beside_the_stored_score(client, captains):
