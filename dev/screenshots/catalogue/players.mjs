@@ -1,4 +1,4 @@
-import { transformResponse } from '../requestHandlers.mjs';
+import { editResponse, transformResponse } from '../requestHandlers.mjs';
 import { abortRequests, fillField, selectRadio, tapButton, tapDialogButton } from '../steps.mjs';
 import {
   createNotFoundState,
@@ -77,6 +77,11 @@ const editProfile = defineScreen(
       expectedText: 'Retry',
     },
     suspended: SUSPENDED_STATE,
+    'suspended-photo': {
+      login: 'playerWithPhoto',
+      handleRequest: editResponse('/me', user => ({ ...user, suspension: { reason: 'fake' } })),
+      expectedText: 'Remove photo',
+    },
     offline: OFFLINE_STATE,
   },
 );

@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitButton } from '../../components/form';
 import { FormLayout, NavigationHeader } from '../../components/ui';
+import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { ProfileFields } from './form/ProfileFields';
 import { ProfilePhotoField } from './form/ProfilePhotoField';
+import { RemovablePhoto } from './form/RemovablePhoto';
 import { useProfileForm } from './form/useProfileForm';
 
 export function EditProfileScreen({ navigation }) {
   const { t } = useTranslation();
+  const user = useSignedInUser();
   const form = useProfileForm({
     successMessage: t('players.form.saved'),
     onSuccess: () => navigation.goBack(),
@@ -24,7 +27,11 @@ export function EditProfileScreen({ navigation }) {
         />
       }
     >
-      <ProfilePhotoField control={form.control} />
+      {user.suspension ? (
+        <RemovablePhoto user={user} />
+      ) : (
+        <ProfilePhotoField control={form.control} />
+      )}
       <ProfileFields control={form.control} />
     </FormLayout>
   );

@@ -128,6 +128,18 @@ it('removes the saved photo', async () => {
   expect(removals).toHaveLength(1);
 });
 
+it('lets a suspended user remove their photo', async () => {
+  const removals = mockRoute('DELETE /me/photo', null);
+  const suspension = { reason: 'abuse', until: null };
+  const { user } = await renderEditProfile({ photoUrl: '/media/photo.webp', suspension });
+  await pressButtons(user, 'Remove photo');
+
+  await pressButtons(user, 'Remove');
+
+  await screen.findByText('Photo removed');
+  expect(removals).toHaveLength(1);
+});
+
 it('says why the server refused a photo', async () => {
   mockRoute('PUT /me/photo', createErrorResponse(422, 'invalid_image'));
   const { user } = await renderEditProfile();
