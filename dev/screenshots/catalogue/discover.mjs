@@ -1,4 +1,12 @@
-import { abortRequests, fillSearch, selectTab, tapButton } from '../steps.mjs';
+import { editResponse } from '../requestHandlers.mjs';
+import {
+  abortRequests,
+  fillSearch,
+  selectRadio,
+  selectTab,
+  stallRequests,
+  tapButton,
+} from '../steps.mjs';
 import {
   createTabRoute,
   defineScreen,
@@ -7,6 +15,9 @@ import {
   REMOTE_DEVICE,
 } from './defineScreen.mjs';
 
+// Dubai.
+export const FOREIGN_DEVICE = { location: { lat: 25.2, lng: 55.27 } };
+
 const DEFAULTS = { login: 'captain', ...createTabRoute('Discover') };
 
 const discoverList = defineScreen('discover', DEFAULTS, {
@@ -14,8 +25,8 @@ const discoverList = defineScreen('discover', DEFAULTS, {
   clubs: { steps: [selectTab('Clubs')], expectedText: /^Kothrud Kings/, isPrimary: true },
   players: { steps: [selectTab('Players')], expectedText: /Batter/, isPrimary: true },
   search: {
-    steps: [selectTab('Clubs'), tapButton('Search'), fillSearch('shri')],
-    expectedText: /^Shri/,
+    steps: [selectTab('Clubs'), tapButton('Search'), fillSearch('chinch')],
+    expectedText: /^Chinchwad Chargers/,
   },
   'no-match': { steps: [tapButton('Search'), fillSearch('zzz')], expectedText: /^No matching/ },
   'empty-challenges': { device: REMOTE_DEVICE, expectedText: /^No open challenges/ },
@@ -24,6 +35,11 @@ const discoverList = defineScreen('discover', DEFAULTS, {
     device: REMOTE_DEVICE,
     steps: [selectTab('Players')],
     expectedText: /^No players/,
+  },
+  'no-filter-match': {
+    device: REMOTE_DEVICE,
+    steps: [tapButton('Ball'), selectRadio('Leather')],
+    expectedText: 'Clear filters',
   },
   'radius-sheet': { steps: [tapButton(/^25\skm/)], expectedText: 'How far would you go?' },
   'ball-sheet': { steps: [tapButton('Ball')], expectedText: 'Any ball' },
@@ -35,11 +51,26 @@ const discoverList = defineScreen('discover', DEFAULTS, {
     expectedText: 'Turn on',
   },
   'location-off': { device: { location: 'switched_off' }, expectedText: 'Try again' },
+  'location-blocked': { device: { location: 'blocked' }, expectedText: 'Settings' },
+  'outside-india': { device: FOREIGN_DEVICE, expectedText: /^You’re outside India/ },
   offline: OFFLINE_STATE,
   ...QUERY_STATES,
 });
 
 const openMap = segment => [selectTab(segment), tapButton('Map')];
+
+/** Selects the marker of `placeName`. The others are removed, so that it is in no cluster. */
+function createSelectionState(segment, placeName, ...laterSteps) {
+  const handleRequest = editResponse(`/discover/${segment.toLowerCase()}/map`, ({ markers }) => ({
+    markers: markers
+      .filter(marker => marker.placeName === placeName)
+      .map(marker => ({ ...marker, club: null })),
+  }));
+  return {
+    handleRequest,
+    steps: [...openMap(segment), tapButton(new RegExp(`^${placeName} ·`)), ...laterSteps],
+  };
+}
 
 const discoverMap = defineScreen(
   'discover-map',
@@ -47,6 +78,24 @@ const discoverMap = defineScreen(
   {
     challenges: { steps: openMap('Challenges') },
     players: { steps: openMap('Players') },
+    clubs: { steps: [...openMap('Clubs'), tapButton(/^25\skm/), selectRadio(/^10\skm/)] },
+    'several-clubs': {
+      ...createSelectionState('Clubs', 'Kothrud, Pune'),
+      expectedText: /^Kothrud Kings/,
+    },
+    'selected-locality': {
+      ...createSelectionState('Players', 'Baner'),
+      expectedText: 'Around Baner',
+    },
+    'locality-players': {
+      ...createSelectionState('Players', 'Baner', tapButton(/^Around Baner/)),
+      expectedText: 'Map',
+    },
+    'location-denied': {
+      login: 'villageCaptain',
+      device: { location: 'denied' },
+      steps: openMap('Clubs'),
+    },
     'selected-club': {
       steps: [...openMap('Clubs'), tapButton(/^Chinchwad/)],
       expectedText: /^Chinchwad Chargers/,
@@ -56,7 +105,13 @@ const discoverMap = defineScreen(
       steps: [...openMap('Challenges'), tapButton(/^Chinchwad/)],
       expectedText: /^Chinchwad Chargers/,
     },
+    'selected-location-denied': {
+      ...createSelectionState('Challenges', 'Morya Gosavi Ground'),
+      device: { location: 'denied' },
+      expectedText: /^Chinchwad Chargers/,
+    },
     empty: { device: REMOTE_DEVICE, steps: openMap('Clubs'), expectedText: /^No clubs/ },
+    loading: { steps: [stallRequests(), tapButton('Map')], isLoading: true },
     failed: { steps: [abortRequests(), tapButton('Map')], expectedText: 'Retry' },
     unavailable: {
       device: { isMapAvailable: false },

@@ -1,5 +1,36 @@
+import { editResponse } from '../requestHandlers.mjs';
 import { abortRequests, disconnectNetwork, tapButton } from '../steps.mjs';
-import { defineScreen, OFFLINE_STATE, QUERY_STATES, SUSPENDED_STATE } from './defineScreen.mjs';
+import {
+  defineScreen,
+  OFFLINE_STATE,
+  QUERY_STATES,
+  REMOTE_DEVICE,
+  SUSPENDED_STATE,
+} from './defineScreen.mjs';
+
+const SECOND_CLUB = { id: '00000000-0000-4000-8000-000000000002', name: 'Sunday Strikers' };
+
+const addSecondClub = editResponse('/me', user => {
+  const club = { ...user.clubs[0].club, ...SECOND_CLUB };
+  return { ...user, clubs: [...user.clubs, { role: 'captain', club }] };
+});
+
+const replaceUpcomingWithPastMatches = editResponse('/home', async (feed, route) => {
+  const url = new URL('/me/matches?period=past&limit=3', route.request().url()).href;
+  const { items } = await (await route.fetch({ url })).json();
+  return { ...feed, upcomingMatches: [], recentMatches: items, invites: [] };
+});
+
+const answerUpcomingMatches = editResponse('/home', feed => ({
+  ...feed,
+  upcomingMatches: feed.upcomingMatches.map(userMatch => ({ ...userMatch, available: true })),
+}));
+
+const removeMatches = editResponse('/home', feed => ({
+  ...feed,
+  upcomingMatches: [],
+  invites: [],
+}));
 
 const home = defineScreen(
   'home',
@@ -13,6 +44,21 @@ const home = defineScreen(
       isPrimary: true,
     },
     member: { login: 'member', expectedText: /invited you to join/, isPrimary: true },
+    playing: {
+      login: 'member',
+      handleRequest: answerUpcomingMatches,
+      expectedText: 'You’re playing',
+    },
+    'several-clubs': { handleRequest: addSecondClub, expectedText: SECOND_CLUB.name },
+    'between-matches': {
+      login: 'member',
+      handleRequest: replaceUpcomingWithPastMatches,
+      expectedText: 'Not set yet',
+    },
+    'between-matches-captain': {
+      handleRequest: replaceUpcomingWithPastMatches,
+      expectedText: 'Not set yet',
+    },
     'no-club': { login: 'playerWithoutClub', expectedText: /invited you to join/ },
     village: {
       login: 'villageCaptain',
@@ -20,6 +66,12 @@ const home = defineScreen(
       expectedText: 'Next match',
     },
     empty: { login: 'newPlayer', expectedText: 'Find a club' },
+    'empty-area': { login: 'newPlayer', device: REMOTE_DEVICE, expectedText: /^No club within/ },
+    'empty-member': {
+      login: 'member',
+      handleRequest: removeMatches,
+      expectedText: 'Find a challenge',
+    },
     'empty-captain': { login: 'newCaptain', expectedText: 'Find an opponent' },
     hidden: { login: 'hiddenCaptain', expectedText: 'Your profile is hidden' },
     'notification-prompt': {
@@ -44,6 +96,12 @@ const createSheet = defineScreen(
   {
     captain: { login: 'captain' },
     player: { login: 'newPlayer' },
+    'club-choice': {
+      login: 'captain',
+      handleRequest: addSecondClub,
+      steps: [tapButton('Create'), tapButton('Invite players')],
+      expectedText: 'Invite players to which club?',
+    },
     suspended: SUSPENDED_STATE,
     offline: { login: 'captain', steps: [disconnectNetwork(), tapButton('Create')] },
   },

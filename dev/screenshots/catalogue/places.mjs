@@ -1,7 +1,9 @@
 import { abortRequests, fillSearch, stallRequests, tapButton, tapMap } from '../steps.mjs';
 import { defineScreen } from './defineScreen.mjs';
+import { FOREIGN_DEVICE } from './discover.mjs';
 
 const openLocalityPicker = tapButton('Home locality');
+const locateDevice = tapButton(/^Use my current location/);
 const openMap = tapButton(/^Choose on the map/);
 
 const localityPicker = defineScreen(
@@ -12,7 +14,7 @@ const localityPicker = defineScreen(
     'location-blocked': {
       hasEventText: true,
       device: { location: 'blocked' },
-      steps: [openLocalityPicker, tapButton(/^Use my current location/)],
+      steps: [openLocalityPicker, locateDevice],
       expectedText: 'Location is off for Tappa',
     },
     results: { steps: [openLocalityPicker, fillSearch('Shiv')], expectedText: /^Shivaji/ },
@@ -26,6 +28,20 @@ const localityPicker = defineScreen(
       expectedText: 'Retry',
     },
     map: { steps: [openLocalityPicker, openMap, tapMap()], expectedText: 'Which name fits best?' },
+    'map-failed': {
+      steps: [openLocalityPicker, openMap, abortRequests(), tapMap()],
+      expectedText: 'Retry',
+    },
+    'outside-india': {
+      device: FOREIGN_DEVICE,
+      steps: [openLocalityPicker, locateDevice],
+      expectedText: /^Tappa covers India only/,
+    },
+    'pin-without-map': {
+      device: { isMapAvailable: false },
+      steps: [openLocalityPicker, locateDevice],
+      expectedText: 'Which name fits best?',
+    },
     'map-unavailable': {
       device: { isMapAvailable: false },
       steps: [openLocalityPicker, openMap],
@@ -44,8 +60,19 @@ const venuePicker = defineScreen(
       expectedText: 'Recent venues',
       isPrimary: true,
     },
+    empty: { steps: [tapButton('Venue')], expectedText: 'Where’s the match?' },
     map: { steps: [tapButton('Venue'), openMap], expectedText: /^Tap the map/ },
     pin: { steps: [tapButton('Venue'), openMap, tapMap()], expectedText: 'Venue name' },
+    'name-error': {
+      hasEventText: true,
+      steps: [tapButton('Venue'), locateDevice, tapButton('Use this venue')],
+      expectedText: /^Venue name must be/,
+    },
+    'pin-without-map': {
+      device: { isMapAvailable: false },
+      steps: [tapButton('Venue'), locateDevice],
+      expectedText: 'Venue name',
+    },
   },
 );
 
