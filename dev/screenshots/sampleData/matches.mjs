@@ -133,7 +133,8 @@ export async function createMatches(sessions) {
     noShowAdmitted: await scheduleInHours(2.5, 10),
     clubArchived: await createMatchOfArchivedClub(homeCaptain),
   };
-  await advanceServerClock(Date.parse(matches.resultSent.resultDueAt) - (await getServerTime()));
+  const lastResultDueAt = Date.parse(matches.noShowAdmitted.resultDueAt);
+  await advanceServerClock(lastResultDueAt - (await getServerTime()));
 
   await updateMatchSide(homeCaptain, matches.started, 'phone-sharing', { isShared: true });
   await submitHomeWin(homeCaptain, matches.resultSent);
