@@ -1,3 +1,4 @@
+from itertools import product
 from random import Random
 
 import pytest
@@ -13,6 +14,8 @@ from tests.localities import KOTHRUD, LOCALITIES
 CAPTAIN_COUNT = 40
 BLOCK_COUNT = 4
 HIDDEN_REASONS = [ViolationReason.SPAM, *[None] * 7]
+PAGE_SIZE = 3
+SEGMENTS_AND_RADII = list(product(["players", "clubs", "challenges"], [10, 50]))
 
 
 async def create_random_captain(database, random):
@@ -46,7 +49,7 @@ async def viewer(database, player):
     return player
 
 
-async def list_expected_ids(database, segment, viewer, radius_km):
+async def list_expected_ids(database, viewer, segment, radius_km):
     return await database.run_read(
         lambda session: list_reference_ids(
             session,
@@ -59,22 +62,29 @@ async def list_expected_ids(database, segment, viewer, radius_km):
     )
 
 
-@pytest.mark.parametrize("radius_km", [10, 50])
-@pytest.mark.parametrize("segment", ["players", "clubs", "challenges"])
-async def test_pages_equal_reference_query(client, database, viewer, segment, radius_km):
-    page_size = 3
-    expected_ids = await list_expected_ids(database, segment, viewer, radius_km)
-
-    item_ids = await list_nearby_ids(client, segment, viewer, radiusKm=radius_km, limit=page_size)
-
-    assert len(item_ids) > page_size
-    assert item_ids == expected_ids
+@pytest.fixture
+async def expected_lists(database, viewer):
+    return {key: await list_expected_ids(database, viewer, *key) for key in SEGMENTS_AND_RADII}
 
 
-@pytest.mark.parametrize("segment", ["players", "clubs", "challenges"])
-async def test_map_total_equals_reference_row_count(client, database, viewer, segment):
-    expected_ids = await list_expected_ids(database, segment, viewer, radius_km=50)
+async def count_map_items(client, viewer, segment, radius_km):
+    markers = await list_markers(client, segment, viewer, radiusKm=radius_km)
+    return sum(marker["itemCount"] for marker in markers)
 
-    markers = await list_markers(client, segment, viewer, radiusKm=50)
 
-    assert sum(marker["itemCount"] for marker in markers) == len(expected_ids)
+async def test_pages_equal_reference_query(client, viewer, expected_lists):
+    served_lists = {
+        (segment, radius_km): await list_nearby_ids(
+            client, segment, viewer, radiusKm=radius_km, limit=PAGE_SIZE
+        )
+        for segment, radius_km in SEGMENTS_AND_RADII
+    }
+
+    assert min(map(len, served_lists.values())) > PAGE_SIZE
+    assert served_lists == expected_lists
+
+
+async def test_map_total_equals_reference_row_count(client, viewer, expected_lists):
+    totals = {key: await count_map_items(client, viewer, *key) for key in SEGMENTS_AND_RADII}
+
+    assert totals == {key: len(item_ids) for key, item_ids in expected_lists.items()}
