@@ -50,7 +50,7 @@ SELECT_RECORD_ROWS = (
 
 
 class TrustPoints(Schema):
-    points: float
+    points: int
     max_points: int
 
 
@@ -116,7 +116,7 @@ async def get_trust_breakdown(
         return None
 
     components = {
-        component.value: TrustPoints(points=float(points), max_points=MAX_POINTS[component])
+        component.value: TrustPoints(points=points, max_points=MAX_POINTS[component])
         for component, points in calculate_trust_points(record.build_trust_inputs(now)).items()
     }
     return TrustBreakdown(
