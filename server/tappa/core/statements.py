@@ -1,7 +1,7 @@
 """Parts of module-level statements.
 
-Building a statement takes as long as running it. A frequent one is therefore built once, with named
-parameters, and run as `session.exec(SELECT_SQUAD, params={"club_id": club_id})`.
+Building a statement adds half or more to its CPU time. A frequent one is therefore built once, with
+named parameters, and run as `session.exec(SELECT_SQUAD, params={"club_id": club_id})`.
 """
 
 from collections.abc import Iterable, Sequence

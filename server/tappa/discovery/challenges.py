@@ -16,7 +16,7 @@ from tappa.challenges.visibility import IS_LISTED_CHALLENGE, SELECT_VISIBLE_CHAL
 from tappa.clubs.models import Club
 from tappa.core.clock import IST
 from tappa.core.geography import build_radius_filter
-from tappa.core.pagination import ROW_LIMIT, Page, build_page
+from tappa.core.pagination import Page, build_page
 from tappa.discovery.area import RADIUS_KM, SearchFilters, build_area_parameters
 from tappa.discovery.grid import build_cell_filter
 from tappa.discovery.markers import MapPoints, MarkerSelect, get_map, select_markers
@@ -45,7 +45,6 @@ def _select_page(filters: SearchFilters) -> Select[Challenge, Club, float]:
         .join(Club, col(Club.id) == Challenge.from_club_id)
         .join(nearest, nearest.c.id == Challenge.id)
         .order_by(nearest.c.distance_meters, nearest.c.id)
-        .limit(ROW_LIMIT)
     )
 
 

@@ -11,7 +11,7 @@ from tappa.clubs.models import Club, Membership
 from tappa.clubs.schemas import ClubSummary
 from tappa.clubs.visibility import IS_LISTED_CLUB, IS_VISIBLE_CLUB, VIEWER_CLUB_IDS
 from tappa.core.geography import METERS_PER_KM, build_radius_filter, round_distance_km
-from tappa.core.pagination import ROW_LIMIT, Page, build_page
+from tappa.core.pagination import Page, build_page
 from tappa.discovery.area import RADIUS_KM, SearchFilters, build_area_parameters
 from tappa.discovery.grid import build_cell_filter
 from tappa.discovery.markers import MapPoints, MarkerSelect, get_map, select_markers
@@ -44,7 +44,6 @@ def _select_page(filters: SearchFilters) -> Select[Club, int, float]:
         select(Club, member_count.scalar_subquery(), nearest.c.distance_meters)
         .join(nearest, nearest.c.id == Club.id)
         .order_by(nearest.c.distance_meters, nearest.c.id)
-        .limit(ROW_LIMIT)
     )
 
 

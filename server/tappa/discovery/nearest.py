@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Float, Select, SQLColumnExpression, Subquery, Uuid, bindparam, tuple_
+from sqlalchemy import Float, Select, SQLColumnExpression, Subquery, Uuid, bindparam, select, tuple_
 
 from tappa.core.geography import build_distance_meters
 from tappa.core.pagination import ROW_LIMIT, Cursor
@@ -32,15 +32,15 @@ def select_nearest_ids(
     row_id: SQLColumnExpression[UUID],
     location: SQLColumnExpression[Any],
 ) -> Subquery:
-    """Select `id` and `distance_meters` of the next page, with the rows that tie with its last.
-
-    A GiST index can order by the distance alone, so the caller breaks the ties and cuts the page.
-    """
+    """Select `id` and `distance_meters` of the next page."""
     distance = build_distance_meters(location).label("distance_meters")
-    return (
+    # A GiST index orders by the distance alone, so the scan keeps the rows that tie with the last.
+    candidates = (
         statement.with_only_columns(row_id, distance)
         .where(tuple_(distance, row_id) > tuple_(CURSOR_DISTANCE, CURSOR_ID))
         .order_by(distance)
         .fetch(ROW_LIMIT, with_ties=True)
         .subquery()
     )
+    sort_key = (candidates.c.distance_meters, candidates.c.id)
+    return select(candidates).order_by(*sort_key).limit(ROW_LIMIT).subquery()

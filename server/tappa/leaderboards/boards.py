@@ -9,6 +9,7 @@ from tappa.leaderboards.models import LeaderboardPeriod
 from tappa.leaderboards.schemas import LeaderboardQuery, LeaderboardScope
 from tappa.places.models import Place
 
+# Must stay below the width of a cell in cells.py.
 NEARBY_RADIUS_KM = 25
 
 PERIOD = bindparam("period", type_=String)

@@ -11,7 +11,7 @@ from tappa.core.schemas import Schema
 from tappa.core.statements import CLUB_ID, PLAYER_ID
 from tappa.matches.filters import IS_COMPLETED, IS_NO_SHOW, build_club_filter
 from tappa.matches.models import Appearance, Match
-from tappa.matches.paging import build_match_cursor, paginate_matches
+from tappa.matches.paging import build_match_cursor, build_match_page, paginate_matches
 from tappa.matches.summaries import (
     SELECT_MATCH_ROWS,
     AwayClub,
@@ -44,12 +44,7 @@ async def list_club_matches(
     """List the matches that count for trust scores: completed matches and no-shows."""
     parameters = {"club_id": club_id, **build_page_parameters(query)}
     rows = await session.exec(SELECT_CLUB_MATCHES, params=parameters)
-    return build_page(
-        [build_match_summary(*row) for row in rows],
-        limit=query.limit,
-        build_item=lambda match: match,
-        build_cursor=build_match_cursor,
-    )
+    return build_match_page(rows, query.limit)
 
 
 async def list_player_matches(

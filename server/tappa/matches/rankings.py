@@ -33,8 +33,13 @@ def _select_club_totals(club_id: SqlUuid) -> CTE:
     wins = func.count().filter(col(Match.winner_club_id) == Club.id)
     win_share = cast(wins, Float[float]) / cast(func.count(), Float[float])
     return (
-        select(col(Club.id).label("club_id"), PERIODS.c.period)
-        .add_columns(wins.label("wins"), win_share.label("win_share"))
+        select(
+            col(Club.id).label("club_id"),
+            PERIODS.c.period,
+            func.array_agg(Match.id).label("match_ids"),
+            wins.label("wins"),
+            win_share.label("win_share"),
+        )
         .join_from(Club, Match, build_club_filter(col(Club.id)))
         .join(PERIODS, IS_IN_PERIOD)
         .where(col(Club.id) == club_id)
@@ -53,27 +58,24 @@ ATTENDEES = (
 )
 ANY_ATTENDEE_ID = build_any_of(select(ATTENDEES.c.user_id))
 ATTENDANCE = (
-    select(col(Appearance.user_id), col(Appearance.club_id), PERIODS.c.period)
-    .add_columns(func.count().label("match_count"))
-    .join_from(Appearance, Match)
-    .join(PERIODS, IS_IN_PERIOD)
+    select(col(Appearance.user_id), col(Appearance.club_id), col(Appearance.match_id))
     .where(col(Appearance.user_id) == ANY_ATTENDEE_ID, col(Appearance.attended))
-    .group_by(col(Appearance.user_id), col(Appearance.club_id), PERIODS.c.period)
     .cte()
 )
-ATTENDED_CLUBS = _select_club_totals(build_any_of(select(ATTENDANCE.c.club_id)))
-IS_ATTENDED_CLUB = and_(
-    ATTENDED_CLUBS.c.club_id == ATTENDANCE.c.club_id, ATTENDED_CLUBS.c.period == ATTENDANCE.c.period
+ATTENDED_CLUBS = _select_club_totals(build_any_of(select(ATTENDANCE.c.club_id).distinct()))
+IS_ATTENDED_IN_PERIOD = and_(
+    ATTENDANCE.c.club_id == ATTENDED_CLUBS.c.club_id,
+    ATTENDANCE.c.match_id == any_(ATTENDED_CLUBS.c.match_ids),
 )
 PLAYER_TOTALS = (
     select(
         ATTENDANCE.c.user_id,
-        ATTENDANCE.c.period,
-        func.sum(ATTENDANCE.c.match_count).label("match_count"),
+        ATTENDED_CLUBS.c.period,
+        func.count().label("match_count"),
         func.max(ATTENDED_CLUBS.c.win_share).label("win_share"),
     )
-    .join_from(ATTENDANCE, ATTENDED_CLUBS, IS_ATTENDED_CLUB)
-    .group_by(ATTENDANCE.c.user_id, ATTENDANCE.c.period)
+    .join_from(ATTENDANCE, ATTENDED_CLUBS, IS_ATTENDED_IN_PERIOD)
+    .group_by(ATTENDANCE.c.user_id, ATTENDED_CLUBS.c.period)
     .subquery()
 )
 

@@ -3,6 +3,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
+from sqlalchemy import any_
 from sqlalchemy.orm import aliased
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -11,6 +12,7 @@ from tappa.clubs.models import Club
 from tappa.clubs.schemas import ClubSummary
 from tappa.core.pagination import SelectT
 from tappa.core.schemas import Schema
+from tappa.core.statements import MATCH_IDS
 from tappa.matches.models import Match
 from tappa.matches.results import MatchResult
 from tappa.matches.statuses import MatchEndReason, MatchStatus
@@ -30,6 +32,7 @@ def join_clubs(statement: SelectT) -> SelectT:
 
 # Selects the arguments of build_match_summary.
 SELECT_MATCH_ROWS = join_clubs(select(Match, HomeClub, AwayClub))
+SELECT_MATCH_ROWS_BY_IDS = SELECT_MATCH_ROWS.where(Match.id == any_(MATCH_IDS))
 
 
 class MatchSummary(Schema):
@@ -63,5 +66,5 @@ def build_match_summary(match: Match, home_club: Club, away_club: Club) -> Match
 async def load_match_summaries(
     session: AsyncSession, match_ids: Sequence[UUID]
 ) -> dict[UUID, MatchSummary]:
-    rows = await session.exec(SELECT_MATCH_ROWS.where(col(Match.id).in_(match_ids)))
+    rows = await session.exec(SELECT_MATCH_ROWS_BY_IDS, params={"match_ids": match_ids})
     return {match.id: build_match_summary(match, *clubs) for match, *clubs in rows}

@@ -7,13 +7,13 @@ from uuid import UUID
 from pydantic import Field
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.core.pagination import Page, PageQuery, build_page, build_page_parameters
+from tappa.core.pagination import Page, PageQuery, build_page_parameters
 from tappa.core.schemas import Schema
 from tappa.matches.actions import can_answer_availability
 from tappa.matches.filters import IS_SCHEDULED, IS_USER_MATCH
-from tappa.matches.paging import build_match_cursor, paginate_matches
+from tappa.matches.paging import build_match_page, paginate_matches
 from tappa.matches.participants import Participant, get_participants_by_match_id
-from tappa.matches.summaries import SELECT_MATCH_ROWS, MatchSummary, build_match_summary
+from tappa.matches.summaries import SELECT_MATCH_ROWS, MatchSummary
 
 
 class MatchPeriod(StrEnum):
@@ -49,12 +49,7 @@ async def list_user_matches(
     """List the scheduled matches soonest first, or all the others newest first."""
     parameters = {"user_id": user_id, **build_page_parameters(query)}
     rows = await session.exec(SELECT_PAGE_BY_PERIOD[query.period], params=parameters)
-    page = build_page(
-        [build_match_summary(*row) for row in rows],
-        limit=query.limit,
-        build_item=lambda match: match,
-        build_cursor=build_match_cursor,
-    )
+    page = build_match_page(rows, query.limit)
     participants = await get_participants_by_match_id(
         session, user_id=user_id, match_ids=[match.id for match in page.items]
     )

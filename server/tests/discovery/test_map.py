@@ -1,4 +1,6 @@
-from tappa.users.models import PlayerRole
+import pytest
+
+from tappa.users.models import PlayerRole, ViolationReason
 from tests.challenges.factories import create_challenge
 from tests.discovery.requests import list_markers, list_nearby_ids
 from tests.factories import create_block, create_club, create_player
@@ -23,6 +25,18 @@ async def test_player_count_excludes_blocked_players(client, database, player):
     await create_block(database, blocker=player, blocked=await create_player(database))
 
     [marker] = await list_markers(client, "players", player)
+
+    assert marker["itemCount"] == 1
+
+
+@pytest.mark.parametrize(
+    "columns", [{"hidden_reason": ViolationReason.FAKE}, {"role": PlayerRole.BOWLER}]
+)
+async def test_block_of_an_uncounted_player_keeps_the_count(client, database, player, columns):
+    await create_player(database)
+    await create_block(database, blocker=player, blocked=await create_player(database, **columns))
+
+    [marker] = await list_markers(client, "players", player, role="all_rounder")
 
     assert marker["itemCount"] == 1
 
