@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const preset = require('@react-native/jest-preset');
 
 // These packages publish JSX, Flow or ES modules, which Node cannot load as they are.
@@ -20,17 +22,27 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'until-async',
 ];
 
-// A library's build only needs converting to CommonJS, which takes Babel minutes on a cold cache.
+// SWC converts libraries many times faster than Babel, which the app's code and worklets need.
 const PREBUILT_MODULE_PATTERN = 'node_modules/.+(/(lib/module|dist)/.+\\.js|\\.mjs)$';
-const SWC_OPTIONS = {
-  sourceMaps: false,
-  // Like Metro's inline requires, this loads only the modules of a library that a test uses.
-  module: { type: 'commonjs', lazy: { patterns: ['.*'] } },
-  jsc: {
-    target: 'es2022',
-    parser: { syntax: 'ecmascript', jsx: true },
-    transform: { react: { runtime: 'automatic' } },
-  },
+const FLOW_MODULE_PATTERN = 'node_modules/@?react-native/.+\\.js$';
+
+function createSwcTransform(parser, lazy) {
+  // A class field with only a Flow type must not be defined on the instance.
+  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  const jsc = { target: 'es2022', parser, transform };
+  return ['@swc/jest', { sourceMaps: false, module: { type: 'commonjs', lazy }, jsc }];
+}
+
+const LIBRARY_TRANSFORMS = {
+  // Like Metro's inline requires, lazy imports load only the modules that a test uses.
+  [PREBUILT_MODULE_PATTERN]: createSwcTransform(
+    { syntax: 'ecmascript', jsx: true },
+    { patterns: ['.*'] },
+  ),
+  [FLOW_MODULE_PATTERN]: createSwcTransform(
+    { syntax: 'flow', jsx: true, all: true, enums: true, components: true },
+    false,
+  ),
 };
 
 function createProject(platform, testMatch) {
@@ -49,7 +61,7 @@ function createProject(platform, testMatch) {
       // Gesture Handler imports from src, which would load a second copy of Reanimated.
       '^react-native-reanimated/src/(.+)': 'react-native-reanimated/lib/module/$1',
     },
-    transform: { [PREBUILT_MODULE_PATTERN]: ['@swc/jest', SWC_OPTIONS] },
+    transform: LIBRARY_TRANSFORMS,
     transformIgnorePatterns: [
       `node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
       '/lib/commonjs/.+\\.js$',
@@ -73,8 +85,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 30_000,
-  // The default leaves one core unused, which on two cores runs the suite in a single process.
-  maxWorkers: '100%',
+  // A worker idles for about a third of its time, since each simulated press lasts 130 ms.
+  maxWorkers: availableParallelism() + 1,
   projects: [
     createProject('android', ['**/*.test.js']),
     // Only the native adapters and the main flow run on both platforms.

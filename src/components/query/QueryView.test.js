@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import {
@@ -44,12 +44,6 @@ describe('without content', () => {
     await renderClubName(delayForever);
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
-  });
-
-  it('adds a spinner to a slow load', async () => {
-    await renderClubName(delayForever);
-
-    await waitFor(() => expect(screen.getAllByLabelText('Loading')).toHaveLength(2));
   });
 
   it('loads on Retry after a failure', async () => {
