@@ -26,12 +26,14 @@ export function SubmitButton({
   const { isRetryable, message } = rootErrors?.server ?? {};
   const errorMessage = isRetryable ? (retryMessage ?? t('form.saveFailed')) : message;
   // An invalid text field takes the focus and scrolls into view; any other may be off screen.
-  const hasUnfocusableError = Object.values(fieldErrors).some(error => !error.ref?.focus);
+  const offScreenError = Object.values(fieldErrors).find(error => !error.ref?.focus);
 
   return (
     <View style={styles.container}>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
-      {hasUnfocusableError && <Banner tone="error" message={t('form.checkFields')} />}
+      {offScreenError && (
+        <Banner tone="error" message={`${t('form.checkFields')} ${offScreenError.message}`} />
+      )}
       <Button
         {...buttonProps}
         {...(isRetryable && { label: t('common.retry'), icon: 'refresh' })}

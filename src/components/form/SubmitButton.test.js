@@ -5,7 +5,7 @@ import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { SelectField } from '../ui';
 import { FormField, FormTextField, SubmitButton } from '.';
 
-const SUMMARY_TEXT = 'Fix what’s marked above.';
+const SUMMARY_TEXT = 'Fix what’s marked above. Missing';
 
 function VenueFormScreen({ route }) {
   const form = useSubmitForm({ defaultValues: route.params, onSubmit: jest.fn() });
@@ -36,7 +36,7 @@ async function submitInvalidValues(params) {
   await screen.findByText('Missing');
 }
 
-it('points to an invalid field that cannot take the focus', async () => {
+it('repeats the error of a field that cannot take the focus', async () => {
   await submitInvalidValues({ name: 'Riverside XI', venue: '' });
 
   expect(screen.getByText(SUMMARY_TEXT)).toBeOnTheScreen();
