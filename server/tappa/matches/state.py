@@ -20,6 +20,7 @@ from tappa.matches.summaries import (
     HomeClub,
     MatchSummary,
     build_match_summary,
+    convert_row,
     join_clubs,
 )
 
@@ -88,7 +89,7 @@ class MatchState:
     @property
     def submitted_results(self) -> list[SubmittedResult]:
         return [
-            SubmittedResult.model_validate(self.submissions[club_id])
+            convert_row(SubmittedResult, self.submissions[club_id])
             for club_id in self.match.club_ids
             if club_id in self.submissions
         ]

@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
+from typing import TypeVar
 from uuid import UUID
 
 from pydantic import Field
@@ -10,6 +11,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import Club
 from tappa.clubs.schemas import ClubSummary
+from tappa.core.columns import Table
 from tappa.core.pagination import SelectT
 from tappa.core.schemas import Schema
 from tappa.core.statements import MATCH_IDS
@@ -17,6 +19,8 @@ from tappa.matches.models import Match
 from tappa.matches.results import MatchResult
 from tappa.matches.statuses import MatchEndReason, MatchStatus
 from tappa.matches.terms import BallType
+
+SchemaT = TypeVar("SchemaT", bound=Schema)
 
 HomeClub = aliased(Club, name="home_club")
 AwayClub = aliased(Club, name="away_club")
@@ -53,13 +57,18 @@ class MatchSummary(Schema):
     result: MatchResult | None
 
 
+def convert_row(schema: type[SchemaT], row: Table) -> SchemaT:
+    """Skip the lookups of camelCase aliases, which on a table row take most of the time."""
+    return schema.model_validate(row, by_alias=False, by_name=True)
+
+
 def build_match_summary(match: Match, home_club: Club, away_club: Club) -> MatchSummary:
     return MatchSummary(
         **match.model_dump(),
-        home_club=ClubSummary.model_validate(home_club),
-        away_club=ClubSummary.model_validate(away_club),
+        home_club=convert_row(ClubSummary, home_club),
+        away_club=convert_row(ClubSummary, away_club),
         result_due_at=match.result_due_at,
-        result=MatchResult.model_validate(match) if match.status == MatchStatus.COMPLETED else None,
+        result=convert_row(MatchResult, match) if match.status == MatchStatus.COMPLETED else None,
     )
 
 
