@@ -101,7 +101,7 @@ function AnswerStatus({ available, onChangePress }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     buttons: { gap: spacing.xs },
     status: {
@@ -111,7 +111,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       gap: spacing.sm,
       minHeight: sizes.touchTarget,
       paddingHorizontal: spacing.lg,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.surfaceVariant,
     },
     statusText: { flexShrink: 1 },

@@ -28,12 +28,12 @@ export function AvatarStack({ players, maxCount = DEFAULT_MAX_COUNT, totalCount 
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     stack: { flexDirection: 'row', alignItems: 'center' },
     ring: {
       padding: sizes.activeBorder,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.surface,
     },
     overlapping: { marginLeft: -spacing.sm },

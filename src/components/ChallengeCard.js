@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../theme';
-import { formatDate, formatTime } from '../utils/dates';
+import { formatDate, formatTimeOfDay } from '../utils/dates';
 import { formatDistance, formatEntryFee } from '../utils/formatters';
 import { ClubCardHeader } from './ClubCardHeader';
 import { Card, ThemedText } from './ui';
@@ -30,7 +30,7 @@ export function ChallengeCard({ challenge, club = challenge.fromClub, title, bad
       />
       <View style={styles.terms}>
         <View style={[styles.termPair, styles.firstPair]}>
-          <Term label={formatDate(challenge.startAt)} value={formatTime(challenge.startAt)} />
+          <Term label={formatDate(challenge.startAt)} value={formatTimeOfDay(challenge.startAt)} />
           <Term label={t('cricket.terms.overs')} value={challenge.overs} />
         </View>
         <View style={[styles.termPair, styles.secondPair]}>
@@ -60,7 +60,7 @@ function Term({ label, value }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, borderRadii, spacing }) =>
   StyleSheet.create({
     card: { gap: spacing.md },
     terms: {
@@ -69,7 +69,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       gap: spacing.sm,
       paddingVertical: spacing.sm,
       paddingHorizontal: spacing.md,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
       backgroundColor: colors.surfaceVariant,
     },
     // The minimum widths align the columns of all cards. Large text wraps the second pair.

@@ -49,8 +49,8 @@ export function ClubLogo({ club, size = 'md', imageUrl = club.thumbnailUrl, isOu
   );
 }
 
-const createStyles = ({ radii }) =>
+const createStyles = ({ borderRadii }) =>
   StyleSheet.create({
     logo: { alignItems: 'center', justifyContent: 'center' },
-    image: { position: 'absolute', width: '70%', height: '70%', borderRadius: radii.full },
+    image: { position: 'absolute', width: '70%', height: '70%', borderRadius: borderRadii.full },
   });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { avatarSizes, useStyles } from '../theme';
-import { formatDate, formatTime } from '../utils/dates';
+import { formatDate, formatTimeOfDay } from '../utils/dates';
 import { ClubLogo } from './ClubLogo';
 import { Icon, ScalingPressable, ThemedText } from './ui';
 
@@ -49,7 +49,7 @@ function CenterText({ startAt }) {
   return (
     <>
       <ThemedText variant="title" align="center">
-        {formatTime(startAt)}
+        {formatTimeOfDay(startAt)}
       </ThemedText>
       <ThemedText variant="subtitle" color="onSurfaceMuted">
         {formatDate(startAt)}
@@ -89,7 +89,7 @@ function OpenSide({ logoSize }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     matchup: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
     side: { flex: 1, alignItems: 'center', gap: spacing.xs },
@@ -104,6 +104,6 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       borderWidth: sizes.activeBorder,
       borderStyle: 'dashed',
       borderColor: colors.outline,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
     },
   });

@@ -23,7 +23,7 @@ export function DateTile({ date, caption = 'month' }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, borderRadii, spacing }) =>
   StyleSheet.create({
     tile: {
       minWidth: TILE_SIZE,
@@ -31,7 +31,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       alignItems: 'center',
       justifyContent: 'center',
       padding: spacing.xxs,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
       backgroundColor: colors.surfaceVariant,
     },
     day: { marginVertical: -spacing.xxs },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Routes } from '../navigation/routes';
 import { MatchEndReason, MatchStatus } from '../services/api';
-import { formatShortDate, formatTime } from '../utils/dates';
+import { formatShortDate, formatTimeOfDay } from '../utils/dates';
 import { joinDetails } from '../utils/formatters';
 import { formatScoreline, getMatchOutcome, getMatchSides } from '../utils/matches';
 import { ClubLogo } from './ClubLogo';
@@ -18,7 +18,7 @@ function formatMatchSummary(t, match, clubId) {
     return formatScoreline(match, clubId);
   }
   if (match.status === MatchStatus.SCHEDULED) {
-    return joinDetails(formatTime(match.startAt), match.venueName);
+    return joinDetails(formatTimeOfDay(match.startAt), match.venueName);
   }
   if (PENALIZED_END_REASONS.includes(match.endReason)) {
     const { club: penalizedClub } = getMatchSides(match, match.cancelledByClubId);

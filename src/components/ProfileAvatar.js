@@ -42,7 +42,7 @@ export function ProfileAvatar({ player, size = 'md', imageUrl = player.thumbnail
   );
 }
 
-const createStyles = ({ colors, isHero, radii }) =>
+const createStyles = ({ colors, isHero, borderRadii }) =>
   StyleSheet.create({
     circle: {
       alignItems: 'center',
@@ -50,7 +50,7 @@ const createStyles = ({ colors, isHero, radii }) =>
       overflow: 'hidden',
       borderWidth: isHero ? HERO_BORDER_WIDTH : 0,
       borderColor: colors.onHero,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.surfaceVariant,
     },
   });

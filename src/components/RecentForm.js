@@ -47,7 +47,7 @@ export function OutcomeMark({ outcome }) {
   );
 }
 
-const createStyles = ({ radii, spacing }) =>
+const createStyles = ({ borderRadii, spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.xs },
     mark: {
@@ -55,6 +55,6 @@ const createStyles = ({ radii, spacing }) =>
       minHeight: avatarSizes.xs,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
     },
   });

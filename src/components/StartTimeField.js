@@ -5,10 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { useCurrentTime } from '../hooks/useCurrentTime';
 import { useServices } from '../hooks/useServices';
 import { useStyles } from '../theme';
-import { convertToIst, formatDate, formatDateParts, formatTime } from '../utils/dates';
+import { convertToIst, formatDate, formatDateParts, formatTimeOfDay } from '../utils/dates';
 import { joinDetails } from '../utils/formatters';
 import { listWeekendStartTimes } from '../utils/startTimes';
-import { Field, ScalingPressable, SelectField, ThemedText, useSelectionHandler } from './ui';
+import {
+  LabeledControl,
+  ScalingPressable,
+  PickerField,
+  ThemedText,
+  useSelectionHandler,
+} from './ui';
 
 /** Picks a match's start in IST. `value` is an ISO string. */
 export function StartTimeField({ value, onChange, error }) {
@@ -24,9 +30,9 @@ export function StartTimeField({ value, onChange, error }) {
   }
 
   return (
-    <Field label={t('startTime.label')} error={error}>
+    <LabeledControl label={t('startTime.label')} error={error}>
       <View style={styles.row}>
-        <SelectField
+        <PickerField
           aria-label={t('startTime.date')}
           value={formatDate(value)}
           icon="calendar"
@@ -34,9 +40,9 @@ export function StartTimeField({ value, onChange, error }) {
           onPress={() => setPickerMode('date')}
           style={styles.date}
         />
-        <SelectField
+        <PickerField
           aria-label={t('startTime.time')}
-          value={formatTime(value)}
+          value={formatTimeOfDay(value)}
           icon="clock-outline"
           trailingIcon={null}
           onPress={() => setPickerMode('time')}
@@ -64,7 +70,7 @@ export function StartTimeField({ value, onChange, error }) {
           onDismiss={() => setPickerMode(null)}
         />
       )}
-    </Field>
+    </LabeledControl>
   );
 }
 
@@ -73,7 +79,7 @@ function StartTimePreset({ startAt, isSelected, onSelect }) {
   const handlePress = useSelectionHandler(() => onSelect(startAt));
   const { weekday, day } = formatDateParts(startAt);
   const dayLabel = `${weekday} ${day}`;
-  const timeLabel = formatTime(startAt);
+  const timeLabel = formatTimeOfDay(startAt);
 
   return (
     <ScalingPressable
@@ -97,7 +103,7 @@ function StartTimePreset({ startAt, isSelected, onSelect }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.sm },
     date: { flex: 1 },
@@ -111,7 +117,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       paddingHorizontal: spacing.xxs,
       borderWidth: sizes.border,
       borderColor: colors.outline,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
       backgroundColor: colors.surface,
     },
     selectedPreset: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },

@@ -102,7 +102,7 @@ function SubmissionRow({ label, values, isDifferent }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     table: { gap: spacing.xs },
     row: {
@@ -114,7 +114,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     valueRow: {
       minHeight: sizes.smallButton,
       paddingVertical: spacing.xs,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
       backgroundColor: colors.surfaceVariant,
     },
     differentRow: { backgroundColor: colors.warningContainer },

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ClubListItem } from '../components/ClubListItem';
-import { ActionMenuSheet, Sheet } from '../components/ui';
+import { ActionMenuSheet, ModalSheet } from '../components/ui';
 import { useCaptainedClubs } from '../hooks/useCaptainedClubs';
 import { useWriteRestriction } from '../hooks/useWriteRestriction';
 import { Routes } from './routes';
@@ -79,7 +79,7 @@ export function CreateActionsSheet({ isVisible, onClose }) {
         actions={restriction ? actions.map(disableAction) : actions}
         onClose={onClose}
       />
-      <Sheet
+      <ModalSheet
         isVisible={isChoosingClub}
         title={t('createActions.chooseClub')}
         onClose={() => setIsChoosingClub(false)}
@@ -92,7 +92,7 @@ export function CreateActionsSheet({ isVisible, onClose }) {
             onPress={() => openInvitePlayers(club)}
           />
         ))}
-      </Sheet>
+      </ModalSheet>
     </>
   );
 }

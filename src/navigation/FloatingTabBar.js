@@ -71,7 +71,7 @@ function CreateButton({ onPress }) {
   );
 }
 
-const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, boxShadows, sizes, spacing }) =>
   StyleSheet.create({
     container: {
       position: 'absolute',
@@ -88,16 +88,16 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
       paddingHorizontal: spacing.xs,
       borderWidth: sizes.border,
       borderColor: colors.outline,
-      borderRadius: radii.sheet,
+      borderRadius: borderRadii.sheet,
       backgroundColor: colors.surface,
-      boxShadow: shadows.floating,
+      boxShadow: boxShadows.floating,
     },
     half: { flex: 1, flexDirection: 'row' },
     ball: {
       position: 'absolute',
       top: 0,
       alignSelf: 'center',
-      borderRadius: radii.full,
-      boxShadow: shadows.raised,
+      borderRadius: borderRadii.full,
+      boxShadow: boxShadows.raised,
     },
   });

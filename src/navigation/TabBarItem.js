@@ -62,7 +62,7 @@ function CountBadge({ count }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, borderRadii, spacing }) =>
   StyleSheet.create({
     tab: {
       flexGrow: 1,
@@ -78,7 +78,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       alignItems: 'center',
       justifyContent: 'center',
     },
-    selectedIndicator: { borderRadius: radii.full, backgroundColor: colors.primaryContainer },
+    selectedIndicator: { borderRadius: borderRadii.full, backgroundColor: colors.primaryContainer },
     badge: {
       position: 'absolute',
       top: -spacing.xxs,
@@ -88,7 +88,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       alignItems: 'center',
       justifyContent: 'center',
       paddingHorizontal: spacing.xs,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.error,
     },
   });

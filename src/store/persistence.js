@@ -11,9 +11,9 @@ const STORAGE_VERSION = 1;
 // The offline cache is serialized once for a burst of responses.
 const PERSIST_DEBOUNCE_MS = 50;
 
-const TOKEN_KEY = 'token';
+const TOKEN_STORAGE_KEY = 'token';
 const PERSISTED_KEYS = [
-  TOKEN_KEY,
+  TOKEN_STORAGE_KEY,
   'storageVersion',
   'session',
   'preferences',
@@ -25,23 +25,23 @@ const PERSISTED_KEYS = [
 function createStorageDriver({ tokenStorage, keyValueStorage }) {
   const saveToken = token => (token ? tokenStorage.setToken(token) : tokenStorage.clearToken());
   const readValue = key =>
-    key === TOKEN_KEY ? tokenStorage.getToken() : keyValueStorage.getItem(key);
+    key === TOKEN_STORAGE_KEY ? tokenStorage.getToken() : keyValueStorage.getItem(key);
 
   return {
     // redux-remember discards every key when one read fails, so an unreadable value is a miss.
     getItem: key => readValue(key).catch(() => null),
     setItem: (key, value) =>
-      key === TOKEN_KEY ? saveToken(value) : keyValueStorage.setItem(key, value),
+      key === TOKEN_STORAGE_KEY ? saveToken(value) : keyValueStorage.setItem(key, value),
   };
 }
 
 function serializeValue(value, key) {
-  return key === TOKEN_KEY ? value : JSON.stringify(value);
+  return key === TOKEN_STORAGE_KEY ? value : JSON.stringify(value);
 }
 
 function parseValue(text, key) {
   try {
-    return key === TOKEN_KEY ? text : JSON.parse(text);
+    return key === TOKEN_STORAGE_KEY ? text : JSON.parse(text);
   } catch {
     return undefined;
   }

@@ -1,5 +1,5 @@
 import { darkColors, heroColors, lightColors } from './colors';
-import { radii, shadows, sizes, spacing } from './metrics';
+import { borderRadii, boxShadows, sizes, spacing } from './metrics';
 import { createTypography } from './typography';
 
 /** Returns the theme, with `heroTheme` as its variant for the striped green surface. */
@@ -10,9 +10,9 @@ export function createTheme({ isDark, language }) {
     colors: isDark ? darkColors : lightColors,
     ...createTypography(language),
     spacing,
-    radii,
+    borderRadii,
     sizes,
-    shadows,
+    boxShadows,
   };
   const heroTheme = { ...baseTheme, isHero: true, colors: { ...baseTheme.colors, ...heroColors } };
 

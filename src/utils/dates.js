@@ -22,7 +22,7 @@ export function countCalendarDays(from, to) {
 }
 
 /** "7:00 am" */
-export function formatTime(instant) {
+export function formatTimeOfDay(instant) {
   return formatInIst(instant, i18n.t('formats.time'));
 }
 

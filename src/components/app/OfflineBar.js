@@ -6,12 +6,12 @@ import { useSelector } from 'react-redux';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { selectCacheUpdatedAt } from '../../store/offlineCacheSlice';
 import { useStyles } from '../../theme';
-import { formatDate, formatDateTime, formatTime } from '../../utils/dates';
+import { formatDate, formatDateTime, formatTimeOfDay } from '../../utils/dates';
 import { Icon, TextSpan, ThemedText } from '../ui';
 
 function formatUpdateTime(updatedAt, now) {
   const isToday = formatDate(updatedAt) === formatDate(now);
-  return isToday ? formatTime(updatedAt) : formatDateTime(updatedAt);
+  return isToday ? formatTimeOfDay(updatedAt) : formatDateTime(updatedAt);
 }
 
 export function OfflineBar() {

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 
 import { dismissToast, selectCurrentToast } from '../../store/toastsSlice';
-import { Toast } from '../ui';
+import { ToastSnackbar } from '../ui';
 
 export function ToastOutlet() {
   const dispatch = useDispatch();
@@ -12,7 +12,7 @@ export function ToastOutlet() {
   }
 
   return (
-    <Toast
+    <ToastSnackbar
       key={toast.id}
       message={toast.message}
       tone={toast.tone}

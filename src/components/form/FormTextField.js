@@ -1,13 +1,13 @@
 import { useController } from 'react-hook-form';
 
-import { TextField } from '../ui';
+import { TextInputField } from '../ui';
 
-/** A `TextField` bound to a form value. `form.setFocus(name)` focuses it. */
+/** A `TextInputField` bound to a form value. `form.setFocus(name)` focuses it. */
 export function FormTextField({ control, name, rules, ...textFieldProps }) {
   const { field, fieldState } = useController({ control, name, rules });
 
   return (
-    <TextField
+    <TextInputField
       ref={field.ref}
       value={field.value}
       onChangeText={field.onChange}

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButtons, renderScreen } from '../../../dev/testing';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
-import { SelectField } from '../ui';
+import { PickerField } from '../ui';
 import { FormField, FormTextField, SubmitButton } from '.';
 
 const SUMMARY_TEXT = 'Fix what’s marked above. Missing';
@@ -19,7 +19,7 @@ function VenueFormScreen({ route }) {
         rules={{ required: 'Missing' }}
       />
       <FormField
-        as={SelectField}
+        as={PickerField}
         control={form.control}
         name="venue"
         label="Venue"

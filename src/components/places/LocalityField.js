@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback';
 import { api, getErrorMessage } from '../../services/api';
 import { useStyles } from '../../theme';
-import { Field, SelectField } from '../ui';
+import { LabeledControl, PickerField } from '../ui';
 import { LocateButton } from './LocateButton';
 import { PlaceKind, usePlacePicker } from './usePlacePicker';
 
@@ -28,9 +28,9 @@ export function LocalityField({ label, value, onChange, error, hint, hintIcon })
   }
 
   return (
-    <Field label={label} hint={error ? undefined : hint} hintIcon={hintIcon}>
+    <LabeledControl label={label} hint={error ? undefined : hint} hintIcon={hintIcon}>
       <View style={styles.row}>
-        <SelectField
+        <PickerField
           aria-label={label}
           value={value?.label}
           placeholder={t('places.localityPlaceholder')}
@@ -42,7 +42,7 @@ export function LocalityField({ label, value, onChange, error, hint, hintIcon })
         />
         <LocateButton variant="tonal" onPosition={selectNearestLocality} />
       </View>
-    </Field>
+    </LabeledControl>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Field, SelectField } from '../ui';
+import { LabeledControl, PickerField } from '../ui';
 import { PlaceKind, usePlacePicker } from './usePlacePicker';
 import { VenueCard } from './VenueCard';
 
@@ -12,7 +12,7 @@ export function VenueField({ label, value, onChange, error, recentVenues }) {
 
   if (!value) {
     return (
-      <SelectField
+      <PickerField
         label={label}
         placeholder={t('places.venuePlaceholder')}
         icon="map-marker"
@@ -24,8 +24,8 @@ export function VenueField({ label, value, onChange, error, recentVenues }) {
   }
 
   return (
-    <Field label={label} error={error}>
+    <LabeledControl label={label} error={error}>
       <VenueCard venue={value} aria-label={label} onPress={handlePress} />
-    </Field>
+    </LabeledControl>
   );
 }

@@ -28,7 +28,7 @@ export function LoadingView({ children }) {
   );
 }
 
-const createStyles = ({ colors, radii, shadows, spacing }) =>
+const createStyles = ({ colors, borderRadii, boxShadows, spacing }) =>
   StyleSheet.create({
     container: { flexGrow: 1, flexShrink: 1 },
     spinner: {
@@ -36,8 +36,8 @@ const createStyles = ({ colors, radii, shadows, spacing }) =>
       top: '30%',
       alignSelf: 'center',
       padding: spacing.md,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.surface,
-      boxShadow: shadows.floating,
+      boxShadow: boxShadows.floating,
     },
   });

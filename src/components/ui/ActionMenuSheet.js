@@ -1,7 +1,7 @@
 import { Banner } from './Banner';
 import { IconTile } from './IconTile';
 import { ListItem } from './ListItem';
-import { Sheet } from './Sheet';
+import { ModalSheet } from './ModalSheet';
 
 function getActionTone({ disabled, isDestructive }) {
   if (disabled) {
@@ -21,7 +21,7 @@ export function ActionMenuSheet({ isVisible, title, notice, actions, onClose }) 
   }
 
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+    <ModalSheet isVisible={isVisible} title={title} onClose={onClose}>
       {notice && <Banner tone="warning" message={notice} />}
       {actions.map(action => (
         <ListItem
@@ -37,6 +37,6 @@ export function ActionMenuSheet({ isVisible, title, notice, actions, onClose }) 
           onPress={() => runAction(action)}
         />
       ))}
-    </Sheet>
+    </ModalSheet>
   );
 }

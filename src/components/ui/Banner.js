@@ -71,14 +71,14 @@ function BannerText({ title, message, color }) {
   );
 }
 
-const createStyles = ({ radii, sizes, spacing }) =>
+const createStyles = ({ borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     banner: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
       paddingHorizontal: spacing.md,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
     },
     body: {
       flex: 1,

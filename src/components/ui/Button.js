@@ -78,7 +78,7 @@ export function Button({
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     target: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
     pill: {
@@ -86,7 +86,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
     },
     large: { minHeight: sizes.control, paddingHorizontal: spacing.lg },
     small: { minHeight: sizes.smallButton, paddingHorizontal: spacing.cardPadding },

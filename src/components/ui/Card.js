@@ -16,14 +16,14 @@ export function Card({ variant = 'outlined', isPadded = true, style, ...containe
   );
 }
 
-const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, boxShadows, sizes, spacing }) =>
   StyleSheet.create({
-    card: { borderRadius: radii.card, overflow: 'hidden' },
+    card: { borderRadius: borderRadii.card, overflow: 'hidden' },
     outlined: {
       borderWidth: sizes.border,
       borderColor: colors.outline,
       backgroundColor: colors.surface,
-      boxShadow: shadows.card,
+      boxShadow: boxShadows.card,
     },
     filled: { backgroundColor: colors.surfaceVariant },
     padded: { padding: spacing.cardPadding },

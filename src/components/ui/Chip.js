@@ -54,7 +54,7 @@ export function Chip({
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     target: {
       minWidth: sizes.touchTarget,
@@ -71,7 +71,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       paddingHorizontal: spacing.md,
       borderWidth: sizes.border,
       borderColor: colors.outline,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.surface,
     },
     selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },

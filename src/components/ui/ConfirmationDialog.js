@@ -48,14 +48,14 @@ export function ConfirmationDialog({
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     container: {
       maxHeight: '90%',
       marginHorizontal: spacing.xxl,
       borderWidth: sizes.border,
       borderColor: colors.outline,
-      borderRadius: radii.sheet,
+      borderRadius: borderRadii.sheet,
       backgroundColor: colors.surface,
     },
     dialog: { flexShrink: 1, gap: spacing.sm, padding: spacing.xxl },

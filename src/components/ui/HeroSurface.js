@@ -79,9 +79,9 @@ function Stripes() {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, borderRadii, spacing }) =>
   StyleSheet.create({
     surface: { overflow: 'hidden', backgroundColor: colors.heroGradientEnd },
     backdrop: { pointerEvents: 'none' },
-    card: { padding: spacing.cardPadding, borderRadius: radii.heroCard },
+    card: { padding: spacing.cardPadding, borderRadius: borderRadii.heroCard },
   });

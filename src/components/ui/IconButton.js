@@ -31,13 +31,13 @@ export function IconButton({
   );
 }
 
-const createStyles = ({ colors, radii, shadows, sizes }) =>
+const createStyles = ({ colors, borderRadii, boxShadows, sizes }) =>
   StyleSheet.create({
     button: {
       width: sizes.touchTarget,
       height: sizes.touchTarget,
       margin: 0,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
     },
     tonal: { backgroundColor: colors.primaryContainer },
     floating: {
@@ -46,6 +46,6 @@ const createStyles = ({ colors, radii, shadows, sizes }) =>
       outlineStyle: 'solid',
       outlineColor: colors.outline,
       backgroundColor: colors.surface,
-      boxShadow: shadows.floating,
+      boxShadow: boxShadows.floating,
     },
   });

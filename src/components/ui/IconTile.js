@@ -15,13 +15,13 @@ export function IconTile({ icon, tone = 'primary' }) {
   );
 }
 
-const createStyles = ({ radii }) =>
+const createStyles = ({ borderRadii }) =>
   StyleSheet.create({
     tile: {
       width: avatarSizes.md,
       height: avatarSizes.md,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
     },
   });

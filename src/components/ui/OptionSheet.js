@@ -1,5 +1,5 @@
 import { RadioListItem } from './RadioList';
-import { Sheet } from './Sheet';
+import { ModalSheet } from './ModalSheet';
 import { useSelectionHandler } from './useSelectionHandler';
 
 /** A single choice among `options`, each `{ value, label, description?, icon?, leading? }`. */
@@ -10,7 +10,7 @@ export function OptionSheet({ isVisible, title, options, value, onChange, onClos
   });
 
   return (
-    <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+    <ModalSheet isVisible={isVisible} title={title} onClose={onClose}>
       {options.map(option => (
         <RadioListItem
           key={String(option.value)}
@@ -19,6 +19,6 @@ export function OptionSheet({ isVisible, title, options, value, onChange, onClos
           onPress={() => selectValue(option.value)}
         />
       ))}
-    </Sheet>
+    </ModalSheet>
   );
 }

@@ -37,13 +37,13 @@ export function Placeholder({ style, children }) {
   );
 }
 
-/** `radius` is a key of `theme.radii`. */
+/** `radius` is a key of `theme.borderRadii`. */
 export function PlaceholderBlock({ width, height, radius = 'field' }) {
-  const { colors, radii } = useTheme();
+  const { colors, borderRadii } = useTheme();
   const blockStyle = {
     width,
     height,
-    borderRadius: radii[radius],
+    borderRadius: borderRadii[radius],
     backgroundColor: colors.surfaceVariant,
   };
 

@@ -16,7 +16,7 @@ export function ProgressBar({ progress, style }) {
   );
 }
 
-const createStyles = ({ radii }) =>
+const createStyles = ({ borderRadii }) =>
   StyleSheet.create({
-    bar: { height: TRACK_HEIGHT, borderRadius: radii.full },
+    bar: { height: TRACK_HEIGHT, borderRadius: borderRadii.full },
   });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../../theme';
 import { CheckMark } from './CheckMark';
-import { Field } from './Field';
+import { LabeledControl } from './LabeledControl';
 import { ListCard } from './ListCard';
 import { ListItem } from './ListItem';
 import { useSelectionHandler } from './useSelectionHandler';
@@ -31,7 +31,7 @@ export function RadioList({ label, options, value, error, onChange }) {
   const selectValue = useSelectionHandler(onChange);
 
   return (
-    <Field label={label} error={error}>
+    <LabeledControl label={label} error={error}>
       <View role="radiogroup" aria-label={label}>
         <ListCard style={error && styles.invalid}>
           {options.map(option => (
@@ -44,7 +44,7 @@ export function RadioList({ label, options, value, error, onChange }) {
           ))}
         </ListCard>
       </View>
-    </Field>
+    </LabeledControl>
   );
 }
 

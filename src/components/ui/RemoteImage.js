@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 
 import { API_URL } from '../../config';
-import { motion } from '../../theme';
+import { animations } from '../../theme';
 
 /** A decorative cached image. `url` is a path on the API origin, or an absolute URI. */
 export function RemoteImage({ url, style }) {
@@ -13,7 +13,7 @@ export function RemoteImage({ url, style }) {
       source={{ uri }}
       recyclingKey={uri}
       cachePolicy="memory-disk"
-      transition={motion.fadeDurationMs}
+      transition={animations.fadeDurationMs}
       style={style}
     />
   );

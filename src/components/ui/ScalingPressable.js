@@ -1,7 +1,7 @@
 import { Pressable } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { motion } from '../../theme';
+import { animations } from '../../theme';
 
 const ReanimatedPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -13,8 +13,8 @@ export function ScalingPressable({ style, ...pressableProps }) {
   return (
     <ReanimatedPressable
       role="button"
-      onPressIn={() => scale.set(withSpring(motion.pressedScale, motion.spring))}
-      onPressOut={() => scale.set(withSpring(1, motion.spring))}
+      onPressIn={() => scale.set(withSpring(animations.pressedScale, animations.spring))}
+      onPressOut={() => scale.set(withSpring(1, animations.spring))}
       style={[style, scaleStyle]}
       {...pressableProps}
     />

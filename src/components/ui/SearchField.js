@@ -50,11 +50,11 @@ export function SearchField({ value, placeholder, onChangeText, style, ...inputP
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     field: { justifyContent: 'center' },
     container: { height: FIELD_HEIGHT, backgroundColor: colors.surfaceVariant },
-    outline: { borderRadius: radii.full },
+    outline: { borderRadius: borderRadii.full },
     input: { paddingHorizontal: sizes.touchTarget },
     searchIcon: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
     clearButton: { position: 'absolute', right: spacing.xxs },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { motion, useStyles } from '../../theme';
+import { animations, useStyles } from '../../theme';
 import { ScalingPressable } from './ScalingPressable';
 import { ThemedText } from './ThemedText';
 import { useSelectionHandler } from './useSelectionHandler';
@@ -72,7 +72,7 @@ function Indicator({ index, weights }) {
   const leftPercent = sumWeights(weights.slice(0, index)) * percentPerWeight;
   const widthPercent = weights[index] * percentPerWeight;
   const positionStyle = useAnimatedStyle(() => ({
-    left: withSpring(`${leftPercent}%`, motion.spring),
+    left: withSpring(`${leftPercent}%`, animations.spring),
     width: `${widthPercent}%`,
   }));
 
@@ -83,11 +83,11 @@ function Indicator({ index, weights }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.surfaceVariant,
     },
     segment: {
@@ -97,5 +97,5 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
     },
     label: { paddingHorizontal: spacing.sm },
     indicator: { position: 'absolute', top: 0, bottom: 0, padding: INDICATOR_INSET },
-    indicatorFill: { flex: 1, borderRadius: radii.full, backgroundColor: colors.primary },
+    indicatorFill: { flex: 1, borderRadius: borderRadii.full, backgroundColor: colors.primary },
   });

@@ -5,7 +5,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { motion, useStyles, useTheme } from '../../theme';
+import { animations, useStyles, useTheme } from '../../theme';
 import { ThemedText } from './ThemedText';
 import { useHardwareBack } from './useHardwareBack';
 
@@ -79,7 +79,7 @@ function Backdrop({ isVisible, onPress }) {
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withTiming(isVisible ? 1 : 0, { duration: motion.fadeDurationMs }));
+    opacity.set(withTiming(isVisible ? 1 : 0, { duration: animations.fadeDurationMs }));
   }, [isVisible, opacity]);
 
   return (
@@ -118,15 +118,15 @@ function Header() {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     closing: { pointerEvents: 'none' },
     backdrop: { flex: 1, backgroundColor: colors.scrim },
     background: {
       borderTopWidth: sizes.border,
       borderColor: colors.outline,
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
+      borderTopLeftRadius: borderRadii.sheet,
+      borderTopRightRadius: borderRadii.sheet,
       backgroundColor: colors.surface,
       pointerEvents: 'none',
     },
@@ -136,7 +136,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       width: HANDLE_WIDTH,
       height: spacing.xs,
       marginVertical: spacing.md,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.outline,
     },
     content: { paddingHorizontal: spacing.screenMargin, paddingBottom: spacing.lg },

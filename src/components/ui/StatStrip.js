@@ -23,7 +23,7 @@ export function StatStrip({ stats }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     strip: {
       flexDirection: 'row',
@@ -32,7 +32,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       paddingHorizontal: spacing.sm,
       paddingTop: spacing.sm,
       paddingBottom: spacing.md,
-      borderRadius: radii.card,
+      borderRadius: borderRadii.card,
       backgroundColor: colors.surfaceVariant,
     },
     stat: { flexGrow: 1, minWidth: sizes.touchTarget, alignItems: 'center' },

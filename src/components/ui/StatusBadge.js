@@ -32,7 +32,7 @@ export function BadgeRow({ style, children }) {
   return <View style={[styles.row, style]}>{children}</View>;
 }
 
-const createStyles = ({ radii, sizes, spacing }) =>
+const createStyles = ({ borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     badge: {
       flexDirection: 'row',
@@ -41,7 +41,7 @@ const createStyles = ({ radii, sizes, spacing }) =>
       maxWidth: '100%',
       minHeight: sizes.badge,
       paddingHorizontal: spacing.sm + sizes.border,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
     },
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
     label: { flexShrink: 1 },

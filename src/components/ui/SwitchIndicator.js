@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { motion, useStyles } from '../../theme';
+import { animations, useStyles } from '../../theme';
 import { Icon } from './Icon';
 
 const THUMB_SIZE = 24;
@@ -12,7 +12,7 @@ const THUMB_TRAVEL = 20;
 export function SwitchIndicator({ isOn }) {
   const styles = useStyles(createStyles);
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, motion.spring) }],
+    transform: [{ translateX: withSpring(isOn ? THUMB_TRAVEL : 0, animations.spring) }],
   }));
 
   return (
@@ -24,12 +24,12 @@ export function SwitchIndicator({ isOn }) {
   );
 }
 
-const createStyles = ({ colors, radii }) =>
+const createStyles = ({ colors, borderRadii }) =>
   StyleSheet.create({
     track: {
       width: THUMB_SIZE + THUMB_TRAVEL + 2 * THUMB_INSET,
       padding: THUMB_INSET,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.onSurfaceMuted,
     },
     activeTrack: { backgroundColor: colors.primary },
@@ -38,7 +38,7 @@ const createStyles = ({ colors, radii }) =>
       height: THUMB_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.surface,
     },
   });

@@ -30,17 +30,17 @@ export function SignInScreen() {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, borderRadii, spacing }) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.surface },
     content: { flexGrow: 1 },
     panel: {
       gap: spacing.lg,
-      marginTop: -radii.sheet,
+      marginTop: -borderRadii.sheet,
       padding: spacing.xxl,
       paddingBottom: spacing.lg,
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
+      borderTopLeftRadius: borderRadii.sheet,
+      borderTopRightRadius: borderRadii.sheet,
       backgroundColor: colors.surface,
     },
   });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SubmitButton } from '../../components/form';
-import { Banner, Field, NavigationHeader, Screen } from '../../components/ui';
+import { Banner, LabeledControl, NavigationHeader, Screen } from '../../components/ui';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useStyles } from '../../theme';
 import { CodeHeading } from './verify/CodeHeading';
@@ -73,14 +73,14 @@ function CodeField({
   }
 
   return (
-    <Field error={error} counter={formatAttemptLimit()}>
+    <LabeledControl error={error} counter={formatAttemptLimit()}>
       <VerificationCodeInput
         ref={inputRef}
         value={code}
         isInvalid={Boolean(error)}
         onChange={changeCode}
       />
-    </Field>
+    </LabeledControl>
   );
 }
 

@@ -58,13 +58,13 @@ function GradientFill({ color }) {
   );
 }
 
-const createStyles = ({ radii, spacing }) =>
+const createStyles = ({ borderRadii, spacing }) =>
   StyleSheet.create({
     step: {
       overflow: 'hidden',
       paddingTop: spacing.sm,
-      borderTopLeftRadius: radii.card,
-      borderTopRightRadius: radii.card,
+      borderTopLeftRadius: borderRadii.card,
+      borderTopRightRadius: borderRadii.card,
     },
     score: {
       flexDirection: 'row',

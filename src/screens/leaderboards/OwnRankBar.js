@@ -42,7 +42,11 @@ function NotRankedRow() {
   );
 }
 
-const createStyles = ({ radii, spacing }) =>
+const createStyles = ({ borderRadii, spacing }) =>
   StyleSheet.create({
-    bar: { marginHorizontal: spacing.md, paddingHorizontal: spacing.md, borderRadius: radii.card },
+    bar: {
+      marginHorizontal: spacing.md,
+      paddingHorizontal: spacing.md,
+      borderRadius: borderRadii.card,
+    },
   });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconButton, IconTile, ListItem, Sheet } from '../../components/ui';
+import { IconButton, IconTile, ListItem, ModalSheet } from '../../components/ui';
 import { useStyles } from '../../theme';
 
 const RANKING_RULES = [
@@ -26,7 +26,7 @@ export function RankingExplanationButton() {
         onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       />
-      <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
+      <ModalSheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
         {RANKING_RULES.map(({ name, icon }) => (
           <ListItem
             key={name}
@@ -35,7 +35,7 @@ export function RankingExplanationButton() {
             subtitle={t(`leaderboards.explanation.ruleDescriptions.${name}`)}
           />
         ))}
-      </Sheet>
+      </ModalSheet>
     </>
   );
 }

@@ -92,7 +92,7 @@ function NotificationText({ notification, now }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, borderRadii, spacing }) =>
   StyleSheet.create({
     // The negative margin extends the tint over the list's side padding.
     row: {
@@ -110,7 +110,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       right: 0,
       width: UNREAD_DOT_SIZE,
       height: UNREAD_DOT_SIZE,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.primary,
     },
     actions: { marginTop: spacing.xs, marginLeft: avatarSizes.lg + spacing.md },

@@ -73,7 +73,7 @@ export function PinMap({ origin, pin, onPinChange }) {
   );
 }
 
-const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, boxShadows, sizes, spacing }) =>
   StyleSheet.create({
     map: { flex: 1 },
     hint: {
@@ -84,9 +84,9 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
       paddingHorizontal: spacing.cardPadding,
       borderWidth: sizes.border,
       borderColor: colors.outline,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.surface,
-      boxShadow: shadows.floating,
+      boxShadow: boxShadows.floating,
       pointerEvents: 'none',
     },
     locateButton: { position: 'absolute', right: spacing.md, bottom: spacing.md },

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { motion, useStyles } from '../../theme';
+import { animations, useStyles } from '../../theme';
 
 export function MarkerContent({ marker: { element, accessibilityLabel, onPress } }) {
   const styles = useStyles(createStyles);
@@ -33,5 +33,5 @@ const createStyles = ({ sizes }) =>
       alignItems: 'center',
       justifyContent: 'center',
     },
-    pressed: { transform: [{ scale: motion.pressedScale }] },
+    pressed: { transform: [{ scale: animations.pressedScale }] },
   });

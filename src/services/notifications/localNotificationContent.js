@@ -1,5 +1,5 @@
 import { i18n } from '../../locales';
-import { formatDateTime, formatTime } from '../../utils/dates';
+import { formatDateTime, formatTimeOfDay } from '../../utils/dates';
 import { NotificationSubject } from '../api';
 import { formatNotificationText } from './notificationText';
 
@@ -35,7 +35,7 @@ export function buildScheduledNotification(reminder) {
       awayClub: reminder.awayClubName,
       venue: reminder.venueName,
       dateTime: formatDateTime(startAt),
-      time: formatTime(startAt),
+      time: formatTimeOfDay(startAt),
     }),
     data,
     channel: { id: 'reminders', name: i18n.t('notifications.channels.reminders') },

@@ -54,16 +54,16 @@ export function BouncingBallScene() {
   );
 }
 
-const createStyles = ({ colors, radii }) =>
+const createStyles = ({ colors, borderRadii }) =>
   StyleSheet.create({
     frame: { flexGrow: FLEX_GROW, minHeight: MIN_HEIGHT, maxHeight: MAX_HEIGHT },
     // Continues the ground behind the rounded corners of the form's panel.
     groundExtension: {
       position: 'absolute',
       right: 0,
-      bottom: -radii.sheet,
+      bottom: -borderRadii.sheet,
       left: 0,
-      height: radii.sheet,
+      height: borderRadii.sheet,
       backgroundColor: colors.onHero,
       opacity: GROUND_OPACITY,
     },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SubmitButton } from '../../../components/form';
-import { TextField, ThemedText } from '../../../components/ui';
+import { TextInputField, ThemedText } from '../../../components/ui';
 import { useSubmitForm } from '../../../hooks/useSubmitForm';
 import { Routes } from '../../../navigation/routes';
 import { getErrorMessage } from '../../../services/api';
@@ -51,7 +51,7 @@ function MobileNumberField({ form }) {
   });
 
   return (
-    <TextField
+    <TextInputField
       ref={field.ref}
       aria-label={t('auth.phone.label')}
       placeholder={t('auth.phone.label')}

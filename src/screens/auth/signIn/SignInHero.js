@@ -73,10 +73,10 @@ function Headline() {
   );
 }
 
-const createStyles = ({ radii, spacing }) =>
+const createStyles = ({ borderRadii, spacing }) =>
   StyleSheet.create({
     // The form's panel overlaps the bottom padding.
-    hero: { flexGrow: 1, paddingBottom: radii.sheet },
+    hero: { flexGrow: 1, paddingBottom: borderRadii.sheet },
     header: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -69,7 +69,7 @@ function DigitBoxes({ code, isFocused, isInvalid }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     input: { color: colors.transparent, fontSize: INPUT_FONT_SIZE, opacity: INPUT_OPACITY },
     boxes: { flexDirection: 'row', gap: spacing.sm },
@@ -80,7 +80,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       minHeight: BOX_HEIGHT,
       borderWidth: sizes.border,
       borderColor: colors.outline,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
       backgroundColor: colors.surfaceVariant,
     },
     active: { borderWidth: sizes.activeBorder, borderColor: colors.primary },

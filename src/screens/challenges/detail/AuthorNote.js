@@ -38,7 +38,7 @@ export function AuthorNote({ challenge: { author, note, createdAt } }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, borderRadii, spacing }) =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.md },
     bubble: {
@@ -46,7 +46,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       gap: spacing.xxs,
       paddingVertical: spacing.sm,
       paddingHorizontal: spacing.cardPadding,
-      borderRadius: radii.card,
+      borderRadius: borderRadii.card,
       borderTopLeftRadius: spacing.xs,
       backgroundColor: colors.surfaceVariant,
     },

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceChips, Field } from '../../../components/ui';
+import { ChoiceChips, LabeledControl } from '../../../components/ui';
 import { BallType } from '../../../services/api';
 
 export function BallField({ value, onChange }) {
@@ -11,8 +11,8 @@ export function BallField({ value, onChange }) {
   }));
 
   return (
-    <Field label={t('cricket.terms.ball')}>
+    <LabeledControl label={t('cricket.terms.ball')}>
       <ChoiceChips options={options} value={value} onChange={onChange} />
-    </Field>
+    </LabeledControl>
   );
 }

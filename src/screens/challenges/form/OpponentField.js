@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ClubListItem } from '../../../components/ClubListItem';
-import { Field, ListCard, SelectField } from '../../../components/ui';
+import { LabeledControl, ListCard, PickerField } from '../../../components/ui';
 import { useRouteResult } from '../../../hooks/useRouteResult';
 import { Routes } from '../../../navigation/routes';
 
@@ -16,7 +16,7 @@ export function OpponentField({ fromClubId, value, onChange, error }) {
 
   if (!value) {
     return (
-      <SelectField
+      <PickerField
         label={label}
         placeholder={t('challenges.post.opponentPlaceholder')}
         icon="shield-search"
@@ -28,7 +28,7 @@ export function OpponentField({ fromClubId, value, onChange, error }) {
   }
 
   return (
-    <Field label={label}>
+    <LabeledControl label={label}>
       <ListCard>
         <ClubListItem
           club={value}
@@ -38,6 +38,6 @@ export function OpponentField({ fromClubId, value, onChange, error }) {
           onPress={openPicker}
         />
       </ListCard>
-    </Field>
+    </LabeledControl>
   );
 }

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Field, TextField } from '../../../components/ui';
+import { Chip, LabeledControl, TextInputField } from '../../../components/ui';
 import { limits } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { createWholeNumberRules } from '../../../utils/validation';
@@ -21,9 +21,9 @@ export function OversField({ control }) {
   });
 
   return (
-    <Field label={t('cricket.terms.overs')} error={fieldState.error?.message}>
+    <LabeledControl label={t('cricket.terms.overs')} error={fieldState.error?.message}>
       <View style={styles.row}>
-        <TextField
+        <TextInputField
           ref={field.ref}
           aria-label={t('cricket.terms.overs')}
           value={field.value}
@@ -46,7 +46,7 @@ export function OversField({ control }) {
           />
         ))}
       </View>
-    </Field>
+    </LabeledControl>
   );
 }
 

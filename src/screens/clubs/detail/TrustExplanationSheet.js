@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconTile, ListItem, Sheet, StatusBadge } from '../../../components/ui';
+import { IconTile, ListItem, ModalSheet, StatusBadge } from '../../../components/ui';
 import { formatTrustPoints, TRUST_PARTS } from './trustParts';
 
 export function TrustExplanationSheet({ breakdown, isVisible, onClose }) {
   const { t } = useTranslation();
 
   return (
-    <Sheet isVisible={isVisible} title={t('clubs.trust.explain')} onClose={onClose}>
+    <ModalSheet isVisible={isVisible} title={t('clubs.trust.explain')} onClose={onClose}>
       {TRUST_PARTS.map(({ name, icon }) => (
         <ListItem
           key={name}
@@ -17,6 +17,6 @@ export function TrustExplanationSheet({ breakdown, isVisible, onClose }) {
           trailing={breakdown && <StatusBadge label={formatTrustPoints(breakdown[name])} />}
         />
       ))}
-    </Sheet>
+    </ModalSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipRow, Field } from '../../../components/ui';
+import { Chip, ChipRow, LabeledControl } from '../../../components/ui';
 import { PlayerRole } from '../../../services/api';
 import { toggleItem } from '../../../utils/toggleItem';
 
@@ -9,7 +9,10 @@ export function RecruitingRolesField({ value: selectedRoles, onChange }) {
   const { t } = useTranslation();
 
   return (
-    <Field label={t('clubs.form.recruitingRoles')} hint={t('clubs.form.recruitingRolesHint')}>
+    <LabeledControl
+      label={t('clubs.form.recruitingRoles')}
+      hint={t('clubs.form.recruitingRolesHint')}
+    >
       <ChipRow>
         {Object.values(PlayerRole).map(role => (
           <View key={role} style={styles.halfWidthCell}>
@@ -22,7 +25,7 @@ export function RecruitingRolesField({ value: selectedRoles, onChange }) {
           </View>
         ))}
       </ChipRow>
-    </Field>
+    </LabeledControl>
   );
 }
 

@@ -42,7 +42,7 @@ export function NearbyPlayerCard({ player }) {
   );
 }
 
-const createStyles = ({ colors, radii, spacing }) =>
+const createStyles = ({ colors, borderRadii, spacing }) =>
   StyleSheet.create({
     card: { gap: spacing.md },
     playingStyles: {
@@ -51,7 +51,7 @@ const createStyles = ({ colors, radii, spacing }) =>
       columnGap: spacing.lg,
       paddingVertical: spacing.sm,
       paddingHorizontal: spacing.md,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
       backgroundColor: colors.surfaceVariant,
     },
   });

@@ -26,7 +26,7 @@ export function ClusterIcon({ cluster: { marker, itemCount }, segment, isSelecte
   );
 }
 
-const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, boxShadows, sizes, spacing }) =>
   StyleSheet.create({
     pill: {
       flexDirection: 'row',
@@ -38,9 +38,9 @@ const createStyles = ({ colors, radii, shadows, sizes, spacing }) =>
       paddingHorizontal: spacing.sm,
       borderWidth: sizes.activeBorder,
       borderColor: colors.primary,
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.surface,
-      boxShadow: shadows.raised,
+      boxShadow: boxShadows.raised,
     },
     solidPill: { borderColor: colors.surface, backgroundColor: colors.primary },
   });

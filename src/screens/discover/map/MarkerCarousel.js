@@ -39,7 +39,7 @@ export function MarkerCarousel({ search, marker }) {
   );
 }
 
-const createStyles = ({ radii, shadows, spacing }) =>
+const createStyles = ({ borderRadii, boxShadows, spacing }) =>
   StyleSheet.create({
     // The list clips its content, so its bottom padding holds the cards' shadow.
     list: { marginBottom: spacing.sm - spacing.xxxl },
@@ -50,5 +50,5 @@ const createStyles = ({ radii, shadows, spacing }) =>
       paddingBottom: spacing.xxxl,
       paddingHorizontal: spacing.screenMargin,
     },
-    card: { borderRadius: radii.card, boxShadow: shadows.floating },
+    card: { borderRadius: borderRadii.card, boxShadow: boxShadows.floating },
   });

@@ -42,14 +42,14 @@ export function PendingQueryCard({ query }) {
   );
 }
 
-const createStyles = ({ shadows, spacing }) =>
+const createStyles = ({ boxShadows, spacing }) =>
   StyleSheet.create({
     card: {
       marginVertical: spacing.sm,
       marginHorizontal: spacing.screenMargin,
       paddingVertical: spacing.iconGap,
       paddingHorizontal: spacing.cardPadding,
-      boxShadow: shadows.floating,
+      boxShadow: boxShadows.floating,
     },
     footer: { paddingBottom: spacing.xs },
   });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AvailabilityButtons } from '../../../components/AvailabilityButtons';
-import { Field } from '../../../components/ui';
+import { LabeledControl } from '../../../components/ui';
 import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { MatchAction } from '../../../services/api';
 import { getWriteArgs, isActionAllowed } from '../matchSelectors';
@@ -16,13 +16,16 @@ export function AvailabilityAnswer({ match }) {
   );
 
   return (
-    <Field hint={isMarked ? t('matches.squad.markedByCaptain') : undefined} hintIcon="lock-outline">
+    <LabeledControl
+      hint={isMarked ? t('matches.squad.markedByCaptain') : undefined}
+      hintIcon="lock-outline"
+    >
       <AvailabilityButtons
         {...getWriteArgs(match)}
         available={available}
         canAnswer={isActionAllowed(match, MatchAction.ANSWER_AVAILABILITY)}
         size="large"
       />
-    </Field>
+    </LabeledControl>
   );
 }

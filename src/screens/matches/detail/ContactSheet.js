@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RestrictionNote, WriteButton } from '../../../components/form';
-import { Banner, Sheet, ThemedText } from '../../../components/ui';
+import { Banner, ModalSheet, ThemedText } from '../../../components/ui';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { useSignedInUser } from '../../../hooks/useSignedInUser';
 import { useWriteAction } from '../../../hooks/useWriteAction';
@@ -38,7 +38,7 @@ export function ContactSheet({ match, isVisible, onClose }) {
   }
 
   return (
-    <Sheet isVisible={isVisible} title={t('matches.contact.title')} onClose={onClose}>
+    <ModalSheet isVisible={isVisible} title={t('matches.contact.title')} onClose={onClose}>
       <View style={styles.content}>
         {opponentContacts.map(contact => (
           <ContactCard key={contact.player.id} contact={contact} onOpenUrl={openContactApp} />
@@ -64,7 +64,7 @@ export function ContactSheet({ match, isVisible, onClose }) {
         />
         <RestrictionNote restriction={setSharing.restriction} />
       </View>
-    </Sheet>
+    </ModalSheet>
   );
 }
 

@@ -77,7 +77,7 @@ function WinCount({ club, count, isMirrored = false }) {
   );
 }
 
-const createStyles = ({ radii, spacing }) =>
+const createStyles = ({ borderRadii, spacing }) =>
   StyleSheet.create({
     card: { gap: spacing.sm },
     sides: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
@@ -85,5 +85,5 @@ const createStyles = ({ radii, spacing }) =>
     mirrored: { flexDirection: 'row-reverse' },
     name: { flex: 1 },
     bar: { flexDirection: 'row', gap: spacing.xs },
-    segment: { height: spacing.sm, borderRadius: radii.full },
+    segment: { height: spacing.sm, borderRadius: borderRadii.full },
   });

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Sheet } from '../../../components/ui';
+import { Button, Card, ModalSheet } from '../../../components/ui';
 import { useStyles } from '../../../theme';
 import { ResultImage } from './ResultImage';
 import { useMatchSharing } from './useMatchSharing';
@@ -27,7 +27,7 @@ export function ShareResultButton({ match }) {
         icon="share-variant-outline"
         onPress={() => setIsPreviewVisible(true)}
       />
-      <Sheet
+      <ModalSheet
         isVisible={isPreviewVisible}
         title={t('matches.share.result')}
         onClose={() => setIsPreviewVisible(false)}
@@ -37,7 +37,7 @@ export function ShareResultButton({ match }) {
           <ResultImage ref={imageRef} match={match} />
         </Card>
         <Button label={t('matches.share.image')} icon="image-outline" onPress={shareImage} />
-      </Sheet>
+      </ModalSheet>
     </>
   );
 }

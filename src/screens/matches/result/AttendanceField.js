@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AvatarStack } from '../../../components/AvatarStack';
-import { Card, Field, IconTile, ThemedText } from '../../../components/ui';
+import { Card, LabeledControl, IconTile, ThemedText } from '../../../components/ui';
 import { useStyles } from '../../../theme';
 import { AttendanceSheet } from './AttendanceSheet';
 import { listSelectedPlayers } from './resultValues';
@@ -32,7 +32,7 @@ export function AttendanceField({ squad, value, onChange, error }) {
     : t('cricket.playerCount', { count: attendees.length });
 
   return (
-    <Field label={label} error={error} hint={formatHint(t, squad, attendees)}>
+    <LabeledControl label={label} error={error} hint={formatHint(t, squad, attendees)}>
       <Card
         aria-label={label}
         aria-valuetext={summary}
@@ -58,7 +58,7 @@ export function AttendanceField({ squad, value, onChange, error }) {
         onChange={onChange}
         onClose={() => setIsSheetVisible(false)}
       />
-    </Field>
+    </LabeledControl>
   );
 }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PlayerListItem } from '../../../components/PlayerListItem';
-import { Button, CheckMark, Sheet, StatusBadge } from '../../../components/ui';
+import { Button, CheckMark, ModalSheet, StatusBadge } from '../../../components/ui';
 import { useStyles } from '../../../theme';
 import { toggleItem } from '../../../utils/toggleItem';
 import { getAvailabilityState } from '../availabilityStates';
@@ -31,7 +31,7 @@ export function AttendanceSheet({ isVisible, squad, selectedIds, onChange, onClo
   );
 
   return (
-    <Sheet
+    <ModalSheet
       isVisible={isVisible}
       title={t('matches.attendance.label')}
       toolbar={toolbar}
@@ -48,7 +48,7 @@ export function AttendanceSheet({ isVisible, squad, selectedIds, onChange, onClo
           onPress={() => onChange(toggleItem(selectedIds, player.id))}
         />
       ))}
-    </Sheet>
+    </ModalSheet>
   );
 }
 

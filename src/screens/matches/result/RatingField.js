@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
-  Field,
+  LabeledControl,
   Icon,
   ScalingPressable,
   ThemedText,
@@ -24,7 +24,7 @@ export function RatingField({ label, value, onChange, error }) {
   const selectRating = useSelectionHandler(onChange);
 
   return (
-    <Field label={label} error={error}>
+    <LabeledControl label={label} error={error}>
       <Card>
         <View role="radiogroup" aria-label={label} style={styles.stars}>
           {RATINGS.map(rating => (
@@ -47,7 +47,7 @@ export function RatingField({ label, value, onChange, error }) {
           {t('matches.rating.hint')}
         </ThemedText>
       </Card>
-    </Field>
+    </LabeledControl>
   );
 }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../../components/ClubLogo';
 import { FormTextField } from '../../../components/form';
-import { Card, Field, ThemedText } from '../../../components/ui';
+import { Card, LabeledControl, ThemedText } from '../../../components/ui';
 import { limits } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { createWholeNumberRules } from '../../../utils/validation';
@@ -19,7 +19,7 @@ export function ScoreFields({ match, form }) {
   const styles = useStyles(createStyles);
 
   return (
-    <Field>
+    <LabeledControl>
       <View style={styles.labels}>
         <ThemedText variant="label" color="onSurfaceVariant">
           {t('matches.result.scores')}
@@ -43,7 +43,7 @@ export function ScoreFields({ match, form }) {
           wicketsName="awayWickets"
         />
       </Card>
-    </Field>
+    </LabeledControl>
   );
 }
 
@@ -52,7 +52,7 @@ function ClubScore({ form, club, runsName, wicketsName, nextName }) {
   const { errors } = useFormState({ control: form.control });
 
   return (
-    <Field error={(errors[runsName] ?? errors[wicketsName])?.message}>
+    <LabeledControl error={(errors[runsName] ?? errors[wicketsName])?.message}>
       <View style={styles.row}>
         <ClubLogo club={club} size="sm" />
         <ThemedText
@@ -69,7 +69,7 @@ function ClubScore({ form, club, runsName, wicketsName, nextName }) {
         </ThemedText>
         <ScoreInput form={form} club={club} unit="wickets" name={wicketsName} nextName={nextName} />
       </View>
-    </Field>
+    </LabeledControl>
   );
 }
 

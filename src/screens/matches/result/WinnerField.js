@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ClubLogo } from '../../../components/ClubLogo';
-import { Field, IconTile, RadioList, SegmentedTabs } from '../../../components/ui';
+import { LabeledControl, IconTile, RadioList, SegmentedTabs } from '../../../components/ui';
 import { DRAW } from './resultValues';
 
 // A longer club name would wrap in a third of the screen's width.
@@ -31,8 +31,8 @@ export function WinnerField({ match: { homeClub, awayClub }, value, onChange, er
   }
 
   return (
-    <Field label={label} error={error}>
+    <LabeledControl label={label} error={error}>
       <SegmentedTabs role="radio" options={options} value={value} onChange={onChange} />
-    </Field>
+    </LabeledControl>
   );
 }

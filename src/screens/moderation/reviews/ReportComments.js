@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconTile, ListItem, Sheet, ThemedText } from '../../../components/ui';
+import { Button, IconTile, ListItem, ModalSheet, ThemedText } from '../../../components/ui';
 import { useStyles } from '../../../theme';
 
 const UNLIMITED_LINE_COUNT = 0;
@@ -31,7 +31,7 @@ export function ReportComments({ reports }) {
           style={styles.button}
         />
       )}
-      <Sheet
+      <ModalSheet
         isVisible={isSheetVisible}
         title={t('moderation.reviews.commentsTitle')}
         onClose={() => setIsSheetVisible(false)}
@@ -45,7 +45,7 @@ export function ReportComments({ reports }) {
             subtitle={t(`safety.report.reasons.${reason}`)}
           />
         ))}
-      </Sheet>
+      </ModalSheet>
     </View>
   );
 }

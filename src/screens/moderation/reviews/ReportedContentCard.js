@@ -45,14 +45,18 @@ function ContentHeader({ content }) {
   );
 }
 
-const createStyles = ({ radii, spacing }) =>
+const createStyles = ({ borderRadii, spacing }) =>
   StyleSheet.create({
-    card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md, borderRadius: radii.field },
+    card: {
+      paddingVertical: spacing.xs,
+      paddingHorizontal: spacing.md,
+      borderRadius: borderRadii.field,
+    },
     photo: {
       width: PHOTO_SIZE,
       height: PHOTO_SIZE,
       marginBottom: spacing.sm,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
     },
     text: { marginBottom: spacing.sm },
   });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, RadioList, Sheet, SwitchField } from '../../../components/ui';
+import { Button, RadioList, ModalSheet, SwitchField } from '../../../components/ui';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { api, RulingType } from '../../../services/api';
 import { useStyles } from '../../../theme';
@@ -34,13 +34,13 @@ export function SuspendButton({ content }) {
         disabled={suspension.isDisabled}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet
+      <ModalSheet
         isVisible={isSheetVisible}
         title={t('moderation.suspension.title', { name })}
         onClose={() => setIsSheetVisible(false)}
       >
         <SuspensionTerms targetType={content.targetType} onConfirm={suspendAuthor} />
-      </Sheet>
+      </ModalSheet>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubListItem } from '../../../components/ClubListItem';
 import { RestrictionNote, WriteButton } from '../../../components/form';
-import { Button, Sheet } from '../../../components/ui';
+import { Button, ModalSheet } from '../../../components/ui';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
@@ -34,7 +34,7 @@ function ClubChoiceButton({ player, ...buttonProps }) {
   return (
     <>
       <Button onPress={() => setIsSheetVisible(true)} {...buttonProps} />
-      <Sheet
+      <ModalSheet
         isVisible={isSheetVisible}
         title={t('players.invite.chooseClub')}
         onClose={() => setIsSheetVisible(false)}
@@ -56,7 +56,7 @@ function ClubChoiceButton({ player, ...buttonProps }) {
             }
           />
         ))}
-      </Sheet>
+      </ModalSheet>
     </>
   );
 }

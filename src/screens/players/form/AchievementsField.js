@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Field, IconButton, TextField } from '../../../components/ui';
+import { Button, LabeledControl, IconButton, TextInputField } from '../../../components/ui';
 import { limits } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { countCharacters } from '../../../utils/validation';
@@ -28,7 +28,7 @@ export function AchievementsField({ control }) {
   const removeItem = itemIndex => onChange(achievements.filter((_, index) => index !== itemIndex));
 
   return (
-    <Field
+    <LabeledControl
       label={t('players.achievements')}
       hint={isFull && t('players.form.achievementLimit', { maxItemCount: MAX_ITEM_COUNT })}
     >
@@ -52,7 +52,7 @@ export function AchievementsField({ control }) {
           style={styles.addButton}
         />
       )}
-    </Field>
+    </LabeledControl>
   );
 }
 
@@ -62,7 +62,7 @@ function AchievementInput({ number, text, serverError, onChangeText, onRemove })
 
   return (
     <View style={styles.row}>
-      <TextField
+      <TextInputField
         aria-label={t('players.form.achievement', { number })}
         placeholder={t('players.form.achievementPlaceholder')}
         autoFocus={text === ''}

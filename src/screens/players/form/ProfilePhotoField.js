@@ -39,13 +39,13 @@ function PhotoPreview({ imageUrl, diameter }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes }) =>
+const createStyles = ({ colors, borderRadii, sizes }) =>
   StyleSheet.create({
     circle: {
       alignItems: 'center',
       justifyContent: 'center',
       overflow: 'hidden',
-      borderRadius: radii.full,
+      borderRadius: borderRadii.full,
       backgroundColor: colors.primaryContainer,
     },
     empty: { borderWidth: sizes.activeBorder, borderStyle: 'dashed', borderColor: colors.primary },

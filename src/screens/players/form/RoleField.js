@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Field,
+  LabeledControl,
   Icon,
   ScalingPressable,
   ThemedText,
@@ -25,7 +25,7 @@ export function RoleField({ value, onChange, error }) {
   const label = t('common.role');
 
   return (
-    <Field label={label} error={error}>
+    <LabeledControl label={label} error={error}>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
         {Object.values(PlayerRole).map(playerRole => (
           <RoleOption
@@ -37,7 +37,7 @@ export function RoleField({ value, onChange, error }) {
           />
         ))}
       </View>
-    </Field>
+    </LabeledControl>
   );
 }
 
@@ -70,7 +70,7 @@ function RoleOption({ playerRole, isSelected, isInvalid, onPress }) {
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     option: {
@@ -83,7 +83,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       paddingHorizontal: spacing.md - sizes.border,
       borderWidth: sizes.border,
       borderColor: colors.outline,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
       backgroundColor: colors.surface,
     },
     selected: {

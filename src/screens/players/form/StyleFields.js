@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field, OptionSheet, SegmentedTabs, SelectField } from '../../../components/ui';
+import { LabeledControl, OptionSheet, SegmentedTabs, PickerField } from '../../../components/ui';
 import { BattingStyle, BowlingStyle, PlayerRole } from '../../../services/api';
 import { formatBowlingStyle } from '../../../utils/players';
 
@@ -15,9 +15,9 @@ export function BattingStyleField({ value, onChange }) {
   }));
 
   return (
-    <Field label={t('players.batting')}>
+    <LabeledControl label={t('players.batting')}>
       <SegmentedTabs role="radio" options={options} value={value} onChange={onChange} />
-    </Field>
+    </LabeledControl>
   );
 }
 
@@ -34,7 +34,7 @@ export function BowlingStyleField({ value, playerRole, onChange }) {
 
   return (
     <>
-      <SelectField
+      <PickerField
         label={label}
         value={isStyleMissing ? null : formatBowlingStyle(value)}
         placeholder={t('players.form.bowlingPlaceholder')}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ClubLogo } from '../../../components/ClubLogo';
-import { Field, ListCard, ListItem } from '../../../components/ui';
+import { LabeledControl, ListCard, ListItem } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
 import { getPlayerName } from '../../../utils/players';
 
@@ -13,7 +13,7 @@ export function OwnershipChanges({ changes }) {
   const hasArchivedClub = changes.some(({ successor }) => !successor);
 
   return (
-    <Field
+    <LabeledControl
       label={t('settings.deletion.clubsTitle')}
       hint={hasArchivedClub && t('settings.deletion.archiveHint')}
       hintIcon="lightbulb-outline"
@@ -33,6 +33,6 @@ export function OwnershipChanges({ changes }) {
           />
         ))}
       </ListCard>
-    </Field>
+    </LabeledControl>
   );
 }

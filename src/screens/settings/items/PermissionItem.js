@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ListItem, Sheet } from '../../../components/ui';
+import { Button, ListItem, ModalSheet } from '../../../components/ui';
 import { useServices } from '../../../hooks/useServices';
 import { useStyles } from '../../../theme';
 
@@ -16,7 +16,7 @@ export function PermissionItem({ icon, title, value, children }) {
   return (
     <>
       <ListItem icon={icon} title={title} value={value} onPress={() => setIsSheetVisible(true)} />
-      <Sheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
+      <ModalSheet isVisible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>
         <View style={styles.content}>
           {children}
           <Button
@@ -26,7 +26,7 @@ export function PermissionItem({ icon, title, value, children }) {
             onPress={() => links.openSettings()}
           />
         </View>
-      </Sheet>
+      </ModalSheet>
     </>
   );
 }

@@ -60,13 +60,13 @@ export function IosPickerSheet({
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     scrim: { flex: 1, backgroundColor: colors.scrim },
     dismissArea: { flex: 1 },
     sheet: {
-      borderTopLeftRadius: radii.sheet,
-      borderTopRightRadius: radii.sheet,
+      borderTopLeftRadius: borderRadii.sheet,
+      borderTopRightRadius: borderRadii.sheet,
       backgroundColor: colors.surface,
     },
     toolbar: { flexDirection: 'row', justifyContent: 'space-between', padding: spacing.lg },

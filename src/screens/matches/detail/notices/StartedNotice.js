@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { api, MatchAction } from '../../../../services/api';
-import { formatTime } from '../../../../utils/dates';
+import { formatTimeOfDay } from '../../../../utils/dates';
 import { MatchActionRow } from '../MatchActionRow';
 import { NoticeCard } from './NoticeCard';
 
@@ -22,7 +22,7 @@ export function StartedNotice({ match }) {
       icon="cricket"
       tone="highlight"
       title={t('matches.started.title')}
-      message={t('matches.started.message', { time: formatTime(match.resultDueAt) })}
+      message={t('matches.started.message', { time: formatTimeOfDay(match.resultDueAt) })}
     >
       <MatchActionRow match={match} buttons={BUTTONS} />
     </NoticeCard>

@@ -22,7 +22,7 @@ const TONE_ICONS = {
  *
  * @param {{ message: string, tone?: 'success' | 'info' | 'error', onDismiss: () => void }} props
  */
-export function Toast({ message, tone = 'success', onDismiss }) {
+export function ToastSnackbar({ message, tone = 'success', onDismiss }) {
   const styles = useStyles(createStyles);
 
   // iOS has no live regions, so VoiceOver reads only an explicit announcement.
@@ -49,7 +49,7 @@ export function Toast({ message, tone = 'success', onDismiss }) {
   );
 }
 
-const createStyles = ({ radii, spacing }) =>
+const createStyles = ({ borderRadii, spacing }) =>
   StyleSheet.create({
     overlay: {
       position: 'absolute',
@@ -59,7 +59,7 @@ const createStyles = ({ radii, spacing }) =>
       left: 0,
       pointerEvents: 'none',
     },
-    toast: { marginHorizontal: spacing.screenMargin, borderRadius: radii.card },
+    toast: { marginHorizontal: spacing.screenMargin, borderRadius: borderRadii.card },
     content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     message: { flex: 1 },
   });

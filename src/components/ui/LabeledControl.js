@@ -5,7 +5,7 @@ import { InlineNote } from './InlineNote';
 import { ThemedText } from './ThemedText';
 
 /** Puts `label` above a form control, and `error` (or else `hint`) and `counter` below it. */
-export function Field({ label, hint, hintIcon, error, counter, style, children }) {
+export function LabeledControl({ label, hint, hintIcon, error, counter, style, children }) {
   const styles = useStyles(createStyles);
 
   return (

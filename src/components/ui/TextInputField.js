@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 
 import { MAX_FONT_SCALE, useStyles, useTheme } from '../../theme';
-import { Field } from './Field';
+import { LabeledControl } from './LabeledControl';
 import { ThemedText } from './ThemedText';
 
 const MULTILINE_MIN_HEIGHT = 104;
@@ -16,7 +16,7 @@ const MULTILINE_MIN_HEIGHT = 104;
  * @param {boolean} [props.isInvalid] Draws the error outline when the message is shown elsewhere.
  * @param {boolean} [props.isProminent] Uses large bold figures, for phone numbers and scores.
  */
-export function TextField({
+export function TextInputField({
   label,
   value,
   prefix,
@@ -39,7 +39,7 @@ export function TextField({
     t('common.characterCount', { length: [...value.trim()].length, limit: characterLimit });
 
   return (
-    <Field
+    <LabeledControl
       label={label}
       hint={hint}
       hintIcon={hintIcon}
@@ -68,7 +68,7 @@ export function TextField({
         )}
         {...inputProps}
       />
-    </Field>
+    </LabeledControl>
   );
 }
 
@@ -91,11 +91,11 @@ function PrefixedInput({ prefix, isProminent, style, ...nativeProps }) {
   );
 }
 
-const createStyles = ({ colors, fonts, radii, sizes, spacing, typography }) =>
+const createStyles = ({ colors, fonts, borderRadii, sizes, spacing, typography }) =>
   StyleSheet.create({
     container: { backgroundColor: colors.surfaceVariant },
     singleLine: { height: sizes.control },
-    outline: { borderRadius: radii.field },
+    outline: { borderRadius: borderRadii.field },
     inputRow: { flexDirection: 'row', alignItems: 'center' },
     input: { flex: 1, minWidth: 0, paddingHorizontal: spacing.cardPadding },
     multiline: {

@@ -8,7 +8,7 @@ import { SheetPanel } from './SheetPanel';
  * and Android's back button. `children` render in a portal, outside the screen's route, and scroll
  * under `title` and `toolbar`.
  */
-export function Sheet({ isVisible, ...panelProps }) {
+export function ModalSheet({ isVisible, ...panelProps }) {
   // The panel stays mounted until its closing animation ends.
   const [isMounted, setIsMounted] = useState(isVisible);
   if (isVisible && !isMounted) {

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import { useStyles } from '../../theme';
-import { Field } from './Field';
+import { LabeledControl } from './LabeledControl';
 import { Icon } from './Icon';
 import { ScalingPressable } from './ScalingPressable';
 import { ThemedText } from './ThemedText';
 
 /** A field that shows the text `value` and opens a sheet, picker or screen when pressed. */
-export function SelectField({
+export function PickerField({
   label,
   'aria-label': accessibleName = label,
   value,
@@ -21,7 +21,7 @@ export function SelectField({
   const text = value || placeholder;
 
   return (
-    <Field label={label} {...fieldProps}>
+    <LabeledControl label={label} {...fieldProps}>
       <ScalingPressable
         aria-label={accessibleName}
         aria-valuetext={text}
@@ -38,11 +38,11 @@ export function SelectField({
         </ThemedText>
         {trailingIcon && <Icon name={trailingIcon} color="onSurfaceVariant" />}
       </ScalingPressable>
-    </Field>
+    </LabeledControl>
   );
 }
 
-const createStyles = ({ colors, radii, sizes, spacing }) =>
+const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     control: {
       flexDirection: 'row',
@@ -53,7 +53,7 @@ const createStyles = ({ colors, radii, sizes, spacing }) =>
       paddingHorizontal: spacing.cardPadding,
       borderWidth: sizes.border,
       borderColor: colors.outline,
-      borderRadius: radii.field,
+      borderRadius: borderRadii.field,
       backgroundColor: colors.surfaceVariant,
     },
     invalid: { borderWidth: sizes.activeBorder, borderColor: colors.error },
