@@ -15,6 +15,13 @@ const NODE_GLOBALS = [
 const HERMES_GLOBALS = ['atob', 'btoa', 'TextEncoder'];
 const DOM_GLOBALS = ['window', 'document', 'navigator', 'alert'];
 
+const IMPORT_ORDER = {
+  groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+  'newlines-between': 'always',
+  alphabetize: { order: 'asc', caseInsensitive: true },
+  named: true,
+};
+
 // Highest layer first. A layer imports only from the layers after it, plus route names and limits.
 const LAYERS = [
   ['navigation'],
@@ -73,6 +80,7 @@ module.exports = [
       'import-x/named': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',
+      'import-x/order': ['error', IMPORT_ORDER],
       'max-lines': ['error', 300],
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import { listScreenDefects } from '../../e2e/support/screenChecks.mjs';
 import { STATES } from './catalogue/index.mjs';

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+
 import { WebSocketServer } from 'ws';
 
 import { createReadyEvent } from './realtimeEvents';

@@ -1,4 +1,4 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import { createStorageState, launchApp } from '../../dev/preview/playwright.mjs';
 import { createCaptain, createPlayer, getServerTime, resetServer } from './api.mjs';

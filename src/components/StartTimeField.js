@@ -10,8 +10,8 @@ import { joinDetails } from '../utils/formatters';
 import { listWeekendStartTimes } from '../utils/startTimes';
 import {
   LabeledControl,
-  ScalingPressable,
   PickerField,
+  ScalingPressable,
   ThemedText,
   useSelectionHandler,
 } from './ui';

@@ -1,6 +1,6 @@
 export { avatarColors, ballColors, clubColors, tones } from './colors';
 export { createNavigationTheme } from './libraryThemes';
-export { avatarSizes, iconSizes, animations } from './metrics';
+export { animations, avatarSizes, iconSizes } from './metrics';
 export { HeroThemeProvider, ThemeProvider, useTheme } from './ThemeProvider';
 export { latinFonts, MAX_FONT_SCALE } from './typography';
 export { useStyles } from './useStyles';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { FormField, FormTextField, SubmitButton } from '.';
 import { pressButtons, renderScreen } from '../../../dev/testing';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { PickerField } from '../ui';
-import { FormField, FormTextField, SubmitButton } from '.';
 
 const SUMMARY_TEXT = 'Fix what’s marked above. Missing';
 

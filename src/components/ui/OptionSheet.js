@@ -1,5 +1,5 @@
-import { RadioListItem } from './RadioList';
 import { ModalSheet } from './ModalSheet';
+import { RadioListItem } from './RadioList';
 import { useSelectionHandler } from './useSelectionHandler';
 
 /** A single choice among `options`, each `{ value, label, description?, icon?, leading? }`. */

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { useStyles } from '../../theme';
-import { LabeledControl } from './LabeledControl';
 import { Icon } from './Icon';
+import { LabeledControl } from './LabeledControl';
 import { ScalingPressable } from './ScalingPressable';
 import { ThemedText } from './ThemedText';
 

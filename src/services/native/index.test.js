@@ -1,7 +1,7 @@
 import notifee from '@notifee/react-native';
 
-import { createFakeServices } from '../../../dev/fakes';
 import { createNativeServices } from '.';
+import { createFakeServices } from '../../../dev/fakes';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-async-storage/async-storage', () => ({

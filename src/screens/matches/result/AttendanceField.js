@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AvatarStack } from '../../../components/AvatarStack';
-import { Card, LabeledControl, IconTile, ThemedText } from '../../../components/ui';
+import { Card, IconTile, LabeledControl, ThemedText } from '../../../components/ui';
 import { useStyles } from '../../../theme';
 import { AttendanceSheet } from './AttendanceSheet';
 import { listSelectedPlayers } from './resultValues';

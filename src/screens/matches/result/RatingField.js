@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
-  LabeledControl,
   Icon,
+  LabeledControl,
   ScalingPressable,
   ThemedText,
   useSelectionHandler,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ClubLogo } from '../../../components/ClubLogo';
-import { LabeledControl, IconTile, RadioList, SegmentedTabs } from '../../../components/ui';
+import { IconTile, LabeledControl, RadioList, SegmentedTabs } from '../../../components/ui';
 import { DRAW } from './resultValues';
 
 // A longer club name would wrap in a third of the screen's width.

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, RadioList, ModalSheet, SwitchField } from '../../../components/ui';
+import { Button, ModalSheet, RadioList, SwitchField } from '../../../components/ui';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { api, RulingType } from '../../../services/api';
 import { useStyles } from '../../../theme';

@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, LabeledControl, IconButton, TextInputField } from '../../../components/ui';
+import { Button, IconButton, LabeledControl, TextInputField } from '../../../components/ui';
 import { limits } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { countCharacters } from '../../../utils/validation';

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  LabeledControl,
   Icon,
+  LabeledControl,
   ScalingPressable,
   ThemedText,
   useSelectionHandler,

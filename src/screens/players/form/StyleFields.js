@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LabeledControl, OptionSheet, SegmentedTabs, PickerField } from '../../../components/ui';
+import { LabeledControl, OptionSheet, PickerField, SegmentedTabs } from '../../../components/ui';
 import { BattingStyle, BowlingStyle, PlayerRole } from '../../../services/api';
 import { formatBowlingStyle } from '../../../utils/players';
 

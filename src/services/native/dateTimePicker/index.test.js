@@ -2,8 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { ThemeProvider } from '../../../theme';
 import { DateTimePicker } from '.';
+import { ThemeProvider } from '../../../theme';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
