@@ -13,7 +13,7 @@ export { ChoiceChips } from './ChoiceChips';
 export { ConfirmationDialog } from './ConfirmationDialog';
 export { DropdownChip } from './DropdownChip';
 export { EmptyView } from './EmptyView';
-export { FormLayout } from './FormLayout';
+export { FormLayout, useScrollToField } from './FormLayout';
 export { HeroIdentity } from './HeroIdentity';
 export { HeroLayout } from './HeroLayout';
 export { HeroCard, HeroSurface } from './HeroSurface';
