@@ -5,12 +5,17 @@ const WHOLE_NUMBER_DISTANCE_KM = 10;
 // Matches each digit that a comma follows in lakh and crore grouping: 12,34,567.
 const INDIAN_GROUPING_PATTERN = /\d(?=(\d{2})*\d{3}$)/g;
 
+/** "12,34,567" */
+export function formatInteger(value) {
+  return String(value).replace(INDIAN_GROUPING_PATTERN, '$&,');
+}
+
 /** "₹1,500", or "Free" at 0. */
 export function formatEntryFee(entryFeeInr) {
   if (entryFeeInr === 0) {
     return i18n.t('formats.free');
   }
-  return `₹${String(entryFeeInr).replace(INDIAN_GROUPING_PATTERN, '$&,')}`;
+  return `₹${formatInteger(entryFeeInr)}`;
 }
 
 /** "3.2 km" or "25 km"; null when `distanceKm` is null or undefined. */
