@@ -3,17 +3,22 @@ import asyncio
 import pytest
 from sqlalchemy import text
 
+from tappa.blocks.models import Block
+from tappa.challenges.models import Challenge
 from tappa.clubs.models import Club
 from tappa.core.columns import Table
+from tappa.notifications.models import Notification
 from tappa.reports.models import PendingReview
 from tests.account.requests import delete_account
 from tests.auth.requests import sign_in
+from tests.challenges.factories import create_challenge
 from tests.challenges.requests import post_challenge
 from tests.clubs.requests import request_to_join
 from tests.factories import create_block, create_club, create_player, create_user
 from tests.images import create_image_file
 from tests.matches.requests import get_match
 from tests.matches.scenarios import play_match
+from tests.notifications.factories import create_notification
 from tests.reports.requests import create_reports, post_report
 from tests.rows import get_row, list_rows
 
@@ -84,6 +89,31 @@ async def test_only_history_keeps_the_user_id(client, database, active_user):
     }
 
 
+async def test_only_the_users_own_notifications_are_deleted(client, database, player, captain):
+    await create_notification(database, user=player)
+    await create_notification(database, user=captain)
+
+    await delete_account(client, player)
+
+    assert [row.user_id for row in await list_rows(database, Notification)] == [captain.id]
+
+
+async def test_blocks_by_other_users_are_deleted(client, database, player, captain):
+    await create_block(database, blocker=captain, blocked=player)
+
+    await delete_account(client, player)
+
+    assert await list_rows(database, Block) == []
+
+
+async def test_challenge_of_another_user_keeps_its_note(client, database, player, captain):
+    challenge = await create_challenge(database, captain=captain, note="Bring bats")
+
+    await delete_account(client, player)
+
+    assert (await get_row(database, Challenge, challenge.id)).note == "Bring bats"
+
+
 async def test_photo_files_are_deleted(client, active_user, media_directory):
     await delete_account(client, active_user)
 
@@ -119,6 +149,14 @@ async def test_number_registers_again_as_a_new_user(client, sms_gateway, player)
     response = await sign_in(client, sms_gateway, player.phone)
 
     assert response.json()["user"]["id"] != str(player.id)
+
+
+async def test_number_of_an_active_account_registers_again_unsuspended(client, sms_gateway, player):
+    await delete_account(client, player)
+
+    response = await sign_in(client, sms_gateway, player.phone)
+
+    assert response.json()["user"]["suspension"] is None
 
 
 async def test_preview_names_the_next_owner(client, captain, co_captain):
@@ -159,3 +197,11 @@ async def test_visible_item_leaves_the_queue_with_its_last_reporter(client, data
     await delete_account(client, reporter)
 
     assert await list_rows(database, PendingReview) == []
+
+
+async def test_visible_item_stays_queued_while_a_reporter_remains(client, database, player):
+    reporter, _ = await create_reports(client, database, player.id, report_count=2)
+
+    await delete_account(client, reporter)
+
+    assert len(await list_rows(database, PendingReview)) == 1

@@ -9,7 +9,8 @@ from tappa.auth import code_requests
 from tappa.auth.errors import SmsDeliveryError
 from tappa.auth.hashing import compute_keyed_hash
 from tappa.auth.models import CodeRequest, PhoneVerification
-from tests.auth.requests import PHONE, receive_code, request_code
+from tests.auth.requests import PHONE, receive_code, request_code, verify_code
+from tests.clock import START_TIME
 from tests.rows import insert_row, list_rows
 
 
@@ -108,6 +109,19 @@ async def test_address_limit_counts_codes_for_different_phones(client, monkeypat
     assert response.json()["code"] == "code_limit_reached"
 
 
+async def test_address_limit_ignores_codes_for_another_address(client, database, monkeypatch):
+    monkeypatch.setattr(
+        code_requests, "ADDRESS_QUOTA", replace(code_requests.ADDRESS_QUOTA, max_count=1)
+    )
+    await insert_row(
+        database, CodeRequest(phone_hash="other", address_hash="other", created_at=START_TIME)
+    )
+
+    response = await request_code(client)
+
+    assert response.status_code == 200
+
+
 async def test_one_address_gets_300_codes_in_an_hour(client, database):
     await request_code(client, "9800000013")
     [code_request] = await list_rows(database, CodeRequest)
@@ -125,6 +139,17 @@ async def test_gateway_failure_returns_503(client, sms_gateway):
 
     assert response.status_code == 503
     assert response.json()["code"] == "sms_delivery_failed"
+
+
+async def test_gateway_failure_voids_the_code(client, sms_gateway):
+    with patch.object(
+        sms_gateway, "send_code", side_effect=SmsDeliveryError("Timed out")
+    ) as send_code:
+        await request_code(client)
+
+    response = await verify_code(client, send_code.call_args.kwargs["code"])
+
+    assert response.json()["code"] == "code_expired"
 
 
 async def test_retry_after_a_gateway_failure_needs_no_wait(client, sms_gateway):

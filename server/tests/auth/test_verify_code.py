@@ -7,6 +7,7 @@ import pytest
 from tappa.auth.registration import TERMS_VERSION
 from tappa.users.models import User
 from tests.auth.requests import receive_code, sign_in, verify_code
+from tests.clock import START_TIME
 from tests.factories import create_player
 from tests.rows import get_row
 
@@ -51,6 +52,16 @@ async def test_signing_in_accepts_the_current_terms(client, database, clock, sms
 
     user = await get_row(database, User, player.id)
     assert (user.terms_version, user.terms_accepted_at) == (TERMS_VERSION, clock.get_time())
+
+
+async def test_unchanged_terms_keep_the_time_of_acceptance(
+    client, database, clock, sms_gateway, player
+):
+    clock.advance_time(timedelta(days=1))
+
+    (await sign_in(client, sms_gateway, player.phone)).raise_for_status()
+
+    assert (await get_row(database, User, player.id)).terms_accepted_at == START_TIME
 
 
 async def test_wrong_codes_count_down_the_remaining_attempts(client, wrong_code):

@@ -16,6 +16,8 @@ from tests.challenges.requests import (
     get_challenge,
 )
 from tests.factories import create_captain, create_member
+from tests.matches.factories import create_match
+from tests.matches.requests import post_match_action
 from tests.rows import list_rows
 
 
@@ -139,6 +141,27 @@ async def test_overlap_warning_follows_the_clubs_other_match(
     acting_club = await get_acting_club(client, open_challenge.id, opponent)
 
     assert acting_club["acceptWarnings"] == expected_warnings
+
+
+async def test_match_of_other_clubs_gives_no_overlap_warning(
+    client, database, captain, opponent, third_captain, open_challenge
+):
+    await create_match(database, home=captain, away=third_captain)
+
+    acting_club = await get_acting_club(client, open_challenge.id, opponent)
+
+    assert acting_club["acceptWarnings"] == []
+
+
+async def test_cancelled_match_gives_no_overlap_warning(
+    client, database, captain, opponent, open_challenge
+):
+    match = await create_match(database, home=captain, away=opponent)
+    await post_match_action(client, match, captain, "cancel")
+
+    acting_club = await get_acting_club(client, open_challenge.id, opponent)
+
+    assert acting_club["acceptWarnings"] == []
 
 
 async def test_warning_says_that_free_cancellation_has_ended(

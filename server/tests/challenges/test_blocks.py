@@ -28,6 +28,16 @@ async def test_blocked_user_cannot_see_the_blockers_challenge(
     assert response.status_code == 404
 
 
+async def test_blocked_author_is_anonymous_to_a_teammate(
+    client, database, captain, member, open_challenge
+):
+    await create_block(database, blocker=member, blocked=captain)
+
+    response = await get_challenge(client, open_challenge.id, member)
+
+    assert response.json()["author"]["visibility"] == "anonymous"
+
+
 async def test_blocked_captain_cannot_challenge_the_blockers_club(
     client, database, captain, opponent
 ):

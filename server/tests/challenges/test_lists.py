@@ -1,12 +1,15 @@
 from datetime import timedelta
 
+import pytest
+
 from tappa.challenges.lists import list_challenges_awaiting_answer
 from tappa.challenges.models import ChallengeStatus
+from tappa.clubs.models import ClubRole
 from tests.challenges.factories import create_challenge
 from tests.challenges.requests import decline_challenge, list_user_challenges
 from tests.clock import START_TIME
 from tests.discovery.requests import list_nearby_ids
-from tests.factories import create_club, create_member
+from tests.factories import create_club, create_member, create_membership
 
 
 def list_item_ids(page):
@@ -30,6 +33,15 @@ async def test_own_list_holds_sent_and_received_challenges(
     page = await list_user_challenges(client, opponent)
 
     assert list_item_ids(page) == [str(sent_challenge.id), str(directed_challenge.id)]
+
+
+async def test_open_list_omits_closed_and_overdue_challenges(client, database, captain):
+    await create_challenge(database, captain=captain, status=ChallengeStatus.CANCELLED)
+    await create_challenge(database, captain=captain, start_at=START_TIME)
+
+    page = await list_user_challenges(client, captain, state="open")
+
+    assert page["items"] == []
 
 
 async def test_closed_list_holds_closed_and_overdue_challenges(client, database, captain):
@@ -60,6 +72,17 @@ async def test_directed_challenge_awaits_only_the_opposing_captain(
     assert await list_awaiting_ids(database, opponent) == [directed_challenge.id]
     assert await list_awaiting_ids(database, captain) == []
     assert await list_awaiting_ids(database, member) == []
+
+
+@pytest.mark.usefixtures("directed_challenge")
+async def test_challenge_does_not_await_a_creator_who_captains_both_clubs(
+    database, captain, opponent
+):
+    await create_membership(
+        database, club_id=opponent.club_id, user_id=captain.id, role=ClubRole.CAPTAIN
+    )
+
+    assert await list_awaiting_ids(database, captain) == []
 
 
 async def test_expired_challenge_awaits_no_answer(database, opponent, directed_challenge):

@@ -47,6 +47,16 @@ async def test_declining_counter_reposts_the_original_terms(client, captain, cou
     assert repost.items() >= expected.items()
 
 
+async def test_repost_keeps_the_original_note(
+    client, database, captain, open_challenge, counter_id
+):
+    await update_row(database, Challenge, open_challenge.id, note="Bring bats")
+
+    repost_id = await create_repost(client, counter_id, captain)
+
+    assert (await get_challenge(client, repost_id, captain)).json()["note"] == "Bring bats"
+
+
 async def test_detail_announces_the_repost_before_the_decline(client, captain, counter_id):
     acting_club = await get_acting_club(client, counter_id, captain)
 

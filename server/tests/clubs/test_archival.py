@@ -6,6 +6,7 @@ from tappa.users.models import User, UserStatus
 from tests.challenges.factories import create_challenge
 from tests.clubs.queries import get_membership
 from tests.clubs.requests import archive_club, get_club, update_club
+from tests.factories import create_captain
 from tests.matches.factories import create_match
 from tests.matches.scenarios import play_match
 from tests.notifications.queries import list_notification_types
@@ -48,6 +49,12 @@ async def test_archiving_ends_pending_invites(client, database, captain, invitee
     assert (await get_membership(database, invitee)).status == "removed"
 
 
+async def test_archiving_keeps_the_members_of_other_clubs(client, database, captain, opponent):
+    await archive_club(client, captain)
+
+    assert (await get_membership(database, opponent)).status == "active"
+
+
 async def test_archiving_closes_open_challenges(client, database, captain):
     challenge = await create_challenge(database, captain=captain)
 
@@ -63,6 +70,14 @@ async def test_archiving_cancels_scheduled_matches_with_notice(client, database,
 
     assert (await get_row(database, Match, match.id)).status == "cancelled"
     assert await list_notification_types(database, opponent) == ["match_cancelled"]
+
+
+async def test_archiving_keeps_the_matches_of_other_clubs(client, database, captain, opponent):
+    match = await create_match(database, home=opponent, away=await create_captain(database))
+
+    await archive_club(client, captain)
+
+    assert (await get_row(database, Match, match.id)).status == "scheduled"
 
 
 async def test_archived_club_keeps_its_history(client, database, captain, opponent):

@@ -1,6 +1,8 @@
 from datetime import timedelta
 from uuid import uuid4
 
+import pytest
+
 from tappa.clubs.models import Club
 from tappa.users.models import ViolationReason
 from tests.clubs.requests import get_club, request_to_join
@@ -54,6 +56,13 @@ async def test_squad_lists_owner_then_captains_then_players(client, member, co_c
     assert member_ids == [str(captain.id), str(co_captain.id), str(member.id)]
 
 
+@pytest.mark.usefixtures("requester", "invitee")
+async def test_squad_omits_pending_players(client, captain):
+    response = await get_club(client, captain.club_id, captain)
+
+    assert [item["player"]["id"] for item in response.json()["members"]] == [str(captain.id)]
+
+
 async def test_distance_is_from_the_home_locality(client, opponent, player):
     response = await get_club(client, opponent.club_id, player)
 
@@ -75,6 +84,13 @@ async def test_captain_sees_the_invited_players(client, co_captain, invitee):
     assert invited_player["id"] == str(invitee.id)
 
 
+@pytest.mark.usefixtures("requester")
+async def test_captain_does_not_see_the_requests_to_another_club(client, opponent):
+    response = await get_club(client, opponent.club_id, opponent)
+
+    assert response.json()["management"]["requestingPlayers"] == []
+
+
 async def test_join_request_shows_the_players_match_count(client, database, captain, opponent):
     await play_match(client, database, home=captain, away=opponent)
     await request_to_join(client, captain.club_id, opponent)
@@ -89,6 +105,18 @@ async def test_member_does_not_see_the_management_fields(client, member):
     response = await get_club(client, member.club_id, member)
 
     assert response.json()["management"] is None
+
+
+async def test_captain_of_another_club_may_challenge(client, captain, opponent):
+    response = await get_club(client, opponent.club_id, captain)
+
+    assert "challenge" in response.json()["allowedActions"]
+
+
+async def test_ordinary_member_of_another_club_may_not_challenge(client, member, opponent):
+    response = await get_club(client, opponent.club_id, member)
+
+    assert "challenge" not in response.json()["allowedActions"]
 
 
 async def test_blocked_member_is_an_anonymous_row(client, database, captain, member):

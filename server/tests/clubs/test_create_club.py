@@ -97,6 +97,17 @@ async def test_club_limit_ends_after_a_day(client, clock, owner_at_limit):
     assert response.status_code == 201
 
 
+async def test_transferred_clubs_count_towards_the_creators_limit(
+    client, database, player, captain
+):
+    for _ in range(3):
+        await create_club(database, owner=captain, created_by=player.id)
+
+    response = await post_club(client, player)
+
+    assert response.status_code == 429
+
+
 async def test_concurrent_requests_create_at_most_3_clubs(client, player):
     responses = await asyncio.gather(
         *(post_club(client, player, name=f"Club {index}") for index in range(5))

@@ -122,6 +122,12 @@ async def test_declining_notifies_the_player(client, database, captain, requeste
     assert await list_notification_types(database, requester) == ["club_request_declined"]
 
 
+async def test_declining_cannot_remove_the_owner(client, captain, co_captain):
+    response = await decline_join_request(client, co_captain, captain)
+
+    assert response.status_code == 409
+
+
 async def test_declined_player_can_request_again(client, captain, requester):
     await decline_join_request(client, captain, requester)
 
@@ -147,6 +153,19 @@ async def test_approve_all_approves_only_pending_requests(
     response = await approve_join_requests(client, captain, [*requesters, invitee, player])
 
     assert response.json() == {"approvedCount": 3, "pendingCount": 0}
+
+
+@pytest.mark.usefixtures("requester")
+async def test_approve_all_skips_a_request_that_it_does_not_name(client, captain, player):
+    response = await approve_join_requests(client, captain, [player])
+
+    assert response.json()["approvedCount"] == 0
+
+
+async def test_approve_all_skips_a_request_to_another_club(client, opponent, requester):
+    response = await approve_join_requests(client, opponent, [requester])
+
+    assert response.json()["approvedCount"] == 0
 
 
 async def test_member_cannot_approve_all(client, member, requester):

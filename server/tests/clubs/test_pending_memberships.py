@@ -1,6 +1,6 @@
 import pytest
 
-from tappa.clubs.models import Club
+from tappa.clubs.models import Club, MembershipStatus
 from tappa.clubs.pending_memberships import (
     list_received_invites,
     list_received_join_requests,
@@ -8,7 +8,7 @@ from tappa.clubs.pending_memberships import (
 )
 from tappa.users.models import ViolationReason
 from tests.clubs.queries import get_membership
-from tests.factories import create_block
+from tests.factories import create_block, create_member
 from tests.rows import update_row
 
 
@@ -30,6 +30,11 @@ async def test_invite_names_the_club_and_the_captain(database, captain, invitee)
     [invite] = await list_invites(database, invitee)
 
     assert (invite.club.id, invite.invited_by.id) == (captain.club_id, captain.id)
+
+
+@pytest.mark.usefixtures("invitee")
+async def test_invite_to_another_player_is_not_listed(database, player):
+    assert await list_invites(database, player) == []
 
 
 async def test_invite_from_a_hidden_club_is_not_listed(database, invitee):
@@ -62,6 +67,16 @@ async def test_withdrawal_ends_an_invite_from_the_first_user(database, captain, 
     assert (await get_membership(database, invitee)).status == "removed"
 
 
+async def test_withdrawal_ends_an_invite_from_a_former_captain(database, member):
+    invitee = await create_member(
+        database, club_id=member.club_id, status=MembershipStatus.INVITED, invited_by=member.id
+    )
+
+    await withdraw_between(database, member, invitee)
+
+    assert (await get_membership(database, invitee)).status == "removed"
+
+
 async def test_withdrawal_ends_a_request_from_the_first_user(database, co_captain, requester):
     await withdraw_between(database, requester, co_captain)
 
@@ -76,5 +91,11 @@ async def test_withdrawal_keeps_an_active_membership(database, captain, member):
 
 async def test_withdrawal_keeps_an_invite_to_an_ordinary_members_club(database, member, invitee):
     await withdraw_between(database, member, invitee)
+
+    assert (await get_membership(database, invitee)).status == "invited"
+
+
+async def test_withdrawal_keeps_the_invite_of_another_player(database, captain, player, invitee):
+    await withdraw_between(database, captain, player)
 
     assert (await get_membership(database, invitee)).status == "invited"

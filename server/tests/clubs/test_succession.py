@@ -48,6 +48,15 @@ async def test_permanently_suspended_captain_is_no_successor(database, captain, 
     assert change.successor is None
 
 
+async def test_temporarily_suspended_captain_is_a_successor(database, captain, co_captain):
+    suspension = {"status": UserStatus.SUSPENDED, "suspended_until": START_TIME + timedelta(days=7)}
+    await update_row(database, User, co_captain.id, **suspension)
+
+    [change] = await list_changes(database, captain)
+
+    assert change.successor.id == co_captain.id
+
+
 async def test_listing_names_the_successor_and_changes_nothing(database, captain, co_captain):
     [change] = await list_changes(database, captain)
 

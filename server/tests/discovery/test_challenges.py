@@ -8,7 +8,7 @@ from tappa.matches.terms import BallType
 from tappa.users.models import ViolationReason
 from tests.challenges.factories import create_challenge
 from tests.discovery.requests import list_nearby_ids, list_nearby_items
-from tests.factories import create_block
+from tests.factories import create_block, create_captain
 from tests.localities import KOTHRUD, move_north
 from tests.rows import insert_row
 
@@ -102,6 +102,15 @@ async def test_closed_or_hidden_challenge_is_not_listed(client, database, player
     await create_challenge(database, captain=captain, **columns)
 
     assert await list_nearby_ids(client, "challenges", player) == []
+    assert await list_nearby_ids(client, "challenges", captain) == []
+
+
+async def test_challenge_of_hidden_club_is_not_listed(client, database, player):
+    captain = await create_captain(database, hidden_reason=ViolationReason.SPAM)
+    await create_challenge(database, captain=captain)
+
+    assert await list_nearby_ids(client, "challenges", player) == []
+    assert await list_nearby_ids(client, "challenges", captain) == []
 
 
 async def test_directed_challenge_is_not_listed(client, database, captain, opponent):

@@ -1,10 +1,11 @@
 from datetime import timedelta
 
 from tappa.clubs.models import MembershipStatus
+from tappa.users.models import ViolationReason
 from tests.challenges.factories import START_AT, create_challenge
 from tests.discovery.requests import KOTHRUD_AREA
 from tests.factories import create_block, create_captain, create_member, create_membership
-from tests.localities import BANER, HADAPSAR
+from tests.localities import BANER, HADAPSAR, KOTHRUD, RAJGURUNAGAR
 from tests.matches.factories import create_match
 from tests.matches.requests import answer_availability
 from tests.matches.scenarios import play_match
@@ -81,6 +82,17 @@ async def test_player_sees_own_join_request(client, database, captain):
     assert [club["name"] for club in home["requestedClubs"]] == ["Riverside XI"]
 
 
+async def test_join_request_to_a_hidden_club_is_not_listed(client, database):
+    captain = await create_captain(database, hidden_reason=ViolationReason.SPAM)
+    requester = await create_member(
+        database, club_id=captain.club_id, status=MembershipStatus.REQUESTED
+    )
+
+    home = await get_home(client, requester)
+
+    assert home["requestedClubs"] == []
+
+
 async def test_player_sees_pending_invite(client, database, player, captain):
     await create_membership(
         database,
@@ -132,6 +144,16 @@ async def test_nearby_challenges_are_the_five_nearest(client, database, player, 
     home = await get_home(client, player)
 
     assert [item["distanceKm"] for item in home["nearbyChallenges"]] == [2.4] * 5
+
+
+async def test_radius_defaults_to_25_km(client, database, player):
+    await create_captain(database, locality=HADAPSAR, recruiting=True)
+    await create_captain(database, locality=RAJGURUNAGAR, recruiting=True)
+    center = {"lat": KOTHRUD.lat, "lng": KOTHRUD.lng}
+
+    response = await client.get("/home", params=center, headers=player.headers)
+
+    assert response.json()["recruitingClubCount"] == 1
 
 
 async def test_recruiting_clubs_are_counted_within_radius(client, database, player):

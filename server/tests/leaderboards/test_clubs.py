@@ -111,6 +111,19 @@ async def test_own_row_is_the_users_best_club(client, database, captains):
     assert page["ownRow"]["rank"] == 3
 
 
+async def test_wins_break_a_tie_for_the_own_row(client, database, captain, opponent):
+    # Without participation points, both winners score 75.
+    start_at = YESTERDAY - timedelta(days=100)
+    leader = await create_captain(database)
+    await play_match(client, database, home=leader, away=opponent, start_at=start_at)
+    await play_match(client, database, home=leader, away=opponent, start_at=start_at)
+    await play_match(client, database, home=captain, away=opponent, start_at=start_at)
+
+    page = await get_leaderboard(client, "club", captain)
+
+    assert page["ownRow"]["rank"] == 2
+
+
 async def test_club_without_a_completed_match_is_not_ranked(client, captain):
     page = await get_leaderboard(client, "club", captain)
 
@@ -129,6 +142,13 @@ async def test_hidden_club_is_dropped_without_renumbering(client, database, capt
     await update_row(database, Club, captains.kothrud.club_id, hidden_reason=ViolationReason.SPAM)
 
     assert await list_ranks(client, "club", player) == [(captains.baner.club_id, 2)]
+
+
+async def test_hidden_club_is_dropped_for_its_own_members(client, database, captain, opponent):
+    await play_match(client, database, home=captain, away=opponent)
+    await update_row(database, Club, captain.club_id, hidden_reason=ViolationReason.SPAM)
+
+    assert await list_ranks(client, "club", captain) == [(opponent.club_id, 2)]
 
 
 async def test_archived_club_gives_up_its_rank(client, captains, player):

@@ -2,10 +2,10 @@ from dataclasses import replace
 
 import pytest
 
-from tappa.clubs.models import Club, ClubRole
+from tappa.clubs.models import Club, ClubRole, MembershipStatus
 from tappa.matches.models import Appearance, MatchSubmission
 from tappa.users.models import ViolationReason
-from tests.factories import create_captain, create_membership
+from tests.factories import create_captain, create_member, create_membership
 from tests.matches.factories import create_match
 from tests.matches.requests import (
     answer_proposal,
@@ -39,6 +39,16 @@ async def test_captain_cannot_submit_for_the_opponent(client, played_match, capt
     response = await submit_result(client, played_match, replace(captain, club_id=opponent.club_id))
 
     assert response.status_code == 403
+
+
+async def test_join_request_gives_no_access_to_the_clubs_side(client, database, match, captain):
+    requester = await create_member(
+        database, club_id=captain.club_id, status=MembershipStatus.REQUESTED
+    )
+
+    detail = await get_match(client, match, requester)
+
+    assert detail["ownSide"] is None
 
 
 async def test_attendance_cannot_name_a_player_of_another_club(

@@ -2,6 +2,7 @@ from tappa.matches.models import Appearance
 from tests.clubs.requests import leave_club
 from tests.factories import create_membership
 from tests.matches.requests import answer_availability, get_squad_row, submit_result
+from tests.matches.scenarios import play_match
 from tests.rows import get_row
 
 
@@ -15,6 +16,12 @@ async def test_completed_match_lists_who_played(client, played_match, captain, m
         str(member.id): str(captain.club_id),
         str(opponent.id): str(opponent.club_id),
     }
+
+
+async def test_unconfirmed_result_lists_no_attendees(client, played_match, captain):
+    response = await submit_result(client, played_match, captain)
+
+    assert response.json()["attendees"] == []
 
 
 async def test_match_completes_without_a_minimum_squad(client, played_match, captain, opponent):
@@ -66,3 +73,16 @@ async def test_available_player_who_left_the_club_is_not_recorded_as_absent(
     await submit_result(client, match, captain)
 
     assert await get_row(database, Appearance, (match.id, member.id)) is None
+
+
+async def test_former_member_keeps_the_attendance_of_earlier_matches(
+    client, database, captain, member, opponent
+):
+    earlier_match = await play_match(
+        client, database, home=captain, away=opponent, teammates=[member]
+    )
+    await leave_club(client, member)
+
+    await play_match(client, database, home=captain, away=opponent)
+
+    assert await get_row(database, Appearance, (earlier_match.id, member.id)) is not None

@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from tappa.notifications.models import Notification, NotificationType
+from tests.clubs.requests import leave_club
 from tests.factories import create_block, create_member, create_membership
 from tests.matches.requests import (
     answer_availability,
@@ -49,6 +50,14 @@ async def test_member_cannot_change_the_captains_mark(client, match, captain, me
     assert response.status_code == 409
 
 
+async def test_captain_can_answer_after_being_marked(client, match, captain):
+    await mark_availability(client, match, captain, player=captain, available=False)
+
+    response = await answer_availability(client, match, captain, available=True)
+
+    assert response.json()["ownSide"]["available"] is True
+
+
 async def test_member_cannot_mark_a_teammate(client, match, captain, member):
     response = await mark_availability(client, match, member, player=captain)
 
@@ -74,6 +83,22 @@ async def test_answers_close_at_the_start(client, clock, match, member):
     clock.set_time(match.start_at)
 
     response = await answer_availability(client, match, member)
+
+    assert response.status_code == 409
+
+
+async def test_answers_close_with_a_cancellation(client, match, captain):
+    await post_match_action(client, match, captain, "cancel")
+
+    response = await answer_availability(client, match, captain)
+
+    assert response.status_code == 409
+
+
+async def test_marks_close_at_the_start(client, clock, match, captain):
+    clock.set_time(match.start_at)
+
+    response = await mark_availability(client, match, captain, player=captain)
 
     assert response.status_code == 409
 
@@ -109,6 +134,18 @@ async def test_player_who_is_out_for_one_side_can_play_for_the_other(
     assert (own_side["clubId"], own_side["available"]) == (str(opponent.club_id), True)
 
 
+async def test_player_who_left_one_side_can_play_for_the_other(
+    client, database, match, member, opponent
+):
+    await create_membership(database, club_id=opponent.club_id, user_id=member.id)
+    await answer_availability(client, match, member)
+    await leave_club(client, member)
+
+    response = await answer_availability(client, match, replace(member, club_id=opponent.club_id))
+
+    assert response.json()["ownSide"]["available"] is True
+
+
 async def test_reminder_reaches_only_members_who_have_not_answered(
     client, database, match, captain, member
 ):
@@ -142,3 +179,11 @@ async def test_second_reminder_is_sent_only_after_a_day(
     is_new = Notification.created_at == clock.get_time()
     reminders = await list_rows(database, Notification, Notification.user_id == member.id, is_new)
     assert len(reminders) == expected_count
+
+
+async def test_reminders_close_at_the_start(client, clock, match, captain):
+    clock.set_time(match.start_at)
+
+    response = await post_match_action(client, match, captain, "remind")
+
+    assert response.status_code == 409

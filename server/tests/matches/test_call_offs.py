@@ -6,6 +6,7 @@ from tests.matches.requests import (
     get_proposal_id,
     post_match_action,
     propose_call_off,
+    submit_result,
 )
 from tests.notifications.queries import list_notification_types, list_recipient_ids
 
@@ -33,6 +34,16 @@ async def test_agreed_call_off_abandons_the_match_without_penalty(
 
     assert (detail["status"], detail["endReason"]) == ("abandoned", "called_off")
     assert (detail["result"], detail["trustScoreChanges"]) == (None, [])
+
+
+async def test_call_off_can_be_accepted_after_a_submission(
+    client, played_match, captain, opponent, proposal_id
+):
+    await submit_result(client, played_match, captain)
+
+    response = await answer_proposal(client, played_match, opponent, proposal_id, "accept")
+
+    assert response.json()["endReason"] == "called_off"
 
 
 async def test_repeated_acceptance_succeeds(client, match, opponent, proposal_id):

@@ -2,9 +2,10 @@ from datetime import timedelta
 
 import pytest
 
+from tappa.clubs.models import MembershipStatus
 from tappa.notifications.models import NotificationType
 from tests.clubs.requests import archive_club
-from tests.factories import create_block
+from tests.factories import create_block, create_member
 from tests.matches.requests import get_match, post_match_action
 from tests.matches.scenarios import play_match
 from tests.notifications.queries import list_recipient_ids
@@ -76,6 +77,16 @@ async def test_cancellation_reaches_both_squads_across_a_block(
 
     recipient_ids = await list_recipient_ids(database, NotificationType.MATCH_CANCELLED)
     assert recipient_ids == sorted([member.id, opponent.id])
+
+
+async def test_cancellation_does_not_reach_a_former_member(
+    client, database, match, captain, opponent
+):
+    await create_member(database, club_id=captain.club_id, status=MembershipStatus.REMOVED)
+
+    await post_match_action(client, match, captain, "cancel")
+
+    assert await list_recipient_ids(database, NotificationType.MATCH_CANCELLED) == [opponent.id]
 
 
 @pytest.mark.parametrize(

@@ -67,6 +67,14 @@ async def test_cancellation_ends_sharing(client, match, captain, opponent):
     assert await list_phones(client, match, captain) == []
 
 
+async def test_number_cannot_be_shared_after_a_cancellation(client, match, captain):
+    await post_match_action(client, match, captain, "cancel")
+
+    response = await set_phone_sharing(client, match, captain)
+
+    assert response.status_code == 409
+
+
 async def test_demotion_ends_sharing(client, database, match, captain, opponent):
     sharer = await create_member(database, club_id=opponent.club_id, role=ClubRole.CAPTAIN)
     await set_phone_sharing(client, match, sharer)
@@ -122,3 +130,23 @@ async def test_block_withdraws_consent_only_in_matches_between_the_two(
 
     assert await list_phones(client, match, captain) == []
     assert await list_phones(client, other_match, third_captain) == [opponent.phone]
+
+
+async def test_block_by_an_ordinary_member_keeps_the_consent(
+    client, match, captain, member, opponent
+):
+    await set_phone_sharing(client, match, opponent)
+
+    await block_user(client, member, opponent.id)
+
+    assert await list_phones(client, match, captain) == [opponent.phone]
+
+
+async def test_block_by_a_co_captain_keeps_the_consent(
+    client, match, captain, co_captain, opponent
+):
+    await set_phone_sharing(client, match, captain)
+
+    await block_user(client, co_captain, captain.id)
+
+    assert await list_phones(client, match, opponent) == [captain.phone]

@@ -3,6 +3,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from tests.clubs.requests import archive_club
+from tests.matches.factories import create_match
 from tests.matches.requests import (
     answer_availability,
     answer_proposal,
@@ -58,6 +59,13 @@ async def test_venue_can_change_shortly_before_the_start(clock, match, agree_res
     assert detail["venueName"] == "NCL Ground"
 
 
+@pytest.mark.usefixtures("played_match")
+async def test_venue_change_after_the_start_keeps_the_result_due(agree_reschedule):
+    detail = await agree_reschedule(venueName="NCL Ground")
+
+    assert (detail["venueName"], detail["status"]) == ("NCL Ground", "awaiting_result")
+
+
 async def test_unplayed_match_can_be_rescheduled_after_its_start(played_match, agree_reschedule):
     detail = await agree_reschedule(startAt=played_match.start_at + ONE_WEEK)
 
@@ -76,6 +84,17 @@ async def test_only_a_new_date_in_ist_clears_the_answers(
     await agree_reschedule(startAt=start_at)
 
     assert (await get_match(client, match, member))["ownSide"]["available"] is expected_availability
+
+
+async def test_new_date_keeps_the_answers_for_another_match(
+    client, database, match, captain, opponent, agree_reschedule
+):
+    other_match = await create_match(database, home=captain, away=opponent)
+    await answer_availability(client, other_match, captain)
+
+    await agree_reschedule(startAt=match.start_at + ONE_WEEK)
+
+    assert (await get_match(client, other_match, captain))["ownSide"]["available"] is True
 
 
 async def test_new_date_allows_another_reminder(client, match, opponent, agree_reschedule):

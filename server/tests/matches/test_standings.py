@@ -33,6 +33,12 @@ async def test_each_score_uses_the_rating_from_the_opponent(
     assert (detail["homeClub"]["trustScore"], detail["awayClub"]["trustScore"]) == (71, 28)
 
 
+async def test_draw_earns_half_the_performance_points(client, database, captain, opponent):
+    await play_match(client, database, home=captain, away=opponent, winnerClubId=None)
+
+    assert (await get_breakdown(database, captain.club_id)).performance.points == 10
+
+
 async def test_match_keeps_its_score_change_after_later_matches(
     client, database, captain, opponent
 ):

@@ -17,6 +17,16 @@ async def test_account_deletion_keeps_attendance_and_drops_availability(
     assert [appearance.match_id for appearance in appearances] == [completed_match.id]
 
 
+async def test_account_deletion_keeps_the_availability_of_others(
+    client, database, match, captain, member
+):
+    await answer_availability(client, match, captain)
+
+    await delete_account(client, member)
+
+    assert [row.user_id for row in await list_rows(database, Appearance)] == [captain.id]
+
+
 async def test_account_deletion_ends_only_that_users_phone_sharing(
     client, database, match, captain, opponent
 ):

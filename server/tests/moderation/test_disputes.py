@@ -93,9 +93,22 @@ async def test_ruling_is_logged_with_its_moderator_and_match(client, moderator, 
     assert ruling["match"]["id"] == str(match.id)
 
 
-async def test_moderator_cannot_rule_on_a_match_of_their_club(client, database, moderator, match):
-    await create_membership(database, club_id=match.away_club_id, user_id=moderator.id)
+@pytest.mark.parametrize("club_index", [0, 1], ids=["home", "away"])
+async def test_moderator_cannot_rule_on_a_match_of_their_club(
+    client, database, moderator, match, club_index
+):
+    await create_membership(database, club_id=match.club_ids[club_index], user_id=moderator.id)
 
     response = await rule_on_dispute(client, moderator, match, "abandon")
 
     assert response.json()["code"] == "conflict_of_interest"
+
+
+async def test_queue_offers_no_ruling_on_a_match_of_the_moderators_club(
+    client, database, moderator, match
+):
+    await create_membership(database, club_id=match.home_club_id, user_id=moderator.id)
+
+    [dispute] = await list_items(client, moderator, "disputes")
+
+    assert dispute["canRule"] is False

@@ -27,6 +27,18 @@ async def test_queue_groups_the_reports_on_one_item(client, database, moderator,
     assert [report["text"] for report in review["reports"]] == ["Betting advert"] * 2
 
 
+async def test_queue_lists_the_oldest_item_first(
+    client, database, clock, moderator, player, captain
+):
+    await create_reports(client, database, player.id)
+    clock.advance_time(timedelta(minutes=1))
+    await create_reports(client, database, captain.id)
+
+    reviews = await list_items(client, moderator, "reviews")
+
+    assert [review["id"] for review in reviews] == [str(player.id), str(captain.id)]
+
+
 async def test_blocking_a_moderator_does_not_hide_the_content(client, database, moderator, player):
     await create_block(database, blocker=player, blocked=moderator)
     await create_reports(client, database, player.id)
@@ -115,27 +127,51 @@ async def test_dismissal_ends_an_auto_hide(client, database, moderator, player, 
     assert await is_visible(client, f"/players/{player.id}", captain)
 
 
+async def test_dismissed_reports_do_not_count_towards_an_auto_hide(
+    client, database, moderator, player, captain
+):
+    await create_reports(client, database, player.id, report_count=2)
+    await rule_on_review(client, moderator, player.id, "dismiss")
+
+    await create_reports(client, database, player.id)
+
+    assert await is_visible(client, f"/players/{player.id}", captain)
+
+
 async def test_dismissal_keeps_a_hide_by_a_moderator(client, database, moderator, player, captain):
     await create_reports(client, database, player.id)
     await rule_on_review(client, moderator, player.id, "hide")
-    await create_reports(client, database, player.id)
+    await create_reports(client, database, player.id, report_count=3)
 
     await rule_on_review(client, moderator, player.id, "dismiss")
 
     assert not await is_visible(client, f"/players/{player.id}", captain)
 
 
-@pytest.mark.parametrize(("day_count", "expected_status"), [(29, 409), (30, 201)])
+@pytest.mark.parametrize(
+    ("elapsed", "expected_status"),
+    [(timedelta(days=30, seconds=-1), 409), (timedelta(days=30), 201)],
+)
 async def test_reporter_waits_30_days_after_a_dismissal(
-    client, database, clock, moderator, player, day_count, expected_status
+    client, database, clock, moderator, player, elapsed, expected_status
 ):
     [reporter] = await create_reports(client, database, player.id)
+    clock.advance_time(timedelta(days=1))
     await rule_on_review(client, moderator, player.id, "dismiss")
-    clock.advance_time(timedelta(days=day_count))
+    clock.advance_time(elapsed)
 
     response = await post_report(client, reporter, player.id)
 
     assert response.status_code == expected_status
+
+
+async def test_reporter_does_not_wait_after_a_hide(client, database, moderator, player):
+    [reporter] = await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "hide")
+
+    response = await post_report(client, reporter, player.id)
+
+    assert response.status_code == 201
 
 
 async def test_moderator_cannot_rule_on_their_own_club(client, database, moderator, captain):
@@ -145,6 +181,18 @@ async def test_moderator_cannot_rule_on_their_own_club(client, database, moderat
     response = await rule_on_review(client, moderator, captain.club_id, "dismiss")
 
     assert response.json()["code"] == "conflict_of_interest"
+
+
+async def test_moderator_cannot_rule_on_a_challenge_from_their_club(
+    client, database, moderator, captain
+):
+    await create_membership(database, club_id=captain.club_id, user_id=moderator.id)
+    challenge = await create_challenge(database, captain=captain)
+    await create_reports(client, database, challenge.id, target_type="challenge")
+
+    response = await rule_on_review(client, moderator, challenge.id, "dismiss")
+
+    assert response.status_code == 403
 
 
 async def test_moderator_cannot_rule_on_a_challenge_to_their_club(
@@ -221,3 +269,14 @@ async def test_only_the_latest_hide_can_be_undone(client, database, clock, moder
 
     rulings = await list_items(client, moderator, "rulings")
     assert [ruling["isUndoable"] for ruling in rulings] == [True, False]
+
+
+async def test_hides_of_two_items_can_both_be_undone(client, database, moderator, player, captain):
+    await create_reports(client, database, player.id)
+    await create_reports(client, database, captain.id)
+    await rule_on_review(client, moderator, player.id, "hide")
+    await rule_on_review(client, moderator, captain.id, "hide")
+
+    rulings = await list_items(client, moderator, "rulings")
+
+    assert [ruling["isUndoable"] for ruling in rulings] == [True, True]

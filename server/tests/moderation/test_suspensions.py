@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import datetime, timedelta
 
 from tappa.clubs.models import Club
@@ -72,6 +73,15 @@ async def test_7_days_cannot_replace_a_permanent_suspension(client, database, mo
     assert response.json()["code"] == "suspension_unavailable"
 
 
+async def test_deleted_author_cannot_be_suspended(client, database, moderator, captain):
+    await create_reports(client, database, captain.club_id, target_type="club")
+    await delete_account(client, captain)
+
+    response = await rule_on_review(client, moderator, captain.club_id, "suspend", isPermanent=True)
+
+    assert response.json()["code"] == "suspension_unavailable"
+
+
 async def test_suspension_for_a_club_applies_to_its_owner(client, database, moderator, captain):
     await create_reports(client, database, captain.club_id, target_type="club")
 
@@ -118,6 +128,26 @@ async def test_expired_suspension_offers_no_undo(client, database, clock, modera
     assert ruling["isUndoable"] is False
 
 
+async def test_only_the_latest_suspension_can_be_undone(client, database, clock, moderator, player):
+    await suspend_player(client, database, moderator, player)
+    clock.advance_time(timedelta(days=1))
+    await suspend_player(client, database, moderator, player, is_permanent=True)
+
+    rulings = await list_items(client, moderator, "rulings")
+
+    assert [ruling["isUndoable"] for ruling in rulings] == [True, False]
+
+
+async def test_suspension_can_be_undone_after_a_hide(client, database, moderator, player):
+    await suspend_player(client, database, moderator, player)
+    await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "hide")
+
+    rulings = await list_items(client, moderator, "rulings")
+
+    assert [ruling["isUndoable"] for ruling in rulings] == [True, True]
+
+
 async def test_suspension_survives_registering_again(
     client, database, sms_gateway, moderator, player
 ):
@@ -152,3 +182,30 @@ async def test_undo_ends_the_suspension_of_a_deleted_account(
 
     response = await sign_in(client, sms_gateway, player.phone)
     assert response.json()["user"]["suspension"] is None
+
+
+async def test_undo_keeps_the_suspension_of_another_deleted_account(
+    client, database, sms_gateway, moderator, player, captain
+):
+    await suspend_player(client, database, moderator, captain)
+    [ruling] = await list_items(client, moderator, "rulings")
+    await suspend_player(client, database, moderator, player)
+    await delete_account(client, player)
+
+    await undo_ruling(client, moderator, ruling)
+
+    response = await sign_in(client, sms_gateway, player.phone)
+    assert response.json()["user"]["suspension"] is not None
+
+
+async def test_undo_ends_the_suspension_of_a_number_that_registered_again(
+    client, database, sms_gateway, moderator, player
+):
+    await suspend_player(client, database, moderator, player, is_permanent=True)
+    await delete_account(client, player)
+    token = (await sign_in(client, sms_gateway, player.phone)).json()["token"]
+    [ruling] = await list_items(client, moderator, "rulings")
+
+    await undo_ruling(client, moderator, ruling)
+
+    assert await get_suspension(client, replace(player, token=token)) is None

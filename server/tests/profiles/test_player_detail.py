@@ -2,17 +2,14 @@ from datetime import timedelta
 from uuid import uuid4
 
 from tappa.clubs.models import ClubRole, MembershipStatus
-from tests.factories import create_block, create_membership, create_player
+from tappa.users.models import ViolationReason
+from tests.factories import create_block, create_captain, create_membership, create_player
 from tests.localities import INDIRANAGAR
 from tests.matches.factories import create_match
 from tests.matches.requests import answer_availability, submit_result
-from tests.matches.scenarios import YESTERDAY, play_match
+from tests.matches.scenarios import YESTERDAY, dispute_match, play_match
 from tests.moderation.requests import rule_on_dispute
-
-
-async def get_player(client, player, viewer):
-    response = await client.get(f"/players/{player.id}", headers=viewer.headers)
-    return response.raise_for_status().json()
+from tests.profiles.requests import get_player
 
 
 async def test_profile_holds_the_locality_and_the_achievements(client, database, captain):
@@ -43,6 +40,14 @@ async def test_stats_count_attended_matches(client, database, captain, member, o
 
     assert (stats["matchCount"], stats["wins"], stats["winRate"]) == (2, 1, 0.5)
     assert stats["recentForm"] == ["win", "loss"]
+
+
+async def test_disputed_match_is_not_on_the_profile(client, database, captain, opponent):
+    await dispute_match(client, database, home=captain, away=opponent)
+
+    profile = await get_player(client, captain, opponent)
+
+    assert (profile["stats"]["matchCount"], profile["recentMatches"]) == (0, [])
 
 
 async def test_attendance_rate_counts_matches_marked_available(
@@ -80,7 +85,8 @@ async def test_attendance_rate_ignores_a_match_without_the_clubs_submission(
 
 
 async def test_rank_is_in_the_players_own_city(client, database, captain, opponent):
-    viewer = await create_player(database, locality=INDIRANAGAR)
+    viewer = await create_captain(database, locality=INDIRANAGAR)
+    await play_match(client, database, home=viewer, away=captain)
     await play_match(client, database, home=captain, away=opponent)
 
     profile = await get_player(client, opponent, viewer)
@@ -105,6 +111,16 @@ async def test_ordinary_member_cannot_invite(client, member, player):
     profile = await get_player(client, player, member)
 
     assert profile["allowedActions"] == ["block", "report"]
+
+
+async def test_club_with_a_captain_whom_the_player_blocked_cannot_invite(
+    client, database, captain, co_captain, player
+):
+    await create_block(database, blocker=player, blocked=co_captain)
+
+    profile = await get_player(client, player, captain)
+
+    assert profile["inviteOptions"] == []
 
 
 async def test_pending_invite_cannot_be_sent_again(client, database, captain, player):
@@ -140,3 +156,11 @@ async def test_blocked_player_looks_like_a_missing_one(client, database, captain
 
     assert blocked_response.status_code == 404
     assert blocked_response.json() == missing_response.json()
+
+
+async def test_hidden_player_can_open_their_own_profile(client, database):
+    player = await create_player(database, hidden_reason=ViolationReason.SPAM)
+
+    profile = await get_player(client, player, player)
+
+    assert profile["displayName"] == "Arjun Kale"

@@ -56,6 +56,14 @@ async def test_daily_limit_ends_after_24_hours(client, database, clock, player, 
     assert response.status_code == 201
 
 
+async def test_daily_limit_is_per_reporter(client, database, player, captain):
+    await report_new_players(client, database, player, 10)
+
+    response = await post_report(client, captain, player.id)
+
+    assert response.status_code == 201
+
+
 async def test_owner_cannot_report_their_club(client, captain):
     response = await post_report(client, captain, captain.club_id, target_type="club")
 
@@ -78,6 +86,14 @@ async def test_user_who_blocked_the_reporter_can_be_reported(client, database, p
 
 async def test_two_reports_do_not_hide_a_player(client, database, player, captain):
     await create_reports(client, database, captain.id, report_count=2)
+
+    assert await is_visible(client, f"/players/{captain.id}", player)
+
+
+async def test_reports_on_another_item_do_not_hide_a_player(client, database, player, captain):
+    await create_reports(client, database, captain.club_id, target_type="club", report_count=2)
+
+    await create_reports(client, database, captain.id)
 
     assert await is_visible(client, f"/players/{captain.id}", player)
 

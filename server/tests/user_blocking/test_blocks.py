@@ -6,7 +6,7 @@ from tappa.clubs.models import Membership, MembershipStatus
 from tests.challenges.factories import create_challenge
 from tests.clubs.requests import invite_player
 from tests.discovery.requests import KOTHRUD_AREA
-from tests.factories import create_block, create_captain, create_player
+from tests.factories import create_block, create_captain, create_player, create_user
 from tests.matches.factories import create_match
 from tests.matches.requests import get_match, set_phone_sharing
 from tests.matches.scenarios import play_match
@@ -130,5 +130,13 @@ async def test_blocking_oneself_returns_422(client, player):
 
 async def test_blocking_an_unknown_user_returns_404(client, player):
     response = await block_user(client, player, uuid4())
+
+    assert response.status_code == 404
+
+
+async def test_blocking_a_user_without_a_profile_returns_404(client, database, player):
+    user = await create_user(database)
+
+    response = await block_user(client, player, user.id)
 
     assert response.status_code == 404

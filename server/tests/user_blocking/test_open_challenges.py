@@ -45,3 +45,23 @@ async def test_blocking_a_co_captain_keeps_the_clubs_challenges(
     await block_user(client, captain, co_captain.id)
 
     assert (await get_row(database, Challenge, challenge.id)).status == "open"
+
+
+async def test_blocked_captain_keeps_the_challenge_from_a_third_club(
+    client, database, captain, opponent, player
+):
+    challenge = await create_challenge(database, captain=opponent, to_club_id=captain.club_id)
+
+    await block_user(client, player, captain.id)
+
+    assert (await get_row(database, Challenge, challenge.id)).status == "open"
+
+
+async def test_blocker_keeps_the_challenge_from_a_third_club(
+    client, database, captain, opponent, player
+):
+    challenge = await create_challenge(database, captain=opponent, to_club_id=captain.club_id)
+
+    await block_user(client, captain, player.id)
+
+    assert (await get_row(database, Challenge, challenge.id)).status == "open"

@@ -55,6 +55,12 @@ async def test_invalid_name_is_a_field_error(client, player, name):
     assert list(response.json()["fieldErrors"]) == ["displayName"]
 
 
+async def test_ten_achievements_of_120_characters_are_accepted(client, player):
+    response = await update_profile(client, player, achievements=["क" * 120] * 10)
+
+    assert response.status_code == 200
+
+
 async def test_eleven_achievements_are_a_field_error(client, player):
     response = await update_profile(client, player, achievements=["Century"] * 11)
 
