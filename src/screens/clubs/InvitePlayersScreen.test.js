@@ -35,7 +35,13 @@ it('searches by name within 50 km of the club', async () => {
   await user.paste(screen.getByRole('searchbox'), 'Tejas');
 
   expect(await screen.findByText('Nobody by that name nearby')).toBeOnTheScreen();
-  expect(requests[0].query).toEqual({ q: 'Tejas', lat: '18.15', lng: '74.55', radiusKm: '50' });
+  expect(requests[0].query).toEqual({
+    q: 'Tejas',
+    lat: '18.15',
+    lng: '74.55',
+    radiusKm: '50',
+    limit: '40',
+  });
 });
 
 it('requests the players before the club has loaded', async () => {
@@ -70,13 +76,31 @@ it('approves a nearby player who has asked to join', async () => {
   expect(await screen.findByText('Arjun Kale is in the squad')).toBeOnTheScreen();
 });
 
-it('offers no invite to members and invited players', async () => {
-  const club = createOwnedClub({ management: { invitedPlayers: [player] } });
-
-  await renderInvitePlayers(club, [player, club.members[0].player]);
+it('offers no second invite to an invited player', async () => {
+  await renderInvitePlayers(createOwnedClub({ management: { invitedPlayers: [player] } }));
 
   expect(await screen.findByText('Invited')).toBeOnTheScreen();
-  expect(screen.getByText('In squad')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Invite' })).not.toBeOnTheScreen();
+});
+
+it('leaves the club’s members out of the nearby players', async () => {
+  const club = createOwnedClub();
+  const member = club.members[0].player;
+
+  await renderInvitePlayers(club, [member, player]);
+
+  expect(await screen.findByText('Arjun Kale')).toBeOnTheScreen();
+  expect(screen.queryByText(member.displayName)).not.toBeOnTheScreen();
+});
+
+it('says that a player found by name is in the squad', async () => {
+  const club = createOwnedClub();
+  const member = club.members[0].player;
+  const { user } = await renderInvitePlayers(club, [member]);
+
+  await user.paste(await screen.findByRole('searchbox'), member.displayName);
+
+  expect(await screen.findByText('In squad')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Invite' })).not.toBeOnTheScreen();
 });
 

@@ -6,6 +6,7 @@ import { StatusBadge } from '../../../components/ui';
 import { useWriteAction } from '../../../hooks/useWriteAction';
 import { api } from '../../../services/api';
 import { isClubFull } from '../isClubFull';
+import { isClubMember } from './isClubMember';
 
 export function CandidateListItem({ club, player }) {
   return (
@@ -21,7 +22,7 @@ export function CandidateListItem({ club, player }) {
 function CandidateAction({ club, player }) {
   const { t } = useTranslation();
 
-  if (club.members.some(member => member.player.id === player.id)) {
+  if (isClubMember(club, player)) {
     return <StatusBadge tone="neutral" label={t('clubs.invite.member')} />;
   }
   if (club.management.invitedPlayers.some(({ id }) => id === player.id)) {

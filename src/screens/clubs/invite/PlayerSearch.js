@@ -16,6 +16,7 @@ import { useStyles, useTheme } from '../../../theme';
 import { isClubFull } from '../isClubFull';
 import { CandidateListItem } from './CandidateListItem';
 import { InviteLinkCard } from './InviteLinkCard';
+import { isClubMember } from './isClubMember';
 import { ShareInviteLinkButton } from './ShareInviteLinkButton';
 import { SEARCH_RADIUS_KM } from './useCandidateSearch';
 
@@ -25,6 +26,8 @@ export function PlayerSearch({ club, search }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { query, searchText, searchTerm, setSearchText } = search;
+  // A search by name keeps members, because "nobody by that name" would be untrue.
+  const players = query.items.filter(player => searchTerm || !isClubMember(club, player));
   const renderRow = useCallback(
     ({ item }) => <CandidateListItem club={club} player={item} />,
     [club],
@@ -40,6 +43,7 @@ export function PlayerSearch({ club, search }) {
       />
       <PagedList
         query={query}
+        data={players}
         ListHeaderComponent={
           <View style={styles.header}>
             {isClubFull(club) && <Banner tone="warning" message={t('clubs.members.full')} />}

@@ -6,6 +6,8 @@ import { useSearchTerm } from '../../../hooks/useSearchTerm';
 import { api } from '../../../services/api';
 
 export const SEARCH_RADIUS_KM = 50;
+// More than a full squad, so that a page still has rows once the members are left out.
+const PAGE_SIZE = 40;
 
 /** Takes the club's position from the session, so the request does not wait for `getClub`. */
 export function useCandidateSearch(clubId) {
@@ -15,7 +17,14 @@ export function useCandidateSearch(clubId) {
   const query = usePagedQuery(
     api.endpoints.listNearbyPlayers,
     // clubId is not sent: the offline cache omits lat and lng, so it separates two clubs' lists.
-    { clubId, lat: club?.lat, lng: club?.lng, radiusKm: SEARCH_RADIUS_KM, q: searchTerm },
+    {
+      clubId,
+      lat: club?.lat,
+      lng: club?.lng,
+      radiusKm: SEARCH_RADIUS_KM,
+      q: searchTerm,
+      limit: PAGE_SIZE,
+    },
     { skip: !club },
   );
 

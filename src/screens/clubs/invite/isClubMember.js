@@ -1,0 +1,3 @@
+export function isClubMember(club, player) {
+  return club.members.some(member => member.player.id === player.id);
+}
