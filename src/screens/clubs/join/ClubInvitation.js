@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ClubLogo } from '../../../components/ClubLogo';
 import { RestrictionNote } from '../../../components/form';
-import { Banner, Button, HeroLayout, StatusBadge, ThemedText } from '../../../components/ui';
+import { Banner, Button, HeroIdentity, HeroLayout, StatusBadge } from '../../../components/ui';
 import { useWriteRestriction } from '../../../hooks/useWriteRestriction';
 import { Routes } from '../../../navigation/routes';
 import { ClubAction, MembershipStatus } from '../../../services/api';
-import { useStyles } from '../../../theme';
 import { AboutSection } from '../detail/AboutSection';
 import { ClubNotices } from '../detail/ClubNotices';
 import { ClubRecord } from '../detail/ClubRecord';
@@ -40,7 +38,6 @@ export function ClubInvitation({ club, header }) {
 
 function InvitationHero({ club }) {
   const { t } = useTranslation();
-  const styles = useStyles(createStyles);
   const statusLabels = {
     [MembershipStatus.ACTIVE]: t('clubs.join.member'),
     [MembershipStatus.REQUESTED]: t('clubs.join.pending'),
@@ -48,21 +45,16 @@ function InvitationHero({ club }) {
 
   return (
     <>
-      <View style={styles.identity}>
-        <ClubLogo club={club} size="hero" imageUrl={club.logoUrl} />
-        <View>
-          <ThemedText role="heading" variant="headline" align="center">
-            {club.name}
-          </ThemedText>
-          <ThemedText variant="subtitle" color="onSurfaceMuted" align="center">
-            {club.locality}
-          </ThemedText>
-        </View>
+      <HeroIdentity
+        avatar={<ClubLogo club={club} size="hero" imageUrl={club.logoUrl} />}
+        name={club.name}
+        subtitle={club.locality}
+      >
         <StatusBadge
           tone="highlight"
           label={statusLabels[club.viewerStatus] ?? t('clubs.join.invited')}
         />
-      </View>
+      </HeroIdentity>
       <ClubRecord club={club} />
     </>
   );
@@ -90,8 +82,3 @@ function InvitationFooter({ club }) {
     />
   );
 }
-
-const createStyles = ({ spacing }) =>
-  StyleSheet.create({
-    identity: { alignItems: 'center', gap: spacing.sm },
-  });
