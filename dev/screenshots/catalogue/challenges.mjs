@@ -1,3 +1,6 @@
+import moment from 'moment';
+
+import { getFutureTime } from '../sampleData/requests.mjs';
 import {
   abortRequests,
   fillField,
@@ -19,6 +22,16 @@ const submitChallenge = tapButton('Post challenge');
 const openClubPicker = tapButton(/^Your club/);
 const openOpponentPicker = [selectRadio('One club'), tapButton('Opponent')];
 
+const pickStartTime = hoursAhead => async app => {
+  const startAt = moment(await getFutureTime(hoursAhead)).utcOffset('+05:30');
+  await app.tapButton('Date');
+  await app.fillField('Picker date', startAt.format('YYYY-MM-DD'));
+  await app.tapButton('Done');
+  await app.tapButton('Time');
+  await app.fillField('Picker time', startAt.format('HH:mm'));
+  await app.tapButton('Done');
+};
+
 const postChallenge = defineScreen(
   'post-challenge',
   { login: 'captain', route: 'PostChallenge' },
@@ -35,6 +48,12 @@ const postChallenge = defineScreen(
       login: 'newCaptain',
       steps: [selectRadio('One club'), submitChallenge],
       expectedText: 'Choose the club you want to play.',
+    },
+    'expiry-warning': { steps: [pickStartTime(2.4)], expectedText: /^This will expire/ },
+    'start-too-soon': {
+      hasEventText: true,
+      steps: [pickStartTime(1), submitChallenge],
+      expectedText: /^The start must be/,
     },
     'several-clubs': { login: 'multiClubCaptain', expectedText: 'Change' },
     'club-picker': {
