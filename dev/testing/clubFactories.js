@@ -31,7 +31,6 @@ export function createClub(overrides) {
     recentForm: ['win', 'loss'],
     createdAt: '2026-03-01T04:30:00Z',
     isArchived: false,
-    distanceKm: 1.8,
     trustBreakdown: {
       participation: { points: 25, maxPoints: 25 },
       attendance: { points: 24, maxPoints: 25 },

@@ -24,6 +24,12 @@ it('shows the record', async () => {
   expect(screen.getByText('Drawn').parent).toHaveTextContent('2Drawn');
 });
 
+it('shows the locality with its distance', async () => {
+  await renderClubDetail(createClub({ locality: 'Baner, Pune', lat: 18.559, lng: 73.7868 }));
+
+  expect(await screen.findByText('Baner, Pune · 6.2 km')).toBeOnTheScreen();
+});
+
 it('shows the trust score with its breakdown', async () => {
   await renderClubDetail(createClub());
 

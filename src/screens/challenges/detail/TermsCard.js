@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { TermRow } from '../../../components/TermRow';
 import { Card, SectionHeader } from '../../../components/ui';
+import { useDistanceKm } from '../../../hooks/useDistanceKm';
 import { useStyles } from '../../../theme';
 import { formatDistance, joinDetails } from '../../../utils/formatters';
-import { formatTerms, isVenueMoved } from '../../../utils/terms';
+import { buildVenueValue, formatTerms, isVenueMoved } from '../../../utils/terms';
 
 function formatHeading(t, { parent, fromClub }, isSender) {
   if (isSender) {
@@ -23,7 +24,7 @@ export function TermsCard({ challenge, isSender }) {
   const styles = useStyles(createStyles);
   const terms = formatTerms(challenge);
   const previousTerms = challenge.parent ? formatTerms(challenge.parent) : terms;
-  const distance = formatDistance(challenge.distanceKm);
+  const distanceKm = useDistanceKm(buildVenueValue(challenge));
 
   return (
     <View>
@@ -46,10 +47,7 @@ export function TermsCard({ challenge, isSender }) {
         />
         <TermRow
           icon="map-marker-outline"
-          label={joinDetails(
-            t('challenges.terms.venue'),
-            distance && t('common.distanceFromHome', { distance }),
-          )}
+          label={joinDetails(t('challenges.terms.venue'), formatDistance(distanceKm))}
           value={terms.venue}
           previousValue={previousTerms.venue}
           isChanged={isVenueMoved(challenge.parent ?? challenge, challenge)}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ClubLogo } from '../../../components/ClubLogo';
 import { HeroIdentity, StatusBadge } from '../../../components/ui';
+import { useDistanceKm } from '../../../hooks/useDistanceKm';
 import { PlayerRole } from '../../../services/api';
 import { formatDistance, joinDetails } from '../../../utils/formatters';
 import { ClubRecord } from './ClubRecord';
@@ -10,16 +11,14 @@ const ROLE_COUNT = Object.keys(PlayerRole).length;
 
 export function ClubHero({ club }) {
   const { t } = useTranslation();
-  const distance =
-    club.distanceKm > 0 &&
-    t('common.distanceFromHome', { distance: formatDistance(club.distanceKm) });
+  const distanceKm = useDistanceKm(club);
 
   return (
     <>
       <HeroIdentity
         avatar={<ClubLogo club={club} size="hero" imageUrl={club.logoUrl} />}
         name={club.name}
-        subtitle={joinDetails(club.locality, distance)}
+        subtitle={joinDetails(club.locality, distanceKm > 0 && formatDistance(distanceKm))}
       >
         {club.viewerRole && <StatusBadge icon="check-circle" label={t('common.yourClub')} />}
         {club.recruiting && <StatusBadge tone="highlight" label={t('common.recruiting')} />}
