@@ -1,4 +1,4 @@
-from tappa.core.errors import ConflictError, ForbiddenError, InvalidInputError
+from tappa.core.errors import ConflictError, ForbiddenError, InvalidInputError, RateLimitedError
 
 
 class SelfChallengeError(InvalidInputError):
@@ -22,6 +22,10 @@ class ActingClubHiddenError(ForbiddenError):
 
 class RepeatedCounterError(ForbiddenError):
     code = "repeated_counter"
+
+
+class ChallengeLimitReachedError(RateLimitedError):
+    code = "challenge_limit_reached"
 
 
 class ChallengeClosedError(ConflictError):

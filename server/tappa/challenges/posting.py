@@ -1,20 +1,31 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.challenges.access import get_challenge_access
 from tappa.challenges.actions import ChallengeAction, find_pairing_refusal
 from tappa.challenges.captains import get_captained_club
-from tappa.challenges.errors import SelfChallengeError, TermsUnchangedError
+from tappa.challenges.errors import (
+    ChallengeLimitReachedError,
+    SelfChallengeError,
+    TermsUnchangedError,
+)
 from tappa.challenges.models import Challenge, ChallengeStatus
 from tappa.challenges.notifications import notify_clubs, publish_challenge_change
 from tappa.challenges.schemas import ChallengeRequest, CounterRequest
 from tappa.clubs.opponents import can_arrange_match
 from tappa.clubs.visibility import get_visible_club
+from tappa.core.quotas import Quota, enforce_quota
 from tappa.matches.terms import NegotiableTerms, require_valid_start_time
 from tappa.notifications.models import NotificationType
 from tappa.users.models import User
+
+# Each directed challenge notifies the opposing captains, and so does its cancellation.
+DIRECTED_CHALLENGE_QUOTA = Quota(
+    max_count=5, window=timedelta(days=1), error_class=ChallengeLimitReachedError
+)
 
 
 async def post_challenge(
@@ -27,6 +38,8 @@ async def post_challenge(
     is_opponent_available = await _is_opponent_available(session, request, current_user)
     if refusal := find_pairing_refusal(club, is_opponent_available=is_opponent_available):
         raise refusal
+    if request.to_club_id is not None:
+        await _enforce_directed_quota(session, request, current_user, now)
 
     challenge = Challenge(
         **request.model_dump(by_alias=False), created_by=current_user.id, created_at=now
@@ -75,6 +88,21 @@ async def counter_challenge(
         session, NotificationType.CHALLENGE_COUNTERED, counter, actor_id=current_user.id, now=now
     )
     return counter
+
+
+async def _enforce_directed_quota(
+    session: AsyncSession, request: ChallengeRequest, current_user: User, now: datetime
+) -> None:
+    """Count by club and by user, so that neither a second captain nor a second club resets it."""
+    creation_times = select(Challenge.created_at).where(
+        Challenge.to_club_id == request.to_club_id,
+        or_(
+            Challenge.from_club_id == request.from_club_id, Challenge.created_by == current_user.id
+        ),
+        col(Challenge.parent_challenge_id).is_(None),
+        col(Challenge.status).not_in([ChallengeStatus.ACCEPTED, ChallengeStatus.COUNTERED]),
+    )
+    await enforce_quota(session, DIRECTED_CHALLENGE_QUOTA, creation_times, now)
 
 
 async def _is_opponent_available(
