@@ -55,7 +55,11 @@ class ChallengeSummary(Schema):
     entry_fee_inr: int
     status: ChallengeStatus
     parent_challenge_id: UUID | None
-    distance_km: float | None
+    distance_km: float | None = Field(description="From a search's centre; null outside a search.")
+
+
+class UserChallenge(ChallengeSummary):
+    away_club: ClubSummary | None = Field(description="The away side of the match, once accepted.")
 
 
 class AcceptWarning(StrEnum):
@@ -82,8 +86,6 @@ class ParentChallenge(NegotiableTerms):
 
 
 class ChallengeResponse(ChallengeSummary):
-    """`distanceKm` is measured from the viewer's home locality."""
-
     from_club_id: UUID
     to_club_id: UUID | None
     home_club_id: UUID

@@ -11,6 +11,7 @@ from tappa.clubs.membership_queries import select_captained_club_ids
 from tappa.clubs.models import Club, Membership
 from tappa.clubs.visibility import IS_LISTED_CLUB, IS_VISIBLE_CLUB, VIEWER_CLUB_IDS
 from tappa.core.errors import NotFoundError
+from tappa.core.pagination import SelectT
 from tappa.core.statements import CHALLENGE_ID, NOW, VIEWER_ID
 from tappa.matches.terms import MIN_LEAD_TIME
 
@@ -23,19 +24,24 @@ IS_ADDRESSED_TO_VIEWER = or_(
     col(Challenge.to_club_id).is_(None), col(Challenge.to_club_id).in_(VIEWER_CLUB_IDS)
 )
 
-# Selects ChallengeRows. `Club` is the club that sent each.
-SELECT_VISIBLE_CHALLENGES = (
-    select(Challenge, Club, ToClub)
-    .join(Club, col(Club.id) == Challenge.from_club_id)
-    .outerjoin(ToClub, col(ToClub.id) == Challenge.to_club_id)
-    .where(
-        IS_VISIBLE_CLUB,
-        or_(
-            col(Challenge.from_club_id).in_(VIEWER_CLUB_IDS),
-            and_(IS_ADDRESSED_TO_VIEWER, col(Challenge.hidden_reason).is_(None)),
-        ),
+
+def filter_visible_challenges(statement: SelectT) -> SelectT:
+    """Join `Club`, which sent each challenge, and `ToClub`, and keep what the viewer may see."""
+    return (
+        statement.join(Club, col(Club.id) == Challenge.from_club_id)
+        .outerjoin(ToClub, col(ToClub.id) == Challenge.to_club_id)
+        .where(
+            IS_VISIBLE_CLUB,
+            or_(
+                col(Challenge.from_club_id).in_(VIEWER_CLUB_IDS),
+                and_(IS_ADDRESSED_TO_VIEWER, col(Challenge.hidden_reason).is_(None)),
+            ),
+        )
     )
-)
+
+
+# Selects ChallengeRows.
+SELECT_VISIBLE_CHALLENGES = filter_visible_challenges(select(Challenge, Club, ToClub))
 SELECT_VISIBLE_CHALLENGE = SELECT_VISIBLE_CHALLENGES.where(Challenge.id == CHALLENGE_ID)
 
 DECLINED_CHALLENGE_IDS = select(ChallengeDecline.challenge_id).where(

@@ -10,9 +10,9 @@ const STATUS_TONES = {
 };
 
 /** The status of `challenge`; while it awaits one club's answer, whose turn it is. */
-export function ChallengeStatusBadge({ challenge: { status, toClub } }) {
+export function ChallengeStatusBadge({ challenge: { status, fromClub, toClub } }) {
   const { t } = useTranslation();
-  const captainedClubs = useCaptainedClubs();
+  const captainedClubIds = useCaptainedClubs().map(club => club.id);
 
   if (status !== ChallengeStatus.OPEN || !toClub) {
     return (
@@ -22,7 +22,7 @@ export function ChallengeStatusBadge({ challenge: { status, toClub } }) {
       />
     );
   }
-  if (captainedClubs.some(club => club.id === toClub.id)) {
+  if (captainedClubIds.includes(toClub.id) && !captainedClubIds.includes(fromClub.id)) {
     return <StatusBadge label={t('challenges.badges.yourTurn')} tone="highlight" />;
   }
   return <StatusBadge label={t('challenges.badges.awaitingReply')} />;

@@ -16,9 +16,11 @@ import { CaptainsOnlyView } from './CaptainsOnlyView';
 import { ChallengeStatusBadge } from './ChallengeStatusBadge';
 
 /** Returns a card's `title`, and the `club` whose logo it shows. */
-function describeOpponent(t, { fromClub, toClub }, captainedClubs) {
+function describeOpponent(t, { fromClub, toClub, awayClub }, captainedClubs) {
   if (!toClub) {
-    return { club: fromClub, title: t('challenges.list.toAnyClub') };
+    return awayClub
+      ? { club: awayClub, title: t('challenges.list.withClub', { club: awayClub.name }) }
+      : { club: fromClub, title: t('challenges.list.toAnyClub') };
   }
   return captainedClubs.some(club => club.id === fromClub.id)
     ? { club: toClub, title: t('challenges.list.toClub', { club: toClub.name }) }

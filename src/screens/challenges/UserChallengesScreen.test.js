@@ -14,11 +14,12 @@ import { Routes } from '../../navigation/routes';
 import { UserChallengesScreen } from './UserChallengesScreen';
 
 const club = createClubSummary();
+const secondClub = createClubSummary({ name: 'Riverside B' });
 const opponent = createClubSummary({ name: 'Kothrud Kings' });
 
 function renderList(challengesByState) {
   return renderScreen(UserChallengesScreen, {
-    currentUser: createCaptainUser(club),
+    currentUser: createCaptainUser(club, secondClub),
     api: { 'GET /me/challenges': ({ query }) => createPage(challengesByState[query.state] ?? []) },
   });
 }
@@ -26,6 +27,7 @@ function renderList(challengesByState) {
 it.each([
   ['received', { fromClub: opponent, toClub: club }, /From Kothrud Kings/, 'Your turn'],
   ['sent', { fromClub: club, toClub: opponent }, /To Kothrud Kings/, 'Waiting'],
+  ['two-club', { fromClub: club, toClub: secondClub }, /To Riverside B/, 'Waiting'],
   ['public', { fromClub: club }, /To clubs nearby/, 'Open'],
 ])('shows the opponent and whose turn it is on a %s challenge', async (_, clubs, title, badge) => {
   await renderList({ open: [createChallengeSummary(clubs)] });
@@ -39,6 +41,15 @@ it('lists closed challenges under Past', async () => {
   await user.press(screen.getByRole('tab', { name: 'Past' }));
 
   expect(await screen.findByText('Countered')).toBeOnTheScreen();
+});
+
+it('names the club that accepted an open challenge', async () => {
+  const challenge = createChallengeSummary({ status: 'accepted', awayClub: opponent });
+  const { user } = await renderList({ closed: [challenge] });
+
+  await user.press(screen.getByRole('tab', { name: 'Past' }));
+
+  expect(await screen.findByText('With Kothrud Kings')).toBeOnTheScreen();
 });
 
 it('opens a challenge', async () => {

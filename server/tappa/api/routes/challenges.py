@@ -13,8 +13,8 @@ from tappa.challenges.schemas import (
     ChallengeDefaultsResponse,
     ChallengeRequest,
     ChallengeResponse,
-    ChallengeSummary,
     CounterRequest,
+    UserChallenge,
     UserChallengesQuery,
 )
 from tappa.core.pagination import Page
@@ -123,7 +123,7 @@ async def list_user_challenges(
     session: Session,
     current_user: CurrentUser,
     now: Now,
-) -> Page[ChallengeSummary]:
+) -> Page[UserChallenge]:
     return await lists.list_user_challenges(session, user_id=current_user.id, query=query, now=now)
 
 
