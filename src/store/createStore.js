@@ -16,6 +16,7 @@ import {
 import { preferencesSlice } from './preferencesSlice';
 import { refetchMiddleware } from './refetchMiddleware';
 import { resumptionsSlice } from './resumptionsSlice';
+import { retryMiddleware } from './retryMiddleware';
 import { createSessionMiddleware } from './sessionMiddleware';
 import { sessionSlice, tokenReducer } from './sessionSlice';
 import { staleTagsSlice } from './staleTagsSlice';
@@ -43,7 +44,7 @@ export function createStore(services) {
       // Both development checks would traverse every cached response on each action.
       getDefaultMiddleware({ immutableCheck: false, serializableCheck: false })
         .prepend(createSessionMiddleware(services))
-        .concat(api.middleware, offlineCacheMiddleware, refetchMiddleware),
+        .concat(api.middleware, offlineCacheMiddleware, refetchMiddleware, retryMiddleware),
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().concat(createPersistenceEnhancer(services)),
   });
