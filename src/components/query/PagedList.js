@@ -13,20 +13,19 @@ const CONTENT_POSITION_OPTIONS = { disabled: true };
 
 const getItemId = item => item.id;
 
-// FlashList reports the end once, and a page cannot be requested while a refetch is running.
-function useNextPageRequest({ hasNextPage, isFetching, isFetchingNextPage, fetchNextPage }) {
-  const [isRequested, setIsRequested] = useState(false);
+// FlashList reports the end once, so the request has to outlast a running refetch or a failure.
+function useNextPageRequest({ currentData, hasNextPage, isFetching, isError, fetchNextPage }) {
+  const [requestedCursor, setRequestedCursor] = useState(null);
+  const nextCursor = currentData?.pages.at(-1).nextCursor;
+  const isDue = hasNextPage && nextCursor === requestedCursor && !isFetching && !isError;
 
   useEffect(() => {
-    if (isRequested && !isFetching) {
-      setIsRequested(false);
-      if (hasNextPage) {
-        fetchNextPage();
-      }
+    if (isDue) {
+      fetchNextPage();
     }
-  }, [fetchNextPage, hasNextPage, isFetching, isRequested]);
+  }, [fetchNextPage, isDue]);
 
-  return () => setIsRequested(hasNextPage && !isFetchingNextPage);
+  return () => setRequestedCursor(nextCursor);
 }
 
 /**

@@ -62,6 +62,16 @@ it('loads a failed next page on Retry', async () => {
   expect(await screen.findByText('Row 2')).toBeOnTheScreen();
 });
 
+it('loads a failed next page after a successful refetch', async () => {
+  const { store } = await renderList(createTwoPageResponder(createNetworkError()));
+  await findButton('Retry');
+  mockRoute(LIST_ROUTE, createTwoPageResponder(lastPage));
+
+  await act(() => store.dispatch(api.util.invalidateTags(ALL_TAGS)));
+
+  expect(await screen.findByText('Row 2')).toBeOnTheScreen();
+});
+
 it('shows the empty view for a list without rows', async () => {
   await renderList(createPage([]));
 
