@@ -22,18 +22,12 @@ export function SubmitButton({
   const styles = useStyles(createStyles);
   const restriction = useWriteRestriction({ isAllowedWhenSuspended });
   const { errors, isSubmitting } = useFormState({ control: form.control });
-  const { root: rootErrors, ...fieldErrors } = errors;
-  const { isRetryable, message } = rootErrors?.server ?? {};
+  const { isRetryable, message } = errors.root?.server ?? {};
   const errorMessage = isRetryable ? (retryMessage ?? t('form.saveFailed')) : message;
-  // An invalid text field takes the focus and scrolls into view; any other may be off screen.
-  const offScreenError = Object.values(fieldErrors).find(error => !error.ref?.focus);
 
   return (
     <View style={styles.container}>
       {errorMessage && <Banner tone="error" message={errorMessage} />}
-      {offScreenError && (
-        <Banner tone="error" message={`${t('form.checkFields')} ${offScreenError.message}`} />
-      )}
       <Button
         {...buttonProps}
         {...(isRetryable && { label: t('common.retry'), icon: 'refresh' })}

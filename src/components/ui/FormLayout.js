@@ -9,6 +9,7 @@ import { Screen } from './Screen';
 
 // Keeps the rest of the focused field and its error message above the footer.
 const CARET_CLEARANCE = 48;
+export const FIELD_TOP_CLEARANCE = 8;
 
 const ScrollToFieldContext = createContext(null);
 
@@ -26,7 +27,9 @@ export function FormLayout({ header, footer, children }) {
   const fieldsRef = useRef(null);
   const scrollToField = useCallback(
     fieldView =>
-      fieldView.measureLayout(fieldsRef.current, (x, y) => scrollViewRef.current?.scrollTo({ y })),
+      fieldView.measureLayout(fieldsRef.current, (x, y) =>
+        scrollViewRef.current?.scrollTo({ y: y - FIELD_TOP_CLEARANCE }),
+      ),
     [],
   );
 
