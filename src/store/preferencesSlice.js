@@ -9,6 +9,7 @@ const initialState = {
   discoverRadiusKm: 25,
   areNotificationsEnabled: true,
   hasSeenNotificationPrompt: false,
+  celebratedMatchIds: [],
 };
 
 export const preferencesSlice = createSlice({

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { findButton } from '../../../../dev/testing';
 import {
@@ -8,6 +8,8 @@ import {
   OPPONENT,
 } from '../../../../dev/testing/matchFactories';
 import { renderMatchScreen } from '../../../../dev/testing/renderMatchScreen';
+import { navigationRef } from '../../../navigation/navigationRef';
+import { Routes } from '../../../navigation/routes';
 import { MatchDetailScreen } from '../MatchDetailScreen';
 
 const MATCH_DAY_EVENING = Date.parse('2027-01-17T19:00:00+05:30');
@@ -35,6 +37,19 @@ it('celebrates a recent win of the viewer’s club', async () => {
   await renderMatchScreen(MatchDetailScreen, createCompletedMatch());
 
   expect(await queryCelebration()).toBeOnTheScreen();
+});
+
+it('does not celebrate a win on a second visit', async () => {
+  const match = createCompletedMatch();
+  const screens = { [Routes.MATCH_DETAIL]: MatchDetailScreen };
+  await renderMatchScreen(MatchDetailScreen, match, { screens });
+  await findButton('Directions');
+
+  await act(() =>
+    navigationRef.reset({ routes: [{ name: Routes.MATCH_DETAIL, params: { matchId: match.id } }] }),
+  );
+
+  await waitFor(async () => expect(await queryCelebration()).not.toBeOnTheScreen());
 });
 
 it.each([
