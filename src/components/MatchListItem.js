@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useCurrentTime } from '../hooks/useCurrentTime';
 import { Routes } from '../navigation/routes';
 import { MatchEndReason, MatchStatus } from '../services/api';
-import { formatShortDate, formatTimeOfDay } from '../utils/dates';
+import { convertToIst, formatShortDate, formatTimeOfDay } from '../utils/dates';
 import { joinDetails } from '../utils/formatters';
 import { formatScoreline, getMatchOutcome, getMatchSides } from '../utils/matches';
 import { ClubLogo } from './ClubLogo';
@@ -37,9 +38,11 @@ function formatMatchSummary(t, match, clubId) {
 export function MatchListItem({ match, clubId, variant = 'date', isClubNamed = false }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const now = useCurrentTime();
   const { club, opponent } = getMatchSides(match, clubId);
   const outcome = match.result ? getMatchOutcome(match.result, club.id) : 'undecided';
-  const dateCaption = match.status === MatchStatus.SCHEDULED ? 'weekday' : 'month';
+  const isThisMonth = convertToIst(match.startAt).isSame(now, 'month');
+  const dateCaption = match.status === MatchStatus.SCHEDULED && isThisMonth ? 'weekday' : 'month';
 
   return (
     <ListItem

@@ -49,3 +49,9 @@ it('names the club that cancelled late', async () => {
 
   expect(screen.getByText('Deccan CC cancelled late')).toBeOnTheScreen();
 });
+
+it('names the month of a match scheduled after the current month', async () => {
+  await renderMatch(homeClub, { startAt: '2099-02-07T01:30:00Z' });
+
+  expect(screen.getByText('Feb')).toBeOnTheScreen();
+});
