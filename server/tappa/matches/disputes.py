@@ -23,6 +23,7 @@ from tappa.matches.finalization import complete_match, finalize_match
 from tappa.matches.models import Match
 from tappa.matches.results import ResultField, SubmittedResult
 from tappa.matches.schemas import NoShowClaimResponse
+from tappa.matches.squads import get_squad
 from tappa.matches.state import SELECT_MATCH_STATES, MatchState, get_match_state, list_match_states
 from tappa.matches.statuses import DisputeReason, MatchEndReason, MatchStatus
 from tappa.matches.summaries import MatchSummary
@@ -83,6 +84,10 @@ async def adopt_result(
     submission = state.submissions.get(club_id)
     if submission is None:
         raise InvalidInputError(f"club_id={club_id} has no submission in this match")
+    if not state.has_both_submissions:
+        await _mark_available_as_attended(
+            session, state.match, state.match.get_opponent_id(club_id)
+        )
     await complete_match(
         session, state, MatchEndReason.RESULT_ADOPTED, submission=submission, now=now
     )
@@ -101,6 +106,13 @@ async def record_no_show(
 
 async def abandon_dispute(session: AsyncSession, state: MatchState, *, now: datetime) -> None:
     await finalize_match(session, state, MatchEndReason.DISPUTE_ABANDONED, now=now)
+
+
+async def _mark_available_as_attended(session: AsyncSession, match: Match, club_id: UUID) -> None:
+    squad = await get_squad(session, match, club_id)
+    for appearance in squad.appearances.values():
+        if appearance.club_id == club_id and appearance.available:
+            appearance.attended = True
 
 
 def _build_dispute(state: MatchState) -> Dispute:

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pydantic import Field
-from sqlmodel import and_, select
+from sqlmodel import and_, col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.models import MatchOutcome
@@ -12,14 +12,15 @@ from tappa.matches.filters import IS_COMPLETED, NEWEST_FIRST
 from tappa.matches.models import Appearance, Match, MatchSubmission
 from tappa.matches.results import get_outcome
 
-# Without a submission from the player's club, attendance was never recorded.
-HAS_ATTENDANCE = and_(
+IS_OWN_SUBMISSION = and_(
     MatchSubmission.match_id == Match.id, MatchSubmission.club_id == Appearance.club_id
 )
+# Without a submission from the player's club, `attended` is only a copy of `available`.
+IS_ATTENDANCE_RECORDED = col(MatchSubmission.match_id).is_not(None)
 SELECT_APPEARANCES = (
-    select(Appearance, Match.winner_club_id)
-    .join(Match)
-    .join(MatchSubmission, HAS_ATTENDANCE)
+    select(Appearance, Match.winner_club_id, IS_ATTENDANCE_RECORDED)
+    .join_from(Appearance, Match)
+    .outerjoin(MatchSubmission, IS_OWN_SUBMISSION)
     .where(Appearance.user_id == PLAYER_ID, IS_COMPLETED)
     .order_by(*NEWEST_FIRST)
 )
@@ -39,10 +40,14 @@ async def get_player_stats(session: AsyncSession, player_id: UUID) -> PlayerStat
     rows = (await session.exec(SELECT_APPEARANCES, params={"player_id": player_id})).all()
     outcomes = [
         get_outcome(winner_club_id, appearance.club_id)
-        for appearance, winner_club_id in rows
+        for appearance, winner_club_id, _ in rows
         if appearance.attended
     ]
-    attendance = [appearance.attended for appearance, _ in rows if appearance.available]
+    attendance = [
+        appearance.attended
+        for appearance, _, is_recorded in rows
+        if is_recorded and appearance.available
+    ]
     wins = outcomes.count(MatchOutcome.WIN)
     return PlayerStats(
         match_count=len(outcomes),
