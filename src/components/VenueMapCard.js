@@ -5,6 +5,7 @@ import { useNearestLocalities } from '../hooks/useNearestLocalities';
 import { useOpenUrl } from '../hooks/useOpenUrl';
 import { useServices } from '../hooks/useServices';
 import { useStyles } from '../theme';
+import { formatDistance, joinDetails } from '../utils/formatters';
 import { createPinMarker } from './places';
 import { Button, Card, ListItem } from './ui';
 
@@ -17,7 +18,7 @@ function buildDirectionsUrl({ lat, lng }) {
 }
 
 /** `venue` is `{ name, lat, lng }`. The name and directions remain when the map cannot load. */
-export function VenueMapCard({ venue }) {
+export function VenueMapCard({ venue, distanceKm }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { MapView } = useServices();
@@ -36,7 +37,7 @@ export function VenueMapCard({ venue }) {
       />
       <ListItem
         title={venue.name}
-        subtitle={nearestLocality?.label}
+        subtitle={joinDetails(nearestLocality?.label, formatDistance(distanceKm))}
         action={
           <Button
             label={t('venueMap.directions')}

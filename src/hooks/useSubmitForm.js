@@ -29,8 +29,8 @@ function setServerErrors(form, error) {
  * @param {object} options.defaultValues
  * @param {(values: object, idempotencyHeader: object) => Promise<object>} options.onSubmit
  *   Sends the request and rejects with an `ApiError`, as a mutation's `unwrap()` does.
- * @param {(values: object) => object | null} [options.getConfirmation] Returns the dialog to show
- *   before valid `values` are sent, if any; see `useConfirmation`.
+ * @param {(values: object) => object[]} [options.listConfirmations] Lists the dialogs to confirm, in
+ *   order, before valid `values` are sent; see `useConfirmation`.
  * @param {(response: object, values: object) => void} [options.onSuccess]
  * @param {string} [options.successMessage]
  * @param {string} [options.draftKey] Stores the values, which must be JSON, until they are saved,
@@ -39,7 +39,7 @@ function setServerErrors(form, error) {
 export function useSubmitForm({
   defaultValues,
   onSubmit,
-  getConfirmation,
+  listConfirmations = () => [],
   onSuccess,
   successMessage,
   draftKey,
@@ -73,9 +73,10 @@ export function useSubmitForm({
   }
 
   async function sendValues(values) {
-    const confirmation = getConfirmation?.(values);
-    if (confirmation && !(await requestConfirmation(confirmation))) {
-      return;
+    for (const confirmation of listConfirmations(values)) {
+      if (!(await requestConfirmation(confirmation))) {
+        return;
+      }
     }
 
     await sendIdempotently(header => onSubmit(values, header)).then(

@@ -85,7 +85,7 @@ const submitResult = defineScreen(
     settled: {
       login: 'captain',
       getParams: selectMatch('won'),
-      expectedText: 'This match is settled',
+      expectedText: 'Confirmed by both captains',
     },
     offline: OFFLINE_STATE,
     ...QUERY_STATES,

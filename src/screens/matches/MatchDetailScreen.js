@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { HeroLayout, SectionHeader } from '../../components/ui';
-import { VenueMapCard } from '../../components/VenueMapCard';
 import { useQueryRefresh } from '../../hooks/useQueryRefresh';
 import { Routes } from '../../navigation/routes';
 import { MatchAction, MatchStatus } from '../../services/api';
-import { buildVenueValue } from '../../utils/terms';
 import { AttendeesPreview } from './detail/AttendeesPreview';
 import { ClubsSection } from './detail/ClubsSection';
 import { ContactSheet } from './detail/ContactSheet';
@@ -18,6 +16,7 @@ import { MatchCelebration } from './detail/MatchCelebration';
 import { MatchFooter } from './detail/MatchFooter';
 import { MatchHeader } from './detail/MatchHeader';
 import { MatchPlaceholder } from './detail/MatchPlaceholder';
+import { MatchVenueCard } from './detail/MatchVenueCard';
 import { MatchNotices } from './detail/notices/MatchNotices';
 import { ResultHero } from './detail/ResultHero';
 import { SquadSection } from './detail/SquadSection';
@@ -82,7 +81,7 @@ function MatchOverview({ match, query, isNewlyAccepted }) {
 function MatchSections({ match, onClubPress }) {
   const { t } = useTranslation();
   const isScheduled = match.status === MatchStatus.SCHEDULED;
-  const venueCard = <VenueMapCard venue={buildVenueValue(match)} />;
+  const venueCard = <MatchVenueCard schedule={match} />;
 
   return (
     <>

@@ -35,6 +35,12 @@ describe('scheduled match', () => {
     expect(screen.queryByRole('button', { name: 'More options' })).not.toBeOnTheScreen();
   });
 
+  it('shows the distance from the device to the venue', async () => {
+    await renderMatchScreen(MatchDetailScreen, createMatch());
+
+    expect(await screen.findByText(/2\.3\skm/)).toBeOnTheScreen();
+  });
+
   it('opens directions to the venue', async () => {
     const { user, services } = await renderMatchScreen(MatchDetailScreen, createMatch());
 

@@ -11,17 +11,15 @@ import { joinDetails } from '../../utils/formatters';
 import { START_TIME_RULES } from '../../utils/startTimes';
 import { buildVenueRequest, buildVenueValue } from '../../utils/terms';
 import { FormUnavailableView } from './FormUnavailableView';
+import { formatProposal } from './matchFormatters';
 import { MatchLoader } from './MatchLoader';
 import { getOpponent, getWriteArgs, isActionAllowed } from './matchSelectors';
 import { useOpenUpdatedMatch } from './useOpenUpdatedMatch';
 
 export function RescheduleMatchScreen({ route }) {
-  const { t } = useTranslation();
-  const { matchId } = route.params;
-
   return (
     <MatchLoader
-      matchId={matchId}
+      matchId={route.params.matchId}
       fallbackHeader={<RescheduleHeader />}
       placeholder={<FormPlaceholder />}
     >
@@ -29,15 +27,24 @@ export function RescheduleMatchScreen({ route }) {
         isActionAllowed(match, MatchAction.PROPOSE_RESCHEDULE) ? (
           <RescheduleForm match={match} />
         ) : (
-          <FormUnavailableView
-            matchId={matchId}
-            title={t('matches.reschedule.unavailableTitle')}
-            message={t('matches.reschedule.unavailableMessage')}
-          />
+          <RescheduleUnavailableView match={match} />
         )
       }
     </MatchLoader>
   );
+}
+
+// The proposal is the viewer's own when the server saved this form but its response was lost.
+function RescheduleUnavailableView({ match }) {
+  const { t } = useTranslation();
+  const texts = match.ownSide?.proposal
+    ? formatProposal(match)
+    : {
+        title: t('matches.reschedule.unavailableTitle'),
+        message: t('matches.reschedule.unavailableMessage'),
+      };
+
+  return <FormUnavailableView matchId={match.id} {...texts} />;
 }
 
 function RescheduleHeader() {

@@ -2,11 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createErrorResponse,
+  createNetworkError,
   getCurrentRoute,
   mockRoute,
   pressButtons,
 } from '../../../dev/testing';
-import { createMatch } from '../../../dev/testing/matchFactories';
+import {
+  createMatch,
+  createOwnSide,
+  createProposal,
+  OWN_CLUB,
+} from '../../../dev/testing/matchFactories';
 import { pickVenue, PLACE_SCREENS } from '../../../dev/testing/placePicker';
 import { mockMatchWrite, renderMatchScreen } from '../../../dev/testing/renderMatchScreen';
 import { Routes } from '../../navigation/routes';
@@ -82,6 +88,18 @@ it('asks for a change when the schedule is the same', async () => {
   await pressButtons(user, 'Send request');
 
   expect(await screen.findByText('Change the time or the venue first.')).toBeOnTheScreen();
+});
+
+it('says that the request was saved although the response was lost', async () => {
+  const ownSide = createOwnSide({ proposal: createProposal(OWN_CLUB, { kind: 'reschedule' }) });
+  const { user } = await renderMatchScreen(RescheduleMatchScreen, match);
+  await pickTime(user, '15:30');
+  mockRoute('POST /matches/:matchId/clubs/:clubId/proposals/reschedule', createNetworkError());
+  mockRoute('GET /matches/:matchId', { ...match, ownSide, allowedActions: [] });
+
+  await pressButtons(user, 'Send request');
+
+  expect(await screen.findByText('Your club asked Kothrud Kings to reschedule')).toBeOnTheScreen();
 });
 
 it('leads to the match when it cannot be rescheduled', async () => {

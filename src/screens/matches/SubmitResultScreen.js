@@ -5,6 +5,7 @@ import { NavigationHeader } from '../../components/ui';
 import { MatchAction } from '../../services/api';
 import { formatDateTime } from '../../utils/dates';
 import { FormUnavailableView } from './FormUnavailableView';
+import { formatOutcome } from './matchFormatters';
 import { MatchLoader } from './MatchLoader';
 import { isActionAllowed } from './matchSelectors';
 import { ResultForm } from './result/ResultForm';
@@ -41,6 +42,17 @@ export function SubmitResultScreen({ route }) {
 function ResultUnavailableView({ match }) {
   const { t } = useTranslation();
   const reason = getUnavailableReason(match);
+
+  // Also reached when the server saved this form but its response was lost.
+  if (match.result) {
+    return (
+      <FormUnavailableView
+        matchId={match.id}
+        title={formatOutcome(match, match.result)}
+        message={t(`matches.scorecard.sources.${match.endReason}`)}
+      />
+    );
+  }
 
   return (
     <FormUnavailableView

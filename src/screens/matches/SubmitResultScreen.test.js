@@ -130,6 +130,15 @@ describe('first captain', () => {
     expect(requests[0].body.winnerClubId).toBe(OPPONENT.id);
   });
 
+  it('asks about an empty attendance after the winner is confirmed', async () => {
+    const { user } = await renderResultForm({ squad: [] });
+    await fillForm(user, { winner: 'Kothrud Kings' });
+
+    await pressButtons(user, 'Submit result', 'Yes, that’s right');
+
+    expect(await findButton('Send anyway')).toBeOnTheScreen();
+  });
+
   it('sends nothing when a winner with equal runs is not confirmed', async () => {
     const { user, requests } = await renderResultForm();
     await fillForm(user, { homeRuns: '153' });
@@ -149,6 +158,17 @@ describe('first captain', () => {
 
     expect(await findButton('Retry')).toBeOnTheScreen();
     expect(screen.getByLabelText('Riverside XI runs')).toHaveDisplayValue('158');
+  });
+
+  it('learns that the result was saved although the response was lost', async () => {
+    const { user } = await renderResultForm();
+    await fillForm(user);
+    mockRoute(SUBMIT_ROUTE, createNetworkError());
+    mockRoute('GET /matches/:matchId', buildMatch({ submissions: [createSubmission(OWN_CLUB)] }));
+
+    await pressButtons(user, 'Submit result');
+
+    expect(await screen.findByText(/^Your club’s result has been sent/)).toBeOnTheScreen();
   });
 });
 
@@ -196,9 +216,7 @@ describe('second captain', () => {
     await submitForm(user, 'Confirm result');
 
     expect(await screen.findByText('Confirmed by both captains')).toBeOnTheScreen();
-    expect(
-      screen.queryByText('This match is settled', { includeHiddenElements: true }),
-    ).not.toBeOnTheScreen();
+    expect(screen.queryByText('View match', { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
   it('is warned that a different result starts a dispute', async () => {
@@ -264,7 +282,8 @@ it('corrects a result to the opponent’s, keeping the saved attendance and rati
 });
 
 it.each([
-  ['This match is settled', createCompletedMatch()],
+  ['Riverside XI won', createCompletedMatch()],
+  ['This match is settled', createMatch({ status: 'abandoned', endReason: 'called_off' })],
   ['Too early for the result', createMatch()],
   ['Results are for captains', createMatchAwaitingResult({ ownSide: null, allowedActions: [] })],
 ])('replaces the form with "%s"', async (expectedTitle, unavailableMatch) => {

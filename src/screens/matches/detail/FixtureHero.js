@@ -9,7 +9,6 @@ import { MatchStatusBadge } from '../MatchStatusBadge';
 
 export function FixtureHero({ match, onClubPress }) {
   const { t } = useTranslation();
-  const now = useCurrentTime();
 
   return (
     <>
@@ -18,13 +17,7 @@ export function FixtureHero({ match, onClubPress }) {
         awayClub={match.awayClub}
         startAt={match.startAt}
         logoSize="xxl"
-        badge={
-          isInProgress(match, now) ? (
-            <StatusBadge label={t('matches.started.badge')} tone="highlight" />
-          ) : (
-            <MatchStatusBadge status={match.status} />
-          )
-        }
+        badge={<FixtureBadge match={match} />}
         onClubPress={onClubPress}
       />
       <StatStrip
@@ -35,5 +28,19 @@ export function FixtureHero({ match, onClubPress }) {
         ]}
       />
     </>
+  );
+}
+
+function FixtureBadge({ match }) {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+
+  if (!isInProgress(match, now)) {
+    return <MatchStatusBadge status={match.status} />;
+  }
+  return match.ownSide?.noShowClaim ? (
+    <StatusBadge label={t('matches.noShow.badge')} tone="warning" />
+  ) : (
+    <StatusBadge label={t('matches.started.badge')} tone="highlight" />
   );
 }

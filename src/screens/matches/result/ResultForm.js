@@ -20,11 +20,11 @@ export function ResultForm({ match }) {
   const values = useWatch({ control: form.control });
   const opponentSubmission = findOpponentSubmission(match);
   const isAgreed = opponentSubmission !== undefined && isSameResult(values, opponentSubmission);
-  const title = t(`matches.result.modes.${getResultFormMode(match)}`);
+  const mode = getResultFormMode(match);
 
   return (
     <FormLayout
-      header={<NavigationHeader title={title} variant="close" />}
+      header={<NavigationHeader title={t(`matches.result.modes.${mode}`)} variant="close" />}
       footer={
         <SubmitButton
           form={form}
@@ -33,6 +33,9 @@ export function ResultForm({ match }) {
         />
       }
     >
+      {mode === 'correct' && (
+        <Banner icon="check-circle-outline" message={t('matches.result.alreadySent')} />
+      )}
       {match.ownSide.noShowClaim && <NoShowClaimWarning ownSide={match.ownSide} />}
       <ResultFields match={match} form={form} isAgreed={isAgreed} />
       <FormField

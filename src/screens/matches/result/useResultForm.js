@@ -46,9 +46,11 @@ export function useResultForm(match) {
   return useSubmitForm({
     defaultValues: buildDefaultValues(match),
     draftKey: `submitResult:${match.id}`,
-    getConfirmation: values =>
-      buildWinnerConfirmation(t, match, parseResult(values)) ??
-      buildAttendanceConfirmation(t, values),
+    listConfirmations: values =>
+      [
+        buildWinnerConfirmation(t, match, parseResult(values)),
+        buildAttendanceConfirmation(t, values),
+      ].filter(Boolean),
     onSubmit: values =>
       submitResult({
         ...getWriteArgs(match),

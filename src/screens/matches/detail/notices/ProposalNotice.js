@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { TermRow } from '../../../../components/TermRow';
-import { VenueMapCard } from '../../../../components/VenueMapCard';
 import { MatchAction, ProposalKind } from '../../../../services/api';
 import { formatDateTime } from '../../../../utils/dates';
-import { buildVenueValue, isVenueMoved } from '../../../../utils/terms';
-import { getOpponent } from '../../matchSelectors';
+import { isVenueMoved } from '../../../../utils/terms';
+import { formatProposal } from '../../matchFormatters';
 import { MatchActionRow } from '../MatchActionRow';
+import { MatchVenueCard } from '../MatchVenueCard';
 import { NoticeCard } from './NoticeCard';
 
 const KIND_ICONS = {
@@ -16,22 +16,11 @@ const KIND_ICONS = {
 const BUTTONS = [{ action: MatchAction.WITHDRAW_PROPOSAL, variant: 'outline' }];
 
 export function ProposalNotice({ match }) {
-  const { t } = useTranslation();
-  const { proposal, clubId } = match.ownSide;
+  const { proposal } = match.ownSide;
   const { kind } = proposal;
-  const opponent = getOpponent(match).name;
 
   return (
-    <NoticeCard
-      icon={KIND_ICONS[kind]}
-      tone="warning"
-      title={
-        proposal.clubId === clubId
-          ? t(`matches.proposal.sentTitles.${kind}`, { opponent })
-          : t(`matches.proposal.receivedTitles.${kind}`, { opponent })
-      }
-      message={t(`matches.proposal.messages.${kind}`)}
-    >
+    <NoticeCard icon={KIND_ICONS[kind]} tone="warning" {...formatProposal(match)}>
       {kind === ProposalKind.RESCHEDULE && <ProposedSchedule match={match} proposal={proposal} />}
       <MatchActionRow match={match} buttons={BUTTONS} />
     </NoticeCard>
@@ -57,7 +46,7 @@ function ProposedSchedule({ match, proposal }) {
         previousValue={match.venueName}
         isChanged={isMoved}
       />
-      {isMoved && <VenueMapCard venue={buildVenueValue(proposal)} />}
+      {isMoved && <MatchVenueCard schedule={proposal} />}
     </>
   );
 }

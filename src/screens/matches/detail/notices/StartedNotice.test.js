@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { findButton } from '../../../../../dev/testing';
-import { createMatch } from '../../../../../dev/testing/matchFactories';
+import {
+  createMatch,
+  createNoShowClaim,
+  createOwnSide,
+  OWN_CLUB,
+} from '../../../../../dev/testing/matchFactories';
 import { renderMatchScreen } from '../../../../../dev/testing/renderMatchScreen';
 import { MatchDetailScreen } from '../../MatchDetailScreen';
 
@@ -21,6 +26,14 @@ it('replaces the status "Scheduled"', async () => {
   await renderMatchScreen(MatchDetailScreen, match);
 
   expect(await screen.findByText('Under way')).toBeOnTheScreen();
+});
+
+it('does not say "Under way" after a no-show claim', async () => {
+  const ownSide = createOwnSide({ noShowClaim: createNoShowClaim(OWN_CLUB) });
+
+  await renderMatchScreen(MatchDetailScreen, createMatch({ ownSide }));
+
+  expect(await screen.findByText('No-show claim')).toBeOnTheScreen();
 });
 
 it('says when the result can be sent', async () => {
