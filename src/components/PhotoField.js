@@ -27,13 +27,24 @@ export function PhotoField({
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const pickImage = useImagePicker(image => onChange({ image }));
+  const pickImage = useImagePicker();
   const imageUrl = value ? (value.image?.uri ?? null) : savedUrl;
   const label = imageUrl ? changeLabel : addLabel;
 
+  async function selectImage(source) {
+    const image = await pickImage(source);
+    if (image) {
+      onChange({ image });
+    }
+  }
+
   const actions = [
-    { label: t('photoField.camera'), icon: 'camera-outline', onPress: () => pickImage('camera') },
-    { label: t('photoField.library'), icon: 'image-outline', onPress: () => pickImage('library') },
+    { label: t('photoField.camera'), icon: 'camera-outline', onPress: () => selectImage('camera') },
+    {
+      label: t('photoField.library'),
+      icon: 'image-outline',
+      onPress: () => selectImage('library'),
+    },
     imageUrl && {
       label: t('common.remove'),
       icon: 'trash-can-outline',

@@ -20,5 +20,6 @@ export const ImagePickerStatus = Object.freeze({
   PICKED: 'picked',
   CANCELLED: 'cancelled',
   PERMISSION_DENIED: 'permission_denied',
+  TOO_LARGE: 'too_large',
   FAILED: 'failed',
 });

@@ -13,8 +13,9 @@ const choosePhoto = [tapButton('Add photo'), tapDialogButton('Choose from galler
 const denyPhotoPermission = app =>
   app.page.evaluate(() => window.preview.services.imagePicker.setFailure('permission_denied'));
 
-function abortPhotoUpload(route) {
-  return route.request().url().endsWith('/me/photo') ? route.abort() : route.continue();
+function interceptPhotoUpload(handleUpload) {
+  return route =>
+    route.request().url().endsWith('/me/photo') ? handleUpload(route) : route.continue();
 }
 
 const profileSetup = defineScreen(
@@ -52,9 +53,17 @@ const editProfile = defineScreen(
     },
     'photo-failed': {
       hasEventText: true,
-      handleRequest: abortPhotoUpload,
+      handleRequest: interceptPhotoUpload(route => route.abort()),
       steps: [...choosePhoto, tapButton('Save')],
       expectedText: 'Your profile is saved, but not your photo',
+    },
+    'photo-refused': {
+      hasEventText: true,
+      handleRequest: interceptPhotoUpload(route =>
+        route.fulfill({ status: 422, json: { code: 'invalid_image' } }),
+      ),
+      steps: [...choosePhoto, tapButton('Save')],
+      expectedText: /^We couldn’t read that photo/,
     },
     'camera-denied': {
       hasEventText: true,

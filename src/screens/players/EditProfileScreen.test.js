@@ -140,14 +140,29 @@ it('lets a suspended user remove their photo', async () => {
   expect(removals).toHaveLength(1);
 });
 
-it('says why the server refused a photo', async () => {
-  mockRoute('PUT /me/photo', createErrorResponse(422, 'invalid_image'));
-  const { user } = await renderEditProfile();
+it('refuses an oversized photo when it is picked', async () => {
+  const { user, services } = await renderEditProfile();
+  services.imagePicker.setFailure('too_large');
+
   await pressButtons(user, 'Add photo', 'Choose from gallery');
 
-  await pressButtons(user, 'Save');
+  expect(await screen.findByText(/That photo is too big/)).toBeOnTheScreen();
+  expect(await findButton('Add photo')).toBeOnTheScreen();
+});
 
-  expect(await screen.findByText(/We couldn’t read that photo/)).toBeOnTheScreen();
+it('uploads another photo after the server refuses one', async () => {
+  const { user, services } = await renderEditProfile();
+  mockRoute('PUT /me/photo', createErrorResponse(422, 'invalid_image'));
+  await pressButtons(user, 'Add photo', 'Take a photo', 'Save');
+  await screen.findByText(/We couldn’t read that photo/);
+  const uploads = mockRoute('PUT /me/photo', { photoUrl: '/media/photo.webp' });
+  const pickImage = jest.spyOn(services.imagePicker, 'pickImage');
+
+  await pressButtons(user, 'Choose from gallery');
+
+  await screen.findByText('Profile saved');
+  expect(pickImage).toHaveBeenCalledWith('library');
+  expect(uploads).toHaveLength(1);
 });
 
 it('restores the draft after a restart', async () => {

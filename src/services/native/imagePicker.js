@@ -5,6 +5,8 @@ import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { ImagePickerStatus } from '../statuses';
 
 const MAX_DIMENSION_PX = 1024;
+// The server's limit. On a weak signal a larger upload times out before the server refuses it.
+const MAX_FILE_SIZE_BYTES = 15 * 1024 * 1024;
 const PICKER_OPTIONS = {
   mediaType: 'photo',
   maxWidth: MAX_DIMENSION_PX,
@@ -41,6 +43,17 @@ function parseResponse({ didCancel, errorCode, assets }) {
   if (errorCode) {
     return { status: ImagePickerStatus.FAILED };
   }
-  const [{ uri, fileName, type }] = assets;
+  return parseAsset(assets[0]);
+}
+
+// The picker returns the original of a file that it cannot shrink, and no positive width for one
+// that it cannot decode.
+function parseAsset({ uri, fileName, type, fileSize, width }) {
+  if (width <= 0) {
+    return { status: ImagePickerStatus.FAILED };
+  }
+  if (fileSize > MAX_FILE_SIZE_BYTES) {
+    return { status: ImagePickerStatus.TOO_LARGE };
+  }
   return { status: ImagePickerStatus.PICKED, image: { uri, name: fileName, type } };
 }

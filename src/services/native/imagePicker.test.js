@@ -7,7 +7,13 @@ import { imagePicker } from './imagePicker';
 jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
 jest.mock('react-native-image-picker');
 
-const ASSET = { uri: 'file:///cache/photo.jpg', fileName: 'photo.jpg', type: 'image/jpeg' };
+const ASSET = {
+  uri: 'file:///cache/photo.jpg',
+  fileName: 'photo.jpg',
+  type: 'image/jpeg',
+  fileSize: 200_000,
+  width: 1024,
+};
 
 beforeEach(() => {
   launchCamera.mockResolvedValue({ assets: [ASSET] });
@@ -44,6 +50,8 @@ it.each([
   [{ errorCode: 'permission' }, 'permission_denied'],
   [{ errorCode: 'camera_unavailable' }, 'failed'],
   [{ errorCode: 'others' }, 'failed'],
+  [{ assets: [{ ...ASSET, width: -1 }] }, 'failed'],
+  [{ assets: [{ ...ASSET, fileSize: 15 * 1024 * 1024 + 1 }] }, 'too_large'],
 ])('reports the response %j as %s', async (response, expectedStatus) => {
   launchCamera.mockResolvedValue(response);
 
