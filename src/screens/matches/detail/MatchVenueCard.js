@@ -1,12 +1,11 @@
 import { VenueMapCard } from '../../../components/VenueMapCard';
-import { useSearchCenter } from '../../../hooks/useSearchCenter';
-import { calculateDistanceKm } from '../../../utils/calculateDistanceKm';
+import { useDistanceKm } from '../../../hooks/useDistanceKm';
 import { buildVenueValue } from '../../../utils/terms';
 
 /** The venue of `schedule`, a match or a proposal, with its distance from the viewer. */
 export function MatchVenueCard({ schedule }) {
-  const { center } = useSearchCenter();
   const venue = buildVenueValue(schedule);
+  const distanceKm = useDistanceKm(venue);
 
-  return <VenueMapCard venue={venue} distanceKm={calculateDistanceKm(center, venue)} />;
+  return <VenueMapCard venue={venue} distanceKm={distanceKm} />;
 }
