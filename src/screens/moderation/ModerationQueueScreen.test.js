@@ -153,6 +153,14 @@ describe('disputes', () => {
     });
   });
 
+  it('names the match before abandoning it', async () => {
+    const { user } = await renderDispute();
+
+    await pressButtons(user, 'Abandon');
+
+    expect(await screen.findByText(/^Riverside XI vs Kothrud Kings ends/)).toBeOnTheScreen();
+  });
+
   it('abandons the match after confirmation', async () => {
     mockRoute(`POST /moderation/disputes/${dispute.id}/abandon`, null);
     const { user } = await renderDispute();

@@ -16,7 +16,7 @@ const ENDPOINTS = {
 
 /**
  * Returns the write action of a `RulingType`. Its `run` takes the endpoint's arguments plus
- * `name`, the item or club that the confirmation dialog names.
+ * `name`, the item, match or club that the confirmation dialog names.
  */
 export function useRuling(type) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function useRuling(type) {
   async function run({ name, ...args }) {
     const isConfirmed = await requestConfirmation({
       title: t(`moderation.rulings.titles.${type}`, { name }),
-      message: t(`moderation.rulings.messages.${type}`),
+      message: t(`moderation.rulings.messages.${type}`, { name }),
       confirmLabel: t(`moderation.rulings.confirmLabels.${type}`),
       isDestructive: type === RulingType.RECORD_NO_SHOW,
     });

@@ -6,6 +6,7 @@ import { joinDetails } from '../../../utils/formatters';
 import { formatScoreline, getMatchSides } from '../../../utils/matches';
 import { RulingButton } from '../RulingButton';
 import { RulingControls } from '../RulingControls';
+import { formatMatchTitle } from '../titles';
 import { ClubRulingButton } from './ClubRulingButton';
 
 function formatSubmission(t, match, submission) {
@@ -37,7 +38,7 @@ export function DisputeControls({ dispute }) {
       <ButtonRow>
         <RulingButton
           type={RulingType.ABANDON_MATCH}
-          args={{ matchId: match.id }}
+          args={{ matchId: match.id, name: formatMatchTitle(t, match) }}
           variant="outline"
         />
         <ClubRulingButton
