@@ -16,6 +16,7 @@ export function ProfileSetupScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const styles = useStyles(createStyles);
+  const { suspension } = useSignedInUser();
   const form = useProfileForm();
 
   return (
@@ -39,7 +40,7 @@ export function ProfileSetupScreen() {
             {t('players.setup.subtitle')}
           </ThemedText>
         </View>
-        <ProfilePhotoField control={form.control} isCompact />
+        {!suspension && <ProfilePhotoField control={form.control} isCompact />}
       </View>
       <ProfileFields control={form.control} />
       <SignOutRow />

@@ -61,6 +61,15 @@ it('retries a failed photo upload from Home', async () => {
   expect(getCurrentRoute().name).toBe(Routes.HOME);
 });
 
+it('offers no photo to a suspended user who registers again', async () => {
+  const suspension = { reason: 'abuse', until: null };
+
+  await renderApp({ currentUser: { ...currentUser, suspension } });
+
+  expect(screen.getByRole('button', { name: 'Save and continue' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Add photo' })).not.toBeOnTheScreen();
+});
+
 it('marks each missing field', async () => {
   const { user } = await renderApp({ currentUser });
 
