@@ -26,6 +26,7 @@ MAX_TRIGRAM_MATCH_LENGTH = 30
 EXACT_SCORE = 6.0
 PREFIX_SCORE = 4.5
 PHONETIC_BASE_SCORE = 3.8
+PHONETIC_PREFIX_BASE_SCORE = 2.3
 DISSIMILARITY_PENALTY = 8.0
 DISTANCE_PENALTY_FACTOR = 1.5
 DISTANCE_SCALE_KM = 20
@@ -72,6 +73,7 @@ def _build_match_rules(key: str) -> list[MatchRule]:
     """Return the rules that apply to `key`. A name gets the score of the first that it meets."""
     name_key = col(PlaceSearchName.key)
     latin_key = romanize_search_key(key)
+    phonetic_key = build_phonetic_key(key)
     similarity = func.similarity(name_key, latin_key, type_=Float[float]())
 
     rules = [
@@ -79,8 +81,12 @@ def _build_match_rules(key: str) -> list[MatchRule]:
         MatchRule(_build_prefix_filter(key), PREFIX_SCORE),
     ]
     if len(latin_key) >= MIN_PHONETIC_MATCH_LENGTH:
-        is_phonetic_match = col(PlaceSearchName.phonetic_key) == build_phonetic_key(key)
+        is_phonetic_match = col(PlaceSearchName.phonetic_key) == phonetic_key
         rules.append(MatchRule(is_phonetic_match, similarity + PHONETIC_BASE_SCORE))
+    # Few names are stored in an Indian script, so `key` itself is seldom a prefix of one.
+    if not key.isascii() and len(phonetic_key) >= MIN_PHONETIC_MATCH_LENGTH:
+        has_phonetic_prefix = _build_phonetic_prefix_filter(phonetic_key)
+        rules.append(MatchRule(has_phonetic_prefix, similarity + PHONETIC_PREFIX_BASE_SCORE))
     if MIN_TRIGRAM_MATCH_LENGTH <= len(latin_key) <= MAX_TRIGRAM_MATCH_LENGTH:
         trigram_score = EXACT_SCORE - DISSIMILARITY_PENALTY * (1 - similarity)
         rules.append(MatchRule(name_key.bool_op("%")(latin_key), trigram_score))
@@ -94,6 +100,11 @@ def _build_prefix_filter(prefix: str) -> ColumnElement[bool]:
     if len(prefix) >= MIN_ALIAS_PREFIX_LENGTH:
         return has_prefix
     return and_(has_prefix, ~col(PlaceSearchName.is_alias))
+
+
+def _build_phonetic_prefix_filter(prefix: str) -> ColumnElement[bool]:
+    # No phonetic key contains "z", so it is an upper bound in the column's default collation.
+    return col(PlaceSearchName.phonetic_key).between(prefix, f"{prefix}z")
 
 
 def _build_area_filter(area: PlaceSearchArea) -> ColumnElement[bool]:

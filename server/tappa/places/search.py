@@ -11,6 +11,7 @@ from tappa.places.name_matching import MAX_RESULT_COUNT, NameQuery, list_places_
 from tappa.places.query_parsing import PIN_CODE_LENGTH, find_pin_code, split_into_keys
 from tappa.places.schemas import MIN_QUERY_LENGTH
 from tappa.places.search_keys import build_phonetic_key, build_search_key
+from tappa.places.service import list_nearest_localities
 
 MAX_AREA_WORD_COUNT = 4
 
@@ -52,6 +53,9 @@ async def _list_places_by_pin_code(
     )
     places = list(await session.exec(statement))
     places.sort(key=lambda place: build_search_key(place.name) not in query_key)
+    # Some PIN codes have only offices that are named after an institution.
+    if places and not any(place.is_locality for place in places):
+        places += await list_nearest_localities(session, places[0].point)
     return places[:MAX_RESULT_COUNT]
 
 

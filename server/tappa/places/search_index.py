@@ -59,12 +59,18 @@ def build_search_name_rows(entries: list[GazetteerEntry]) -> list[SearchNameRow]
 
 
 def build_search_area_rows(entries: list[GazetteerEntry]) -> list[SearchAreaRow]:
+    """A town's aliases get the area of its name, which is often also its district's name."""
+    towns = [entry for entry in entries if entry.population >= MIN_LARGE_TOWN_POPULATION]
     groups = _group_by_region(entries)
-    for entry in entries:
-        if entry.population >= MIN_LARGE_TOWN_POPULATION:
-            for name in (entry.name, *entry.aliases):
-                groups.setdefault((build_search_key(name), entry.state), []).append(entry)
-    return [_build_search_area_row(key, members) for (key, _state), members in groups.items()]
+    for town in towns:
+        groups.setdefault((build_search_key(town.name), town.state), []).append(town)
+
+    rows = {(key, state): _build_search_area_row(key, groups[key, state]) for key, state in groups}
+    for town in sorted(towns, key=lambda town: town.population, reverse=True):
+        town_row = rows[build_search_key(town.name), town.state]
+        for alias_key in map(build_search_key, town.aliases):
+            rows.setdefault((alias_key, town.state), town_row._replace(key=alias_key))
+    return list(rows.values())
 
 
 def _generate_weighted_names(

@@ -14,6 +14,7 @@ PHONETIC_RULES = [
     (re.compile("ee|y$"), "i"),
     (re.compile("oo"), "u"),
     (re.compile("[ao]u"), "o"),
+    (re.compile("ae|aya?(?=[^aeiou])"), "ai"),
     (re.compile("w"), "v"),
     (re.compile("z"), "j"),
     (re.compile("f"), "p"),
