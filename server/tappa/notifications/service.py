@@ -89,14 +89,16 @@ async def notify_recipients(
 ) -> None:
     """Notify each user about its club, regardless of blocks. Observers get only the change event.
 
-    A repeat has the id of the earlier notification and replaces it. It is dropped while that one is
-    unread and newer than MIN_REPEAT_INTERVAL, so that undoing and redoing an action floods nobody.
+    A repeat has the id of the earlier notification and replaces it. While that one is unread and
+    newer than MIN_REPEAT_INTERVAL, the repeat publishes no NOTIFICATION_CREATED event, so that
+    undoing and redoing an action does not alert the recipient each time.
     """
+    notification_ids = [
+        uuid5(user_id, f"{notification_type}:{ref_id}:{club_id}:{actor_id}")
+        for user_id, club_id in club_ids_by_user_id.items()
+    ]
     parameters = {
-        "notification_ids": [
-            uuid5(user_id, f"{notification_type}:{ref_id}:{club_id}:{actor_id}")
-            for user_id, club_id in club_ids_by_user_id.items()
-        ],
+        "notification_ids": notification_ids,
         "user_ids": list(club_ids_by_user_id),
         "club_ids": list(club_ids_by_user_id.values()),
         "type": notification_type,
@@ -111,6 +113,10 @@ async def notify_recipients(
         user_id: RealtimeEvent(type=EventType.NOTIFICATION_CREATED, ref_id=notification_id)
         for user_id, notification_id in rows
     }
+    if silent_ids := set(notification_ids) - {event.ref_id for event in creation_events.values()}:
+        await session.exec(
+            update(Notification).where(col(Notification.id).in_(silent_ids)).values(created_at=now)
+        )
     change_event = RealtimeEvent(type=CHANGE_EVENT_TYPES[notification_type.subject], ref_id=ref_id)
     change_events = dict.fromkeys([*club_ids_by_user_id, *observer_ids], change_event)
     await publish_user_events(session, change_events, creation_events)
