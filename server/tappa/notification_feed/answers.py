@@ -1,6 +1,7 @@
-"""Whether an invite or a join request can still be answered from its notification."""
+"""Whether a notification that asks for an answer still waits for one."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import and_, case, col, or_, select
@@ -8,10 +9,16 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from tappa.clubs.membership_queries import select_captained_club_ids
 from tappa.clubs.models import Membership, MembershipStatus
+from tappa.matches.tasks import MatchTaskKind, list_match_tasks
 from tappa.notification_feed.schemas import AnswerStatus
 from tappa.notifications.models import Notification, NotificationType
 
-ANSWERABLE_TYPES = (NotificationType.CLUB_INVITE_RECEIVED, NotificationType.CLUB_REQUEST_RECEIVED)
+MEMBERSHIP_TYPES = (NotificationType.CLUB_INVITE_RECEIVED, NotificationType.CLUB_REQUEST_RECEIVED)
+TASK_KINDS_BY_TYPE = {
+    NotificationType.MATCH_RESULT_DUE: {MatchTaskKind.SUBMIT_RESULT, MatchTaskKind.CONFIRM_RESULT},
+    NotificationType.MATCH_RESULT_SUBMITTED: {MatchTaskKind.CONFIRM_RESULT},
+    NotificationType.MATCH_NO_SHOW_CLAIMED: {MatchTaskKind.ANSWER_NO_SHOW_CLAIM},
+}
 
 ANSWER_STATUSES = {
     MembershipStatus.INVITED: AnswerStatus.PENDING,
@@ -30,10 +37,17 @@ IS_ANNOUNCED_MEMBERSHIP = and_(
 
 
 async def get_answer_statuses(
-    session: AsyncSession, notifications: Sequence[Notification], viewer_id: UUID
+    session: AsyncSession, notifications: Sequence[Notification], *, viewer_id: UUID, now: datetime
 ) -> dict[UUID, AnswerStatus]:
     """Return the status of each answerable notification, by its id."""
-    answerable_ids = [row.id for row in notifications if row.type in ANSWERABLE_TYPES]
+    membership_statuses = await _get_membership_statuses(session, notifications, viewer_id)
+    return membership_statuses | await _get_task_statuses(session, notifications, viewer_id, now)
+
+
+async def _get_membership_statuses(
+    session: AsyncSession, notifications: Sequence[Notification], viewer_id: UUID
+) -> dict[UUID, AnswerStatus]:
+    answerable_ids = [row.id for row in notifications if row.type in MEMBERSHIP_TYPES]
     if not answerable_ids:
         return {}
 
@@ -46,3 +60,19 @@ async def get_answer_statuses(
     )
     statuses = {notification_id: ANSWER_STATUSES[status] for notification_id, status in rows}
     return dict.fromkeys(answerable_ids, AnswerStatus.CLOSED) | statuses
+
+
+async def _get_task_statuses(
+    session: AsyncSession, notifications: Sequence[Notification], viewer_id: UUID, now: datetime
+) -> dict[UUID, AnswerStatus]:
+    answerable_rows = [row for row in notifications if row.type in TASK_KINDS_BY_TYPE]
+    if not answerable_rows:
+        return {}
+
+    tasks = await list_match_tasks(session, user_id=viewer_id, now=now)
+    task_kinds_by_match_id = {task.match.id: task.kind for task in tasks}
+    statuses = {}
+    for row in answerable_rows:
+        is_pending = task_kinds_by_match_id.get(row.ref_id) in TASK_KINDS_BY_TYPE[row.type]
+        statuses[row.id] = AnswerStatus.PENDING if is_pending else AnswerStatus.CLOSED
+    return statuses

@@ -9,11 +9,11 @@ from tappa.users.schemas import PlayerSummary
 
 
 class AnswerStatus(StrEnum):
-    """The state of the invite or join request that a notification announced."""
+    """The state of the invite, join request or match task that a notification announced."""
 
     PENDING = "pending"
     ACCEPTED = "accepted"
-    # Declined or withdrawn, or the viewer can no longer answer.
+    # Declined or withdrawn, a task that is done, or the viewer can no longer answer.
     CLOSED = "closed"
 
 

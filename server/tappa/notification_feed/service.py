@@ -1,6 +1,7 @@
 """Reads notifications together with the names and terms that their text needs."""
 
 from collections.abc import Sequence
+from datetime import datetime
 from uuid import UUID
 
 from sqlmodel import col, func, select
@@ -51,12 +52,12 @@ SELECT_UNREAD_COUNT = select(func.count()).select_from(UNREAD_IDS.subquery())
 
 
 async def list_notifications(
-    session: AsyncSession, *, viewer_id: UUID, query: PageQuery
+    session: AsyncSession, *, viewer_id: UUID, query: PageQuery, now: datetime
 ) -> Page[NotificationResponse]:
     parameters = {"viewer_id": viewer_id, **build_page_parameters(query)}
     rows = (await session.exec(SELECT_PAGE, params=parameters)).all()
     return build_page(
-        await _build_responses(session, rows, viewer_id),
+        await _build_responses(session, rows, viewer_id, now),
         limit=query.limit,
         build_item=lambda item: item,
         build_cursor=lambda item: TimestampCursor(timestamp=item.created_at, id=item.id),
@@ -64,13 +65,13 @@ async def list_notifications(
 
 
 async def get_notification(
-    session: AsyncSession, *, notification_id: UUID, viewer_id: UUID
+    session: AsyncSession, *, notification_id: UUID, viewer_id: UUID, now: datetime
 ) -> NotificationResponse:
     statement = SELECT_VISIBLE_NOTIFICATIONS.where(Notification.id == notification_id)
     row = (await session.exec(statement, params={"viewer_id": viewer_id})).first()
     if row is None:
         raise NotFoundError("notification_id does not exist")
-    [response] = await _build_responses(session, [row], viewer_id)
+    [response] = await _build_responses(session, [row], viewer_id, now)
     return response
 
 
@@ -79,11 +80,13 @@ async def count_unread_notifications(session: AsyncSession, *, viewer_id: UUID) 
 
 
 async def _build_responses(
-    session: AsyncSession, rows: Sequence[NotificationRow], viewer_id: UUID
+    session: AsyncSession, rows: Sequence[NotificationRow], viewer_id: UUID, now: datetime
 ) -> list[NotificationResponse]:
     notifications = [notification for notification, _club, _actor in rows]
     terms_by_ref_id = await get_terms_by_ref_id(session, [row.ref_id for row in notifications])
-    answer_statuses = await get_answer_statuses(session, notifications, viewer_id)
+    answer_statuses = await get_answer_statuses(
+        session, notifications, viewer_id=viewer_id, now=now
+    )
     return [_build_response(row, terms_by_ref_id, answer_statuses) for row in rows]
 
 

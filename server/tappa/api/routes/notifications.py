@@ -21,9 +21,11 @@ router = APIRouter(tags=["notifications"], route_class=TransactionalRoute)
 
 @router.get("/notifications")
 async def list_notifications(
-    query: Annotated[PageQuery, Query()], session: Session, current_user: CurrentUser
+    query: Annotated[PageQuery, Query()], session: Session, current_user: CurrentUser, now: Now
 ) -> Page[NotificationResponse]:
-    return await feed_service.list_notifications(session, viewer_id=current_user.id, query=query)
+    return await feed_service.list_notifications(
+        session, viewer_id=current_user.id, query=query, now=now
+    )
 
 
 @router.get("/notifications/unread-count")
@@ -39,10 +41,10 @@ async def mark_all_notifications_read(session: Session, current_user: CurrentUse
 
 @router.get("/notifications/{notification_id}")
 async def get_notification(
-    notification_id: UUID, session: Session, current_user: CurrentUser
+    notification_id: UUID, session: Session, current_user: CurrentUser, now: Now
 ) -> NotificationResponse:
     return await feed_service.get_notification(
-        session, notification_id=notification_id, viewer_id=current_user.id
+        session, notification_id=notification_id, viewer_id=current_user.id, now=now
     )
 
 
