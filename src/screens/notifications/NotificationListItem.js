@@ -18,6 +18,7 @@ import { useOpenNotification } from './useOpenNotification';
 
 const UNREAD_DOT_SIZE = 9;
 
+const ANSWERED_STATUSES = [AnswerStatus.ACCEPTED, AnswerStatus.CLOSED];
 const ANSWER_BUTTONS_BY_TYPE = {
   [NotificationType.CLUB_INVITE_RECEIVED]: InviteAnswerButtons,
   [NotificationType.CLUB_REQUEST_RECEIVED]: JoinRequestAnswerButtons,
@@ -43,7 +44,7 @@ export function NotificationListItem({ notification, now }) {
           <View role="img" aria-label={t('notifications.unread')} style={styles.unreadDot} />
         )}
       </ScalingPressable>
-      {answerStatus === AnswerStatus.PENDING && (
+      {AnswerButtons && answerStatus === AnswerStatus.PENDING && (
         <View style={styles.actions}>
           {/* The key keeps a busy state out of the row that recycles this one. */}
           <AnswerButtons
@@ -72,8 +73,8 @@ function SenderImage({ club, player }) {
 function NotificationText({ notification, now }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const { answerStatus, createdAt } = notification;
-  const isAnswered = answerStatus !== null && answerStatus !== AnswerStatus.PENDING;
+  const { type, answerStatus, createdAt } = notification;
+  const isAnswered = type in ANSWER_BUTTONS_BY_TYPE && ANSWERED_STATUSES.includes(answerStatus);
 
   return (
     <View style={styles.text}>

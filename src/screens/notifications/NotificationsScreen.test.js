@@ -132,6 +132,16 @@ it('shows the outcome of an answered invite instead of its buttons', async () =>
   expect(screen.queryByRole('button', { name: 'Accept' })).not.toBeOnTheScreen();
 });
 
+it.each([
+  ['pending', 'How did it go against Kothrud Kings? Submit the result.'],
+  ['closed', 'You were asked for the result against Kothrud Kings'],
+])('words a %s match task as "%s"', async (answerStatus, expectedText) => {
+  await renderNotifications([createNotification({ type: 'match_result_due', answerStatus })]);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByText('Just now')).toBeOnTheScreen();
+});
+
 it('requests the permission from the banner', async () => {
   const { user, services } = await renderWithPermission('not_asked');
 

@@ -1,12 +1,15 @@
 import { i18n } from '../../locales';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import { formatEntryFee } from '../../utils/formatters';
-import { NotificationType } from '../api';
+import { AnswerStatus, NotificationSubject, NotificationType } from '../api';
 
 const PLACEHOLDER_PATTERN = /{{(\w+)}}/;
 const NAME_PLACEHOLDERS = ['club', 'player'];
 
-function getTemplateKey({ type, terms, previousTerms }) {
+function getTemplateKey({ type, subject, answerStatus, terms, previousTerms }) {
+  if (subject === NotificationSubject.MATCH && answerStatus === AnswerStatus.CLOSED) {
+    return `notifications.closedTasks.${type}`;
+  }
   if (type === NotificationType.CHALLENGE_COUNTERED) {
     const changedTerms = Object.keys(terms).filter(name => terms[name] !== previousTerms[name]);
     if (changedTerms.length === 1) {
