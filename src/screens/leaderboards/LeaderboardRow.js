@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListItem, StatusBadge, ThemedText } from '../../components/ui';
 import { useStyles } from '../../theme';
-import { joinDetails } from '../../utils/formatters';
+import { formatInteger, joinDetails } from '../../utils/formatters';
 import { useEntryButtonProps } from './useEntryButtonProps';
 
 /** The row of a `LeaderboardEntry`. `detail` starts the subtitle. */
@@ -21,7 +21,7 @@ export function LeaderboardRow({ entry, detail, isPinned = false }) {
             isTabular
             style={styles.rank}
           >
-            {entry.rank}
+            {formatInteger(entry.rank)}
           </ThemedText>
           {entry.renderAvatar('md')}
         </View>

@@ -67,7 +67,7 @@ export function LeaderboardsScreen() {
         }
         emptyView={<NoRowsView filters={filters} isEmpty={isEmpty} onChange={updateFilters} />}
       />
-      {isLoaded && <OwnRankBar segment={filters.segment} entry={ownEntry} />}
+      {!isEmpty && <OwnRankBar segment={filters.segment} entry={ownEntry} />}
     </Screen>
   );
 }

@@ -57,6 +57,12 @@ it('shows New in place of a new club’s score', async () => {
   expect(await screen.findByText('New')).toBeOnTheScreen();
 });
 
+it('groups the digits of a large rank', async () => {
+  await renderLeaderboards(createLeaderboard([createRankedClub(141207, 'Baner XI')]));
+
+  expect(await screen.findByText('1,41,207')).toBeOnTheScreen();
+});
+
 it('ranks players by their matches', async () => {
   mockRoute('GET /leaderboards/players', createLeaderboard([createRankedPlayer(1, 'K. Ravi')]));
   const { user } = await renderLeaderboards(createLeaderboard([topRankedClub]));
@@ -141,6 +147,13 @@ it('widens an empty leaderboard to all India', async () => {
   await pressButtons(user, 'Show all India');
 
   expect(await screen.findByText('Hadapsar Hawks')).toBeOnTheScreen();
+});
+
+it('pins no row of the user below an empty leaderboard', async () => {
+  await renderLeaderboards(createLeaderboard([], { ownRow: null }));
+
+  expect(await screen.findByText('No clubs ranked yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Not ranked yet')).not.toBeOnTheScreen();
 });
 
 it('does not call a leaderboard of one club empty', async () => {
