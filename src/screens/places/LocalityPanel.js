@@ -31,8 +31,15 @@ export function LocalityPanel({ pin, onConfirm }) {
     <>
       <ScrollView style={styles.panel}>
         <View style={styles.section}>
-          <SectionHeader title={t('places.map.localityQuestion')} />
-          {isOutsideIndia && <Banner tone="warning" message={t('errors.location_outside_india')} />}
+          {isOutsideIndia ? (
+            <Banner
+              tone="warning"
+              message={t('errors.location_outside_india')}
+              style={styles.banner}
+            />
+          ) : (
+            <SectionHeader title={t('places.map.localityQuestion')} />
+          )}
           {query.isError && (
             <Banner
               tone="error"
@@ -84,4 +91,5 @@ const createStyles = ({ sizes, spacing }) =>
     // A fixed height keeps the map still while the list reloads.
     panel: { flexGrow: 0, height: (LOCALITY_COUNT + 1) * sizes.row, maxHeight: '34%' },
     section: { paddingHorizontal: spacing.screenMargin },
+    banner: { marginTop: spacing.lg },
   });

@@ -12,6 +12,8 @@ import { MapUnavailableNotice } from './MapUnavailableNotice';
 const PIN_RADIUS_KM = 1.5;
 const ORIGIN_RADIUS_KM = 4;
 const INDIA_AREA = { center: { lat: 22.5, lng: 81 }, radiusKm: 1500 };
+// About 100 km across, which covers the error of a tap on the map of all India.
+const MIN_PIN_ZOOM = 8;
 
 function getInitialArea(pin, origin) {
   if (pin) {
@@ -35,7 +37,7 @@ export function PinMap({ origin, pin, onPinChange }) {
     Keyboard.dismiss();
     // The first pin opens the panel, which can cover it. `zoom` is rounded down.
     if (!pin) {
-      mapRef.current.moveCamera({ center: position, zoom: zoom + 1 });
+      mapRef.current.moveCamera({ center: position, zoom: Math.max(zoom + 1, MIN_PIN_ZOOM) });
     }
     onPinChange(position);
   });

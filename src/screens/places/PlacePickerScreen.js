@@ -56,6 +56,7 @@ export function PlacePickerScreen({ navigation, route }) {
         />
         {searchTerm ? (
           <PlaceSearchResults
+            kind={kind}
             searchTerm={searchTerm}
             origin={origin}
             onSelect={isVenue ? editVenue : returnPlace}

@@ -100,7 +100,7 @@ it('uses the text of a search without results as the venue name', async () => {
   const api = { 'GET /places': createPage([]) };
   const { user } = await renderPlaceField(VenueField, { api });
   await searchPlaces(user, 'Oval');
-  await screen.findByText('We don’t have that name');
+  await screen.findByText(/name the ground in the next step/);
 
   await pressButtons(user, /My location/);
 

@@ -7,7 +7,7 @@ import { useSearchPlacesQuery } from '../../services/api';
 import { useStyles } from '../../theme';
 import { formatPlaceRegion } from './formatPlaceRegion';
 
-export function PlaceSearchResults({ searchTerm, origin, onSelect }) {
+export function PlaceSearchResults({ kind, searchTerm, origin, onSelect }) {
   const query = useSearchPlacesQuery({ q: searchTerm, lat: origin?.lat, lng: origin?.lng });
   // The previous results stay during a request, so the list does not flash on each keystroke.
   const hasPreviousResults = query.isFetching && query.data?.items.length > 0;
@@ -15,12 +15,12 @@ export function PlaceSearchResults({ searchTerm, origin, onSelect }) {
 
   return (
     <QueryView query={{ ...query, currentData }} placeholder={<ListPlaceholder />}>
-      {page => <PlaceList places={page.items} onSelect={onSelect} />}
+      {page => <PlaceList kind={kind} places={page.items} onSelect={onSelect} />}
     </QueryView>
   );
 }
 
-function PlaceList({ places, onSelect }) {
+function PlaceList({ kind, places, onSelect }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
@@ -29,7 +29,7 @@ function PlaceList({ places, onSelect }) {
       <EmptyView
         illustration="search"
         title={t('places.picker.noResults.title')}
-        message={t('places.picker.noResults.message')}
+        message={t(`places.picker.noResults.messages.${kind}`)}
       />
     );
   }
