@@ -27,13 +27,13 @@ export function HomeFeed({ home }) {
       <HomeShortcuts isCaptain={isCaptain} />
       <View style={styles.sections}>
         <PendingAnswers home={home} />
+        <MatchesSection period={MatchPeriod.UPCOMING} userMatches={laterMatches} />
         <RequestedClubs clubs={home.requestedClubs} />
         {!nextMatch && !isBetweenMatches && (
           <View style={styles.fullWidth}>
             <NoMatchesView isCaptain={isCaptain} recruitingClubCount={home.recruitingClubCount} />
           </View>
         )}
-        <MatchesSection period={MatchPeriod.UPCOMING} userMatches={laterMatches} />
         <MatchesSection period={MatchPeriod.PAST} userMatches={home.recentMatches} />
         {nextMatch && isCaptain && <PostChallengeButton variant="tonal" />}
         <NearbyChallenges challenges={home.nearbyChallenges} />

@@ -6,7 +6,7 @@ import { Button, EmptyView } from '../../components/ui';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
 import { DiscoverSegment, Routes } from '../../navigation/routes';
-import { formatDistance } from '../../utils/formatters';
+import { formatDistance, formatInteger } from '../../utils/formatters';
 
 export function NoMatchesView({ isCaptain, recruitingClubCount }) {
   const { t } = useTranslation();
@@ -41,7 +41,10 @@ export function NoMatchesView({ isCaptain, recruitingClubCount }) {
 
   const message =
     recruitingClubCount > 0
-      ? t('home.empty.recruitingClubs', { count: recruitingClubCount, radius })
+      ? t('home.empty.recruitingClubs', {
+          count: recruitingClubCount,
+          replace: { count: formatInteger(recruitingClubCount), radius },
+        })
       : t('home.empty.noRecruitingClubs', { radius });
 
   return (
