@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../theme';
-import { formatDate, formatTimeOfDay } from '../utils/dates';
-import { formatDistance, formatEntryFee } from '../utils/formatters';
+import { formatDate, formatDateTime, formatTimeOfDay } from '../utils/dates';
+import { formatDistance, formatEntryFee, joinDetails } from '../utils/formatters';
 import { ClubCardHeader } from './ClubCardHeader';
 import { Card, ThemedText } from './ui';
 
@@ -14,9 +14,16 @@ const MIN_TERM_WIDTH = 54;
  * @param {object} [props.club] The club to show; by default the one that posted `challenge`.
  * @param {string} [props.title] Replaces the club's name.
  * @param {React.ReactNode} [props.badge] Replaces the trust badge.
+ * @param {boolean} [props.isCompact] Shows only the main terms, on one line.
  */
-export function ChallengeCard({ challenge, club = challenge.fromClub, title, badge, onPress }) {
-  const { t } = useTranslation();
+export function ChallengeCard({
+  challenge,
+  club = challenge.fromClub,
+  title,
+  badge,
+  isCompact = false,
+  onPress,
+}) {
   const styles = useStyles(createStyles);
 
   return (
@@ -28,20 +35,40 @@ export function ChallengeCard({ challenge, club = challenge.fromClub, title, bad
         detail={formatDistance(challenge.distanceKm)}
         badge={badge}
       />
-      <View style={styles.terms}>
-        <View style={[styles.termPair, styles.firstPair]}>
-          <Term label={formatDate(challenge.startAt)} value={formatTimeOfDay(challenge.startAt)} />
-          <Term label={t('cricket.terms.overs')} value={challenge.overs} />
-        </View>
-        <View style={[styles.termPair, styles.secondPair]}>
-          <Term
-            label={t('cricket.terms.ball')}
-            value={t(`cricket.ballTypes.${challenge.ballType}`)}
-          />
-          <Term label={t('cricket.terms.entry')} value={formatEntryFee(challenge.entryFeeInr)} />
-        </View>
-      </View>
+      {isCompact ? <TermsLine challenge={challenge} /> : <TermsTable challenge={challenge} />}
     </Card>
+  );
+}
+
+function TermsLine({ challenge: { startAt, overs, entryFeeInr } }) {
+  const { t } = useTranslation();
+
+  return (
+    <ThemedText variant="subtitle" weight="semiBold">
+      {joinDetails(
+        formatDateTime(startAt),
+        t('cricket.overCount', { count: overs }),
+        formatEntryFee(entryFeeInr),
+      )}
+    </ThemedText>
+  );
+}
+
+function TermsTable({ challenge: { startAt, overs, ballType, entryFeeInr } }) {
+  const { t } = useTranslation();
+  const styles = useStyles(createStyles);
+
+  return (
+    <View style={styles.terms}>
+      <View style={[styles.termPair, styles.firstPair]}>
+        <Term label={formatDate(startAt)} value={formatTimeOfDay(startAt)} />
+        <Term label={t('cricket.terms.overs')} value={overs} />
+      </View>
+      <View style={[styles.termPair, styles.secondPair]}>
+        <Term label={t('cricket.terms.ball')} value={t(`cricket.ballTypes.${ballType}`)} />
+        <Term label={t('cricket.terms.entry')} value={formatEntryFee(entryFeeInr)} />
+      </View>
+    </View>
   );
 }
 

@@ -20,27 +20,23 @@ export function PostChallengeButton(props) {
   );
 }
 
-export function CreateClubButton({ variant }) {
+export function CreateClubButton(props) {
   const { t } = useTranslation();
 
   return (
-    <RestrictedButton
-      label={t('common.createClub')}
-      variant={variant}
-      routeName={Routes.CREATE_CLUB}
-    />
+    <RestrictedButton label={t('common.createClub')} routeName={Routes.CREATE_CLUB} {...props} />
   );
 }
 
-export function InvitePlayersButton({ clubId, variant }) {
+export function InvitePlayersButton({ clubId, ...props }) {
   const { t } = useTranslation();
 
   return (
     <RestrictedButton
       label={t('common.invitePlayers')}
-      variant={variant}
       routeName={Routes.INVITE_PLAYERS}
       params={{ clubId }}
+      {...props}
     />
   );
 }

@@ -6,8 +6,11 @@ import { Routes } from '../navigation/routes';
 import { ChallengeCard } from './ChallengeCard';
 import { StatusBadge } from './ui';
 
-/** @param {{ challenge: import('../services/api/generated/types').ChallengeSummary }} props */
-export function NearbyChallengeCard({ challenge }) {
+/**
+ * @param {object} props
+ * @param {import('../services/api/generated/types').ChallengeSummary} props.challenge
+ */
+export function NearbyChallengeCard({ challenge, isCompact }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOwnClub = useIsOwnClub(challenge.fromClub.id);
@@ -15,6 +18,7 @@ export function NearbyChallengeCard({ challenge }) {
   return (
     <ChallengeCard
       challenge={challenge}
+      isCompact={isCompact}
       badge={
         isOwnClub ? <StatusBadge tone="solid" label={t('discover.cards.ownChallenge')} /> : null
       }

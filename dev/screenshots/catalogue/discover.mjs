@@ -111,6 +111,11 @@ const discoverMap = defineScreen(
       expectedText: /^Chinchwad Chargers/,
     },
     empty: { device: REMOTE_DEVICE, steps: openMap('Clubs'), expectedText: /^No clubs/ },
+    'empty-widest-radius': {
+      device: REMOTE_DEVICE,
+      steps: [...openMap('Clubs'), tapButton(/^Look within/)],
+      expectedText: 'Create a club',
+    },
     loading: { steps: [stallRequests(), tapButton('Map')], isLoading: true },
     failed: { steps: [abortRequests(), tapButton('Map')], expectedText: 'Retry' },
     unavailable: {

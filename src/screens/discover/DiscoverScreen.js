@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LocationBanner } from '../../components/places';
 import { Screen, SegmentedTabs } from '../../components/ui';
 import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
 import { useDeferredRefetch } from '../../hooks/useDeferredRefetch';
@@ -23,7 +22,6 @@ export function DiscoverScreen({ navigation, route }) {
   const [isMapVisible, setIsMapVisible] = useState(false);
   useDeferredRefetch('discover');
 
-  const banner = <LocationBanner style={styles.banner} />;
   const segmentOptions = Object.values(DiscoverSegment).map(value => ({
     value,
     label: t(`discover.segments.${value}`),
@@ -49,14 +47,9 @@ export function DiscoverScreen({ navigation, route }) {
         style={styles.tabs}
       />
       {isMapVisible ? (
-        <NearbyMap
-          search={search}
-          banner={banner}
-          onShowList={toggleMap}
-          onShowLocality={showLocality}
-        />
+        <NearbyMap search={search} onShowList={toggleMap} onShowLocality={showLocality} />
       ) : (
-        <NearbyList search={search} banner={banner} />
+        <NearbyList search={search} />
       )}
     </Screen>
   );
@@ -65,5 +58,4 @@ export function DiscoverScreen({ navigation, route }) {
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
     tabs: { marginHorizontal: spacing.screenMargin },
-    banner: { marginBottom: spacing.md, marginHorizontal: spacing.screenMargin },
   });

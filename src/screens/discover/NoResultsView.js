@@ -1,11 +1,5 @@
-import {
-  CreateClubButton,
-  InvitePlayersButton,
-  PostChallengeButton,
-} from '../../components/CreateButtons';
 import { Button, EmptyView } from '../../components/ui';
-import { useCaptainedClubs } from '../../hooks/useCaptainedClubs';
-import { DiscoverSegment } from '../../navigation/routes';
+import { NextStepButton } from './NextStepButton';
 import { useNoResultsContent } from './useNoResultsContent';
 
 export function NoResultsView({ search }) {
@@ -24,16 +18,4 @@ export function NoResultsView({ search }) {
       )}
     </EmptyView>
   );
-}
-
-function NextStepButton({ segment, variant }) {
-  const [captainedClub] = useCaptainedClubs();
-
-  if (!captainedClub || segment === DiscoverSegment.CLUBS) {
-    return <CreateClubButton variant={variant} />;
-  }
-  if (segment === DiscoverSegment.PLAYERS) {
-    return <InvitePlayersButton clubId={captainedClub.id} variant={variant} />;
-  }
-  return <PostChallengeButton variant={variant} />;
 }

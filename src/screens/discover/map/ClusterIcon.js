@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ClubLogo } from '../../../components/ClubLogo';
 import { Icon, ThemedText } from '../../../components/ui';
 import { avatarSizes, useStyles } from '../../../theme';
+import { formatInteger } from '../../../utils/formatters';
 import { SEGMENT_ICONS } from './segmentIcons';
 
 /** A club's logo, a light pill for the items at one place, or a solid disc for several places. */
@@ -20,7 +21,7 @@ export function ClusterIcon({ cluster: { marker, itemCount }, segment, isSelecte
     <View style={[styles.pill, isSolid && styles.solidPill]}>
       {marker && <Icon name={SEGMENT_ICONS[segment]} size="sm" color={color} />}
       <ThemedText variant="bodySmall" weight="extraBold" color={color}>
-        {itemCount}
+        {formatInteger(itemCount)}
       </ThemedText>
     </View>
   );

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, IconTile } from '../../../components/ui';
 import { DiscoverSegment } from '../../../navigation/routes';
-import { formatDistance } from '../../../utils/formatters';
+import { formatDistance, formatInteger } from '../../../utils/formatters';
+import { NextStepButton } from '../NextStepButton';
 import { useNoResultsContent } from '../useNoResultsContent';
 import { MarkerCarousel } from './MarkerCarousel';
 import { PanelCard, PendingQueryCard } from './PanelCard';
@@ -34,16 +35,17 @@ export function MapPanel({ search, mapQuery, selectedMarker, onShowLocality }) {
 }
 
 function NoResultsCard({ search }) {
-  const { title, message, actions } = useNoResultsContent(search);
+  const { title, message, actions, isAreaEmpty } = useNoResultsContent(search);
   const [action] = actions;
+  const nextStepButton = isAreaEmpty && <NextStepButton segment={search.segment} size="small" />;
 
   return (
     <PanelCard
       leading={<IconTile icon="magnify" tone="neutral" />}
       title={title}
-      subtitle={action ? undefined : message}
+      subtitle={action || isAreaEmpty ? undefined : message}
     >
-      {action && <Button size="small" {...action} />}
+      {action ? <Button size="small" {...action} /> : nextStepButton}
     </PanelCard>
   );
 }
@@ -55,7 +57,10 @@ function TotalCard({ search: { segment, radiusKm }, markers }) {
   return (
     <PanelCard
       leading={<IconTile icon={SEGMENT_ICONS[segment]} />}
-      title={t(`discover.totals.${segment}`, { count, radius: formatDistance(radiusKm) })}
+      title={t(`discover.totals.${segment}`, {
+        count,
+        replace: { count: formatInteger(count), radius: formatDistance(radiusKm) },
+      })}
       subtitle={t('discover.map.hint')}
     />
   );
@@ -68,7 +73,10 @@ function LocalityCard({ marker, onPress }) {
     <PanelCard
       leading={<IconTile icon="account-group" />}
       title={t('discover.map.aroundPlace', { place: marker.placeName })}
-      subtitle={t('discover.map.showPlayers', { count: marker.itemCount })}
+      subtitle={t('discover.map.showPlayers', {
+        count: marker.itemCount,
+        replace: { count: formatInteger(marker.itemCount) },
+      })}
       onPress={onPress}
     />
   );

@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useIsShortWindow } from '../../../components/ui';
 import { useStyles, useTheme } from '../../../theme';
 import { ResultCard } from '../cards/ResultCard';
 import { useNearbyListQuery } from '../queries';
@@ -11,6 +12,7 @@ export function MarkerCarousel({ search, marker }) {
   const { spacing } = useTheme();
   const styles = useStyles(createStyles);
   const frame = useSafeAreaFrame();
+  const isShortWindow = useIsShortWindow();
   const query = useNearbyListQuery(search, marker.cell);
 
   if (!query.currentData) {
@@ -26,7 +28,7 @@ export function MarkerCarousel({ search, marker }) {
       data={query.items}
       renderItem={({ item }) => (
         <View style={[styles.card, { width: cardWidth }]}>
-          <ResultCard segment={search.segment} item={item} />
+          <ResultCard segment={search.segment} item={item} isCompact={isShortWindow} />
         </View>
       )}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}

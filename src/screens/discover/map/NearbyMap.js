@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { LocationBanner } from '../../../components/places';
 import {
   IconButton,
   useIsShortWindow,
@@ -22,7 +23,7 @@ import { useMarkerClusters } from './useMarkerClusters';
 const MIN_PANEL_HEIGHT = 72;
 
 /** In a short window the filters sit above the map, where they cover no marker. */
-export function NearbyMap({ search, banner, onShowList, onShowLocality }) {
+export function NearbyMap({ search, onShowList, onShowLocality }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const { MapView } = useServices();
@@ -73,7 +74,7 @@ export function NearbyMap({ search, banner, onShowList, onShowLocality }) {
   return (
     <View style={[styles.fill, !isShortWindow && styles.spaced]}>
       {isShortWindow && filters}
-      {!isFilledByPanel && banner}
+      {!isFilledByPanel && <LocationBanner style={styles.banner} />}
       <MapView
         ref={mapRef}
         center={search.center}
@@ -118,6 +119,7 @@ const createStyles = ({ spacing }) =>
   StyleSheet.create({
     fill: { flex: 1 },
     spaced: { marginTop: spacing.md },
+    banner: { marginBottom: spacing.md, marginHorizontal: spacing.screenMargin },
     overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
     recenterButton: {
       alignSelf: 'flex-end',

@@ -1,12 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createFakeServices } from '../../../../dev/fakes';
 import { UnavailableMapView } from '../../../../dev/fakes/FakeMapView';
 import {
+  createChallengeSummary,
   createErrorResponse,
   createPage,
   findButton,
   getButton,
+  getCurrentRoute,
   mockRoute,
   pressButtons,
   renderScreen,
@@ -16,6 +19,7 @@ import {
   createNearbyClub,
   createNearbyPlayer,
 } from '../../../../dev/testing/discoverFactories';
+import { Routes } from '../../../navigation/routes';
 import { DiscoverScreen } from '../DiscoverScreen';
 
 const club = createNearbyClub();
@@ -59,6 +63,13 @@ describe('with two localities close together', () => {
   });
 });
 
+it('groups the digits of a large count', async () => {
+  await openMap('players', { markers: [createMapMarker({ itemCount: 141207 })] });
+
+  expect(await screen.findByText('1,41,207')).toBeOnTheScreen();
+  expect(screen.getByText('1,41,207 players within 25 km')).toBeOnTheScreen();
+});
+
 it('shows the card of a selected club', async () => {
   const marker = createMapMarker({ club });
   const user = await openMap('clubs', { markers: [marker] });
@@ -68,6 +79,23 @@ it('shows the card of a selected club', async () => {
 
   expect(await findButton(/Karve Nagar · 1.8 km · 18 players/)).toBeOnTheScreen();
   expect(requests.at(-1).query.cell).toBe(marker.cell);
+});
+
+describe('in a short window', () => {
+  const regularWindow = Dimensions.get('window');
+
+  beforeAll(() => Dimensions.set({ window: { ...regularWindow, height: 640 } }));
+  afterAll(() => Dimensions.set({ window: regularWindow }));
+
+  it('shows the terms of a selected challenge on one line', async () => {
+    const challenge = createChallengeSummary({ overs: 12, entryFeeInr: 0 });
+    const user = await openMap('challenges', { markers: [createMapMarker()] });
+    mockRoute('GET /discover/challenges', createPage([challenge]));
+
+    await pressButtons(user, 'Baner · 1 open challenge');
+
+    expect(await screen.findByText(/ · 12 overs · Free$/)).toBeOnTheScreen();
+  });
 });
 
 it('closes the card when the map is pressed', async () => {
@@ -105,6 +133,15 @@ it('offers a wider radius on an empty map', async () => {
   await pressButtons(user, 'Look within 50 km');
 
   expect(await screen.findByText('No clubs within 50 km')).toBeOnTheScreen();
+});
+
+it('leads to Create a club when the widest radius is empty too', async () => {
+  const user = await openMap('clubs', { markers: [] });
+  await pressButtons(user, 'Look within 50 km');
+
+  await pressButtons(user, 'Create a club');
+
+  expect(getCurrentRoute().name).toBe(Routes.CREATE_CLUB);
 });
 
 it('loads the markers on Retry after a failure', async () => {
