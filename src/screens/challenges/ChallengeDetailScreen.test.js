@@ -188,7 +188,7 @@ describe('a sent challenge', () => {
   });
 
   it.each([
-    ['countering', { parent: createChallenge() }, 'Tell them', 'have sent Kothrud Kings new terms'],
+    ['countering', { parent: createChallenge() }, 'Send link', 'have sent Kothrud Kings new terms'],
     [
       'cancelling',
       { status: 'cancelled' },

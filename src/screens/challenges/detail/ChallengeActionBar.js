@@ -46,9 +46,7 @@ export function ChallengeActionBar({ challenge, actingClub, isSender, clubs, onC
         {buttons.map(([action, ActionButton]) => (
           <ActionButton key={action} challenge={challenge} actingClub={actingClub} />
         ))}
-        {isSender && isChallengeShareable(challenge) && (
-          <ShareButton challenge={challenge} isSender />
-        )}
+        {isSender && isChallengeShareable(challenge) && <ShareButton challenge={challenge} />}
       </ButtonRow>
       <RestrictionNote restriction={restriction} />
     </ActionBar>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/ui';
+import { useCaptainedClubs } from '../../../hooks/useCaptainedClubs';
 import { ChallengeAction, ChallengeStatus, getErrorMessage } from '../../../services/api';
 import { ClosedBanner } from './ClosedBanner';
 
@@ -32,13 +33,7 @@ function SenderBanner({ challenge }) {
   const { t } = useTranslation();
 
   if (challenge.toClub) {
-    return (
-      <Banner
-        icon="message-text-outline"
-        title={t('challenges.banners.waiting', { club: challenge.toClub.name })}
-        message={t('challenges.banners.waitingMessage')}
-      />
-    );
+    return <WaitingBanner opponent={challenge.toClub} />;
   }
 
   return (
@@ -46,6 +41,23 @@ function SenderBanner({ challenge }) {
       icon="bullhorn-outline"
       title={challenge.isRepost ? t('challenges.banners.reposted') : t('challenges.banners.posted')}
       message={t('challenges.banners.postedMessage')}
+    />
+  );
+}
+
+function WaitingBanner({ opponent }) {
+  const { t } = useTranslation();
+  const isOpponentCaptain = useCaptainedClubs().some(club => club.id === opponent.id);
+
+  return (
+    <Banner
+      icon="clock-outline"
+      title={t('challenges.banners.waiting', { club: opponent.name })}
+      message={
+        isOpponentCaptain
+          ? t('challenges.banners.bothClubsMessage')
+          : t('challenges.banners.waitingMessage')
+      }
     />
   );
 }

@@ -28,7 +28,7 @@ export function NextStepButton({ challenge, isSender }) {
   const { match, successorId, hiddenReason } = challenge;
 
   if (isChallengeShareable(challenge)) {
-    return <ShareButton challenge={challenge} isSender={isSender} />;
+    return <ShareButton challenge={challenge} />;
   }
   if (match) {
     return (

@@ -10,13 +10,10 @@ import { api } from '../../../services/api';
 import { getChallengeKind } from './getChallengeKind';
 import { useChallengeSharing } from './useChallengeSharing';
 
-export function ShareButton({ challenge, isSender }) {
+export function ShareButton({ challenge }) {
   const { t } = useTranslation();
   const { shareTerms } = useChallengeSharing(challenge);
 
-  if (isSender && challenge.toClub) {
-    return <Button label={t('challenges.nextSteps.tellOpponent')} onPress={shareTerms} />;
-  }
   return (
     <Button
       label={t('challenges.nextSteps.share')}
