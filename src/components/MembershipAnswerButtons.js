@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useInviteAnswers, useJoinRequestAnswers } from '../hooks/useMembershipAnswers';
 import { useStyles } from '../theme';
-import { RestrictionNote, WriteButton } from './form';
+import { WriteButton } from './form';
+import { InlineNote } from './ui';
 
 export function InviteAnswerButtons({ club, onAnswered }) {
   const { t } = useTranslation();
@@ -24,23 +25,25 @@ function AnswerButtons({ acceptLabel, accept, decline, args }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View style={styles.row}>
-      <WriteButton
-        action={accept}
-        args={args}
-        label={acceptLabel}
-        size="small"
-        disabled={decline.isBusy}
-      />
-      <WriteButton
-        action={decline}
-        args={args}
-        label={t('common.decline')}
-        variant="outline"
-        size="small"
-        disabled={accept.isBusy}
-      />
-      <RestrictionNote restriction={accept.restriction} />
+    <View>
+      <View style={styles.row}>
+        <WriteButton
+          action={accept}
+          args={args}
+          label={acceptLabel}
+          size="small"
+          disabled={decline.isBusy}
+        />
+        <WriteButton
+          action={decline}
+          args={args}
+          label={t('common.decline')}
+          variant="outline"
+          size="small"
+          disabled={accept.isBusy}
+        />
+      </View>
+      {accept.restriction && <InlineNote>{accept.restriction}</InlineNote>}
     </View>
   );
 }
