@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy.exc import IntegrityError
 from structlog.testing import capture_logs
 
+from tappa.core.columns import Table
 from tappa.core.logging import log_error
 from tappa.users.models import User
 from tests.api.operations import CAPTAIN_READS, READS
@@ -18,6 +19,14 @@ async def read_every_response(call_operation, viewer):
         operation_id: (await call_operation(operation_id, viewer.headers)).raise_for_status().text
         for operation_id in READS + CAPTAIN_READS
     }
+
+
+async def read_every_table(database):
+    async with database.engine.connect() as connection:
+        return {
+            table.name: (await connection.execute(table.select())).all()
+            for table in Table.metadata.sorted_tables
+        }
 
 
 def find_values(values, content):
@@ -64,6 +73,14 @@ async def test_reads_log_no_coordinates_or_token(call_operation, captain):
 
     assert len(log_entries) == len(bodies)
     assert find_values([KOTHRUD.lat, KOTHRUD.lng, captain.token], log_entries) == []
+
+
+async def test_reads_with_a_device_location_store_nothing(call_operation, database, captain):
+    rows_before_reads = await read_every_table(database)
+
+    await read_every_response(call_operation, captain)
+
+    assert await read_every_table(database) == rows_before_reads
 
 
 async def test_constraint_error_is_logged_without_its_row(database, player):

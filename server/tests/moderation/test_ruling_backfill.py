@@ -11,6 +11,7 @@ from tests.clock import START_TIME
 
 USER_ID = uuid4()
 CLUB_ID = uuid4()
+CHALLENGE_ID = uuid4()
 
 
 @pytest.fixture(scope="module")
@@ -38,6 +39,26 @@ def insert_report(connection, target_type, target_id, status, closed_at=START_TI
         "INSERT INTO reports (id, reporter_id, target_type, target_id, status, closed_at, reason,"
         " text, created_at) VALUES (gen_random_uuid(), %s, %s, %s, %s, %s, 'spam', '', now())",
         [USER_ID, target_type, target_id, status, closed_at],
+    )
+
+
+def insert_challenge(connection, creator_id):
+    connection.execute(
+        "INSERT INTO places (id, source_key, name, city, city_key, district, state, pin_code, lat,"
+        " lng, population, is_locality) VALUES (1, '', '', '', '', '', '', '', 18, 73, 0, true)"
+    )
+    connection.execute(
+        "INSERT INTO clubs (id, owner_id, created_by, name, name_key, description, recruiting,"
+        " recruiting_roles, invite_code, lat, lng, locality_id, locality, trust_score, wins,"
+        " losses, draws, recent_form, created_at)"
+        " VALUES (%s, %s, %s, '', '', '', false, '{}', '', 18, 73, 1, '', 0, 0, 0, 0, '{}', now())",
+        [CLUB_ID, creator_id, creator_id],
+    )
+    connection.execute(
+        "INSERT INTO challenges (id, chain_id, from_club_id, created_by, start_at, overs,"
+        " ball_type, venue_name, venue_lat, venue_lng, entry_fee_inr, note, status, created_at)"
+        " VALUES (%s, %s, %s, %s, now(), 20, 'tennis', '', 18, 73, 0, '', 'open', now())",
+        [CHALLENGE_ID, CHALLENGE_ID, CLUB_ID, creator_id],
     )
 
 
@@ -79,5 +100,15 @@ def test_report_on_a_hidden_club_gets_the_suspension_of_its_owner(connection, sc
     insert_report(connection, "club", CLUB_ID, "actioned")
     insert_ruling(connection, "hide", CLUB_ID)
     ruling_id = insert_ruling(connection, "suspend_permanently", USER_ID)
+
+    assert upgrade_and_list_ruling_ids(connection, scratch_url) == [ruling_id]
+
+
+def test_report_on_a_challenge_gets_the_suspension_of_its_creator(connection, scratch_url):
+    insert_challenge(connection, creator_id=USER_ID)
+    insert_report(connection, "challenge", CHALLENGE_ID, "actioned")
+    insert_ruling(connection, "hide", CHALLENGE_ID)
+    insert_ruling(connection, "suspend_for_7_days", uuid4())
+    ruling_id = insert_ruling(connection, "suspend_for_7_days", USER_ID)
 
     assert upgrade_and_list_ruling_ids(connection, scratch_url) == [ruling_id]
