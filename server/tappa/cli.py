@@ -11,6 +11,7 @@ from typing import Annotated, TypeVar
 import typer
 import uvicorn
 from pydantic import ValidationError
+from pydantic_settings import BaseSettings
 
 from tappa.api.app import create_api
 from tappa.auth.phone import normalize_phone
@@ -34,11 +35,9 @@ cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Run the production server."""
     # Checked before the workers start, because uvicorn restarts a failing worker forever.
-    try:
-        Settings()
-        SmsSettings()
-    except ValidationError as error:
-        raise SystemExit(str(error)) from error
+    setting_errors = [*_list_setting_errors(Settings), *_list_setting_errors(SmsSettings)]
+    if setting_errors:
+        raise SystemExit("\n".join(setting_errors))
 
     uvicorn.run(
         "tappa.main:create_production_app",
@@ -73,6 +72,15 @@ def grant_moderator(phone: str, database_url: DatabaseUrl) -> None:
 def revoke_moderator(phone: str, database_url: DatabaseUrl) -> None:
     """Take the moderator role from the account of PHONE."""
     _set_moderator_role(database_url, phone, is_moderator=False)
+
+
+def _list_setting_errors(settings_class: type[BaseSettings]) -> list[str]:
+    try:
+        settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config["env_prefix"]
+        return [f"{prefix}{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+    return []
 
 
 def _set_moderator_role(database_url: str, phone: str, *, is_moderator: bool) -> None:

@@ -34,19 +34,21 @@ def test_server_starts_with_complete_settings(uvicorn_run):
 
 
 @pytest.mark.parametrize(
-    ("variable_name", "value", "expected_field"),
+    ("variable_name", "value"),
     [
-        ("DATABASE_URL", None, "database_url"),
-        ("SECRET_KEY", None, "secret_key"),
-        ("SECRET_KEY", "k" * 31, "secret_key"),
-        ("SMS_GATEWAY_URL", None, "gateway_url"),
+        ("DATABASE_URL", None),
+        ("MEDIA_STORAGE_URL", ""),
+        ("SECRET_KEY", None),
+        ("SECRET_KEY", "k" * 31),
+        ("SMS_GATEWAY_TOKEN", ""),
+        ("SMS_GATEWAY_URL", None),
     ],
 )
-def test_server_refuses_a_missing_or_weak_setting(variable_name, value, expected_field):
+def test_server_refuses_a_missing_or_weak_setting(variable_name, value):
     result = CliRunner().invoke(cli, ["serve"], env=ENVIRONMENT | {variable_name: value})
 
     assert result.exit_code == 1
-    assert expected_field in result.output
+    assert variable_name in result.output
 
 
 @pytest.mark.parametrize("path", ["/dev/logins", "/dev/clock/advance"])

@@ -16,7 +16,9 @@ class SmsGateway(Protocol):
 
 
 class SmsSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMS_", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_prefix="SMS_", env_ignore_empty=True, hide_input_in_errors=True
+    )
 
     gateway_url: HttpUrl
     gateway_token: SecretStr

@@ -1,5 +1,6 @@
 import traceback
 
+import httpx2
 import psycopg
 import structlog
 from asgi_correlation_id import correlation_id
@@ -22,13 +23,15 @@ def configure_logging() -> None:
 
 def log_error(event: str, error: BaseException) -> None:
     """Log `error` without its message, which can quote a phone number or coordinates."""
-    details: dict[str, str | None] = {
+    details: dict[str, object] = {
         "error_type": type(error).__name__,
         "traceback": "".join(traceback.format_tb(error.__traceback__)),
     }
     if isinstance(error.__cause__, psycopg.Error):
         details["sqlstate"] = error.__cause__.sqlstate
         details["constraint"] = error.__cause__.diag.constraint_name
+    if isinstance(error, httpx2.HTTPStatusError):
+        details["upstream_status"] = error.response.status_code
     logger.error(event, **details)
 
 

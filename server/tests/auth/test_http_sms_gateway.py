@@ -60,3 +60,4 @@ async def test_failure_is_logged_for_the_operator():
         await send_code(Mock(return_value=httpx2.Response(402)))
 
     assert [entry["event"] for entry in log_entries] == ["sms_delivery_failed"]
+    assert log_entries[0]["upstream_status"] == 402
