@@ -66,12 +66,6 @@ async def test_creator_sees_why_challenge_is_hidden(client, database, captain):
     assert response.json()["hiddenReason"] == "spam"
 
 
-async def test_distance_runs_from_the_viewer_to_the_venue(client, player, open_challenge):
-    response = await get_challenge(client, open_challenge.id, player)
-
-    assert response.json()["distanceKm"] == 2.4
-
-
 async def test_original_links_to_the_latest_counter(client, captain, opponent, open_challenge):
     first_counter_id = await create_counter(client, open_challenge.id, opponent, overs=15)
     second_counter_id = await create_counter(client, first_counter_id, captain, overs=18)

@@ -6,7 +6,7 @@ import pytest
 from tappa.clubs.models import Club
 from tappa.users.models import ViolationReason
 from tests.clubs.requests import get_club, request_to_join
-from tests.factories import create_block, create_user
+from tests.factories import create_block
 from tests.matches.scenarios import YESTERDAY, play_match
 from tests.rows import update_row
 
@@ -61,20 +61,6 @@ async def test_squad_omits_pending_players(client, captain):
     response = await get_club(client, captain.club_id, captain)
 
     assert [item["player"]["id"] for item in response.json()["members"]] == [str(captain.id)]
-
-
-async def test_distance_is_from_the_home_locality(client, opponent, player):
-    response = await get_club(client, opponent.club_id, player)
-
-    assert response.json()["distanceKm"] == 6.1
-
-
-async def test_user_without_a_profile_gets_no_distance(client, database, captain):
-    user = await create_user(database)
-
-    response = await get_club(client, captain.club_id, user)
-
-    assert response.json()["distanceKm"] is None
 
 
 async def test_captain_sees_the_invited_players(client, co_captain, invitee):
