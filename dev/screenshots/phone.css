@@ -12,8 +12,7 @@ body::before,
 body::after {
   position: fixed;
   z-index: 1;
-  color: #fff;
-  mix-blend-mode: difference;
+  color: #8f9692;
   pointer-events: none;
 }
 
