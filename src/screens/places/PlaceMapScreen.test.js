@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
 import { UnavailableMapView } from '../../../dev/fakes/FakeMapView';
 import {
+  createCurrentUser,
   createNearestPage,
   createNetworkError,
   createPlace,
@@ -18,9 +19,9 @@ const MAP_CENTER_Y = 280;
 const KOTHRUD = createPlace();
 const KARVE_NAGAR = createPlace({ id: 2, name: 'Karve Nagar', lat: 18.4898, lng: 73.8203 });
 
-async function openMap(Field, { nearestPlaces = [KOTHRUD, KARVE_NAGAR], services } = {}) {
+async function openMap(Field, { nearestPlaces = [KOTHRUD, KARVE_NAGAR], ...options } = {}) {
   const api = { 'GET /places/nearest': createNearestPage(nearestPlaces) };
-  const result = await renderPlaceField(Field, { api, services });
+  const result = await renderPlaceField(Field, { api, ...options });
   await pressButtons(result.user, 'Place');
   await pressButtons(result.user, /Choose on the map/);
   return result;
@@ -59,6 +60,19 @@ it('selects the nearest locality again after the pin moves', async () => {
   await dropPin(400);
 
   expect(await screen.findByRole('radio', { name: /Warje/ })).toBeChecked();
+});
+
+it('zooms in on a first pin dropped on the map of all India', async () => {
+  const services = createFakeServices();
+  services.location.setPermissionStatus('denied');
+  await openMap(LocalityField, { services, currentUser: createCurrentUser({ homePlace: null }) });
+  const requests = mockRoute('GET /places/nearest', createNearestPage());
+  await dropPin();
+
+  await dropPin(MAP_CENTER_Y + 100);
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+  expect(Number(requests[1].query.lat)).toBeCloseTo(Number(requests[0].query.lat), 0);
 });
 
 it('centres the map on the first pin', async () => {
