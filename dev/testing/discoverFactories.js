@@ -50,6 +50,7 @@ export function createHomeResponse(overrides) {
     requestedClubs: [],
     joinRequests: [],
     receivedChallenges: [],
+    sentChallengeCount: 0,
     matchTasks: [],
     nearbyChallenges: [],
     recruitingClubCount: 0,

@@ -22,6 +22,9 @@ class HomeResponse(Schema):
     )
     join_requests: list[JoinRequest] = Field(default=[])
     received_challenges: list[ChallengeSummary] = Field(default=[])
+    sent_challenge_count: int = Field(
+        default=0, description="The open challenges from the clubs that the user captains."
+    )
     match_tasks: list[MatchTask] = Field(default=[])
     nearby_challenges: list[ChallengeSummary] = Field(description="The first few, nearest first.")
     recruiting_club_count: int = Field(default=0, description="0 once the user has a match.")

@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from tappa.challenges.lists import list_challenges_awaiting_answer
+from tappa.challenges.lists import IS_SENT, list_challenges_awaiting_answer
+from tappa.challenges.visibility import IS_UNEXPIRED
 from tappa.clubs.models import CAPTAIN_ROLES, Club, Membership, MembershipStatus
 from tappa.clubs.pending_memberships import list_received_invites, list_received_join_requests
 from tappa.clubs.schemas import MAX_PENDING_LIST_LENGTH, ClubSummary
@@ -32,6 +33,7 @@ SELECT_REQUESTED_CLUBS = (
     .order_by(col(Membership.created_at).desc(), col(Club.id))
     .limit(MAX_PENDING_LIST_LENGTH)
 )
+SELECT_SENT_CHALLENGE_COUNT = select(func.count()).where(IS_SENT, IS_UNEXPIRED)
 
 
 async def get_home(
@@ -85,4 +87,7 @@ async def _add_captain_sections(
     home.received_challenges = await list_challenges_awaiting_answer(
         session, user_id=user_id, now=now
     )
+    parameters = {"viewer_id": user_id, "now": now}
+    sent_counts = await session.exec(SELECT_SENT_CHALLENGE_COUNT, params=parameters)
+    home.sent_challenge_count = sent_counts.one()
     home.match_tasks = await list_match_tasks(session, user_id=user_id, now=now)

@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from tappa.challenges.models import ChallengeStatus
 from tappa.clubs.models import MembershipStatus
 from tappa.users.models import ViolationReason
 from tests.challenges.factories import START_AT, create_challenge
@@ -26,6 +27,7 @@ async def test_home_of_new_player_is_empty(client, player):
         "requestedClubs": [],
         "joinRequests": [],
         "receivedChallenges": [],
+        "sentChallengeCount": 0,
         "matchTasks": [],
         "nearbyChallenges": [],
         "recruitingClubCount": 0,
@@ -123,6 +125,17 @@ async def test_captain_sees_challenge_directed_at_club(client, database, captain
     home = await get_home(client, captain)
 
     assert [item["id"] for item in home["receivedChallenges"]] == [str(challenge.id)]
+
+
+async def test_only_open_challenges_of_own_club_count_as_sent(client, database, captain, opponent):
+    await create_challenge(database, captain=captain)
+    await create_challenge(database, captain=captain, to_club_id=opponent.club_id)
+    await create_challenge(database, captain=captain, status=ChallengeStatus.CANCELLED)
+    await create_challenge(database, captain=opponent, to_club_id=captain.club_id)
+
+    home = await get_home(client, captain)
+
+    assert home["sentChallengeCount"] == 2
 
 
 async def test_captain_is_asked_for_result_of_ended_match(

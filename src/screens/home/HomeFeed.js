@@ -12,6 +12,7 @@ import { NoMatchesView } from './NoMatchesView';
 import { NoNextMatchCard } from './NoNextMatchCard';
 import { PendingAnswers } from './PendingAnswers';
 import { RequestedClubs } from './RequestedClubs';
+import { SentChallenges } from './SentChallenges';
 
 /** @param {{ home: import('../../services/api/generated/types').HomeResponse }} props */
 export function HomeFeed({ home }) {
@@ -28,6 +29,7 @@ export function HomeFeed({ home }) {
       <View style={styles.sections}>
         <PendingAnswers home={home} />
         <MatchesSection period={MatchPeriod.UPCOMING} userMatches={laterMatches} />
+        <SentChallenges count={home.sentChallengeCount} />
         <RequestedClubs clubs={home.requestedClubs} />
         {!nextMatch && !isBetweenMatches && (
           <View style={styles.fullWidth}>

@@ -189,6 +189,14 @@ it.each([
   expect(getCurrentRoute()).toEqual(expectedRoute);
 });
 
+it('leads a captain to the challenges that await an answer', async () => {
+  const { user } = await renderHome({ sentChallengeCount: 2 }, { currentUser: captain });
+
+  await pressButtons(user, /You have 2 open challenges/);
+
+  expect(getCurrentRoute().name).toBe(Routes.USER_CHALLENGES);
+});
+
 it('opens a club that the user has asked to join', async () => {
   const { user } = await renderHome({ requestedClubs: [club] });
 
