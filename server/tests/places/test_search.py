@@ -86,6 +86,10 @@ async def test_village_with_its_district_outranks_a_city_of_that_name(gazetteer,
         ("வேளச்சேரி", CHENNAI, "Velacheri, Chennai"),
         ("বেহালা", KOLKATA, "Behala, Kolkata"),
         ("ಜಯನಗರ", BENGALURU, "Jayanagar, Bengaluru"),
+        ("लालगंज रायबरेली", None, "Lalganj Raebareli, Rae Bareli"),
+        ("द्वारका दिल्ली", None, "Dwarka Sector 6, Delhi"),
+        ("कोथरू", PUNE, "Kothrud, Pune"),
+        ("सलोन रायबरेली", None, "Salon, Rae Bareli"),
     ],
 )
 async def test_indian_script_matches_latin_name(gazetteer, text, origin, expected_label):
@@ -99,6 +103,12 @@ async def test_pin_code_finds_its_locality(gazetteer, text):
     places = await run_search(gazetteer, text)
 
     assert places[0].label == "Indiranagar, Bengaluru"
+
+
+async def test_pin_code_without_a_locality_offers_the_nearest_ones(gazetteer):
+    places = await run_search(gazetteer, "411045")
+
+    assert [place.name for place in places[:2]] == ["N.I.A", "Baner"]
 
 
 async def test_partial_pin_code_matches_as_a_prefix(gazetteer):

@@ -18,6 +18,7 @@ def test_search_key_keeps_only_letters_vowel_signs_and_digits(text, expected_key
         ("wadgaon", "vadgav"),
         ("chinchwad", "चिंचवड"),
         ("ameerpet", "amirpet"),
+        ("raebareli", "रायबरेली"),
     ],
 )
 def test_spellings_of_one_name_share_a_phonetic_key(first_key, second_key):
