@@ -86,6 +86,14 @@ async def test_withdrawn_invite_cannot_be_accepted(client, captain, invitee):
     assert response.json()["code"] == "membership_changed"
 
 
+async def test_withdrawing_an_invite_is_safe_to_repeat(client, captain, invitee):
+    await withdraw_invite(client, captain, invitee)
+
+    response = await withdraw_invite(client, captain, invitee)
+
+    assert response.status_code == 204
+
+
 async def test_withdrawing_an_invite_cannot_remove_the_owner(client, captain, co_captain):
     response = await withdraw_invite(client, co_captain, captain)
 
@@ -97,6 +105,14 @@ async def test_declining_notifies_the_captain(client, database, captain, invitee
 
     assert (await get_membership(database, invitee)).status == "removed"
     assert await list_notification_types(database, captain) == ["club_invite_declined"]
+
+
+async def test_declining_is_safe_to_repeat(client, invitee):
+    await decline_invite(client, invitee)
+
+    response = await decline_invite(client, invitee)
+
+    assert response.status_code == 204
 
 
 async def test_owner_cannot_leave_by_declining_an_invite(client, captain):

@@ -76,6 +76,14 @@ async def test_withdrawing_ends_the_request(client, database, requester):
     assert (await get_membership(database, requester)).status == "removed"
 
 
+async def test_withdrawing_is_safe_to_repeat(client, requester):
+    await withdraw_join_request(client, requester)
+
+    response = await withdraw_join_request(client, requester)
+
+    assert response.status_code == 204
+
+
 async def test_request_after_a_withdrawal_adds_no_notification(client, database, captain, player):
     await request_to_join(client, captain.club_id, player)
     await withdraw_join_request(client, replace(player, club_id=captain.club_id))
@@ -120,6 +128,14 @@ async def test_declining_notifies_the_player(client, database, captain, requeste
 
     assert (await get_membership(database, requester)).status == "removed"
     assert await list_notification_types(database, requester) == ["club_request_declined"]
+
+
+async def test_declining_is_safe_to_repeat(client, captain, requester):
+    await decline_join_request(client, captain, requester)
+
+    response = await decline_join_request(client, captain, requester)
+
+    assert response.status_code == 204
 
 
 async def test_declining_cannot_remove_the_owner(client, captain, co_captain):

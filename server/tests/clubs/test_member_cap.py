@@ -80,6 +80,15 @@ async def test_approve_all_fills_the_last_vacancy_with_the_oldest_request(
 
 
 @pytest.mark.usefixtures("squad_of_29")
+async def test_approve_all_that_filled_the_club_is_safe_to_repeat(client, captain, requester):
+    await approve_join_requests(client, captain, [requester])
+
+    response = await approve_join_requests(client, captain, [requester])
+
+    assert response.json() == {"approvedCount": 0, "pendingCount": 0}
+
+
+@pytest.mark.usefixtures("squad_of_29")
 async def test_concurrent_admissions_fill_the_last_vacancy_once(client, database, captain, invitee):
     first_requester, second_requester = await create_members(
         database, club_id=captain.club_id, member_count=2, status=MembershipStatus.REQUESTED

@@ -85,3 +85,15 @@ async def test_challenge_marker_is_at_its_venue(client, database, player, oppone
 
     assert (marker["lat"], marker["lng"]) == challenge.venue_point
     assert marker["placeName"] == challenge.venue_name
+
+
+async def test_cell_of_marker_lists_only_its_challenges(client, database, player, captain):
+    await create_challenge(database, captain=captain)
+    baner_challenge = await create_challenge(
+        database, captain=captain, venue_lat=BANER.lat, venue_lng=BANER.lng
+    )
+    _, baner_marker = await list_markers(client, "challenges", player)
+
+    challenge_ids = await list_nearby_ids(client, "challenges", player, cell=baner_marker["cell"])
+
+    assert challenge_ids == [baner_challenge.id]

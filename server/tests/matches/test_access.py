@@ -6,11 +6,12 @@ from tappa.clubs.models import Club, ClubRole, MembershipStatus
 from tappa.matches.models import Appearance, MatchSubmission
 from tappa.users.models import ViolationReason
 from tests.factories import create_captain, create_member, create_membership
-from tests.matches.factories import create_match
+from tests.matches.factories import build_challenge_and_match, create_match
 from tests.matches.requests import (
     answer_proposal,
     get_match,
     get_proposal_id,
+    post_match_action,
     propose_call_off,
     submit_result,
 )
@@ -67,6 +68,14 @@ async def test_proposal_of_another_match_returns_404(client, database, match, ca
     proposal_id = get_proposal_id(await propose_call_off(client, other_match, opponent))
 
     response = await answer_proposal(client, match, captain, proposal_id, "accept")
+
+    assert response.status_code == 404
+
+
+async def test_action_on_an_unknown_match_returns_404(client, captain, opponent):
+    _, unsaved_match = build_challenge_and_match(home=captain, away=opponent)
+
+    response = await post_match_action(client, unsaved_match, captain, "cancel")
 
     assert response.status_code == 404
 

@@ -72,6 +72,15 @@ async def test_club_can_admit_after_denying(client, claimed_match, opponent):
     assert response.json()["endReason"] == "no_show"
 
 
+@pytest.mark.parametrize("action_path", ["no-show/admit", "no-show/deny"])
+async def test_answer_is_safe_to_repeat(client, claimed_match, opponent, action_path):
+    await post_match_action(client, claimed_match, opponent, action_path)
+
+    response = await post_match_action(client, claimed_match, opponent, action_path)
+
+    assert response.status_code == 200
+
+
 @pytest.mark.parametrize(
     ("elapsed", "expected_status"),
     [(timedelta(hours=72, seconds=-1), "awaiting_result"), (timedelta(hours=72), "disputed")],
@@ -103,6 +112,14 @@ async def test_denied_claim_cannot_be_withdrawn(client, claimed_match, captain, 
     response = await post_match_action(client, claimed_match, captain, "no-show/withdraw")
 
     assert response.status_code == 409
+
+
+async def test_withdrawal_is_safe_to_repeat(client, claimed_match, captain):
+    await post_match_action(client, claimed_match, captain, "no-show/withdraw")
+
+    response = await post_match_action(client, claimed_match, captain, "no-show/withdraw")
+
+    assert response.status_code == 200
 
 
 async def test_withdrawn_claim_opens_no_dispute(client, clock, run_jobs_at, claimed_match, captain):

@@ -1,8 +1,11 @@
 import random
 from io import BytesIO
+from unittest.mock import AsyncMock
 
 import pytest
 from PIL import ExifTags, Image
+from psycopg.errors import SerializationFailure
+from sqlalchemy.exc import OperationalError
 
 from tests.factories import create_user
 from tests.images import create_image_file, encode_image
@@ -96,6 +99,17 @@ async def test_photo_needs_a_profile(client, database):
     response = await upload_photo(client, await create_user(database), create_image_file())
 
     assert response.json()["code"] == "profile_required"
+
+
+async def test_upload_that_fails_to_save_leaves_no_files(
+    client, database, player, media_directory, monkeypatch
+):
+    error = OperationalError("COMMIT", None, SerializationFailure())
+    monkeypatch.setattr(database, "run_write", AsyncMock(side_effect=error))
+
+    response = await upload_photo(client, player, create_image_file())
+
+    assert (response.status_code, list(media_directory.rglob("*.webp"))) == (503, [])
 
 
 async def test_new_photo_deletes_the_previous_files(client, player):
