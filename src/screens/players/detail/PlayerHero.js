@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProfileAvatar } from '../../../components/ProfileAvatar';
 import { HeroIdentity, StatStrip, StatusBadge } from '../../../components/ui';
-import { formatPercentage } from '../../../utils/formatters';
+import { formatInteger, formatPercentage } from '../../../utils/formatters';
 
 export function PlayerHero({ player }) {
   const { t } = useTranslation();
@@ -16,7 +16,14 @@ export function PlayerHero({ player }) {
         subtitle={player.homeLocality}
       >
         <StatusBadge tone="highlight" label={t(`cricket.roles.${player.role}`)} />
-        {cityRank && <StatusBadge label={t('players.detail.cityRank', { replace: cityRank })} />}
+        {cityRank && (
+          <StatusBadge
+            label={t('players.detail.cityRank', {
+              ...cityRank,
+              rank: formatInteger(cityRank.rank),
+            })}
+          />
+        )}
       </HeroIdentity>
       <StatStrip
         stats={[
