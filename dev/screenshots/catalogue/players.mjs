@@ -71,7 +71,10 @@ const editProfile = defineScreen(
       expectedText: 'Tappa can’t use your camera',
     },
     'long-achievement': {
-      steps: [fillField('Achievement 2', 'Hat-trick in the Diwali Cup. '.repeat(5))],
+      steps: [
+        fillField('Achievement 2', 'Hat-trick in the Diwali Cup. '.repeat(5)),
+        tapButton('Save'),
+      ],
       expectedText: /^Keep it to/,
       isPrimary: true,
     },

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import {
   createCurrentUser,
@@ -115,6 +116,16 @@ it('refuses an achievement that is too long', async () => {
 
   expect(await screen.findByText('Keep it to 120 characters.')).toBeOnTheScreen();
   expect(requests).toEqual([]);
+});
+
+it('focuses an achievement that is too long on saving', async () => {
+  const { user } = await renderEditProfile({ achievements: ['Century', 'Hat-trick'] });
+  await user.paste(screen.getByLabelText('Achievement 2'), 'a'.repeat(121));
+
+  await pressButtons(user, 'Save');
+
+  const focusedInput = TextInput.prototype.focus.mock.contexts.at(-1);
+  expect(focusedInput.props['aria-label']).toBe('Achievement 2');
 });
 
 it('removes the saved photo', async () => {

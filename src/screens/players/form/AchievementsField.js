@@ -22,6 +22,7 @@ export function AchievementsField({ control }) {
   });
   const { value: achievements, onChange } = field;
   const isFull = achievements.length >= MAX_ITEM_COUNT;
+  const firstInvalidIndex = achievements.findIndex(isTooLong);
 
   const replaceItem = (itemIndex, text) =>
     onChange(achievements.map((item, index) => (index === itemIndex ? text : item)));
@@ -35,6 +36,7 @@ export function AchievementsField({ control }) {
       {achievements.map((text, index) => (
         <AchievementInput
           key={index}
+          inputRef={index === firstInvalidIndex ? field.ref : null}
           number={index + 1}
           text={text}
           serverError={fieldState.error?.[index]?.message}
@@ -56,13 +58,14 @@ export function AchievementsField({ control }) {
   );
 }
 
-function AchievementInput({ number, text, serverError, onChangeText, onRemove }) {
+function AchievementInput({ inputRef, number, text, serverError, onChangeText, onRemove }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
   return (
     <View style={styles.row}>
       <TextInputField
+        ref={inputRef}
         aria-label={t('players.form.achievement', { number })}
         placeholder={t('players.form.achievementPlaceholder')}
         autoFocus={text === ''}

@@ -11,10 +11,7 @@ import { BattingStyleField, BowlingStyleField } from './StyleFields';
 
 const NAME_LIMITS = limits.ProfileRequest.displayName;
 
-/**
- * Every field of a `useProfileForm` form but the photo. The required ones come first, so that
- * their errors are visible without scrolling.
- */
+/** Every field of a `useProfileForm` form but the photo. */
 export function ProfileFields({ control }) {
   const { t } = useTranslation();
   const playerRole = useWatch({ control, name: 'role' });
