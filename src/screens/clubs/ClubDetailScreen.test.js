@@ -12,6 +12,7 @@ import {
 import { createClub, createOwnedClub } from '../../../dev/testing/clubFactories';
 import { renderClubScreen } from '../../../dev/testing/renderClubScreen';
 import { Routes } from '../../navigation/routes';
+import { CONTACT_URL } from '../../utils/links';
 import { ClubDetailScreen } from './ClubDetailScreen';
 
 const renderClubDetail = (club, options) => renderClubScreen(ClubDetailScreen, club, options);
@@ -209,6 +210,15 @@ it('shows a captain why the club is hidden', async () => {
   await renderClubDetail(createOwnedClub({ management: { hiddenReason: 'spam' } }));
 
   expect(await screen.findByText(/reported as spam/)).toBeOnTheScreen();
+});
+
+it('lets the captain of a hidden club appeal', async () => {
+  const club = createOwnedClub({ management: { hiddenReason: 'spam' } });
+  const { user, services } = await renderClubDetail(club);
+
+  await pressButtons(user, 'Contact us to appeal');
+
+  expect(services.links.getOpenedUrls()).toEqual([CONTACT_URL]);
 });
 
 it('marks an archived club', async () => {

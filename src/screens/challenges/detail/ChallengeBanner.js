@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/ui';
+import { useAppealAction } from '../../../hooks/useAppealAction';
 import { useCaptainedClubs } from '../../../hooks/useCaptainedClubs';
 import { ChallengeAction, ChallengeStatus, getErrorMessage } from '../../../services/api';
 import { ClosedBanner } from './ClosedBanner';
@@ -8,6 +9,7 @@ import { ClosedBanner } from './ClosedBanner';
 /** Says where the challenge stands for this viewer, when the buttons alone do not. */
 export function ChallengeBanner({ challenge, actingClub, isSender }) {
   const { t } = useTranslation();
+  const appealAction = useAppealAction();
 
   if (challenge.hiddenReason) {
     return (
@@ -16,6 +18,7 @@ export function ChallengeBanner({ challenge, actingClub, isSender }) {
         icon="eye-off-outline"
         title={t('challenges.banners.hidden')}
         message={t(`challenges.banners.hiddenReasons.${challenge.hiddenReason}`)}
+        {...appealAction}
       />
     );
   }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/ui';
+import { useAppealAction } from '../../../hooks/useAppealAction';
 import { useOpenDiscover } from '../../../hooks/useOpenDiscover';
 import { DiscoverSegment, Routes } from '../../../navigation/routes';
 import { ClubAction, MembershipStatus } from '../../../services/api';
@@ -70,6 +71,7 @@ function NonMemberNotices({ club }) {
 function CaptainNotices({ club }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const appealAction = useAppealAction();
   const { hiddenReason, requestingPlayers } = club.management;
   const needsPlayers = club.members.length + requestingPlayers.length < PLAYERS_PER_SIDE;
 
@@ -81,6 +83,7 @@ function CaptainNotices({ club }) {
           icon="eye-off-outline"
           title={t('clubs.notices.hiddenTitle')}
           message={t(`clubs.notices.hiddenReasons.${hiddenReason}`)}
+          {...appealAction}
         />
       )}
       {requestingPlayers.length > 0 && (
