@@ -83,7 +83,8 @@ describe('a received challenge', () => {
 
     await pressButtons(user, 'Accept challenge');
 
-    expect(await screen.findByText('Another club accepted it first.')).toBeOnTheScreen();
+    expect(await screen.findByText('Already taken')).toBeOnTheScreen();
+    expect(screen.getByText('Another club accepted it first.')).toBeOnTheScreen();
   });
 
   it('answers for the club that the captain selects', async () => {

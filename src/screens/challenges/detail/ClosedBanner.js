@@ -17,13 +17,18 @@ export function ClosedBanner({ challenge, isSender }) {
   const { shareCancellation } = useChallengeSharing(challenge);
   const { status, toClub, match, successorId } = challenge;
   const hasFollowUp = Boolean(match ?? successorId);
+  const isTaken = status === ChallengeStatus.ACCEPTED && !match;
   const canTellOpponent = isSender && toClub !== null && status === ChallengeStatus.CANCELLED;
 
   return (
     <Banner
       tone={match ? 'primary' : 'neutral'}
-      icon={STATUS_ICONS[status]}
-      title={t(`challenges.closed.titles.${status}`, { opponent: toClub?.name })}
+      icon={isTaken ? 'lock-outline' : STATUS_ICONS[status]}
+      title={
+        isTaken
+          ? t('challenges.closed.taken')
+          : t(`challenges.closed.titles.${status}`, { opponent: toClub?.name })
+      }
       message={
         hasFollowUp
           ? t(`challenges.closed.followUpMessages.${status}`)

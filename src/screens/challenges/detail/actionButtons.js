@@ -54,7 +54,7 @@ export function DeclineButton({ challenge, actingClub: { club, repostsOnClose } 
         opponent: challenge.fromClub.name,
       }),
       confirmLabel: t('challenges.decline.confirm'),
-      cancelLabel: t('challenges.detail.keepOpen'),
+      cancelLabel: t('common.notNow'),
       isDestructive: true,
       children: repostsOnClose && <RepostNotice />,
     },
