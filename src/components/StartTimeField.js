@@ -16,13 +16,17 @@ import {
   useSelectionHandler,
 } from './ui';
 
-/** Picks a match's start in IST. `value` is an ISO string. */
-export function StartTimeField({ value, onChange, error }) {
+/**
+ * Picks a match's start in IST. `value` is an ISO string. The presets are the coming weekend's, or
+ * those of the week of `proposedStartAt`.
+ */
+export function StartTimeField({ value, onChange, error, proposedStartAt }) {
   const { t } = useTranslation();
   const { DateTimePicker } = useServices();
   const styles = useStyles(createStyles);
   const now = useCurrentTime();
   const [pickerMode, setPickerMode] = useState(null);
+  const weekStartAt = convertToIst(proposedStartAt ?? now).startOf('isoWeek');
 
   function confirmPicker(date) {
     setPickerMode(null);
@@ -50,7 +54,7 @@ export function StartTimeField({ value, onChange, error }) {
         />
       </View>
       <View style={[styles.row, styles.presets]}>
-        {listWeekendStartTimes(now).map(startAt => (
+        {listWeekendStartTimes(Math.max(now, weekStartAt.valueOf())).map(startAt => (
           <StartTimePreset
             key={startAt}
             startAt={startAt}

@@ -75,7 +75,7 @@ function CounterForm({ challenge, clubId, header }) {
         </ThemedText>
         <InlineNote>{t('challenges.counter.hint')}</InlineNote>
       </View>
-      <TermFields control={form.control} clubId={clubId} />
+      <TermFields control={form.control} clubId={clubId} proposedStartAt={challenge.startAt} />
     </FormLayout>
   );
 }

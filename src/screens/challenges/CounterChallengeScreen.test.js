@@ -56,6 +56,12 @@ it('opens the counter after sending it', async () => {
   await waitFor(() => expect(getCurrentRoute()).toEqual(expectedRoute));
 });
 
+it('offers the other day of the proposed weekend', async () => {
+  await renderCounterForm();
+
+  expect(await screen.findByRole('radio', { name: /^Sat 16.*7:00/ })).toBeOnTheScreen();
+});
+
 it('does not offer to change the ball', async () => {
   await renderCounterForm();
 

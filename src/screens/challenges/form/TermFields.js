@@ -16,12 +16,18 @@ import { OversField } from './OversField';
 const { entryFeeInr: ENTRY_FEE_LIMIT, note: NOTE_LIMIT } = limits.ChallengeRequest;
 
 /** The fields that a challenge and a counter share. `clubId` selects the recent venues. */
-export function TermFields({ control, clubId, ballField }) {
+export function TermFields({ control, clubId, ballField, proposedStartAt }) {
   const { t } = useTranslation();
 
   return (
     <>
-      <FormField as={StartTimeField} control={control} name="startAt" rules={START_TIME_RULES} />
+      <FormField
+        as={StartTimeField}
+        control={control}
+        name="startAt"
+        proposedStartAt={proposedStartAt}
+        rules={START_TIME_RULES}
+      />
       <ExpiryWarning control={control} />
       <OversField control={control} />
       {ballField}
