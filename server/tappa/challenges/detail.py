@@ -23,7 +23,6 @@ from tappa.matches.filters import IS_USER_MATCH
 from tappa.matches.models import Match
 from tappa.matches.summaries import SELECT_MATCH_ROWS, MatchSummary, build_match_summary
 from tappa.users.models import User
-from tappa.users.service import get_home_locality
 from tappa.users.summaries import build_player_summary
 
 
@@ -34,9 +33,8 @@ async def get_challenge_detail(
     challenge, chain = access.challenge, access.chain
     author = await session.get_one(User, challenge.created_by)
     parent_id = challenge.parent_challenge_id
-    home_point = (await get_home_locality(session, viewer)).point if viewer.has_profile else None
     return ChallengeResponse(
-        **dict(build_challenge_summary(access.row, now, home_point)),
+        **dict(build_challenge_summary(access.row, now)),
         from_club_id=challenge.from_club_id,
         to_club_id=challenge.to_club_id,
         home_club_id=chain.original.from_club_id,

@@ -8,7 +8,6 @@ from sqlmodel import Field
 
 from tappa.clubs.invite_codes import generate_invite_code
 from tappa.core.columns import Table, build_enum_column, build_enum_type, build_location_column
-from tappa.core.geography import Point
 from tappa.media.urls import build_photo_url, build_thumbnail_url
 from tappa.users.models import PlayerRole, ViolationReason
 
@@ -63,10 +62,6 @@ class Club(Table, table=True):
     hidden_reason: ViolationReason | None = Field(
         default=None, sa_column=build_enum_column(ViolationReason, nullable=True)
     )
-
-    @property
-    def point(self) -> Point:
-        return Point(self.lat, self.lng)
 
     @property
     def match_count(self) -> int:

@@ -9,15 +9,13 @@ from tappa.blocks.visibility import get_blocked_user_ids
 from tappa.clubs.access import ClubAccess, get_club_access
 from tappa.clubs.actions import ClubAction, list_club_actions, list_member_actions
 from tappa.clubs.membership_queries import list_squad
-from tappa.clubs.models import MAX_MEMBER_COUNT, Club
-from tappa.core.geography import calculate_distance_km, round_distance_km
+from tappa.clubs.models import MAX_MEMBER_COUNT
 from tappa.core.pagination import PageQuery
 from tappa.matches.club_records import get_trust_breakdown
 from tappa.matches.history import list_club_matches
 from tappa.profiles.club_management import get_club_management
 from tappa.profiles.club_schemas import ClubMember, ClubProfile, ClubResponse
 from tappa.users.models import User
-from tappa.users.service import get_home_locality
 from tappa.users.summaries import build_player_summary
 
 RECENT_MATCHES_QUERY = PageQuery(limit=2)
@@ -33,7 +31,6 @@ async def get_club_detail(
     match_page = await list_club_matches(session, club_id=club_id, query=RECENT_MATCHES_QUERY)
     return ClubResponse(
         **dict(ClubProfile.model_validate(club)),
-        distance_km=await _calculate_home_distance_km(session, club, viewer),
         trust_breakdown=None if club.is_new else await get_trust_breakdown(session, club_id, now),
         recent_matches=match_page.items,
         has_more_matches=match_page.next_cursor is not None,
@@ -44,15 +41,6 @@ async def get_club_detail(
         management=await get_club_management(session, club, viewer.id) if can_manage else None,
         allowed_actions=allowed_actions,
     )
-
-
-async def _calculate_home_distance_km(
-    session: AsyncSession, club: Club, viewer: User
-) -> float | None:
-    if not viewer.has_profile:
-        return None
-    home_locality = await get_home_locality(session, viewer)
-    return round_distance_km(calculate_distance_km(home_locality.point, club.point))
 
 
 async def _list_members(session: AsyncSession, access: ClubAccess) -> list[ClubMember]:

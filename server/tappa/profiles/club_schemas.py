@@ -52,7 +52,6 @@ class ClubManagement(Schema):
 
 
 class ClubResponse(ClubProfile):
-    distance_km: float | None = Field(description="From the centre of the viewer's home locality.")
     trust_breakdown: TrustBreakdown | None = Field(description="Null while the club is new.")
     recent_matches: list[MatchSummary]
     has_more_matches: bool
