@@ -31,5 +31,13 @@ export function useFormDraft({ getValues, reset, subscribe }, { draftKey, idempo
     });
   }, [draftKey, getValues, reset, store, subscribe]);
 
+  // The key can change while the values do not.
+  useEffect(() => {
+    const draft = selectDraft(store.getState(), draftKey);
+    if (draft) {
+      store.dispatch(saveDraft({ ...draft, draftKey, idempotencyKey }));
+    }
+  }, [draftKey, idempotencyKey, store]);
+
   return () => store.dispatch(removeDraft(draftKey));
 }

@@ -189,6 +189,21 @@ describe('after a request without a response', () => {
 
     expect(key).not.toMatch(firstKey);
   });
+
+  it('stores the new key with the draft', async () => {
+    const { user, store } = await editAfterFailure();
+    mockRoute(SAVE_ROUTE, keyReusedResponse);
+    await pressButtons(user, 'Retry');
+    await screen.findByText(ALREADY_SAVED_TEXT);
+
+    const key = await sendForm(user, {
+      buttonName: 'Save',
+      response: createNetworkError(),
+      expectedText: 'Retry',
+    });
+
+    expect(store.getState().drafts.name.idempotencyKey).toBe(key);
+  });
 });
 
 describe('drafts', () => {
