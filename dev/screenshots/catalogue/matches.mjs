@@ -26,7 +26,11 @@ const fillScores = [
   fillField(/^Shri.* wickets$/, '10'),
   selectRadio('4 stars'),
 ];
-const clearAttendance = [/^Who played for you/, 'Clear all', 'Done'].map(tapButton);
+const fillForm = [
+  ...fillScores,
+  selectRadio('Kothrud Kings'),
+  ...[/^Who played for you/, 'Select all', 'Done'].map(tapButton),
+];
 const submitForm = tapButton('Submit result');
 
 const submitResult = defineScreen(
@@ -34,7 +38,7 @@ const submitResult = defineScreen(
   { login: 'opponent', route: 'SubmitResult', getParams: selectMatch('resultDue') },
   {
     empty: { expectedText: 'Who won?', isPrimary: true },
-    filled: { steps: [...fillScores, selectRadio('Kothrud Kings')], expectedText: 'Who won?' },
+    filled: { steps: fillForm, expectedText: 'Who won?' },
     invalid: {
       hasEventText: true,
       steps: [submitForm],
@@ -42,20 +46,16 @@ const submitResult = defineScreen(
     },
     'save-failed': {
       hasEventText: true,
-      steps: [...fillScores, selectRadio('Kothrud Kings'), abortRequests(), submitForm],
+      steps: [...fillForm, abortRequests(), submitForm],
       expectedText: 'Retry',
     },
     'no-show-claimed': {
       getParams: selectMatch('noShowReceived'),
       expectedText: /^Sending a result denies/,
     },
-    'no-attendees': {
-      steps: clearAttendance,
-      expectedText: 'Nobody marked yet',
-    },
     'no-attendees-dialog': {
       hasEventText: true,
-      steps: [...fillScores, selectRadio('Kothrud Kings'), ...clearAttendance, submitForm],
+      steps: [...fillScores, selectRadio('Kothrud Kings'), submitForm],
       expectedText: 'Send anyway',
     },
     'attendance-sheet': {

@@ -17,10 +17,9 @@ import { MatchAction } from '../../../services/api';
 import { useStyles } from '../../../theme';
 import { AVAILABILITY_STATES } from '../availabilityStates';
 import { isActionAllowed } from '../matchSelectors';
+import { FULL_SIDE_PLAYER_COUNT } from '../sideSizes';
 import { MatchActionButton } from './MatchActionButton';
 import { MarkableSquadItem, SquadItem } from './squadItems';
-
-const FULL_SIDE_PLAYER_COUNT = 11;
 
 function countPlayersByState(squad) {
   return AVAILABILITY_STATES.map(state => ({

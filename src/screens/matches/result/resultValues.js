@@ -1,12 +1,11 @@
 import { parseWholeNumber } from '../../../utils/validation';
 import { findOpponentSubmission, findOwnSubmission } from '../matchSelectors';
+import { FULL_SIDE_PLAYER_COUNT, MIN_SIDE_PLAYER_COUNT } from '../sideSizes';
 
 /** The `winner` value of a draw. Otherwise `winner` is a club id, or null before the choice. */
 export const DRAW = 'draw';
 
 const SCORE_FIELDS = ['homeRuns', 'homeWickets', 'awayRuns', 'awayWickets'];
-// Six-a-side, the smallest format that clubs play.
-const MIN_SIDE_PLAYER_COUNT = 6;
 
 function mapScoreFields(getValue) {
   return Object.fromEntries(SCORE_FIELDS.map(name => [name, getValue(name)]));
@@ -20,12 +19,14 @@ export function buildResultValues(result) {
   return { ...mapScoreFields(name => String(result[name])), winner: result.winnerClubId ?? DRAW };
 }
 
-/** The available players. When they are too few for a side, it adds those who never answered. */
+/** The available players, plus those who never answered if a side needs them and has room. */
 function listExpectedAttendees(squad) {
   const availablePlayers = squad.filter(({ available }) => available);
-  return availablePlayers.length >= MIN_SIDE_PLAYER_COUNT
-    ? availablePlayers
-    : squad.filter(({ available }) => available !== false);
+  const possiblePlayers = squad.filter(({ available }) => available !== false);
+  const isShortOfPlayers = availablePlayers.length < MIN_SIDE_PLAYER_COUNT;
+  return isShortOfPlayers && possiblePlayers.length <= FULL_SIDE_PLAYER_COUNT
+    ? possiblePlayers
+    : availablePlayers;
 }
 
 export function buildDefaultValues(match) {

@@ -36,6 +36,17 @@ it.each([0, 5])('also preselects unanswered players when %i are available', avai
   expect(values.attendedUserIds).toEqual(listPlayerIds(expectedAttendees));
 });
 
+it.each([
+  [11, 9],
+  [2, 10],
+])('preselects %i players when 2 are available and %i unanswered', (expectedCount, length) => {
+  const unansweredPlayers = Array.from({ length }, () => createSquadPlayer('Nikhil Pawar'));
+
+  const values = buildSquadValues([...createAvailablePlayers(2), ...unansweredPlayers]);
+
+  expect(values.attendedUserIds).toHaveLength(expectedCount);
+});
+
 it('omits a selected player who has left the squad', () => {
   const squad = createAvailablePlayers(1);
   const values = buildSquadValues([...squad, unansweredPlayer]);
