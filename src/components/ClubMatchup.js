@@ -18,18 +18,20 @@ const LONG_NAME_LENGTH = 22;
  */
 export function ClubMatchup({ homeClub, awayClub, startAt, badge, logoSize = 'xl', onClubPress }) {
   const styles = useStyles(createStyles);
+  const hasLongName = [homeClub, awayClub].some(club => club?.name.length > LONG_NAME_LENGTH);
+  const sideProps = { logoSize, nameVariant: hasLongName ? 'caption' : 'rowTitle' };
 
   return (
     <View style={styles.matchup}>
-      <ClubSide club={homeClub} logoSize={logoSize} onPress={onClubPress} />
+      <ClubSide club={homeClub} onPress={onClubPress} {...sideProps} />
       <View style={[styles.center, { minHeight: avatarSizes[logoSize] }]}>
         {badge && <View style={styles.badge}>{badge}</View>}
         <CenterText startAt={startAt} />
       </View>
       {awayClub ? (
-        <ClubSide club={awayClub} logoSize={logoSize} onPress={onClubPress} />
+        <ClubSide club={awayClub} onPress={onClubPress} {...sideProps} />
       ) : (
-        <OpenSide logoSize={logoSize} />
+        <OpenSide {...sideProps} />
       )}
     </View>
   );
@@ -58,10 +60,9 @@ function CenterText({ startAt }) {
   );
 }
 
-function ClubSide({ club, logoSize, onPress }) {
+function ClubSide({ club, logoSize, nameVariant, onPress }) {
   const styles = useStyles(createStyles);
   const Container = onPress ? ScalingPressable : View;
-  const nameVariant = club.name.length > LONG_NAME_LENGTH ? 'caption' : 'rowTitle';
 
   return (
     <Container onPress={onPress && (() => onPress(club))} style={styles.side}>
@@ -73,7 +74,7 @@ function ClubSide({ club, logoSize, onPress }) {
   );
 }
 
-function OpenSide({ logoSize }) {
+function OpenSide({ logoSize, nameVariant }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
@@ -82,7 +83,7 @@ function OpenSide({ logoSize }) {
       <View style={[styles.openSlot, { width: avatarSizes[logoSize] }]}>
         <Icon name="help" size="lg" color="onSurfaceMuted" />
       </View>
-      <ThemedText variant="rowTitle" color="onSurfaceMuted" align="center">
+      <ThemedText variant={nameVariant} color="onSurfaceMuted" align="center">
         {t('cricket.anyClub')}
       </ThemedText>
     </View>
@@ -93,8 +94,8 @@ const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
     matchup: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
     side: { flex: 1, alignItems: 'center', gap: spacing.xs },
-    // Also spans the gaps beside its column, so that a long word is not split in large text.
-    name: { alignSelf: 'stretch', marginHorizontal: -spacing.sm },
+    // Spans half of each gap beside its column, so that a long word is not split in large text.
+    name: { alignSelf: 'stretch', marginHorizontal: -spacing.xs },
     center: { minWidth: '14%', maxWidth: '34%', alignItems: 'center', justifyContent: 'center' },
     badge: { marginTop: spacing.sm, marginBottom: spacing.iconGap },
     openSlot: {

@@ -121,7 +121,7 @@ const matchPlayers = defineScreen(
       getParams: selectMatch('drawn'),
       expectedText: 'Deleted player',
     },
-    empty: { getParams: selectMatch('resultAdopted'), expectedText: /^The captain didn’t mark/ },
+    empty: { getParams: selectMatch('resultAdopted'), expectedText: 'No players marked' },
     ...QUERY_STATES,
   },
 );

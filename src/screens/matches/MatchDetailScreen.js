@@ -85,7 +85,12 @@ function MatchSections({ match, onClubPress }) {
 
   return (
     <>
-      {isScheduled && venueCard}
+      {isScheduled && (
+        <View>
+          {match.ownSide?.proposal && <SectionHeader title={t('matches.detail.agreedVenue')} />}
+          {venueCard}
+        </View>
+      )}
       {isScheduled && match.ownSide && <SquadSection match={match} />}
       {match.trustScoreChanges.length > 0 ? (
         <TrustChangesSection match={match} />

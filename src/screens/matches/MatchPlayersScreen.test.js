@@ -19,7 +19,7 @@ it('groups the players by club', async () => {
   await renderMatchScreen(MatchPlayersScreen, match);
 
   expect(await screen.findByText('2 players')).toBeOnTheScreen();
-  expect(screen.getByText('The captain didn’t mark who played.')).toBeOnTheScreen();
+  expect(screen.getByText('No players marked')).toBeOnTheScreen();
 });
 
 it('opens a player’s profile', async () => {

@@ -42,6 +42,15 @@ it('shows the user’s answer beside an upcoming match', async () => {
   expect(await findButton(/Kothrud Kings/)).toHaveTextContent(/Playing/);
 });
 
+it('asks for an answer beside an unanswered match', async () => {
+  const userMatch = createUserMatch(createMatch());
+  const page = createPage([{ ...userMatch, available: null, canAnswerAvailability: true }]);
+
+  await renderScreen(UserMatchesScreen, { api: { 'GET /me/matches': page } });
+
+  expect(await screen.findByText('Can you play?')).toBeOnTheScreen();
+});
+
 it('groups matches under one heading per month', async () => {
   const februaryMatch = createMatch({ startAt: '2027-02-01T05:00:00+05:30' });
 

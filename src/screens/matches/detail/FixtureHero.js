@@ -35,12 +35,11 @@ function FixtureBadge({ match }) {
   const { t } = useTranslation();
   const now = useCurrentTime();
 
-  if (!isInProgress(match, now)) {
-    return <MatchStatusBadge status={match.status} />;
+  if (match.ownSide?.noShowClaim && !match.disputeReason && !match.endReason) {
+    return <StatusBadge label={t('matches.noShow.badge')} tone="warning" />;
   }
-  return match.ownSide?.noShowClaim ? (
-    <StatusBadge label={t('matches.noShow.badge')} tone="warning" />
-  ) : (
-    <StatusBadge label={t('matches.started.badge')} tone="highlight" />
-  );
+  if (isInProgress(match, now)) {
+    return <StatusBadge label={t('matches.started.badge')} tone="highlight" />;
+  }
+  return <MatchStatusBadge status={match.status} />;
 }

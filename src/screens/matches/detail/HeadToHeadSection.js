@@ -15,10 +15,10 @@ export function HeadToHeadSection({ match: { homeClub, awayClub, headToHead } })
   const { homeWins, awayWins, draws } = headToHead;
   const homeColor = getClubColor(homeClub.id);
   const awayColor = getClubColor(awayClub.id);
-  const awayOpacity = awayColor === homeColor ? SAME_COLOR_OPACITY : 1;
+  const awayOpacity = awayColor === homeColor && homeWins > 0 ? SAME_COLOR_OPACITY : 1;
   const segments = [
     { key: 'home', flex: homeWins, backgroundColor: homeColor },
-    { key: 'draws', flex: draws, backgroundColor: colors.silver },
+    { key: 'draws', flex: draws, backgroundColor: colors.outline },
     { key: 'away', flex: awayWins, backgroundColor: awayColor, opacity: awayOpacity },
   ].filter(({ flex }) => flex > 0);
 

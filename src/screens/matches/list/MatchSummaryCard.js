@@ -51,13 +51,16 @@ export function MatchSummaryCard({ userMatch }) {
   );
 }
 
-function UserMatchBadge({ userMatch: { match, clubId, available } }) {
+function UserMatchBadge({ userMatch: { match, clubId, available, canAnswerAvailability } }) {
   const { t } = useTranslation();
 
   if (match.result) {
     return <OutcomeBadge result={match.result} clubId={clubId} />;
   }
-  if (match.status !== MatchStatus.SCHEDULED) {
+  if (available === null && canAnswerAvailability) {
+    return <StatusBadge label={t('matches.list.availabilityPrompt')} tone="warning" />;
+  }
+  if (available === null || match.status !== MatchStatus.SCHEDULED) {
     return <MatchStatusBadge status={match.status} />;
   }
   const { key, tone } = getAvailabilityState(available);

@@ -18,7 +18,7 @@ it.each([
   ['early_cancellation', 'Kothrud Kings cancelled'],
   ['late_cancellation', 'Kothrud Kings cancelled late'],
   ['no_show', 'Kothrud Kings didn’t turn up'],
-  ['club_archived', 'One of the clubs was archived'],
+  ['club_archived', 'Kothrud Kings was archived'],
 ])('explains a match cancelled with endReason=%s', async (endReason, expectedTitle) => {
   const match = createMatch({ status: 'cancelled', endReason, cancelledByClubId: OPPONENT.id });
 
