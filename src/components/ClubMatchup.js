@@ -92,9 +92,9 @@ function OpenSide({ logoSize, nameVariant }) {
 
 const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
   StyleSheet.create({
-    matchup: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+    matchup: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.iconGap },
     side: { flex: 1, alignItems: 'center', gap: spacing.xs },
-    // Spans half of each gap beside its column, so that a long word is not split in large text.
+    // Spans part of each gap beside its column, so that a long word is not split in large text.
     name: { alignSelf: 'stretch', marginHorizontal: -spacing.xs },
     center: { minWidth: '14%', maxWidth: '34%', alignItems: 'center', justifyContent: 'center' },
     badge: { marginTop: spacing.sm, marginBottom: spacing.iconGap },

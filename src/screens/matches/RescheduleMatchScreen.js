@@ -90,7 +90,13 @@ function RescheduleForm({ match }) {
         title={t('matches.reschedule.current')}
         message={joinDetails(formatDateTime(match.startAt), match.venueName)}
       />
-      <FormField as={StartTimeField} control={form.control} name="startAt" rules={startTimeRules} />
+      <FormField
+        as={StartTimeField}
+        control={form.control}
+        name="startAt"
+        proposedStartAt={match.startAt}
+        rules={startTimeRules}
+      />
       <ClubVenueField control={form.control} clubId={match.ownSide.clubId} />
       <InlineNote icon="information-outline">
         {t('matches.reschedule.hint', { opponent: getOpponent(match).name })}
