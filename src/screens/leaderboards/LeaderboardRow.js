@@ -5,6 +5,9 @@ import { useStyles } from '../../theme';
 import { formatInteger, joinDetails } from '../../utils/formatters';
 import { useEntryButtonProps } from './useEntryButtonProps';
 
+// A longer rank in large type leaves too little width for the name.
+const MAX_ENLARGED_RANK = 999;
+
 /** The row of a `LeaderboardEntry`. `detail` starts the subtitle. */
 export function LeaderboardRow({ entry, detail, isPinned = false }) {
   const styles = useStyles(createStyles);
@@ -15,7 +18,7 @@ export function LeaderboardRow({ entry, detail, isPinned = false }) {
       leading={
         <View style={styles.leading}>
           <ThemedText
-            variant={isPinned ? 'sectionTitle' : 'label'}
+            variant={isPinned && entry.rank <= MAX_ENLARGED_RANK ? 'sectionTitle' : 'label'}
             color={isPinned ? 'highlight' : 'onSurfaceMuted'}
             align="center"
             isTabular
