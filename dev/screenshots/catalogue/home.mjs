@@ -73,6 +73,11 @@ const home = defineScreen(
       expectedText: 'Find a challenge',
     },
     'empty-captain': { login: 'newCaptain', expectedText: 'Find an opponent' },
+    'sent-challenges': {
+      login: 'newCaptain',
+      handleRequest: editResponse('/home', feed => ({ ...feed, sentChallengeCount: 2 })),
+      expectedText: 'You have 2 open challenges',
+    },
     hidden: { login: 'hiddenCaptain', expectedText: 'Your profile is hidden' },
     'notification-prompt': {
       hasEventText: true,
