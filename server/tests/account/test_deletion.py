@@ -114,6 +114,15 @@ async def test_challenge_of_another_user_keeps_its_note(client, database, player
     assert (await get_row(database, Challenge, challenge.id)).note == "Bring bats"
 
 
+async def test_idempotency_key_of_another_user_stays_valid(client, player, captain):
+    first_response = await post_challenge(client, captain, idempotency_key="challenge-1")
+    await delete_account(client, player)
+
+    response = await post_challenge(client, captain, idempotency_key="challenge-1")
+
+    assert response.json()["id"] == first_response.json()["id"]
+
+
 async def test_photo_files_are_deleted(client, active_user, media_directory):
     await delete_account(client, active_user)
 
@@ -191,12 +200,15 @@ async def test_auto_hidden_item_stays_queued_without_its_reporters(client, datab
     assert len(await list_rows(database, PendingReview)) == 1
 
 
-async def test_visible_item_leaves_the_queue_with_its_last_reporter(client, database, player):
+async def test_visible_item_leaves_the_queue_with_its_last_reporter(
+    client, database, player, captain
+):
     [reporter] = await create_reports(client, database, player.id)
+    await create_reports(client, database, captain.id)
 
     await delete_account(client, reporter)
 
-    assert await list_rows(database, PendingReview) == []
+    assert [row.target_id for row in await list_rows(database, PendingReview)] == [captain.id]
 
 
 async def test_visible_item_stays_queued_while_a_reporter_remains(client, database, player):

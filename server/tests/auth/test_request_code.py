@@ -152,6 +152,16 @@ async def test_gateway_failure_voids_the_code(client, sms_gateway):
     assert response.json()["code"] == "code_expired"
 
 
+async def test_gateway_failure_keeps_the_code_of_another_phone(client, sms_gateway):
+    code = await receive_code(client, sms_gateway)
+    with patch.object(sms_gateway, "send_code", side_effect=SmsDeliveryError("Timed out")):
+        await request_code(client, "9800000013")
+
+    response = await verify_code(client, code)
+
+    assert response.status_code == 200
+
+
 async def test_retry_after_a_gateway_failure_needs_no_wait(client, sms_gateway):
     with patch.object(sms_gateway, "send_code", side_effect=SmsDeliveryError("Timed out")):
         await request_code(client)

@@ -46,6 +46,17 @@ async def test_accepted_challenge_links_to_its_match(client, captain, opponent, 
     assert (challenge["status"], challenge["match"]["id"]) == ("accepted", match["id"])
 
 
+async def test_challenge_does_not_link_to_an_earlier_match(
+    client, database, captain, opponent, open_challenge
+):
+    await create_match(database, home=captain, away=opponent, start_at=START_AT - timedelta(days=1))
+    match = (await accept_challenge(client, open_challenge.id, opponent)).json()
+
+    challenge = (await get_challenge(client, open_challenge.id, captain)).json()
+
+    assert challenge["match"]["id"] == match["id"]
+
+
 async def test_outsider_gets_no_match_link(client, player, opponent, open_challenge):
     await accept_challenge(client, open_challenge.id, opponent)
 

@@ -3,6 +3,7 @@ from datetime import timedelta
 from tests.challenges.factories import create_challenge
 from tests.challenges.requests import accept_challenge, create_counter
 from tests.clock import START_TIME
+from tests.matches.factories import create_match
 
 
 async def get_defaults(client, club_id, viewer):
@@ -14,7 +15,9 @@ async def create_past_challenge(database, *, age_days, **columns):
     return await create_challenge(database, created_at=created_at, **columns)
 
 
-async def test_new_club_has_no_defaults(client, captain):
+async def test_new_club_has_no_defaults(client, database, captain, opponent, third_captain):
+    await create_match(database, home=opponent, away=third_captain)
+
     response = await get_defaults(client, captain.club_id, captain)
 
     assert response.json() == {"lastTerms": None, "recentVenues": []}
@@ -34,6 +37,15 @@ async def test_counter_does_not_change_the_last_terms(client, database, opponent
     await create_counter(client, open_challenge.id, opponent, overs=15)
 
     response = await get_defaults(client, opponent.club_id, opponent)
+
+    assert response.json()["lastTerms"]["overs"] == 12
+
+
+async def test_repost_does_not_change_the_last_terms(client, database, captain, opponent):
+    await create_past_challenge(database, captain=captain, age_days=7, overs=12)
+    await create_challenge(database, captain=captain, countered_by_club_ids=[opponent.club_id])
+
+    response = await get_defaults(client, captain.club_id, captain)
 
     assert response.json()["lastTerms"]["overs"] == 12
 

@@ -77,14 +77,18 @@ async def test_captain_does_not_see_the_requests_to_another_club(client, opponen
     assert response.json()["management"]["requestingPlayers"] == []
 
 
-async def test_join_request_shows_the_players_match_count(client, database, captain, opponent):
+async def test_join_request_shows_the_players_all_time_match_count(
+    client, database, captain, opponent
+):
+    earlier_start = YESTERDAY - timedelta(days=40)
+    await play_match(client, database, home=captain, away=opponent, start_at=earlier_start)
     await play_match(client, database, home=captain, away=opponent)
     await request_to_join(client, captain.club_id, opponent)
 
     response = await get_club(client, captain.club_id, captain)
 
     [requesting_player] = response.json()["management"]["requestingPlayers"]
-    assert requesting_player["matchCount"] == 1
+    assert requesting_player["matchCount"] == 2
 
 
 async def test_member_does_not_see_the_management_fields(client, member):

@@ -1,4 +1,5 @@
 from dataclasses import replace
+from uuid import uuid4
 
 import pytest
 
@@ -68,6 +69,12 @@ async def test_proposal_of_another_match_returns_404(client, database, match, ca
     proposal_id = get_proposal_id(await propose_call_off(client, other_match, opponent))
 
     response = await answer_proposal(client, match, captain, proposal_id, "accept")
+
+    assert response.status_code == 404
+
+
+async def test_unknown_proposal_returns_404(client, match, captain):
+    response = await answer_proposal(client, match, captain, uuid4(), "accept")
 
     assert response.status_code == 404
 

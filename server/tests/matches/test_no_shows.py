@@ -100,8 +100,29 @@ async def test_claimant_cannot_answer_its_own_claim(client, claimed_match, capta
     assert response.status_code == 409
 
 
+@pytest.mark.parametrize("action_path", ["no-show/admit", "no-show/deny"])
+async def test_answer_without_a_claim_returns_409(client, played_match, captain, action_path):
+    response = await post_match_action(client, played_match, captain, action_path)
+
+    assert response.status_code == 409
+
+
+async def test_denial_cannot_reopen_an_admitted_no_show(client, claimed_match, opponent):
+    await post_match_action(client, claimed_match, opponent, "no-show/admit")
+
+    response = await post_match_action(client, claimed_match, opponent, "no-show/deny")
+
+    assert response.json()["code"] == "match_action_unavailable"
+
+
 async def test_accused_club_cannot_withdraw_the_claim(client, claimed_match, opponent):
     response = await post_match_action(client, claimed_match, opponent, "no-show/withdraw")
+
+    assert response.status_code == 409
+
+
+async def test_accused_club_cannot_make_its_own_claim(client, claimed_match, opponent):
+    response = await post_match_action(client, claimed_match, opponent, "no-show/claim")
 
     assert response.status_code == 409
 

@@ -150,3 +150,13 @@ async def test_block_by_a_co_captain_keeps_the_consent(
     await block_user(client, co_captain, captain.id)
 
     assert await list_phones(client, match, opponent) == [captain.phone]
+
+
+async def test_block_between_two_other_captains_keeps_the_consent(
+    client, match, captain, co_captain, opponent
+):
+    await set_phone_sharing(client, match, captain)
+
+    await block_user(client, co_captain, opponent.id)
+
+    assert await list_phones(client, match, opponent) == [captain.phone]

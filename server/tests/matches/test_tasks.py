@@ -61,6 +61,7 @@ async def test_no_show_claim_waits_for_the_accused_club(
 async def test_call_off_waits_for_the_opponent(client, list_task_kinds, match, captain, opponent):
     await propose_call_off(client, match, captain)
 
+    assert await list_task_kinds(captain) == []
     assert await list_task_kinds(opponent) == [MatchTaskKind.ANSWER_CALL_OFF]
 
 

@@ -3,11 +3,11 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import create_membership
+from tests.factories import create_membership, create_player
 from tests.matches.factories import create_match
 from tests.matches.requests import get_match, submit_result
 from tests.matches.scenarios import YESTERDAY, dispute_match
-from tests.moderation.requests import list_items, rule_on_dispute
+from tests.moderation.requests import list_items, rule_on_dispute, undo_ruling
 
 
 @pytest.fixture
@@ -78,6 +78,35 @@ async def test_different_ruling_on_an_ended_dispute_returns_409(client, moderato
     assert (response.status_code, response.json()["code"]) == (409, "match_action_unavailable")
 
 
+async def test_no_show_of_the_club_whose_result_was_adopted_returns_409(client, moderator, match):
+    club_id = match.home_club_id
+    await rule_on_dispute(client, moderator, match, "adopt-result", clubId=club_id)
+
+    response = await rule_on_dispute(client, moderator, match, "record-no-show", clubId=club_id)
+
+    assert response.status_code == 409
+
+
+async def test_same_ruling_by_a_second_moderator_returns_409(client, database, moderator, match):
+    second_moderator = await create_player(database, is_moderator=True)
+    await rule_on_dispute(client, moderator, match, "abandon")
+
+    response = await rule_on_dispute(client, second_moderator, match, "abandon")
+
+    assert response.status_code == 409
+
+
+async def test_abandoning_a_second_dispute_is_not_a_repetition(
+    client, database, moderator, match, captain, opponent
+):
+    second_match = await dispute_match(client, database, home=captain, away=opponent)
+    await rule_on_dispute(client, moderator, match, "abandon")
+
+    await rule_on_dispute(client, moderator, second_match, "abandon")
+
+    assert (await get_match(client, second_match, moderator))["status"] == "abandoned"
+
+
 @pytest.mark.parametrize("action", ["adopt-result", "record-no-show"])
 async def test_ruling_for_an_unrelated_club_returns_422(client, moderator, match, action):
     response = await rule_on_dispute(client, moderator, match, action, clubId=uuid4())
@@ -112,3 +141,12 @@ async def test_queue_offers_no_ruling_on_a_match_of_the_moderators_club(
     [dispute] = await list_items(client, moderator, "disputes")
 
     assert dispute["canRule"] is False
+
+
+async def test_undoing_an_abandonment_returns_404(client, moderator, match):
+    await rule_on_dispute(client, moderator, match, "abandon")
+    [ruling] = await list_items(client, moderator, "rulings")
+
+    response = await undo_ruling(client, moderator, ruling)
+
+    assert response.status_code == 404

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -77,12 +78,36 @@ async def test_repeated_ruling_is_logged_once(client, database, moderator, capta
     assert len(await list_items(client, moderator, "rulings")) == 1
 
 
+async def test_ruling_is_safe_to_repeat_after_a_ruling_on_another_item(
+    client, database, clock, moderator, player, captain
+):
+    await create_reports(client, database, player.id)
+    await create_reports(client, database, captain.id)
+    await rule_on_review(client, moderator, player.id, "dismiss")
+    clock.advance_time(timedelta(minutes=1))
+    await rule_on_review(client, moderator, captain.id, "hide")
+
+    response = await rule_on_review(client, moderator, player.id, "dismiss")
+
+    assert response.status_code == 204
+
+
 async def test_new_report_on_a_dismissed_item_can_be_dismissed(client, database, moderator, player):
     await create_reports(client, database, player.id)
     await rule_on_review(client, moderator, player.id, "dismiss")
     await create_reports(client, database, player.id)
 
     await rule_on_review(client, moderator, player.id, "dismiss")
+
+    assert await list_items(client, moderator, "reviews") == []
+
+
+async def test_dismissed_report_does_not_keep_an_item_queued(client, database, moderator, player):
+    await create_reports(client, database, player.id)
+    await rule_on_review(client, moderator, player.id, "dismiss")
+    [reporter] = await create_reports(client, database, player.id)
+
+    await delete_account(client, reporter)
 
     assert await list_items(client, moderator, "reviews") == []
 
@@ -236,6 +261,16 @@ async def test_moderator_cannot_undo_a_hide_of_their_own_club(client, database, 
     assert response.status_code == 403
 
 
+async def test_hide_of_the_moderators_club_offers_no_undo(client, database, moderator, captain):
+    await create_reports(client, database, captain.club_id, target_type="club")
+    await rule_on_review(client, moderator, captain.club_id, "hide")
+    await create_membership(database, club_id=captain.club_id, user_id=moderator.id)
+
+    [ruling] = await list_items(client, moderator, "rulings")
+
+    assert ruling["isUndoable"] is False
+
+
 async def test_repeated_undo_is_logged_once(client, database, clock, moderator, player):
     await create_reports(client, database, player.id)
     await rule_on_review(client, moderator, player.id, "hide")
@@ -280,3 +315,9 @@ async def test_hides_of_two_items_can_both_be_undone(client, database, moderator
     rulings = await list_items(client, moderator, "rulings")
 
     assert [ruling["isUndoable"] for ruling in rulings] == [True, True]
+
+
+async def test_undoing_an_unknown_ruling_returns_404(client, moderator):
+    response = await undo_ruling(client, moderator, {"id": uuid4()})
+
+    assert response.status_code == 404

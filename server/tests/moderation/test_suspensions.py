@@ -128,6 +128,17 @@ async def test_expired_suspension_offers_no_undo(client, database, clock, modera
     assert ruling["isUndoable"] is False
 
 
+async def test_permanent_suspension_offers_an_undo_after_7_days(
+    client, database, clock, moderator, player
+):
+    await suspend_player(client, database, moderator, player, is_permanent=True)
+    clock.advance_time(timedelta(days=7))
+
+    [ruling] = await list_items(client, moderator, "rulings")
+
+    assert ruling["isUndoable"] is True
+
+
 async def test_only_the_latest_suspension_can_be_undone(client, database, clock, moderator, player):
     await suspend_player(client, database, moderator, player)
     clock.advance_time(timedelta(days=1))
