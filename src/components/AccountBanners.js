@@ -1,22 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenUrl } from '../hooks/useOpenUrl';
+import { useAppealAction } from '../hooks/useAppealAction';
 import { useSignedInUser } from '../hooks/useSignedInUser';
 import { ViolationReason } from '../services/api';
 import { formatDateTime } from '../utils/dates';
-import { CONTACT_URL } from '../utils/links';
 import { Banner } from './ui';
 
 /** Says why the signed-in user is suspended or hidden. `style` applies to each banner. */
 export function AccountBanners({ style }) {
   const { t } = useTranslation();
   const { suspension, hiddenReason } = useSignedInUser();
-  const openUrl = useOpenUrl(t('common.pageFailed'));
-  const bannerProps = {
-    actionLabel: t('accountBanners.appeal'),
-    onAction: () => openUrl(CONTACT_URL),
-    style,
-  };
+  const appealAction = useAppealAction();
+  const bannerProps = { ...appealAction, style };
 
   return (
     <>
