@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SubmitButton } from '../../components/form';
 import { FormLayout, NavigationHeader } from '../../components/ui';
 import { useSignedInUser } from '../../hooks/useSignedInUser';
+import { Routes } from '../../navigation/routes';
 import { ProfileFields } from './form/ProfileFields';
 import { ProfilePhotoField } from './form/ProfilePhotoField';
 import { RemovablePhoto } from './form/RemovablePhoto';
@@ -13,7 +14,7 @@ export function EditProfileScreen({ navigation }) {
   const user = useSignedInUser();
   const form = useProfileForm({
     successMessage: t('players.form.saved'),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => navigation.popTo(Routes.MAIN_TABS, { screen: Routes.HOME }),
   });
 
   return (

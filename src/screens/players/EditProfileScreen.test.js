@@ -6,11 +6,13 @@ import {
   createErrorResponse,
   createNetworkError,
   findButton,
+  getCurrentRoute,
   mockRoute,
   pressButtons,
   renderScreen,
   waitForStoredText,
 } from '../../../dev/testing';
+import { Routes } from '../../navigation/routes';
 import { EditProfileScreen } from './EditProfileScreen';
 
 const PROFILE_ROUTE = 'PUT /me/profile';
@@ -41,6 +43,15 @@ it.each(['प्रिया', 'K. Ravi', "Joel D'Souza", `\u202a${'a'.repeat(39
     });
   },
 );
+
+it('opens Home after saving', async () => {
+  const { user } = await renderEditProfile();
+
+  await submitName(user, 'K. Ravi');
+
+  await screen.findByText('Profile saved');
+  expect(getCurrentRoute()).toEqual({ name: Routes.MAIN_TABS, params: { screen: Routes.HOME } });
+});
 
 it.each(['    ', 'a'.repeat(41)])('refuses the name %j', async name => {
   const { user, requests } = await renderEditProfile();
