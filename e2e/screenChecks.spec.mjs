@@ -13,7 +13,7 @@ function listMainScreens({ opponent, challenge, match }) {
     { route: 'Leaderboards', expectedText: '1st' },
     { route: 'Notifications', expectedText: 'Today' },
     { route: 'ClubDetail', params: { clubId: opponent.club.id }, expectedText: 'Recent matches' },
-    { route: 'PlayerProfile', params: { playerId: opponent.user.id }, expectedText: 'Bats' },
+    { route: 'PlayerProfile', params: { playerId: opponent.user.id }, expectedText: 'Batting' },
     { route: 'ChallengeDetail', params: { challengeId: challenge.id }, expectedText: 'Accept' },
     { route: 'MatchDetail', params: { matchId: match.id }, expectedText: 'Your squad' },
     { route: 'PostChallenge', expectedText: 'Entry fee' },
