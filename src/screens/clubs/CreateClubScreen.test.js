@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeServices } from '../../../dev/fakes';
 import {
   createErrorResponse,
+  createNearestPage,
   createNetworkError,
   createPlace,
   findButton,
@@ -12,8 +14,20 @@ import {
   waitForStoredText,
 } from '../../../dev/testing';
 import { createOwnedClub } from '../../../dev/testing/clubFactories';
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { Routes } from '../../navigation/routes';
 import { CreateClubScreen } from './CreateClubScreen';
+
+const BHOPAL_POSITION = { lat: 23.26, lng: 77.41 };
+
+beforeEach(() => {
+  mockRoute('GET /places/nearest', createNearestPage());
+});
+
+// In the app, Home has read the position before the form opens.
+function LocatedCreateClubScreen(props) {
+  return useDeviceLocation().position && <CreateClubScreen {...props} />;
+}
 
 async function renderNamedClubForm(name = 'Riverside XI') {
   const view = await renderScreen(CreateClubScreen);
@@ -43,6 +57,16 @@ it('sends the centre of the home locality and the chosen roles', async () => {
     lat,
     lng,
   });
+});
+
+it('asks for the locality when the device is far from home', async () => {
+  const services = createFakeServices();
+  services.location.setPosition(BHOPAL_POSITION);
+  const { user } = await renderScreen(LocatedCreateClubScreen, { services });
+
+  await pressButtons(user, 'Create club');
+
+  expect(await screen.findByText('Choose a locality.')).toBeOnTheScreen();
 });
 
 it('refuses a name of two characters', async () => {

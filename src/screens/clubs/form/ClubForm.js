@@ -40,6 +40,7 @@ export function ClubForm({ form, club, title, submitLabel }) {
         control={control}
         name="locality"
         label={t('clubs.form.locality')}
+        rules={{ required: t('places.localityRequired') }}
       />
       <FormTextField
         control={control}
