@@ -1,4 +1,5 @@
 import asyncio
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
@@ -15,7 +16,7 @@ from tests.challenges.requests import (
     get_acting_club,
     get_challenge,
 )
-from tests.factories import create_captain, create_member
+from tests.factories import create_captain, create_club, create_member
 from tests.matches.factories import create_match
 from tests.matches.requests import post_match_action
 from tests.rows import list_rows
@@ -135,6 +136,18 @@ async def test_third_club_cannot_accept_directed_challenge(
     response = await accept_challenge(client, directed_challenge.id, third_captain)
 
     assert response.status_code == 404
+
+
+async def test_addressed_captain_cannot_accept_for_another_club(
+    client, database, opponent, directed_challenge
+):
+    other_club = await create_club(database, owner=opponent)
+
+    response = await accept_challenge(
+        client, directed_challenge.id, replace(opponent, club_id=other_club.id)
+    )
+
+    assert response.status_code == 403
 
 
 @pytest.mark.parametrize(

@@ -87,3 +87,14 @@ async def test_block_of_an_ordinary_member_does_not_stop_the_clubs(
     response = await accept_challenge(client, open_challenge.id, opponent)
 
     assert response.status_code == 201
+
+
+async def test_blocks_with_a_third_captain_do_not_stop_the_clubs(
+    client, database, opponent, third_captain, open_challenge
+):
+    await create_block(database, blocker=opponent, blocked=third_captain)
+    await create_block(database, blocker=third_captain, blocked=opponent)
+
+    response = await accept_challenge(client, open_challenge.id, opponent)
+
+    assert response.status_code == 201

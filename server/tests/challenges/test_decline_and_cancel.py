@@ -44,6 +44,16 @@ async def test_declining_is_safe_to_repeat(client, opponent, directed_challenge)
     assert response.status_code == 200
 
 
+async def test_club_can_decline_a_second_challenge(
+    client, opponent, open_challenge, directed_challenge
+):
+    await decline_challenge(client, open_challenge.id, opponent)
+
+    response = await decline_challenge(client, directed_challenge.id, opponent)
+
+    assert response.json()["status"] == "declined"
+
+
 async def test_club_cannot_decline_its_own_challenge(client, captain, directed_challenge):
     response = await decline_challenge(client, directed_challenge.id, captain)
 

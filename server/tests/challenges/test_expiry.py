@@ -55,6 +55,15 @@ async def test_challenge_reads_expired_before_the_job_runs(client, clock, captai
     assert response.json()["status"] == "expired"
 
 
+async def test_accepted_challenge_does_not_expire(client, clock, opponent, open_challenge):
+    await accept_challenge(client, open_challenge.id, opponent)
+    clock.set_time(EXPIRES_AT)
+
+    response = await get_challenge(client, open_challenge.id, opponent)
+
+    assert response.json()["status"] == "accepted"
+
+
 @pytest.mark.parametrize(
     ("now", "expected_status"),
     [(LAST_OPEN_TIME, "open"), (EXPIRES_AT, "expired"), (START_AT + timedelta(days=9), "expired")],

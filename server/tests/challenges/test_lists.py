@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
@@ -105,5 +106,16 @@ async def test_declined_challenge_stays_listed_for_the_captains_other_club(
     await create_club(database, owner=opponent)
 
     await decline_challenge(client, open_challenge.id, opponent)
+
+    assert await list_nearby_ids(client, "challenges", opponent) == [open_challenge.id]
+
+
+async def test_decline_of_another_challenge_does_not_unlist_it(
+    client, database, opponent, open_challenge, directed_challenge
+):
+    other_club = await create_club(database, owner=opponent)
+    await decline_challenge(client, open_challenge.id, replace(opponent, club_id=other_club.id))
+
+    await decline_challenge(client, directed_challenge.id, opponent)
 
     assert await list_nearby_ids(client, "challenges", opponent) == [open_challenge.id]

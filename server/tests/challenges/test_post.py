@@ -9,6 +9,7 @@ from tappa.clubs.models import Club
 from tappa.users.models import ViolationReason
 from tests.challenges.requests import post_challenge
 from tests.clock import START_TIME
+from tests.factories import create_captain
 from tests.rows import list_rows, update_row
 
 
@@ -122,6 +123,14 @@ async def test_archived_club_cannot_be_challenged(client, database, captain, opp
     response = await post_challenge(client, captain, toClubId=str(opponent.club_id))
 
     assert response.json()["code"] == "opponent_unavailable"
+
+
+async def test_archived_third_club_does_not_stop_a_challenge(client, database, captain, opponent):
+    await create_captain(database, archived_at=START_TIME)
+
+    response = await post_challenge(client, captain, toClubId=str(opponent.club_id))
+
+    assert response.status_code == 201
 
 
 async def test_hidden_club_cannot_post(client, database, captain):

@@ -70,6 +70,17 @@ async def test_withdrawing_counter_reposts(client, database, opponent, counter_i
     assert await count_open_challenges(database) == 1
 
 
+async def test_declining_the_home_clubs_counter_reposts(
+    client, database, captain, opponent, counter_id
+):
+    second_counter_id = await create_counter(client, counter_id, captain, overs=18)
+
+    await decline_challenge(client, second_counter_id, opponent)
+
+    [repost] = await list_rows(database, Challenge, IS_OPEN_CHALLENGE)
+    assert repost.overs == 20
+
+
 async def test_expired_counter_reposts(client, database, opponent, open_challenge):
     earlier_start_at = START_AT - timedelta(days=1)
     await create_counter(client, open_challenge.id, opponent, startAt=earlier_start_at.isoformat())

@@ -33,6 +33,12 @@ def test_hidden_club_allows_only_internal_actions():
     assert actions == ["edit", "manage_members"]
 
 
+def test_hidden_club_cannot_be_challenged():
+    viewer = ClubViewer("active", "player", captains_another_club=True)
+
+    assert "challenge" not in list_club_actions(Club(hidden_reason="spam"), viewer)
+
+
 def test_archived_club_can_only_be_reported():
     viewer = ClubViewer(captains_another_club=True)
 

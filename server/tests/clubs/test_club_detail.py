@@ -135,6 +135,14 @@ async def test_club_of_a_blocked_captain_looks_missing(client, database, co_capt
     assert response.json() == (await get_club(client, uuid4(), player)).json()
 
 
+async def test_club_of_a_blocked_ordinary_member_stays_visible(client, database, member, player):
+    await create_block(database, blocker=player, blocked=member)
+
+    response = await get_club(client, member.club_id, player)
+
+    assert response.status_code == 200
+
+
 async def test_own_club_stays_visible_after_blocking_its_owner(client, database, captain, member):
     await create_block(database, blocker=member, blocked=captain)
 

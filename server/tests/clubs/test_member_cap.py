@@ -56,6 +56,13 @@ async def test_full_club_cannot_invite(client, captain, player):
 
 
 @pytest.mark.usefixtures("full_squad")
+async def test_members_of_another_club_do_not_count(client, opponent, player):
+    response = await invite_player(client, opponent, player)
+
+    assert response.json() == {"status": "invited"}
+
+
+@pytest.mark.usefixtures("full_squad")
 async def test_full_club_still_receives_requests(client, captain, player):
     response = await request_to_join(client, captain.club_id, player)
 

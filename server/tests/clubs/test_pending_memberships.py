@@ -8,6 +8,7 @@ from tappa.clubs.pending_memberships import (
 )
 from tappa.users.models import ViolationReason
 from tests.clubs.queries import get_membership
+from tests.clubs.requests import decline_invite
 from tests.factories import create_block, create_member
 from tests.rows import update_row
 
@@ -35,6 +36,12 @@ async def test_invite_names_the_club_and_the_captain(database, captain, invitee)
 @pytest.mark.usefixtures("invitee")
 async def test_invite_to_another_player_is_not_listed(database, player):
     assert await list_invites(database, player) == []
+
+
+async def test_declined_invite_is_not_listed(client, database, invitee):
+    await decline_invite(client, invitee)
+
+    assert await list_invites(database, invitee) == []
 
 
 async def test_invite_from_a_hidden_club_is_not_listed(database, invitee):

@@ -4,7 +4,7 @@ import pytest
 
 from tappa.users.models import User, ViolationReason
 from tests.account.requests import delete_account
-from tests.factories import create_block, create_membership
+from tests.factories import create_block, create_membership, create_user
 from tests.leaderboards.requests import get_leaderboard, list_ranks
 from tests.localities import KOTHRUD, move_north
 from tests.matches.scenarios import dispute_match, play_match
@@ -47,6 +47,14 @@ async def test_disputed_match_ranks_nobody(client, database, captain, opponent):
     page = await get_leaderboard(client, "player", captain)
 
     assert (page["items"], page["ownRow"]) == ([], None)
+
+
+async def test_user_without_a_profile_cannot_open_the_board(client, database):
+    user = await create_user(database)
+
+    response = await client.get("/leaderboards/players", headers=user.headers)
+
+    assert response.json()["code"] == "profile_required"
 
 
 async def test_win_share_changes_for_a_player_who_missed_the_match(

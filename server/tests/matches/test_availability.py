@@ -6,6 +6,7 @@ import pytest
 from tappa.notifications.models import Notification, NotificationType
 from tests.clubs.requests import leave_club
 from tests.factories import create_block, create_member, create_membership
+from tests.matches.factories import create_match
 from tests.matches.requests import (
     answer_availability,
     get_match,
@@ -32,6 +33,14 @@ async def test_member_can_change_their_answer(client, match, member):
     response = await answer_availability(client, match, member, available=True)
 
     assert response.json()["ownSide"]["available"] is True
+
+
+async def test_answer_applies_to_one_match(client, database, match, captain, opponent):
+    other_match = await create_match(database, home=captain, away=opponent)
+
+    await answer_availability(client, match, captain)
+
+    assert (await get_match(client, other_match, captain))["ownSide"]["available"] is None
 
 
 async def test_captains_mark_replaces_the_answer(client, match, captain, member):

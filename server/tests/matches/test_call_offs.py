@@ -1,8 +1,10 @@
 import pytest
 
 from tappa.notifications.models import NotificationType
+from tests.matches.factories import create_match
 from tests.matches.requests import (
     answer_proposal,
+    get_match,
     get_proposal_id,
     post_match_action,
     propose_call_off,
@@ -23,6 +25,13 @@ async def test_proposal_alone_only_notifies_the_opponent(
 
     recipient_ids = await list_recipient_ids(database, NotificationType.MATCH_CALL_OFF_PROPOSED)
     assert (response.json()["status"], recipient_ids) == ("scheduled", [opponent.id])
+
+
+@pytest.mark.usefixtures("proposal_id")
+async def test_proposal_applies_to_one_match(client, database, captain, opponent):
+    other_match = await create_match(database, home=captain, away=opponent)
+
+    assert (await get_match(client, other_match, captain))["ownSide"]["proposal"] is None
 
 
 async def test_agreed_call_off_abandons_the_match_without_penalty(

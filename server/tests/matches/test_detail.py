@@ -104,11 +104,22 @@ async def test_head_to_head_counts_only_matches_between_the_two_clubs(
     await play_match(client, database, home=opponent, away=captain)
     await play_match(client, database, home=captain, away=opponent, winnerClubId=opponent.club_id)
     await play_match(client, database, home=captain, away=opponent, winnerClubId=None)
-    await play_match(client, database, home=captain, away=await create_captain(database))
+    third_captain = await create_captain(database)
+    await play_match(client, database, home=captain, away=third_captain)
+    await play_match(client, database, home=third_captain, away=captain, winnerClubId=None)
 
     detail = await get_match(client, match, captain)
 
     assert detail["headToHead"] == {"homeWins": 0, "awayWins": 2, "draws": 1}
+
+
+async def test_detail_holds_no_rows_of_another_match(client, database, captain, opponent):
+    await play_match(client, database, home=await create_captain(database), away=captain)
+    match = await play_match(client, database, home=captain, away=opponent)
+
+    detail = await get_match(client, match, captain)
+
+    assert (len(detail["attendees"]), len(detail["trustScoreChanges"])) == (2, 2)
 
 
 async def test_blocked_player_is_anonymous_in_an_existing_match(

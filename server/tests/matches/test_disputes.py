@@ -59,6 +59,19 @@ async def test_list_holds_both_submissions(database, captain, opponent):
     assert dispute.abandons_at == START_TIME + timedelta(days=7)
 
 
+@pytest.mark.usefixtures("played_match")
+async def test_undisputed_match_is_not_counted(database):
+    assert await database.run_read(disputes.count_disputes) == 0
+
+
+async def test_list_omits_a_dispute_that_has_ended(
+    client, database, disputed_match, captain, opponent
+):
+    await submit_result(client, disputed_match, opponent, winnerClubId=captain.club_id)
+
+    assert (await list_disputes(database)).items == []
+
+
 async def test_list_pages_oldest_first(client, database, clock, disputed_match, captain, opponent):
     clock.advance_time(timedelta(hours=1))
     later_match = await dispute_match(client, database, home=captain, away=opponent)

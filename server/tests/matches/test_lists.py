@@ -2,6 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from tests.challenges.factories import START_AT
+from tests.clock import START_TIME
 from tests.factories import create_block, create_captain, create_membership
 from tests.matches.factories import create_match
 from tests.matches.requests import answer_availability, post_match_action
@@ -48,6 +50,19 @@ async def test_past_matches_page_newest_first(client, database, captain, opponen
     assert list_match_ids(second_page) == [str(older_match.id)]
 
 
+@pytest.mark.parametrize(("period", "start_at"), [("upcoming", START_AT), ("past", YESTERDAY)])
+async def test_matches_of_other_clubs_add_no_page(
+    client, database, run_jobs_at, player, captain, opponent, period, start_at
+):
+    await create_match(database, home=captain, away=opponent, start_at=start_at)
+    await create_match(database, home=captain, away=opponent, start_at=start_at)
+    await run_jobs_at(START_TIME)
+
+    page = await get_page(client, "/me/matches", player, period=period, limit=1)
+
+    assert page == {"items": [], "nextCursor": None}
+
+
 async def test_upcoming_match_holds_the_users_answer(client, match, member):
     await answer_availability(client, match, member, available=False)
 
@@ -79,6 +94,14 @@ async def test_club_history_holds_results_and_no_shows(client, database, clock, 
 
     match_ids = [item["id"] for item in page["items"]]
     assert match_ids == [str(late_cancellation.id), str(completed_match.id)]
+
+
+async def test_club_history_omits_the_matches_of_other_clubs(client, database, captain, opponent):
+    await play_match(client, database, home=opponent, away=await create_captain(database))
+
+    page = await get_page(client, f"/clubs/{captain.club_id}/matches", captain)
+
+    assert page["items"] == []
 
 
 async def test_player_history_holds_only_attended_matches(

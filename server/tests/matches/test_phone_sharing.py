@@ -26,6 +26,13 @@ async def test_sharing_shows_the_number_in_one_direction(client, match, captain,
     assert await list_phones(client, match, opponent) == []
 
 
+@pytest.mark.parametrize("is_shared", [True, False])
+async def test_response_holds_the_captains_consent(client, match, captain, is_shared):
+    response = await set_phone_sharing(client, match, captain, is_shared=is_shared)
+
+    assert response.json()["ownSide"]["isPhoneShared"] is is_shared
+
+
 async def test_ordinary_member_does_not_see_the_number(client, match, member, opponent):
     await set_phone_sharing(client, match, opponent)
 
@@ -65,6 +72,14 @@ async def test_cancellation_ends_sharing(client, match, captain, opponent):
     await post_match_action(client, match, captain, "cancel")
 
     assert await list_phones(client, match, captain) == []
+
+
+async def test_own_number_reads_as_unshared_after_a_cancellation(client, match, captain):
+    await set_phone_sharing(client, match, captain)
+
+    response = await post_match_action(client, match, captain, "cancel")
+
+    assert response.json()["ownSide"]["isPhoneShared"] is False
 
 
 async def test_number_cannot_be_shared_after_a_cancellation(client, match, captain):

@@ -1,8 +1,10 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
 
 from tappa.clubs.models import Club, MatchOutcome
+from tappa.jobs.matches import refresh_expired_standings
 from tappa.matches.club_records import get_trust_breakdown
 from tests.clock import START_TIME
 from tests.factories import create_captain
@@ -63,6 +65,16 @@ async def test_no_show_counts_only_against_the_absent_club(
     assert (await get_breakdown(database, captain.club_id)).no_show_count == 0
 
 
+async def test_free_cancellation_is_not_counted_as_a_no_show(
+    client, database, match, captain, opponent
+):
+    await play_match(client, database, home=captain, away=opponent)
+
+    (await post_match_action(client, match, captain, "cancel")).raise_for_status()
+
+    assert (await get_breakdown(database, captain.club_id)).no_show_count == 0
+
+
 async def test_recent_form_holds_the_five_newest_outcomes(client, database, captain, opponent):
     latest_start = YESTERDAY + timedelta(hours=1)
     await play_match(client, database, home=opponent, away=captain, start_at=latest_start)
@@ -86,6 +98,19 @@ async def test_job_removes_participation_after_90_days(
     await run_jobs_at(match.start_at + match_age)
 
     assert (await get_row(database, Club, captain.club_id)).trust_score == expected_score
+
+
+async def test_two_workers_can_remove_the_last_participation_together(
+    client, database, captain, opponent
+):
+    match = await play_match(client, database, home=captain, away=opponent)
+    now = match.start_at + timedelta(days=90)
+
+    await asyncio.gather(
+        refresh_expired_standings(database, now), refresh_expired_standings(database, now)
+    )
+
+    assert (await get_row(database, Club, captain.club_id)).trust_score == 75
 
 
 async def test_breakdown_holds_the_four_parts(client, database, captain, opponent):

@@ -30,6 +30,25 @@ async def test_withdrawn_invite_is_closed(client, captain, player):
     assert await list_answer_statuses(client, player) == ["closed"]
 
 
+async def test_invites_to_two_players_have_their_own_statuses(client, captain, opponent, player):
+    await invite_player(client, captain, player)
+    await invite_player(client, captain, opponent)
+
+    await withdraw_invite(client, captain, player)
+
+    assert await list_answer_statuses(client, player) == ["closed"]
+    assert await list_answer_statuses(client, opponent) == ["pending"]
+
+
+async def test_invites_from_two_clubs_have_their_own_statuses(client, captain, opponent, player):
+    await invite_player(client, captain, player)
+    await invite_player(client, opponent, player)
+
+    await withdraw_invite(client, captain, player)
+
+    assert sorted(await list_answer_statuses(client, player)) == ["closed", "pending"]
+
+
 async def test_invite_after_a_withdrawal_reopens_the_same_notification(
     client, clock, captain, player
 ):

@@ -107,6 +107,12 @@ async def test_captain_can_invite_a_player_from_outside_the_club(client, captain
     assert [option["club"]["id"] for option in profile["inviteOptions"]] == [str(captain.club_id)]
 
 
+async def test_captain_can_invite_a_member_of_another_club(client, member, opponent):
+    profile = await get_player(client, member, opponent)
+
+    assert "invite" in profile["allowedActions"]
+
+
 async def test_ordinary_member_cannot_invite(client, member, player):
     profile = await get_player(client, player, member)
 

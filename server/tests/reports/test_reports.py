@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from tappa.notifications.models import Notification, NotificationType
 from tappa.reports.models import Report
+from tests.account.requests import delete_account
 from tests.challenges.factories import create_challenge
 from tests.factories import create_block, create_player
 from tests.reports.requests import create_reports, is_visible, post_report
@@ -72,6 +73,14 @@ async def test_owner_cannot_report_their_club(client, captain):
 
 async def test_unknown_target_returns_404(client, player):
     response = await post_report(client, player, uuid4())
+
+    assert response.status_code == 404
+
+
+async def test_deleted_player_cannot_be_reported(client, player, captain):
+    await delete_account(client, player)
+
+    response = await post_report(client, captain, player.id)
 
     assert response.status_code == 404
 
