@@ -1,6 +1,5 @@
 export { enterForeground } from './appState';
 export { findButton, getButton, pressButtons } from './buttons';
-export { createTestStore } from './createTestStore';
 export * from './factories';
 export { createErrorResponse, createNetworkError, delayForever, mockRoute } from './mockServer';
 export { getCurrentRoute, renderScreen } from './renderScreen';
