@@ -9,6 +9,7 @@ import pytest
 from tappa.challenges.models import Challenge
 from tappa.notifications.models import Notification
 from tests.challenges.requests import post_challenge
+from tests.factories import create_captain
 from tests.rows import list_rows
 from tests.workers import run_worker
 
@@ -16,8 +17,12 @@ IDEMPOTENCY_KEYS = [f"challenge-{index}" for index in range(20)]
 
 
 @pytest.fixture
-async def send_challenge(captain, opponent):
+async def send_challenge(database, captain):
+    """Each key has its own opponent, which keeps the batch within DIRECTED_CHALLENGE_QUOTA."""
+    opponents_by_key = {key: await create_captain(database) for key in IDEMPOTENCY_KEYS}
+
     async def send_request(client, idempotency_key):
+        opponent = opponents_by_key[idempotency_key]
         return await post_challenge(
             client, captain, toClubId=str(opponent.club_id), idempotency_key=idempotency_key
         )
