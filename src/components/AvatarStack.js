@@ -36,6 +36,6 @@ const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
       borderRadius: borderRadii.full,
       backgroundColor: colors.surface,
     },
-    overlapping: { marginLeft: -spacing.sm },
+    overlapping: { marginLeft: -spacing.xs },
     remainingCount: { marginLeft: spacing.iconGap },
   });

@@ -93,7 +93,7 @@ const createStyles = ({ colors, borderRadii, spacing }) =>
     terms: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      gap: spacing.sm,
+      gap: spacing.xs,
       paddingVertical: spacing.sm,
       paddingHorizontal: spacing.md,
       borderRadius: borderRadii.field,
@@ -106,7 +106,7 @@ const createStyles = ({ colors, borderRadii, spacing }) =>
       justifyContent: 'space-between',
       gap: spacing.iconGap,
     },
-    firstPair: { minWidth: '51%' },
+    firstPair: { minWidth: '53%', gap: spacing.md },
     secondPair: { minWidth: '42%' },
     term: { minWidth: MIN_TERM_WIDTH, gap: spacing.xxs, paddingVertical: spacing.xxs },
   });

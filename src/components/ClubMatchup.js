@@ -53,7 +53,7 @@ function CenterText({ startAt }) {
       <ThemedText variant="title" align="center">
         {formatTimeOfDay(startAt)}
       </ThemedText>
-      <ThemedText variant="subtitle" color="onSurfaceMuted">
+      <ThemedText variant="subtitle" color="onSurfaceMuted" align="center">
         {formatDate(startAt)}
       </ThemedText>
     </>

@@ -36,7 +36,7 @@ export function SubmissionTable({ match, submissions, differingFields, getColumn
 
   return (
     <View style={styles.table}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.headerRow]}>
         <View style={styles.cell} />
         {submissions.map(submission => (
           <ThemedText
@@ -111,6 +111,7 @@ const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
       gap: spacing.sm,
       paddingHorizontal: spacing.sm,
     },
+    headerRow: { alignItems: 'flex-end' },
     valueRow: {
       minHeight: sizes.smallButton,
       paddingVertical: spacing.xs,

@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { useStyles } from '../../theme';
 import { Banner } from './Banner';
 import { IconTile } from './IconTile';
 import { ListItem } from './ListItem';
@@ -15,6 +18,8 @@ function getActionTone({ disabled, isDestructive }) {
  * A press calls `onClose` first, then the action. `notice` is a message about all of them.
  */
 export function ActionMenuSheet({ isVisible, title, notice, actions, onClose }) {
+  const styles = useStyles(createStyles);
+
   function runAction(action) {
     onClose();
     action.onPress();
@@ -22,7 +27,7 @@ export function ActionMenuSheet({ isVisible, title, notice, actions, onClose }) 
 
   return (
     <ModalSheet isVisible={isVisible} title={title} onClose={onClose}>
-      {notice && <Banner tone="warning" message={notice} />}
+      {notice && <Banner tone="warning" message={notice} style={styles.notice} />}
       {actions.map(action => (
         <ListItem
           key={action.label}
@@ -40,3 +45,8 @@ export function ActionMenuSheet({ isVisible, title, notice, actions, onClose }) 
     </ModalSheet>
   );
 }
+
+const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    notice: { marginBottom: spacing.sm },
+  });

@@ -9,7 +9,7 @@ import { ThemedText } from './ThemedText';
 const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
   tonal: { background: 'primaryContainer', foreground: 'onPrimaryContainer' },
-  outline: { background: 'transparent', foreground: 'onSurface' },
+  outline: { background: 'surface', foreground: 'onSurface' },
   danger: { background: 'errorContainer', foreground: 'error' },
   text: { background: 'transparent', foreground: 'primary' },
 };

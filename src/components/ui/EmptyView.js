@@ -47,7 +47,7 @@ const createStyles = ({ spacing }) =>
       justifyContent: 'center',
       padding: spacing.xxxl,
     },
-    compactContainer: { padding: spacing.xxl, paddingBottom: spacing.md },
+    compactContainer: { padding: spacing.xxl, paddingTop: spacing.xs, paddingBottom: spacing.md },
     title: { marginTop: spacing.xxxl, marginBottom: spacing.iconGap },
     compactTitle: { marginTop: spacing.lg },
     actions: { alignSelf: 'stretch', gap: spacing.md, marginTop: spacing.xxl },

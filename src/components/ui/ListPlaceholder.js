@@ -13,7 +13,7 @@ export function ListPlaceholder({ variant = 'row', count = DEFAULT_ITEM_COUNTS[v
   const Item = variant === 'card' ? CardShape : RowShape;
 
   return (
-    <Placeholder style={styles.list}>
+    <Placeholder style={[styles.list, variant === 'card' && styles.cardList]}>
       {Array.from({ length: count }, (_, index) => (
         <Item key={index} />
       ))}
@@ -96,6 +96,7 @@ const createStyles = ({ spacing }) =>
       paddingHorizontal: spacing.screenMargin,
       overflow: 'hidden',
     },
+    cardList: { paddingTop: 0 },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     lines: { flex: 1, gap: spacing.sm },
     card: { gap: spacing.md },

@@ -13,7 +13,7 @@ export function SectionHeader({ title, actionLabel, onAction, trailing, style })
         {title}
       </ThemedText>
       {trailing}
-      {actionLabel && <Button variant="text" size="small" label={actionLabel} onPress={onAction} />}
+      {actionLabel && <Button variant="text" size="small" label={actionLabel} onPress={onAction} style={styles.action} />}
     </View>
   );
 }
@@ -26,5 +26,6 @@ const createStyles = ({ sizes, spacing }) =>
       gap: spacing.md,
       minHeight: sizes.touchTarget,
     },
+    action: { alignItems: 'flex-end' },
     title: { flex: 1, paddingVertical: spacing.xs },
   });

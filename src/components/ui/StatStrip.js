@@ -4,13 +4,13 @@ import { useStyles } from '../../theme';
 import { ThemedText } from './ThemedText';
 
 /** A row of figures. Each of `stats` is `{ value, label }`. */
-export function StatStrip({ stats }) {
+export function StatStrip({ stats, hasEqualColumns = false }) {
   const styles = useStyles(createStyles);
 
   return (
     <View style={styles.strip}>
       {stats.map(({ value, label }) => (
-        <View key={label} accessible style={styles.stat}>
+        <View key={label} accessible style={[styles.stat, hasEqualColumns && styles.equalColumn]}>
           <ThemedText variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </ThemedText>
@@ -36,4 +36,5 @@ const createStyles = ({ colors, borderRadii, sizes, spacing }) =>
       backgroundColor: colors.surfaceVariant,
     },
     stat: { flexGrow: 1, minWidth: sizes.touchTarget, alignItems: 'center' },
+    equalColumn: { flexBasis: 0 },
   });

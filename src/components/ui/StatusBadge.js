@@ -40,6 +40,7 @@ const createStyles = ({ borderRadii, sizes, spacing }) =>
       gap: spacing.xs,
       maxWidth: '100%',
       minHeight: sizes.badge,
+      paddingVertical: spacing.xxs,
       paddingHorizontal: spacing.sm + sizes.border,
       borderRadius: borderRadii.full,
     },

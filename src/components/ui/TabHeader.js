@@ -39,5 +39,6 @@ const createStyles = ({ sizes, spacing }) =>
       paddingHorizontal: spacing.screenMargin,
     },
     leading: { flexGrow: 1 },
-    title: { flex: 1 },
+    // The padding holds Devanagari vowel signs, which extend beyond the line box.
+    title: { flex: 1, padding: spacing.xs, marginLeft: -spacing.xs },
   });

@@ -61,13 +61,13 @@ function SearchHeader({ search, onCancel }) {
   );
 }
 
-const createStyles = ({ spacing }) =>
+const createStyles = ({ sizes, spacing }) =>
   StyleSheet.create({
     searchHeader: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      paddingVertical: spacing.sm,
+      minHeight: sizes.header,
       paddingHorizontal: spacing.screenMargin,
     },
     searchField: { flex: 1 },

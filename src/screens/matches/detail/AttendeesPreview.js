@@ -6,7 +6,7 @@ import { AvatarStack } from '../../../components/AvatarStack';
 import { SectionHeader } from '../../../components/ui';
 import { Routes } from '../../../navigation/routes';
 
-const MAX_AVATAR_COUNT = 8;
+const MAX_AVATAR_COUNT = 7;
 
 export function AttendeesPreview({ match }) {
   const { t } = useTranslation();

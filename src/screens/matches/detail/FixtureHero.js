@@ -21,6 +21,7 @@ export function FixtureHero({ match, onClubPress }) {
         onClubPress={onClubPress}
       />
       <StatStrip
+        hasEqualColumns
         stats={[
           { value: match.overs, label: t('cricket.terms.overs') },
           { value: t(`cricket.ballTypes.${match.ballType}`), label: t('cricket.terms.ball') },

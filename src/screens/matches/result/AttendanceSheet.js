@@ -59,6 +59,7 @@ const createStyles = ({ spacing }) =>
       flexWrap: 'wrap',
       alignItems: 'center',
       columnGap: spacing.lg,
+      paddingBottom: spacing.sm,
     },
     selectionButton: { marginLeft: 'auto' },
   });

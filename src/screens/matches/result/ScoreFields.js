@@ -57,7 +57,7 @@ function ClubScore({ form, club, runsName, wicketsName, nextName }) {
         <ClubLogo club={club} size="sm" />
         <ThemedText
           variant="rowTitle"
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
           style={styles.name}
         >
