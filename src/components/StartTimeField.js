@@ -41,6 +41,7 @@ export function StartTimeField({ value, onChange, error, proposedStartAt }) {
           value={formatDate(value)}
           icon="calendar"
           trailingIcon={null}
+          isInvalid={Boolean(error)}
           onPress={() => setPickerMode('date')}
           style={styles.date}
         />
@@ -49,6 +50,7 @@ export function StartTimeField({ value, onChange, error, proposedStartAt }) {
           value={formatTimeOfDay(value)}
           icon="clock-outline"
           trailingIcon={null}
+          isInvalid={Boolean(error)}
           onPress={() => setPickerMode('time')}
           style={styles.time}
         />

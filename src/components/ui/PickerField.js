@@ -14,6 +14,8 @@ export function PickerField({
   placeholder,
   icon,
   trailingIcon = 'chevron-down',
+  error,
+  isInvalid = Boolean(error),
   onPress,
   ...fieldProps
 }) {
@@ -21,12 +23,12 @@ export function PickerField({
   const text = value || placeholder;
 
   return (
-    <LabeledControl label={label} {...fieldProps}>
+    <LabeledControl label={label} error={error} {...fieldProps}>
       <ScalingPressable
         aria-label={accessibleName}
         aria-valuetext={text}
         onPress={onPress}
-        style={[styles.control, fieldProps.error && styles.invalid]}
+        style={[styles.control, isInvalid && styles.invalid]}
       >
         {icon && <Icon name={icon} color="primary" />}
         <ThemedText

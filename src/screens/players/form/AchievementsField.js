@@ -72,6 +72,7 @@ function AchievementInput({ inputRef, number, text, serverError, onChangeText, o
         enterKeyHint="done"
         value={text}
         error={isTooLong(text) ? t('form.maxLength', ITEM_LIMITS) : serverError}
+        characterLimit={isTooLong(text) ? ITEM_LIMITS.maxLength : undefined}
         onChangeText={onChangeText}
         style={styles.input}
       />
