@@ -8,12 +8,16 @@ import { useSignedInUser } from './useSignedInUser';
 export function useWriteRestriction({ isAllowedWhenSuspended = false } = {}) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const suspension = useSignedInUser()?.suspension;
+  const user = useSignedInUser();
+  const suspension = user?.suspension;
 
   if (suspension && !isAllowedWhenSuspended) {
     return suspension.until
       ? t('writeRestriction.suspendedUntil', { until: formatDateTime(suspension.until) })
       : t('errors.account_suspended');
   }
-  return isOffline ? t('writeRestriction.offline') : null;
+  if (isOffline) {
+    return user ? t('writeRestriction.offline') : t('writeRestriction.offlineSignIn');
+  }
+  return null;
 }

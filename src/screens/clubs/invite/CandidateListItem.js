@@ -8,11 +8,17 @@ import { api } from '../../../services/api';
 import { isClubFull } from '../isClubFull';
 import { isClubMember } from './isClubMember';
 
+function hasJoinRequest(club, player) {
+  return club.management.requestingPlayers.some(({ id }) => id === player.id);
+}
+
 export function CandidateListItem({ club, player }) {
+  const { t } = useTranslation();
+
   return (
     <LinkedPlayerListItem
       player={player}
-      detail={player.homeLocality}
+      detail={hasJoinRequest(club, player) ? t('clubs.invite.requested') : player.homeLocality}
       // The key stops a recycled row from keeping another player's busy state.
       action={<CandidateAction key={player.id} club={club} player={player} />}
     />
@@ -35,7 +41,7 @@ function CandidateAction({ club, player }) {
 function InviteButton({ club, player }) {
   const { t } = useTranslation();
   const name = player.displayName;
-  const hasRequested = club.management.requestingPlayers.some(({ id }) => id === player.id);
+  const hasRequested = hasJoinRequest(club, player);
   const invitePlayer = useWriteAction(api.endpoints.invitePlayer, {
     successMessage: hasRequested
       ? t('membershipAnswers.requestApproved', { player: name })

@@ -48,7 +48,7 @@ export function AttendanceField({ squad, value, onChange, error }) {
           {summary}
         </ThemedText>
         <ThemedText variant="bodySmall" weight="bold" color="primary">
-          {t('common.edit')}
+          {isEmpty ? t('matches.attendance.select') : t('common.edit')}
         </ThemedText>
       </Card>
       <AttendanceSheet

@@ -34,7 +34,8 @@ function buildAttendanceConfirmation(t, { attendedUserIds }) {
     title: t('matches.attendance.emptyCheck.title'),
     message: t('matches.attendance.emptyCheck.message'),
     confirmLabel: t('matches.attendance.emptyCheck.confirm'),
-    cancelLabel: t('matches.result.winnerCheck.cancel'),
+    cancelLabel: t('matches.attendance.emptyCheck.cancel'),
+    isDestructive: true,
   };
 }
 

@@ -14,7 +14,8 @@ function formatSubmission(t, match, submission) {
   const outcome = winnerClubId
     ? t('matches.scorecard.win', { club: getMatchSides(match, winnerClubId).club.name })
     : t('matches.result.draw');
-  return joinDetails(outcome, formatScoreline({ ...match, result: submission }, match.homeClub.id));
+  const firstClubId = winnerClubId ?? match.homeClub.id;
+  return joinDetails(outcome, formatScoreline({ ...match, result: submission }, firstClubId));
 }
 
 export function DisputeControls({ dispute }) {

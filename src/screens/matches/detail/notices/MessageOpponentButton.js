@@ -7,7 +7,7 @@ export function MessageOpponentButton({ onPress }) {
 
   return (
     <Button
-      label={t('challenges.banners.tellCaptain')}
+      label={t('matches.contact.messageCaptain')}
       icon="message-text-outline"
       variant="tonal"
       size="small"
