@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView, NavigationHeader } from '../../components/ui';
+import { Button, EmptyView, NavigationHeader } from '../../components/ui';
+import { Routes } from '../../navigation/routes';
 import { ClubAction } from '../../services/api';
 import { ClubLoader } from './ClubLoader';
 import { PlayerSearch, PlayerSearchPlaceholder } from './invite/PlayerSearch';
 import { useCandidateSearch } from './invite/useCandidateSearch';
 
-export function InvitePlayersScreen({ route }) {
+export function InvitePlayersScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { clubId } = route.params;
   const search = useCandidateSearch(clubId);
@@ -28,7 +29,8 @@ export function InvitePlayersScreen({ route }) {
                   ? t('clubs.invite.hiddenMessage')
                   : t('clubs.invite.notAllowedMessage')
               }
-            />
+            >
+<Button label={t('clubs.join.viewClub')} onPress={() => navigation.popTo(Routes.CLUB_DETAIL, { clubId })} /></EmptyView>
           )}
         </>
       )}

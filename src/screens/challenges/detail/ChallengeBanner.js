@@ -67,9 +67,13 @@ function WaitingBanner({ opponent }) {
 
 function RecipientBanner({ actingClub }) {
   const { t } = useTranslation();
+  const appealAction = useAppealAction();
 
   if (!actingClub) {
     return <Banner tone="neutral" message={t('challenges.banners.captainsAnswer')} />;
+  }
+  if (actingClub.acceptErrorCode === 'acting_club_hidden') {
+    return <Banner tone="warning" message={t('errors.acting_club_hidden')} {...appealAction} />;
   }
   if (actingClub.acceptErrorCode) {
     return (

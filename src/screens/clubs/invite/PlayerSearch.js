@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import {
   SearchField,
   SectionHeader,
 } from '../../../components/ui';
+import { Routes } from '../../../navigation/routes';
 import { useStyles, useTheme } from '../../../theme';
 import { isClubFull } from '../isClubFull';
 import { CandidateListItem } from './CandidateListItem';
@@ -24,6 +26,7 @@ const INVITE_CARD_HEIGHT = 216;
 
 export function PlayerSearch({ club, search }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const { query, searchText, searchTerm, setSearchText } = search;
   // A search by name keeps members, because "nobody by that name" would be untrue.
@@ -46,7 +49,7 @@ export function PlayerSearch({ club, search }) {
         data={players}
         ListHeaderComponent={
           <View style={styles.header}>
-            {isClubFull(club) && <Banner tone="warning" message={t('clubs.members.full')} />}
+            {isClubFull(club) && <Banner tone="warning" message={t('clubs.members.full')} actionLabel={t('clubs.members.title')} onAction={() => navigation.popTo(Routes.CLUB_MEMBERS, { clubId: club.id })} />}
             {!searchTerm && <InviteLinkCard club={club} />}
             <SectionHeader title={t('clubs.invite.nearby', { radiusKm: SEARCH_RADIUS_KM })} />
           </View>
