@@ -40,6 +40,15 @@ async def test_captain_of_a_started_match_has_only_the_result_reminder(client, c
     ]
 
 
+async def test_result_reminder_outlasts_a_50_over_match(client, database, clock, captain, opponent):
+    await create_match(database, home=captain, away=opponent, start_at=START_AT, overs=50)
+    clock.set_time(START_AT + timedelta(minutes=299))
+
+    assert await list_offsets_from_start(client, captain) == [
+        ("match_result_due", timedelta(minutes=300))
+    ]
+
+
 async def test_reminder_names_both_clubs(client, captain):
     reminder, *_later_reminders = await list_reminders(client, captain)
 
