@@ -36,16 +36,7 @@ export function UserChallengesScreen() {
   return (
     <Screen>
       <NavigationHeader title={t('challenges.list.title')} />
-      {isCaptain ? (
-        <>
-          <ChallengeList />
-          <ActionBar>
-            <PostChallengeButton />
-          </ActionBar>
-        </>
-      ) : (
-        <CaptainsOnlyView />
-      )}
+      {isCaptain ? <ChallengeList /> : <CaptainsOnlyView />}
     </Screen>
   );
 }
@@ -75,6 +66,11 @@ function ChallengeList() {
           />
         }
       />
+      {query.firstPage && (
+        <ActionBar>
+          <PostChallengeButton />
+        </ActionBar>
+      )}
     </>
   );
 }
