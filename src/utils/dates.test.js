@@ -15,7 +15,7 @@ describe('formatDateTime', () => {
   it.each(['2027-01-17T05:00:00+05:30', '2027-01-16T23:30:00Z', '2027-01-16T15:30:00-08:00'])(
     'shows %s in IST',
     instant => {
-      expect(formatDateTime(instant)).toBe('Sun 17 Jan, 5:00 am');
+      expect(formatDateTime(instant)).toBe('Sun 17\u00a0Jan, 5:00\u00a0am');
     },
   );
 });
@@ -24,17 +24,17 @@ describe('formatDate', () => {
   it('keeps the digits 0 to 9 in Hindi', async () => {
     await i18n.changeLanguage('hi');
 
-    expect(formatDate('2027-01-17T05:00:00+05:30')).toMatch(/^रवि,? 17 जन/);
+    expect(formatDate('2027-01-17T05:00:00+05:30')).toBe('रवि 17\u00a0जनवरी');
   });
 });
 
 describe('formatShortDate', () => {
   it('omits the year of a recent date in the previous year', () => {
-    expect(formatShortDate('2026-12-27T07:00:00+05:30', NOW)).toBe('27 Dec');
+    expect(formatShortDate('2026-12-27T07:00:00+05:30', NOW)).toBe('27\u00a0Dec');
   });
 
   it('includes the year of a date more than a year ago', () => {
-    expect(formatShortDate('2025-12-27T07:00:00+05:30', NOW)).toBe('27 Dec 2025');
+    expect(formatShortDate('2025-12-27T07:00:00+05:30', NOW)).toBe('27\u00a0Dec 2025');
   });
 });
 
@@ -46,7 +46,7 @@ describe('formatTimeSince', () => {
     ['2027-01-09T00:00:00+05:30', '10 h ago'],
     ['2027-01-08T23:59:00+05:30', 'Yesterday'],
     ['2027-01-07T18:00:00+05:30', 'Thursday'],
-    ['2027-01-02T18:00:00+05:30', '2 Jan'],
+    ['2027-01-02T18:00:00+05:30', '2\u00a0Jan'],
   ])('formats %s as "%s"', (instant, expected) => {
     expect(formatTimeSince(instant, NOW)).toBe(expected);
   });

@@ -1,5 +1,5 @@
 import { i18n } from '../locales';
-import { formatDateTime } from './dates';
+import { convertToIst } from './dates';
 import {
   isExpiringSoon,
   isStartTooSoon,
@@ -9,11 +9,13 @@ import {
 
 const WEDNESDAY_MORNING = '2027-01-06T10:00:00+05:30';
 
+const formatInIst = instant => convertToIst(instant).format('ddd D MMM, h:mm a');
+
 afterEach(() => i18n.changeLanguage('en'));
 
 describe('listWeekendStartTimes', () => {
   it('lists the coming weekend in IST', () => {
-    expect(listWeekendStartTimes(WEDNESDAY_MORNING).map(formatDateTime)).toEqual([
+    expect(listWeekendStartTimes(WEDNESDAY_MORNING).map(formatInIst)).toEqual([
       'Sat 9 Jan, 7:00 am',
       'Sat 9 Jan, 3:30 pm',
       'Sun 10 Jan, 7:00 am',
@@ -28,7 +30,7 @@ describe('listWeekendStartTimes', () => {
   });
 
   it('moves a start that would expire within 30 minutes to the next weekend', () => {
-    expect(listWeekendStartTimes('2027-01-09T13:00:00+05:30').map(formatDateTime)).toEqual([
+    expect(listWeekendStartTimes('2027-01-09T13:00:00+05:30').map(formatInIst)).toEqual([
       'Sun 10 Jan, 7:00 am',
       'Sun 10 Jan, 3:30 pm',
       'Sat 16 Jan, 7:00 am',
@@ -41,13 +43,13 @@ describe('repeatStartTime', () => {
   it('keeps the IST weekday of a start that is the previous day in UTC', () => {
     const startAt = repeatStartTime('2026-12-19T23:30:00Z', WEDNESDAY_MORNING);
 
-    expect(formatDateTime(startAt)).toBe('Sun 10 Jan, 5:00 am');
+    expect(formatInIst(startAt)).toBe('Sun 10 Jan, 5:00 am');
   });
 
   it('skips the previous start when that is still ahead', () => {
     const startAt = repeatStartTime('2027-01-10T07:00:00+05:30', WEDNESDAY_MORNING);
 
-    expect(formatDateTime(startAt)).toBe('Sun 17 Jan, 7:00 am');
+    expect(formatInIst(startAt)).toBe('Sun 17 Jan, 7:00 am');
   });
 });
 

@@ -82,7 +82,7 @@ const home = defineScreen(
     'notification-prompt': {
       hasEventText: true,
       device: { notificationPermission: 'not_asked' },
-      expectedText: 'Remind you before the match?',
+      expectedText: 'Get match reminders?',
     },
     'error-toast': {
       hasEventText: true,

@@ -48,7 +48,7 @@ const scheduled = defineScreen('match', DEFAULTS, {
   'map-unavailable': { device: { isMapAvailable: false }, expectedText: 'Directions' },
   'reschedule-received': {
     getParams: selectMatch('rescheduleReceived'),
-    expectedText: /want to reschedule/,
+    expectedText: /want to change the plan/,
     isPrimary: true,
   },
   'reschedule-sent': {
@@ -59,7 +59,7 @@ const scheduled = defineScreen('match', DEFAULTS, {
   'venue-change-received': {
     login: 'awayCaptain',
     getParams: selectMatch('rescheduleSent'),
-    expectedText: /want to reschedule/,
+    expectedText: /want to change the plan/,
     isPrimary: true,
   },
   'reschedule-dialog': {

@@ -13,7 +13,15 @@ export function SectionHeader({ title, actionLabel, onAction, trailing, style })
         {title}
       </ThemedText>
       {trailing}
-      {actionLabel && <Button variant="text" size="small" label={actionLabel} onPress={onAction} style={styles.action} />}
+      {actionLabel && (
+        <Button
+          variant="text"
+          size="small"
+          label={actionLabel}
+          onPress={onAction}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }

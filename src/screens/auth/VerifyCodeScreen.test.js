@@ -123,7 +123,7 @@ it('replaces an expired code with a new one', async () => {
 it('disables the resend while offline', async () => {
   await renderVerifyCode({ isOffline: true });
 
-  await screen.findByText('Connect to post');
+  await screen.findByText('Connect to sign in');
   expect(getButton('Send a new code')).toBeDisabled();
 });
 

@@ -30,7 +30,11 @@ export function InvitePlayersScreen({ navigation, route }) {
                   : t('clubs.invite.notAllowedMessage')
               }
             >
-<Button label={t('clubs.join.viewClub')} onPress={() => navigation.popTo(Routes.CLUB_DETAIL, { clubId })} /></EmptyView>
+              <Button
+                label={t('clubs.join.viewClub')}
+                onPress={() => navigation.popTo(Routes.CLUB_DETAIL, { clubId })}
+              />
+            </EmptyView>
           )}
         </>
       )}

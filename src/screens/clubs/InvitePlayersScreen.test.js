@@ -76,6 +76,12 @@ it('approves a nearby player who has asked to join', async () => {
   expect(await screen.findByText('Arjun Kale is in the squad')).toBeOnTheScreen();
 });
 
+it('says that a nearby player has asked to join', async () => {
+  await renderInvitePlayers(createOwnedClub({ management: { requestingPlayers: [player] } }));
+
+  expect(await screen.findByText(/Asked to join/)).toBeOnTheScreen();
+});
+
 it('offers no second invite to an invited player', async () => {
   await renderInvitePlayers(createOwnedClub({ management: { invitedPlayers: [player] } }));
 

@@ -61,7 +61,7 @@ it.each([
   ['review_dispute', 'The results differ', Routes.MATCH_DETAIL],
   ['answer_no_show_claim', 'They say you didn’t turn up', Routes.MATCH_DETAIL],
   ['answer_call_off', 'They want to call it off', Routes.MATCH_DETAIL],
-  ['answer_reschedule', 'They want to reschedule', Routes.MATCH_DETAIL],
+  ['answer_reschedule', 'They want to change the plan', Routes.MATCH_DETAIL],
 ])('opens the screen that completes the task %s', async (kind, title, expectedRouteName) => {
   const match = createMatchSummary({ homeClub: club });
   const { user } = await renderPendingAnswers({ matchTasks: [{ kind, match, clubId: club.id }] });

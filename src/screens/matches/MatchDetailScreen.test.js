@@ -83,7 +83,7 @@ describe('scheduled match', () => {
       params: { isNewlyAccepted: true },
     });
 
-    await pressButtons(user, 'Tell their captain');
+    await pressButtons(user, 'Message their captain');
 
     expect(services.share.getShares()[0].message).toContain('We’ve accepted.');
   });

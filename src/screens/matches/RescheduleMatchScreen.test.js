@@ -99,7 +99,9 @@ it('says that the request was saved although the response was lost', async () =>
 
   await pressButtons(user, 'Send request');
 
-  expect(await screen.findByText('Your club asked Kothrud Kings to reschedule')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Your club asked Kothrud Kings to change the plan'),
+  ).toBeOnTheScreen();
 });
 
 it('leads to the match when it cannot be rescheduled', async () => {

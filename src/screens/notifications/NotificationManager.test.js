@@ -165,6 +165,6 @@ describe('permission prompt', () => {
     await renderScreen(NotificationManager, { services });
 
     await waitFor(() => expect(replaceScheduled).toHaveBeenCalled());
-    expect(screen.queryByText('Remind you before the match?')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Get match reminders?')).not.toBeOnTheScreen();
   });
 });

@@ -36,11 +36,11 @@ it.each([
   ],
   [
     { startAt: '2027-01-17T03:30:00Z' },
-    'Kothrud Kings countered: Sun 17 Jan, 9:00 am instead of Sun 17 Jan, 7:00 am',
+    'Kothrud Kings countered: Sun 17\u00a0Jan, 9:00\u00a0am instead of Sun 17\u00a0Jan, 7:00\u00a0am',
   ],
   [
     { overs: 15, entryFeeInr: 300 },
-    'Kothrud Kings countered with new terms: Sun 17 Jan, 15 overs, ₹300',
+    'Kothrud Kings countered with new terms: Sun 17\u00a0Jan, 15 overs, ₹300',
   ],
 ])('describes a counter that changes %j', (changes, expectedText) => {
   const notification = createNotification({

@@ -49,7 +49,14 @@ export function PlayerSearch({ club, search }) {
         data={players}
         ListHeaderComponent={
           <View style={styles.header}>
-            {isClubFull(club) && <Banner tone="warning" message={t('clubs.members.full')} actionLabel={t('clubs.members.title')} onAction={() => navigation.popTo(Routes.CLUB_MEMBERS, { clubId: club.id })} />}
+            {isClubFull(club) && (
+              <Banner
+                tone="warning"
+                message={t('clubs.members.full')}
+                actionLabel={t('clubs.members.title')}
+                onAction={() => navigation.popTo(Routes.CLUB_MEMBERS, { clubId: club.id })}
+              />
+            )}
             {!searchTerm && <InviteLinkCard club={club} />}
             <SectionHeader title={t('clubs.invite.nearby', { radiusKm: SEARCH_RADIUS_KM })} />
           </View>

@@ -67,7 +67,13 @@ it('offers to tell the other captain after cancelling', async () => {
   });
   const { user, services } = await renderMatchScreen(MatchDetailScreen, match);
 
-  await pressButtons(user, 'More options', 'Cancel match', 'Yes, cancel it', 'Tell their captain');
+  await pressButtons(
+    user,
+    'More options',
+    'Cancel match',
+    'Yes, cancel it',
+    'Message their captain',
+  );
 
   expect(services.share.getShares()[0].message).toContain(
     'we’ve had to cancel Riverside XI vs Kothrud Kings',
@@ -94,7 +100,9 @@ it('proposes a call-off', async () => {
 
   await pressButtons(user, 'More options', 'Call off', 'Send request');
 
-  expect(await screen.findByText('Your club asked Kothrud Kings to call off')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Your club asked Kothrud Kings to call off the match'),
+  ).toBeOnTheScreen();
 });
 
 it('claims a no-show', async () => {

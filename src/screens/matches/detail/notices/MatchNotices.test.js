@@ -103,7 +103,7 @@ it('replaces the acceptance notice with a proposal', async () => {
 
   await renderMatchScreen(MatchDetailScreen, match, { params: { isNewlyAccepted: true } });
 
-  expect(await screen.findByText('Kothrud Kings want to call off')).toBeOnTheScreen();
+  expect(await screen.findByText('Kothrud Kings want to call off the match')).toBeOnTheScreen();
   expect(screen.queryByText('Match on!')).not.toBeOnTheScreen();
 });
 
