@@ -7,7 +7,9 @@ import { formatDistance, formatEntryFee, joinDetails } from '../utils/formatters
 import { ClubCardHeader } from './ClubCardHeader';
 import { Card, ThemedText } from './ui';
 
-const MIN_TERM_WIDTH = 54;
+// The minimum widths align the columns of all cards.
+const MIN_DATE_WIDTH = 82;
+const MIN_TERM_WIDTH = 56;
 
 /**
  * @param {object} props
@@ -60,11 +62,15 @@ function TermsTable({ challenge: { startAt, overs, ballType, entryFeeInr } }) {
 
   return (
     <View style={styles.terms}>
-      <View style={[styles.termPair, styles.firstPair]}>
-        <Term label={formatDate(startAt)} value={formatTimeOfDay(startAt)} />
-        <Term label={t('cricket.terms.overs')} value={overs} />
+      <View style={styles.termPair}>
+        <Term
+          label={formatDate(startAt)}
+          value={formatTimeOfDay(startAt)}
+          minWidth={MIN_DATE_WIDTH}
+        />
+        <Term label={t('cricket.terms.overs')} value={overs} minWidth={0} />
       </View>
-      <View style={[styles.termPair, styles.secondPair]}>
+      <View style={styles.termPair}>
         <Term label={t('cricket.terms.ball')} value={t(`cricket.ballTypes.${ballType}`)} />
         <Term label={t('cricket.terms.entry')} value={formatEntryFee(entryFeeInr)} />
       </View>
@@ -72,11 +78,11 @@ function TermsTable({ challenge: { startAt, overs, ballType, entryFeeInr } }) {
   );
 }
 
-function Term({ label, value }) {
+function Term({ label, value, minWidth = MIN_TERM_WIDTH }) {
   const styles = useStyles(createStyles);
 
   return (
-    <View style={styles.term}>
+    <View style={[styles.term, { minWidth }]}>
       <ThemedText variant="overline" color="onSurfaceMuted">
         {label}
       </ThemedText>
@@ -93,20 +99,13 @@ const createStyles = ({ colors, borderRadii, spacing }) =>
     terms: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      gap: spacing.xs,
+      gap: spacing.sm,
       paddingVertical: spacing.sm,
       paddingHorizontal: spacing.md,
       borderRadius: borderRadii.field,
       backgroundColor: colors.surfaceVariant,
     },
-    // The minimum widths align the columns of all cards. Large text wraps the second pair.
-    termPair: {
-      flexGrow: 1,
-      flexDirection: 'row',
-      justifyContent: 'space-between',
-      gap: spacing.iconGap,
-    },
-    firstPair: { minWidth: '53%', gap: spacing.md },
-    secondPair: { minWidth: '42%' },
-    term: { minWidth: MIN_TERM_WIDTH, gap: spacing.xxs, paddingVertical: spacing.xxs },
+    // Large text wraps the second pair.
+    termPair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+    term: { flexGrow: 1, gap: spacing.xxs, paddingVertical: spacing.xxs },
   });

@@ -7,6 +7,8 @@ import { ClubLogo } from './ClubLogo';
 import { Icon, ScalingPressable, ThemedText } from './ui';
 
 const LONG_NAME_LENGTH = 22;
+// A larger start time would run into the club names.
+const MAX_TIME_FONT_SCALE = 1.1;
 
 /**
  * Two clubs facing each other, around the start time or, without `startAt`, "vs".
@@ -50,7 +52,7 @@ function CenterText({ startAt }) {
 
   return (
     <>
-      <ThemedText variant="title" align="center">
+      <ThemedText variant="title" align="center" maxFontSizeMultiplier={MAX_TIME_FONT_SCALE}>
         {formatTimeOfDay(startAt)}
       </ThemedText>
       <ThemedText variant="subtitle" color="onSurfaceMuted" align="center">

@@ -51,7 +51,7 @@ const submitResult = defineScreen(
     },
     'no-show-claimed': {
       getParams: selectMatch('noShowReceived'),
-      expectedText: /^Sending a result denies/,
+      expectedText: /^They say your team/,
     },
     'no-attendees-dialog': {
       hasEventText: true,

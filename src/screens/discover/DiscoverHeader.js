@@ -61,13 +61,13 @@ function SearchHeader({ search, onCancel }) {
   );
 }
 
-const createStyles = ({ sizes, spacing }) =>
+const createStyles = ({ spacing }) =>
   StyleSheet.create({
     searchHeader: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
-      minHeight: sizes.header,
+      paddingBottom: spacing.iconGap,
       paddingHorizontal: spacing.screenMargin,
     },
     searchField: { flex: 1 },
