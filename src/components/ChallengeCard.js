@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useStyles } from '../theme';
-import { formatDate, formatDateTime, formatTimeOfDay } from '../utils/dates';
+import { formatDate, formatTimeOfDay } from '../utils/dates';
 import { formatDistance, formatEntryFee, joinDetails } from '../utils/formatters';
+import { formatTerms } from '../utils/terms';
 import { ClubCardHeader } from './ClubCardHeader';
 import { Card, ThemedText } from './ui';
 
@@ -42,16 +43,12 @@ export function ChallengeCard({
   );
 }
 
-function TermsLine({ challenge: { startAt, overs, entryFeeInr } }) {
-  const { t } = useTranslation();
+function TermsLine({ challenge }) {
+  const { time, overs, fee } = formatTerms(challenge);
 
   return (
     <ThemedText variant="subtitle" weight="semiBold">
-      {joinDetails(
-        formatDateTime(startAt),
-        t('cricket.overCount', { count: overs }),
-        formatEntryFee(entryFeeInr),
-      )}
+      {joinDetails(time, overs, fee)}
     </ThemedText>
   );
 }
