@@ -72,13 +72,10 @@ function RecipientBanner({ actingClub }) {
   if (!actingClub) {
     return <Banner tone="neutral" message={t('challenges.banners.captainsAnswer')} />;
   }
-  if (actingClub.acceptErrorCode === 'acting_club_hidden') {
-    return <Banner tone="warning" message={t('errors.acting_club_hidden')} {...appealAction} />;
-  }
   if (actingClub.acceptErrorCode) {
-    return (
-      <Banner tone="warning" message={getErrorMessage({ code: actingClub.acceptErrorCode })} />
-    );
+    const message = getErrorMessage({ code: actingClub.acceptErrorCode });
+    const canAppeal = actingClub.acceptErrorCode === 'acting_club_hidden';
+    return <Banner tone="warning" message={message} {...(canAppeal && appealAction)} />;
   }
   if (actingClub.hasDeclined) {
     const message = t('challenges.banners.declinedByClub', { club: actingClub.club.name });
